@@ -1,0 +1,17 @@
+import type { Kysely } from 'kysely';
+import type { Tables } from './tables/index.ts';
+
+export type Db = Kysely<Tables>;
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  kind: 'sqlite' | 'postgres';
+  reader: Db;
+  /** Runs `work` as the only writer, across processes, so what it read still holds at commit. */
+  transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Runs `work` on one unchanging view of the data, without holding up writers. */
+  snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Takes a lock that dies with its holder. Gives its release, or null if someone has it. */
+  tryLock(name: string): Promise<(() => Promise<void>) | null>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,50 @@
+import type { Kysely } from 'kysely';
+import { OperatorError } from '../core/operator-error.ts';
+import type { Engine } from './engine.ts';
+import * as bookkeeping from './migrations/0001-bookkeeping.ts';
+import * as catalogue from './migrations/0002-catalogue.ts';
+import * as places from './migrations/0003-places.ts';
+import * as accounts from './migrations/0004-accounts.ts';
+
+/** In order. A released migration never changes: add a new one. */
+export const MIGRATIONS = {
+  '0001-bookkeeping': bookkeeping,
+  '0002-catalogue': catalogue,
+  '0003-places': places,
+  '0004-accounts': accounts,
+};
+
+type Ledger = Kysely<{ migrations: { name: string; appliedAt: number } }>;
+
+async function pendingMigrations(db: Ledger) {
+  const tables = await db.introspection.getTables();
+  const rows = tables.some(({ name }) => name === 'migrations')
+    ? await db.selectFrom('migrations').select('name').execute()
+    : [];
+  const applied = rows.map(({ name }) => name);
+  const unknown = applied.find((name) => !(name in MIGRATIONS));
+  if (unknown) {
+    throw new OperatorError(
+      `This data was written by a newer version of Kvartal (migration ${unknown}). Upgrade Kvartal to open it.`,
+    );
+  }
+  return Object.entries(MIGRATIONS).filter(([name]) => !applied.includes(name));
+}
+
+/** Kysely's own migrator gives SQLite no transaction and no lock; a write transaction is both. */
+export async function migrate(engine: Engine): Promise<void> {
+  if ((await pendingMigrations(engine.reader as unknown as Ledger)).length === 0) return;
+  await engine.transact(async (transaction) => {
+    const db = transaction as unknown as Ledger;
+    await db.schema
+      .createTable('migrations')
+      .ifNotExists()
+      .addColumn('name', 'text', (column) => column.primaryKey())
+      .addColumn('appliedAt', 'bigint', (column) => column.notNull())
+      .execute();
+    for (const [name, migration] of await pendingMigrations(db)) {
+      await migration.up(transaction as unknown as Kysely<unknown>);
+      await db.insertInto('migrations').values({ name, appliedAt: Date.now() }).execute();
+    }
+  });
+}

@@ -1,0 +1,58 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { Db, Engine } from './engine.ts';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+// Prices and times need 64-bit columns, yet stay far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** A lost connection fails its next query too, which is where it is reported. */
+const ignoreLostConnection = () => undefined;
+
+export function openPostgres(connectionString: string): Engine {
+  const settings = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  };
+  const connect = (max: number): Db => {
+    const pool = new pg.Pool({ ...settings, max });
+    pool.on('error', ignoreLostConnection);
+    pool.on('connect', (client) => client.on('error', ignoreLostConnection));
+    return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  };
+  const reader = connect(10);
+  // A pool of their own, so that writers queuing for their turn never starve readers.
+  const writer = connect(2);
+
+  return {
+    kind: 'postgres',
+    reader,
+    transact: (work) =>
+      writer.transaction().execute(async (db) => {
+        await sql`select pg_advisory_xact_lock(hashtext('kvartal:write'))`.execute(db);
+        return work(db);
+      }),
+    snapshot: (work) =>
+      reader
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
+        .execute(work),
+    async tryLock(name) {
+      const client = new pg.Client(settings).on('error', ignoreLostConnection);
+      await client.connect();
+      const { rows } = await client.query<{ taken: boolean }>(
+        'select pg_try_advisory_lock(hashtext($1)) as taken',
+        [`kvartal:${name}`],
+      );
+      if (rows[0]?.taken) return () => client.end();
+      await client.end();
+      return null;
+    },
+    async close() {
+      await Promise.all([reader.destroy(), writer.destroy()]);
+    },
+  };
+}

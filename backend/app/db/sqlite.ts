@@ -1,0 +1,105 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import type { Db, Engine } from './engine.ts';
+
+export const SQLITE_FILE = 'kvartal.sqlite';
+
+const WRITE_WAIT_MS = 60_000;
+const RETRY_MS = 2;
+const CACHED_STATEMENTS = 300;
+
+function isBusy(error: unknown): boolean {
+  return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+}
+
+/** The driver's own waiting blocks the event loop, so waiting is done here. */
+async function whenFree(attempt: () => unknown): Promise<void> {
+  const deadline = Date.now() + WRITE_WAIT_MS;
+  for (;;) {
+    try {
+      attempt();
+      return;
+    } catch (error) {
+      if (!isBusy(error) || Date.now() > deadline) throw error;
+    }
+    await sleep(RETRY_MS);
+  }
+}
+
+function withKysely(connection: Sqlite.Database): Db {
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepare = (sql: string) => {
+    let statement = statements.get(sql);
+    // A statement that is being streamed cannot be run again meanwhile.
+    if (!statement || statement.busy) {
+      if (statements.size >= CACHED_STATEMENTS) statements.clear();
+      statement = connection.prepare(sql);
+      statements.set(sql, statement);
+    }
+    return statement;
+  };
+  return new Kysely({
+    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
+  });
+}
+
+export async function openSqlite(dataDir: string): Promise<Engine> {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const file = join(dataDir, SQLITE_FILE);
+  const writing = new Sqlite(file, { timeout: 0 });
+  await whenFree(() =>
+    writing.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on'),
+  );
+  const writer = withKysely(writing);
+  const reading = new Sqlite(file, { readonly: true });
+  let lastWrite: Promise<unknown> = Promise.resolve();
+
+  async function transactNow<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
+    await whenFree(() => writing.exec('begin immediate'));
+    try {
+      const result = await work(writer);
+      writing.exec('commit');
+      return result;
+    } finally {
+      if (writing.inTransaction) writing.exec('rollback');
+    }
+  }
+
+  return {
+    kind: 'sqlite',
+    reader: withKysely(reading),
+    transact(work) {
+      const result = lastWrite.then(() => transactNow(work));
+      lastWrite = result.catch(() => undefined);
+      return result;
+    },
+    async snapshot(work) {
+      const connection = new Sqlite(file, { readonly: true });
+      try {
+        return await work(withKysely(connection.exec('begin')));
+      } finally {
+        connection.close();
+      }
+    },
+    tryLock(name) {
+      // The operating system frees a database file's lock when its process ends.
+      const lock = new Sqlite(join(dataDir, `${name}.lock`), { timeout: 0 });
+      try {
+        lock.exec('pragma journal_mode = memory; begin exclusive');
+        return Promise.resolve(() => Promise.resolve(void lock.close()));
+      } catch (error) {
+        lock.close();
+        if (isBusy(error)) return Promise.resolve(null);
+        throw error;
+      }
+    },
+    async close() {
+      await lastWrite;
+      reading.close();
+      writing.close();
+    },
+  };
+}

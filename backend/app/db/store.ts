@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+import type { Config } from '../core/config.ts';
+import type { Db, Engine } from './engine.ts';
+import { migrate } from './migrate.ts';
+import { openPostgres } from './postgres.ts';
+import { openSqlite } from './sqlite.ts';
+
+export type { Db };
+
+/** Ids start at nine digits, so they sort alike as numbers and as text. */
+const FIRST_ID = 100_000_001;
+
+export interface Transaction {
+  db: Db;
+  /** Logs listings as changed, so that every process's search index reloads them. */
+  touch(listingIds: Iterable<number>): void;
+  /** Reserves `count` consecutive ids of one kind, never used before, and gives the first. */
+  reserveIds(kind: string, count?: number): Promise<number>;
+}
+
+export interface Store extends Omit<Engine, 'transact'> {
+  /** Runs `work` as the only writer. Keep it short, and never nest it. */
+  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** `listener` is awaited after each of this process's own commits that touched listings. */
+  onListingsChanged(listener: () => Promise<void>): void;
+}
+
+async function advanceCounter(db: Db, name: string, by: number): Promise<number> {
+  const { value } = await db
+    .insertInto('counters')
+    .values({ name, value: by })
+    .onConflict((conflict) =>
+      conflict.column('name').doUpdateSet({ value: sql`counters.value + excluded.value` }),
+    )
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return value;
+}
+
+async function logChange(db: Db, listingIds: Set<number>): Promise<void> {
+  const version = await advanceCounter(db, 'changes', 1);
+  await db
+    .insertInto('changes')
+    .values({ version, at: Date.now(), listingIds: JSON.stringify([...listingIds]) })
+    .execute();
+}
+
+export async function openStore({
+  dataDir,
+  databaseUrl,
+}: Pick<Config, 'dataDir' | 'databaseUrl'>): Promise<Store> {
+  const engine = databaseUrl ? openPostgres(databaseUrl) : await openSqlite(dataDir);
+  try {
+    await migrate(engine);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  const listeners: (() => Promise<void>)[] = [];
+
+  return {
+    ...engine,
+    async write(work) {
+      const touched = new Set<number>();
+      const result = await engine.transact(async (db) => {
+        const outcome = await work({
+          db,
+          touch(listingIds) {
+            for (const id of listingIds) touched.add(id);
+          },
+          reserveIds: async (kind, count = 1) =>
+            FIRST_ID + (await advanceCounter(db, kind, count)) - count,
+        });
+        if (touched.size > 0) await logChange(db, touched);
+        return outcome;
+      });
+      // The write stands whatever becomes of a listener, so the caller must hear of no failure.
+      if (touched.size > 0) await Promise.allSettled(listeners.map((listener) => listener()));
+      return result;
+    },
+    onListingsChanged: (listener) => void listeners.push(listener),
+  };
+}

@@ -1,0 +1,32 @@
+import { Refusal, type ErrorEnvelope, type RefusalCode } from '@kvartal/shared';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { describeOutage } from '../db/outage.ts';
+
+const CODE_OF_STATUS: Record<number, RefusalCode> = {
+  403: 'forbidden',
+  404: 'notFound',
+  413: 'tooLarge',
+  415: 'unsupportedMedia',
+  429: 'rateLimited',
+};
+
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  const status = error.statusCode ?? 500;
+  if (status < 500) return new Refusal(CODE_OF_STATUS[status] ?? 'badRequest', error.message);
+  // Database errors carry row values in other fields, so only these reach the log.
+  request.log.error(
+    { route: request.routeOptions.url, code: error.code, stack: error.stack },
+    'request failed',
+  );
+  const outage = describeOutage(error);
+  return outage
+    ? new Refusal('unavailable', `${outage}. Try again shortly.`)
+    : new Refusal('internal', 'Something went wrong on the server');
+}
+
+/** The one place where an error becomes a response. */
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, details } = asRefusal(error, request);
+  void reply.code(status).send({ error: { code, message, details } } satisfies ErrorEnvelope);
+}

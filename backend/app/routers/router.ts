@@ -1,0 +1,15 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Context } from '../services/context.ts';
+
+export type Router = FastifyPluginAsyncZod<{ context: Context }>;
+
+const perMinute = (max: number) => ({ rateLimit: { max, timeWindow: 60_000 } });
+
+/** Requests a minute from one address, as a route's `config`. Other routes get `browsing`. */
+export const RATE_TIERS = {
+  browsing: perMinute(1200),
+  /** The one call that gives out phones. */
+  detail: perMinute(90),
+  writing: perMinute(120),
+  credentials: perMinute(10),
+};

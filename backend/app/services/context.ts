@@ -1,0 +1,29 @@
+import { pino, type Logger } from 'pino';
+import type { Config } from '../core/config.ts';
+import { openStore, type Store } from '../db/store.ts';
+import { openLiveGazetteer, type LiveGazetteer } from '../places/index.ts';
+import { openLiveIndex, type LiveIndex } from '../search/index.ts';
+
+/** What the services of one API process work with. */
+export interface Context {
+  config: Config;
+  log: Logger;
+  store: Store;
+  index: LiveIndex;
+  gazetteer: LiveGazetteer;
+}
+
+export async function openContext(config: Config): Promise<Context> {
+  const log = pino({ level: config.logLevel });
+  const store = await openStore(config);
+  const [index, gazetteer] = await Promise.all([
+    openLiveIndex(store, log),
+    openLiveGazetteer(store, log),
+  ]);
+  return { config, log, store, index, gazetteer };
+}
+
+export async function closeContext({ index, gazetteer, store }: Context): Promise<void> {
+  await Promise.all([index.close(), gazetteer.close()]);
+  await store.close();
+}

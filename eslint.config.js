@@ -1,0 +1,92 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import imports from 'eslint-plugin-import';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import ts from 'typescript-eslint';
+
+const TESTS = ['*/test/**', 'e2e/**', '*.config.ts'];
+
+/** A backend folder may import only the folders on later lines. */
+const BACKEND_LAYERS = [
+  'cli',
+  'routers',
+  'demo',
+  'tasks',
+  'services',
+  'collector',
+  'search',
+  'places',
+  'repositories',
+  'db',
+  'core',
+].map((folder) => `./backend/app/${folder}`);
+
+const MOBILE_LAYERS = ['app', 'features', 'components', 'stores', 'services', 'constants'].map(
+  (folder) => `./mobile/${folder}`,
+);
+
+const oneWay = (layers) =>
+  layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
+
+const zones = [
+  ...oneWay(BACKEND_LAYERS),
+  ...oneWay(MOBILE_LAYERS),
+  {
+    target: './backend/app/routers',
+    from: './backend/app/repositories',
+    message: 'Routers reach the database through services.',
+  },
+  { target: './shared', from: ['./backend', './mobile'] },
+  { target: './backend', from: './mobile' },
+  { target: './mobile', from: './backend' },
+];
+
+export default defineConfig(
+  globalIgnores(['**/dist', 'data*', 'bench-data', 'test-results', 'mobile/{.expo,ios,android}']),
+  js.configs.recommended,
+  { files: ['mobile/**'], extends: [expo] },
+  { ignores: ['mobile/**'], plugins: { import: imports } },
+  { languageOptions: { globals: globals.node } },
+  { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['**/*.{ts,tsx}'], extends: [ts.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [ts.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    settings: {
+      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import/extensions': ['.ts', '.tsx'],
+      'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['@/features/*/*'], message: 'Import a feature through its index.' },
+            { regex: '^lucide-react-native$', allowTypeImports: true, message: 'Import one icon.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: ['mobile/constants/**', 'mobile/test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours live in constants/.',
+        },
+      ],
+    },
+  },
+  prettier,
+);

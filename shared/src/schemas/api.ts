@@ -1,0 +1,105 @@
+import type {
+  AppleSignInInput,
+  DeviceRegistration,
+  PasswordChangeInput,
+  PasswordResetInput,
+  ProfileChange,
+  SignedIn,
+  SignInInput,
+  SignUpInput,
+  UserProfile,
+} from './account.ts';
+import type { ListingDetail, ListingSummary } from './listing.ts';
+import type { ListingReport, QueuedReport, ReportInput } from './moderation.ts';
+import type { OwnListingChange, OwnListingInput } from './own-listing.ts';
+import type { Basemap, GeocodeMatch, PlaceName } from './places.ts';
+import type { Favourite, SearchToSave, StoredSearch } from './saved.ts';
+import type { CatalogueQuery } from './search-query.ts';
+import type { ClusterPage, ResultCounts, ResultPage } from './search-results.ts';
+import type { ServerInfo } from './server-info.ts';
+
+export interface PageRequest {
+  cursor?: string;
+  limit?: number;
+}
+
+/**
+ * Every call that the app makes, implemented by the HTTP client and by the in-memory stand-in.
+ * A refused call throws a Refusal. `Signal` and `Photo` are the platform's AbortSignal and Blob.
+ */
+export interface CatalogueApi<Signal, Photo> {
+  /** GET /info */
+  info(signal?: Signal): Promise<ServerInfo>;
+  /** GET /listings */
+  search(query: CatalogueQuery, page?: PageRequest, signal?: Signal): Promise<ResultPage>;
+  /** GET /listings/count */
+  count(query: CatalogueQuery, signal?: Signal): Promise<ResultCounts>;
+  /** GET /clusters */
+  clusters(query: CatalogueQuery, zoom: number, signal?: Signal): Promise<ClusterPage>;
+  /** GET /listings/:id */
+  listing(id: string, signal?: Signal): Promise<ListingDetail>;
+  /** GET /geocode?q= */
+  geocode(text: string, signal?: Signal): Promise<GeocodeMatch[]>;
+  /** GET /places?q= */
+  placeNames(text: string, signal?: Signal): Promise<PlaceName[]>;
+  /** GET /basemap */
+  basemap(signal?: Signal): Promise<Basemap>;
+
+  /** POST /auth/signup */
+  signUp(input: SignUpInput): Promise<SignedIn>;
+  /** POST /auth/signin */
+  signIn(input: SignInInput): Promise<SignedIn>;
+  /** POST /auth/apple */
+  signInWithApple(input: AppleSignInInput): Promise<SignedIn>;
+  /** POST /auth/reset */
+  resetPassword(input: PasswordResetInput): Promise<SignedIn>;
+  /** POST /auth/signout */
+  signOut(): Promise<void>;
+
+  /** GET /me */
+  profile(signal?: Signal): Promise<UserProfile>;
+  /** PATCH /me */
+  changeProfile(change: ProfileChange): Promise<UserProfile>;
+  /** POST /me/password */
+  changePassword(input: PasswordChangeInput): Promise<void>;
+  /** PUT /me/device */
+  registerDevice(device: DeviceRegistration): Promise<void>;
+  /** DELETE /me */
+  deleteAccount(): Promise<void>;
+
+  /** GET /me/favourites */
+  favourites(signal?: Signal): Promise<{ items: Favourite[] }>;
+  /** PUT /me/favourites/:listingId */
+  addFavourite(listingId: string): Promise<Favourite>;
+  /** DELETE /me/favourites/:listingId */
+  removeFavourite(listingId: string): Promise<void>;
+
+  /** GET /me/searches */
+  savedSearches(signal?: Signal): Promise<{ items: StoredSearch[] }>;
+  /** POST /me/searches */
+  saveSearch(search: SearchToSave): Promise<StoredSearch>;
+  /** POST /me/searches/:id/open */
+  openSearch(id: string): Promise<StoredSearch>;
+  /** DELETE /me/searches/:id */
+  deleteSearch(id: string): Promise<void>;
+
+  /** GET /me/listings */
+  ownListings(signal?: Signal): Promise<{ items: ListingSummary[] }>;
+  /** POST /listings */
+  createListing(input: OwnListingInput): Promise<ListingDetail>;
+  /** PATCH /listings/:id */
+  changeListing(id: string, change: OwnListingChange): Promise<ListingDetail>;
+  /** POST /listings/:id/publish, /pause, /resume */
+  moveListing(id: string, move: 'publish' | 'pause' | 'resume'): Promise<ListingDetail>;
+  /** DELETE /listings/:id */
+  deleteListing(id: string): Promise<void>;
+  /** POST /listings/:id/photos. Sending the same picture again adds nothing. */
+  uploadPhoto(id: string, photo: Photo): Promise<ListingDetail & { url: string }>;
+
+  /** POST /listings/:id/reports */
+  report(listingId: string, input: ReportInput): Promise<ListingReport>;
+  /** GET /moderation/reports */
+  openReports(signal?: Signal): Promise<{ items: QueuedReport[] }>;
+  /** POST /moderation/listings/:id/hide, /dismiss */
+  moderate(listingId: string, verdict: 'hide' | 'dismiss'): Promise<void>;
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { instantSchema } from './history.ts';
+import { listingSummarySchema } from './listing.ts';
+import { catalogueQuerySchema } from './search-query.ts';
+
+export const favouriteSchema = z.object({
+  listingId: z.string(),
+  priceAtSave: z.int(),
+  savedAt: instantSchema,
+  listing: listingSummarySchema,
+});
+export type Favourite = z.infer<typeof favouriteSchema>;
+
+export const searchToSaveSchema = z.object({
+  name: z.string().trim().min(1, 'Name the search').max(100),
+  query: catalogueQuerySchema,
+});
+export type SearchToSave = z.infer<typeof searchToSaveSchema>;
+
+export const savedSearchSchema = searchToSaveSchema.extend({
+  id: z.string(),
+  lastRunAt: instantSchema,
+  newCount: z.int(),
+});
+export type StoredSearch = z.infer<typeof savedSearchSchema>;

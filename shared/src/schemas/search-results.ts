@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { geoBoundsSchema, geoPointSchema } from './geo.ts';
+import { listingSummarySchema } from './listing.ts';
+
+export const resultCountsSchema = z.object({ total: z.int(), withoutPosition: z.int() });
+export type ResultCounts = z.infer<typeof resultCountsSchema>;
+
+export const resultPageSchema = resultCountsSchema.extend({
+  items: z.array(listingSummarySchema),
+  nextCursor: z.string().nullable(),
+});
+export type ResultPage = z.infer<typeof resultPageSchema>;
+
+const clusterSchema = geoPointSchema.extend({
+  count: z.int(),
+  minPrice: z.int(),
+  listingId: z.string().nullable().describe('Set when the cluster is one listing'),
+  bounds: geoBoundsSchema.describe('The tight box around its listings: one point if they share it'),
+});
+export type MapCluster = z.infer<typeof clusterSchema>;
+
+export const clusterPageSchema = resultCountsSchema.extend({ clusters: z.array(clusterSchema) });
+export type ClusterPage = z.infer<typeof clusterPageSchema>;
