@@ -1,0 +1,26 @@
+import { MOSCOW_OFFSET_MS } from '../rules/time.ts';
+import type { Language } from '../schemas/enums.ts';
+import { NBSP } from './numbers.ts';
+
+const MONTHS = {
+  en: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
+  ru: 'янв фев мар апр мая июн июл авг сен окт ноя дек'.split(' '),
+};
+
+/** A date whose UTC fields read as Moscow's clock. */
+function onMoscowClock(at: string | number): Date {
+  return new Date(new Date(at).getTime() + MOSCOW_OFFSET_MS);
+}
+
+/** The Moscow day of an instant: "3 Feb", or "3 Feb 2025" in any year but the present one. */
+export function dayText(at: string | number, language: Language, now = Date.now()): string {
+  const date = onMoscowClock(at);
+  const year = date.getUTCFullYear();
+  const parts = [date.getUTCDate(), MONTHS[language][date.getUTCMonth()]];
+  return (year === onMoscowClock(now).getUTCFullYear() ? parts : [...parts, year]).join(NBSP);
+}
+
+/** "3 Feb, 09:05", in Moscow time. */
+export function dayAndTimeText(at: string | number, language: Language, now = Date.now()): string {
+  return `${dayText(at, language, now)}, ${onMoscowClock(at).toISOString().slice(11, 16)}`;
+}
