@@ -1,0 +1,1 @@
+export { useSignInGate } from './useSignInGate';

@@ -1,0 +1,61 @@
+import { Refusal } from '@kvartal/shared';
+import { BACKEND_ADDRESS } from './backend-address';
+import { noteReachable } from './connectivity';
+import { createHttpClient, UnreachableError, type AppApi, type TokenSource } from './http-client';
+
+interface SessionLink {
+  readToken: TokenSource;
+  /** Asks the user to sign in again; true once the same account has. */
+  renew(refusedToken: string): Promise<boolean>;
+}
+
+type ApiCall = (...args: unknown[]) => Promise<unknown>;
+
+let session: SessionLink = { readToken: () => null, renew: () => Promise.resolve(false) };
+const readToken = () => session.readToken();
+let transport = createHttpClient(BACKEND_ADDRESS, readToken);
+
+export function linkSession(link: SessionLink): void {
+  session = link;
+}
+
+/** Puts another implementation, such as the in-memory stand-in, behind `api`. */
+export function replaceTransport(connect: (readToken: TokenSource) => AppApi): void {
+  transport = connect(readToken);
+}
+
+async function attempt(name: keyof AppApi, args: unknown[]): Promise<unknown> {
+  try {
+    const answer = await (transport[name] as ApiCall)(...args);
+    noteReachable(true);
+    return answer;
+  } catch (error) {
+    if (error instanceof UnreachableError) noteReachable(false);
+    if (error instanceof Refusal) noteReachable(true);
+    throw error;
+  }
+}
+
+/** A call that meets an expired session waits for a new sign-in, then runs once more. */
+async function call(name: keyof AppApi, args: unknown[]): Promise<unknown> {
+  const token = readToken();
+  try {
+    return await attempt(name, args);
+  } catch (error) {
+    const expired = token && error instanceof Refusal && error.code === 'unauthenticated';
+    if (expired && name !== 'signOut' && (await session.renew(token))) return attempt(name, args);
+    throw error;
+  }
+}
+
+export const api = Object.fromEntries(
+  (Object.keys(transport) as (keyof AppApi)[]).map((name) => [
+    name,
+    (...args: unknown[]) => call(name, args),
+  ]),
+) as unknown as AppApi;
+
+/** Portals' photos come as absolute URLs, and uploaded ones as paths on the backend. */
+export function photoUrl(path: string): string {
+  return path.startsWith('/') ? BACKEND_ADDRESS + path : path;
+}

@@ -1,0 +1,116 @@
+import {
+  errorEnvelopeSchema,
+  Refusal,
+  toQueryString,
+  type CatalogueApi,
+  type CatalogueQuery,
+} from '@kvartal/shared';
+
+export type AppApi = CatalogueApi<AbortSignal, Blob>;
+export type TokenSource = () => string | null;
+
+/** No answer came from the backend: no network, a time-out, or something else answered for it. */
+export class UnreachableError extends Error {}
+
+const TIMEOUT_MS = 30_000;
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+interface Call {
+  json?: unknown;
+  form?: FormData;
+  signal?: AbortSignal;
+}
+
+const escape = encodeURIComponent;
+
+function withQuery(
+  path: string,
+  query: CatalogueQuery,
+  extra: Record<string, string | number | undefined> = {},
+) {
+  const pairs = Object.entries(extra).map(([name, value]) =>
+    value === undefined ? '' : `${name}=${escape(value)}`,
+  );
+  return `${path}?${[toQueryString(query), ...pairs].filter(Boolean).join('&')}`;
+}
+
+export function createHttpClient(baseUrl: string, readToken: TokenSource): AppApi {
+  async function exchange(method: string, path: string, { json, form, signal }: Call) {
+    const token = readToken();
+    const timeout = AbortSignal.timeout(form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
+    try {
+      const response = await fetch(baseUrl + path, {
+        method,
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(json !== undefined && { 'content-type': 'application/json' }),
+        },
+        body: json === undefined ? form : JSON.stringify(json),
+        signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
+      });
+      const text = await response.text();
+      return { ok: response.ok, body: text ? (JSON.parse(text) as unknown) : undefined };
+    } catch (cause) {
+      if (signal?.aborted) throw cause;
+      throw new UnreachableError('The server did not answer', { cause });
+    }
+  }
+
+  async function send<Answer>(method: string, path: string, call: Call = {}): Promise<Answer> {
+    const { ok, body } = await exchange(method, path, call);
+    if (ok) return body as Answer;
+    const error = errorEnvelopeSchema.safeParse(body).data?.error;
+    if (!error) throw new UnreachableError('A gateway answered in place of the server');
+    throw new Refusal(error.code, error.message, error.details);
+  }
+
+  const get = <Answer>(path: string, signal?: AbortSignal) => send<Answer>('GET', path, { signal });
+  const post = <Answer>(path: string, json?: unknown) => send<Answer>('POST', path, { json });
+
+  return {
+    info: (signal) => get('/info', signal),
+    search: (query, page, signal) => get(withQuery('/listings', query, { ...page }), signal),
+    count: (query, signal) => get(withQuery('/listings/count', query), signal),
+    clusters: (query, zoom, signal) => get(withQuery('/clusters', query, { zoom }), signal),
+    listing: (id, signal) => get(`/listings/${escape(id)}`, signal),
+    geocode: (text, signal) => get(`/geocode?q=${escape(text)}`, signal),
+    placeNames: (text, signal) => get(`/places?q=${escape(text)}`, signal),
+    basemap: (signal) => get('/basemap', signal),
+
+    signUp: (input) => post('/auth/signup', input),
+    signIn: (input) => post('/auth/signin', input),
+    signInWithApple: (input) => post('/auth/apple', input),
+    resetPassword: (input) => post('/auth/reset', input),
+    signOut: () => post('/auth/signout'),
+
+    profile: (signal) => get('/me', signal),
+    changeProfile: (json) => send('PATCH', '/me', { json }),
+    changePassword: (input) => post('/me/password', input),
+    registerDevice: (json) => send('PUT', '/me/device', { json }),
+    deleteAccount: () => send('DELETE', '/me'),
+
+    favourites: (signal) => get('/me/favourites', signal),
+    addFavourite: (listingId) => send('PUT', `/me/favourites/${escape(listingId)}`),
+    removeFavourite: (listingId) => send('DELETE', `/me/favourites/${escape(listingId)}`),
+
+    savedSearches: (signal) => get('/me/searches', signal),
+    saveSearch: (search) => post('/me/searches', search),
+    openSearch: (id) => post(`/me/searches/${escape(id)}/open`),
+    deleteSearch: (id) => send('DELETE', `/me/searches/${escape(id)}`),
+
+    ownListings: (signal) => get('/me/listings', signal),
+    createListing: (input) => post('/listings', input),
+    changeListing: (id, json) => send('PATCH', `/listings/${escape(id)}`, { json }),
+    moveListing: (id, move) => post(`/listings/${escape(id)}/${move}`),
+    deleteListing: (id) => send('DELETE', `/listings/${escape(id)}`),
+    uploadPhoto(id, photo) {
+      const form = new FormData();
+      form.append('photo', photo, 'photo');
+      return send('POST', `/listings/${escape(id)}/photos`, { form });
+    },
+
+    report: (listingId, input) => post(`/listings/${escape(listingId)}/reports`, input),
+    openReports: (signal) => get('/moderation/reports', signal),
+    moderate: (listingId, verdict) => post(`/moderation/listings/${escape(listingId)}/${verdict}`),
+  };
+}

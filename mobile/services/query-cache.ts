@@ -1,0 +1,108 @@
+import { Refusal } from '@kvartal/shared';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `offline` saves a query to disk. Of the paged ones, only the latest's first page is saved. */
+    queryMeta: { offline?: boolean };
+  }
+}
+
+type SavedQuery = DehydratedState['queries'][number];
+
+/** Raise it when the shape of an answer changes, so that an older cache is dropped. */
+const CACHE_FORMAT = 1;
+/** Android cannot read back a stored value over 2 MB, and Cyrillic takes two bytes a letter. */
+const DISK_BUDGET_CHARACTERS = 1_000_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Calls fail at once when offline, so that screens offer Retry instead of waiting in silence.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      staleTime: 30_000,
+      retry: (failures, error) => failures < 1 && error instanceof Refusal && error.status >= 500,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+const isPaged = ({ state }: SavedQuery) => Object.hasOwn(state.data as object, 'pageParams');
+
+function firstPageOf(query: SavedQuery): SavedQuery {
+  const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
+  const data = { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+  return { ...query, state: { ...query.state, data } };
+}
+
+/** A failed refresh leaves the last good answer, and that is what goes to disk. */
+function asAnswered(query: SavedQuery): SavedQuery {
+  const settled = { status: 'success', error: null, fetchFailureReason: null } as const;
+  return { ...query, state: { ...query.state, ...settled } };
+}
+
+function serialize(client: PersistedClient): string {
+  const all = client.clientState.queries;
+  const latestPage = all
+    .filter(isPaged)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, 1)
+    .map(firstPageOf);
+  let room = DISK_BUDGET_CHARACTERS;
+  const queries = [...latestPage, ...all.filter((query) => !isPaged(query))]
+    .map(asAnswered)
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'kvartal.cache',
+  throttleTime: 300,
+  serialize,
+});
+
+const cacheOf = (accountId: string | null) => ({
+  queryClient,
+  persister,
+  buster: `${CACHE_FORMAT}:${accountId ?? 'guest'}`,
+});
+
+/** Loads what this account saved. Another account's cache, or a damaged one, is deleted. */
+export async function restoreCache(accountId: string | null): Promise<void> {
+  await persistQueryClientRestore({
+    ...cacheOf(accountId),
+    maxAge: Infinity,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  }).catch(() => undefined);
+}
+
+export function keepCacheOnDisk(accountId: string | null): () => void {
+  return persistQueryClientSubscribe({
+    ...cacheOf(accountId),
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.offline && state.data),
+      shouldDehydrateMutation: () => false,
+    },
+  });
+}
+
+/** Drops every answer, in memory and on disk. Screens in view fetch theirs again. */
+export function forgetCache(): void {
+  queryClient.removeQueries({ type: 'inactive', predicate: (query) => !query.getObserversCount() });
+  void queryClient.resetQueries();
+  void persister.removeClient();
+}
