@@ -1,55 +1,37 @@
 import { z } from 'zod';
-import {
-  dealKindSchema,
-  propertyKindSchema,
-  resultOrderSchema,
-  sellerKindSchema,
-} from './enums.ts';
+import { FILTER_NAMES, FILTERS, type FilterName } from '../rules/search/filters.ts';
+import { queryProblems } from '../rules/search/query-checks.ts';
+import { dealKindSchema, propertyKindSchema, resultOrderSchema } from './enums.ts';
 import { geoBoundsSchema, geoPointSchema } from './geo.ts';
 
-const amount = z.number().min(0).max(1e13);
-const floor = z.int().min(-10).max(500);
-const days = z.int().min(0).max(36_500);
+const filterShape = Object.fromEntries(
+  FILTER_NAMES.map((name) => [name, FILTERS[name].schema]),
+) as { [Name in FilterName]: (typeof FILTERS)[Name]['schema'] };
 
-export const searchFiltersSchema = z
-  .strictObject({
-    priceMin: amount,
-    priceMax: amount,
-    areaMin: amount,
-    areaMax: amount,
-    landMin: amount,
-    landMax: amount,
-    floorMin: floor,
-    floorMax: floor,
-    rooms: z.array(z.int().min(0).max(4)).max(5),
-    seller: z.array(sellerKindSchema).max(3),
-    notFirstOrLast: z.boolean(),
-    newbuildOnly: z.boolean(),
-    withPhotos: z.boolean(),
-    priceCut: z.boolean(),
-    cheaperElsewhere: z.boolean(),
-    publishedWithin: days,
-    minDaysOnMarket: days,
-    place: z.string().max(500),
-    url: z.string().max(2000),
-    radiusKm: z.number().positive().max(20_000),
-  })
-  .partial();
+export const searchFiltersSchema = z.strictObject(filterShape).partial();
 export type ListingFilters = z.infer<typeof searchFiltersSchema>;
-export type FilterName = keyof ListingFilters;
 
-/** A search as the app holds it and a saved search stores it. No types means all of them. */
-export const catalogueQuerySchema = z.strictObject({
+export const pointLabelSchema = z.string().max(300);
+
+/** A search as the app holds it, which may still wait for its point. No types means all of them. */
+export const draftQuerySchema = z.strictObject({
   dealType: dealKindSchema.default('sale'),
   types: z.array(propertyKindSchema).max(9).default([]),
   filters: searchFiltersSchema.default({}),
   sort: resultOrderSchema.default('newest'),
   bounds: geoBoundsSchema.nullable().default(null),
-  near: geoPointSchema
-    .extend({ label: z.string().max(300).optional() })
-    .nullable()
-    .default(null),
+  near: geoPointSchema.extend({ label: pointLabelSchema.optional() }).nullable().default(null),
 });
-export type CatalogueQuery = z.infer<typeof catalogueQuerySchema>;
+export type CatalogueQuery = z.infer<typeof draftQuerySchema>;
 
-export const DEFAULT_QUERY: CatalogueQuery = catalogueQuerySchema.parse({});
+/** A search that can run, as a saved search stores it. */
+export const catalogueQuerySchema = draftQuerySchema.superRefine((query, context) => {
+  for (const { field, message } of queryProblems(query))
+    context.addIssue({
+      code: 'custom',
+      message,
+      path: field in query ? [field] : ['filters', field],
+    });
+});
+
+export const DEFAULT_QUERY: CatalogueQuery = draftQuerySchema.parse({});

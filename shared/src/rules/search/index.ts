@@ -1,1 +1,11 @@
-export {};
+export * from './attributes.ts';
+export * from './cluster-grid.ts';
+export * from './conditions.ts';
+export * from './filters.ts';
+export * from './order.ts';
+export * from './place-match.ts';
+export * from './plain-clusters.ts';
+export * from './plain-search.ts';
+export * from './query-checks.ts';
+export * from './query-string.ts';
+export * from './summary.ts';

@@ -1,0 +1,58 @@
+import type { ListingSummary } from '../../schemas/listing.ts';
+
+/** What search reads of a listing. A null is an unknown value, which fails every filter on it. */
+export interface SearchableListing extends Pick<
+  ListingSummary,
+  | 'dealType'
+  | 'propertyType'
+  | 'price'
+  | 'areaM2'
+  | 'landM2'
+  | 'rooms'
+  | 'floor'
+  | 'floorsTotal'
+  | 'lat'
+  | 'lng'
+  | 'region'
+  | 'district'
+  | 'metro'
+  | 'sellerType'
+  | 'priceChangePct'
+> {
+  firstSeenAt: number;
+  settlement: string | null;
+  street: string | null;
+  hasPhotos: boolean;
+  hasSaving: boolean;
+}
+
+/** The numbers that filters bound and orders compare. */
+export const MEASURES = {
+  price: ({ price }) => price,
+  area: ({ areaM2 }) => areaM2 || null,
+  land: ({ landM2 }) => landM2 || null,
+  floor: ({ floor }) => floor,
+  firstSeenAt: ({ firstSeenAt }) => firstSeenAt,
+  unitPrice: ({ price, areaM2 }) => (areaM2 ? price / areaM2 : null),
+  priceChange: ({ priceChangePct }) => priceChangePct,
+} satisfies Record<string, (listing: SearchableListing) => number | null>;
+export type Measure = keyof typeof MEASURES;
+
+/** The yes-or-no facts that filters ask for. */
+export const TAGS = {
+  studio: ({ rooms }) => rooms === 0,
+  oneRoom: ({ rooms }) => rooms === 1,
+  twoRooms: ({ rooms }) => rooms === 2,
+  threeRooms: ({ rooms }) => rooms === 3,
+  fourOrMoreRooms: ({ rooms }) => rooms !== null && rooms >= 4,
+  owner: ({ sellerType }) => sellerType === 'owner',
+  agency: ({ sellerType }) => sellerType === 'agency',
+  unknown: ({ sellerType }) => sellerType === 'unknown',
+  middleFloor: ({ floor, floorsTotal }) =>
+    floor !== null && floorsTotal !== null && floor > 1 && floor < floorsTotal,
+  newbuild: ({ propertyType }) => propertyType === 'newbuild',
+  photographed: ({ hasPhotos }) => hasPhotos,
+  discounted: ({ priceChangePct }) => priceChangePct !== null && priceChangePct < 0,
+  dearerElsewhere: ({ hasSaving }) => hasSaving,
+} satisfies Record<string, (listing: SearchableListing) => boolean>;
+export type Tag = keyof typeof TAGS;

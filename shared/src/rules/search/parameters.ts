@@ -1,0 +1,39 @@
+/** How one value is written in a query string. `read` leaves checking to the value's schema. */
+export interface Spelling {
+  read(text: string): unknown;
+  write(value: unknown): string;
+}
+
+const DECIMAL = /^-?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+
+export const AS_TEXT: Spelling = { read: (text) => text, write: String };
+
+export const AS_NUMBER: Spelling = {
+  read: (text) => (DECIMAL.test(text.trim()) ? Number(text) : text),
+  write: String,
+};
+
+export const AS_FLAG: Spelling = {
+  read: (text) => (text === 'true' || text === 'false' ? text === 'true' : text),
+  write: (value) => (value ? 'true' : ''),
+};
+
+/** The members are sorted, so that one query has one spelling. */
+export function asList(member: Spelling): Spelling {
+  return {
+    read: (text) => (text ? [...new Set(text.split(','))].map((part) => member.read(part)) : []),
+    write: (value) => [...(value as unknown[])].sort().join(','),
+  };
+}
+
+/** Comma-separated numbers, such as `lat,lng`. */
+export function asCoordinates(...names: string[]): Spelling {
+  return {
+    read(text) {
+      const parts = text.split(',');
+      if (parts.length !== names.length) return text;
+      return Object.fromEntries(parts.map((part, at) => [names[at]!, AS_NUMBER.read(part)]));
+    },
+    write: (value) => names.map((name) => (value as Record<string, number>)[name]).join(','),
+  };
+}

@@ -1,0 +1,125 @@
+import type { PageRequest } from '../../schemas/api.ts';
+import type { CatalogueQuery } from '../../schemas/search-query.ts';
+import type { ResultCounts, ResultPage } from '../../schemas/search-results.ts';
+import { greatCircleKm, isWithin, pointOf } from '../geo.ts';
+import { MEASURES, TAGS, type SearchableListing } from './attributes.ts';
+import { conditionsOf } from './conditions.ts';
+import type { Condition } from './filters.ts';
+import { cursorAfter, MEASURED_ORDERS, rankOfCursor, type Rank } from './order.ts';
+import { placeKeysMeant, placeNameKey, placeNamesOf } from './place-match.ts';
+import { DEFAULT_PAGE_SIZE } from './query-string.ts';
+import { summariseListing, type StoredListing } from './summary.ts';
+
+export interface PlainListing extends StoredListing {
+  settlement: string | null;
+  street: string | null;
+  /** Its offers' links, live or ended. */
+  links: string[];
+}
+
+type Candidate = PlainListing & SearchableListing;
+type Test = (listing: Candidate) => boolean;
+
+const placeKeysOf = (listing: Candidate) => placeNamesOf(listing).map(placeNameKey);
+
+function testOf(condition: Condition, query: CatalogueQuery, searched: Candidate[]): Test {
+  switch (condition.kind) {
+    case 'range':
+      return (listing) => {
+        const value = MEASURES[condition.measure](listing);
+        return value !== null && value >= condition.min && value <= condition.max;
+      };
+    case 'anyTag':
+      return (listing) => condition.tags.some((tag) => TAGS[tag](listing));
+    case 'place': {
+      const known = new Set(searched.flatMap(placeKeysOf));
+      const vocabulary = { has: (key: string) => known.has(key), candidates: () => known };
+      const meant = placeKeysMeant(condition.text, vocabulary);
+      return (listing) => placeKeysOf(listing).some((key) => meant.has(key));
+    }
+    case 'link':
+      return ({ links }) => links.includes(condition.url);
+    case 'radius':
+      return (listing) => distanceFrom(query, listing) <= condition.km;
+  }
+}
+
+function distanceFrom({ near }: CatalogueQuery, listing: Candidate): number {
+  const point = pointOf(listing);
+  return near && point ? greatCircleKm(near, point) : Infinity;
+}
+
+/** The definition of which listings a query finds. The server's index is tested against it. */
+export function matchPlainly(
+  listings: readonly PlainListing[],
+  query: CatalogueQuery,
+  now: number,
+) {
+  const { dealType, types, bounds } = query;
+  const conditions = conditionsOf(query.filters, now);
+  const byLink = conditions.some(({ kind }) => kind === 'link');
+  const searched = listings
+    .filter(({ state }) => state === 'active' || (byLink && state === 'removed'))
+    .map((listing) => ({
+      ...listing,
+      hasPhotos: listing.photos.length > 0,
+      hasSaving: listing.saving !== null,
+    }));
+  const narrow = (from: Candidate[], condition: Condition) =>
+    from.filter(testOf(condition, query, searched));
+
+  const anywhere = conditions
+    .filter(({ kind }) => kind !== 'radius')
+    .reduce(narrow, searched)
+    .filter((listing) => byLink || listing.dealType === dealType)
+    .filter(({ propertyType }) => types.length === 0 || types.includes(propertyType));
+  const matches = conditions
+    .filter(({ kind }) => kind === 'radius')
+    .reduce(narrow, anywhere)
+    .filter((listing) => {
+      const point = pointOf(listing);
+      return !bounds || (point !== null && isWithin(point, bounds));
+    });
+  return { matches, withoutPosition: anywhere.filter((listing) => !pointOf(listing)).length };
+}
+
+export function countPlainly(
+  listings: readonly PlainListing[],
+  query: CatalogueQuery,
+  now: number,
+): ResultCounts {
+  const { matches, withoutPosition } = matchPlainly(listings, query, now);
+  return { total: matches.length, withoutPosition };
+}
+
+function sortKey(listing: Candidate, query: CatalogueQuery): number {
+  if (query.sort === 'distance') return distanceFrom(query, listing);
+  const { measure, sign } = MEASURED_ORDERS[query.sort];
+  const value = MEASURES[measure](listing);
+  return value === null ? Infinity : value * sign;
+}
+
+function compareRanks(one: Rank, other: Rank): number {
+  if (one.key !== other.key) return one.key < other.key ? -1 : 1;
+  return Number(one.id > other.id) - Number(one.id < other.id);
+}
+
+export function searchPlainly(
+  listings: readonly PlainListing[],
+  query: CatalogueQuery,
+  { cursor, limit = DEFAULT_PAGE_SIZE }: PageRequest,
+  now: number,
+): ResultPage {
+  const after = rankOfCursor(query, cursor);
+  const { matches, withoutPosition } = matchPlainly(listings, query, now);
+  const rest = matches
+    .map((listing) => ({ listing, id: listing.id, key: sortKey(listing, query) }))
+    .filter((rank) => !after || compareRanks(rank, after) > 0)
+    .sort(compareRanks);
+  return {
+    items: rest.slice(0, limit).map(({ listing }) => summariseListing(listing, now, query.near)),
+    total: matches.length,
+    nextCursor: rest.length > limit ? cursorAfter(query, rest[limit - 1]!) : null,
+    withoutPosition,
+  };
+}

@@ -1,0 +1,25 @@
+import type { FieldProblem } from '../../schemas/errors.ts';
+import type { CatalogueQuery, ListingFilters } from '../../schemas/search-query.ts';
+
+const RANGES = ['price', 'area', 'land', 'floor'] as const;
+
+/** One problem for each minimum that is above its maximum, on the minimum's field. */
+export function rangeProblems(filters: ListingFilters): FieldProblem[] {
+  return RANGES.filter(
+    (range) => (filters[`${range}Min`] ?? -Infinity) > (filters[`${range}Max`] ?? Infinity),
+  ).map((range) => ({ field: `${range}Min`, message: `must not be above ${range}Max` }));
+}
+
+/** Why a query whose values are each valid still cannot run. */
+export function queryProblems({
+  filters,
+  sort,
+  near,
+}: Pick<CatalogueQuery, 'filters' | 'sort' | 'near'>): FieldProblem[] {
+  const problems = rangeProblems(filters);
+  if (!near && sort === 'distance')
+    problems.push({ field: 'near', message: 'is needed for sort=distance' });
+  if (!near && filters.radiusKm !== undefined)
+    problems.push({ field: 'near', message: 'is needed for radiusKm' });
+  return problems;
+}

@@ -1,0 +1,150 @@
+import { z } from 'zod';
+import type { PageRequest } from '../../schemas/api.ts';
+import { Refusal, type FieldProblem } from '../../schemas/errors.ts';
+import { geoBoundsSchema, geoPointSchema } from '../../schemas/geo.ts';
+import {
+  DEFAULT_QUERY,
+  draftQuerySchema,
+  pointLabelSchema,
+  type CatalogueQuery,
+} from '../../schemas/search-query.ts';
+import { activeFilterNames } from './conditions.ts';
+import { FILTERS, type Filter } from './filters.ts';
+import { AS_NUMBER, AS_TEXT, asCoordinates, asList } from './parameters.ts';
+import { queryProblems } from './query-checks.ts';
+
+export const DEFAULT_PAGE_SIZE = 20;
+
+export type Parameter = Pick<Filter<unknown>, 'schema' | 'spelling' | 'about'>;
+/** Decoded parameters, as Fastify and expo-router give them. */
+export type QueryParams = Record<string, string | string[] | undefined>;
+
+const { dealType, types, sort } = draftQuerySchema.shape;
+
+export const QUERY_PARAMETERS = {
+  deal: { schema: dealType, spelling: AS_TEXT, about: 'Buy or rent' },
+  types: { schema: types, spelling: asList(AS_TEXT), about: 'All types if absent' },
+  ...FILTERS,
+  bounds: {
+    schema: geoBoundsSchema,
+    spelling: asCoordinates('west', 'south', 'east', 'north'),
+    about: 'west,south,east,north',
+  },
+  near: { schema: geoPointSchema, spelling: asCoordinates('lat', 'lng'), about: 'lat,lng' },
+  nearLabel: { schema: pointLabelSchema, spelling: AS_TEXT, about: 'Names `near`; has no effect' },
+  sort: { schema: sort, spelling: AS_TEXT, about: 'Missing values go last, and ties go by id' },
+} satisfies Record<string, Parameter>;
+
+export const PAGE_PARAMETERS = {
+  ...QUERY_PARAMETERS,
+  limit: {
+    schema: z.int().min(1).max(100).default(DEFAULT_PAGE_SIZE),
+    spelling: AS_NUMBER,
+    about: 'Listings on a page',
+  },
+  cursor: { schema: z.string().max(200), spelling: AS_TEXT, about: 'The last page’s `nextCursor`' },
+} satisfies Record<string, Parameter>;
+
+export const CLUSTER_PARAMETERS = {
+  ...QUERY_PARAMETERS,
+  zoom: {
+    schema: z.number().min(0).max(30),
+    spelling: AS_NUMBER,
+    about: 'Web map zoom: the world is 256 × 2^zoom points wide',
+  },
+} satisfies Record<string, Parameter>;
+
+type Values<Table extends Record<string, Parameter>> = {
+  [Name in keyof Table]?: z.output<Table[Name]['schema']>;
+};
+
+function refuse(problems: FieldProblem[]): void {
+  const [first] = problems;
+  if (first) throw new Refusal('invalid', `${first.field}: ${first.message}`, problems);
+}
+
+function readValues<Table extends Record<string, Parameter>>(table: Table, params: QueryParams) {
+  const values: Record<string, unknown> = {};
+  const problems: FieldProblem[] = [];
+  for (const [field, text] of Object.entries(params)) {
+    if (text === undefined) continue;
+    const parameter = Object.hasOwn(table, field) ? table[field] : undefined;
+    if (!parameter || typeof text !== 'string') {
+      problems.push({
+        field,
+        message: parameter ? 'is given more than once' : 'no such parameter',
+      });
+      continue;
+    }
+    const { data, error } = parameter.schema.safeParse(parameter.spelling.read(text));
+    const issue = error?.issues[0];
+    if (!issue) values[field] = data;
+    else if (issue.code === 'invalid_type' && issue.expected === 'object')
+      problems.push({ field, message: `must be ${parameter.about}` });
+    else problems.push({ field, message: issue.message });
+  }
+  refuse(problems);
+  return values as Values<Table>;
+}
+
+function assemble(values: Values<typeof QUERY_PARAMETERS>): CatalogueQuery {
+  const { deal, types, sort, bounds, near, nearLabel, ...filters } = values;
+  const query = {
+    dealType: deal ?? DEFAULT_QUERY.dealType,
+    types: types ?? [],
+    filters,
+    sort: sort ?? DEFAULT_QUERY.sort,
+    bounds: bounds ?? null,
+    near: near && nearLabel ? { ...near, label: nearLabel } : (near ?? null),
+  };
+  refuse(queryProblems(query));
+  return query;
+}
+
+/** Like the two below, it throws a Refusal that names each bad or unknown parameter. */
+export function parseQueryString(params: QueryParams): CatalogueQuery {
+  return assemble(readValues(QUERY_PARAMETERS, params));
+}
+
+export function parsePageParams(params: QueryParams): { query: CatalogueQuery; page: PageRequest } {
+  const { limit, cursor, ...values } = readValues(PAGE_PARAMETERS, params);
+  return { query: assemble(values), page: { limit, cursor } };
+}
+
+export function parseClusterParams(params: QueryParams): { query: CatalogueQuery; zoom: number } {
+  const { zoom, ...values } = readValues(CLUSTER_PARAMETERS, params);
+  if (zoom === undefined) refuse([{ field: 'zoom', message: 'is required' }]);
+  return { query: assemble(values), zoom: zoom! };
+}
+
+/** A query as parameters, without its defaults and with its point's label: the web app's URL. */
+export function toQueryParams(query: CatalogueQuery): Record<string, string> {
+  const params: Record<string, string> = {};
+  const put = (name: keyof typeof QUERY_PARAMETERS, value: unknown) => {
+    params[name] = QUERY_PARAMETERS[name].spelling.write(value);
+  };
+  if (query.dealType !== DEFAULT_QUERY.dealType) put('deal', query.dealType);
+  if (query.types.length > 0) put('types', query.types);
+  for (const name of activeFilterNames(query.filters)) put(name, query.filters[name]);
+  if (query.bounds) put('bounds', query.bounds);
+  if (query.near) put('near', query.near);
+  if (query.near?.label) put('nearLabel', query.near.label);
+  if (query.sort !== DEFAULT_QUERY.sort) put('sort', query.sort);
+  return params;
+}
+
+/** What follows the `?` of an API call. One search has one spelling, so it also serves as a key. */
+export function toQueryString(
+  query: CatalogueQuery,
+  extra: PageRequest & { zoom?: number } = {},
+): string {
+  return Object.entries({ ...toQueryParams(query), nearLabel: undefined, ...extra })
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${encodeText(String(value))}`)
+    .join('&');
+}
+
+/** Half a surrogate pair, as cutting text can leave, makes `encodeURIComponent` throw. */
+function encodeText(text: string): string {
+  return encodeURIComponent(text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD')).replaceAll('%2C', ',');
+}
