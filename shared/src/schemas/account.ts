@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { MIN_PASSWORD_LENGTH } from '../rules/accounts/limits.ts';
 import { normalisePhone } from '../rules/accounts/phone.ts';
 import { instantSchema } from './history.ts';
+import { typedText } from './typed-text.ts';
 
 export const phoneSchema = z
   .string()
   .transform(normalisePhone)
   .pipe(z.string('Phone must be +7 and 10 digits'));
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -19,7 +20,7 @@ const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Password must have at least ${MIN_PASSWORD_LENGTH} characters`)
   .max(200);
-const displayNameSchema = z.string().trim().max(100);
+const displayNameSchema = typedText(100);
 
 export const userProfileSchema = z.object({
   id: z.string(),
@@ -76,6 +77,6 @@ export type ProfileChange = z.input<typeof profileChangeSchema>;
 
 export const deviceTokenSchema = z.object({
   platform: z.enum(['ios', 'android']),
-  token: z.string().min(1).max(1000),
+  token: z.string().regex(/^[!-~]{1,1000}$/, 'must be 1 to 1000 printable ASCII characters'),
 });
 export type DeviceRegistration = z.infer<typeof deviceTokenSchema>;

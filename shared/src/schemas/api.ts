@@ -1,3 +1,4 @@
+import type { OwnerMove } from '../rules/accounts/listing-state.ts';
 import type {
   AppleSignInInput,
   DeviceRegistration,
@@ -90,7 +91,7 @@ export interface CatalogueApi<Signal, Photo> {
   /** PATCH /listings/:id */
   changeListing(id: string, change: OwnListingChange): Promise<ListingDetail>;
   /** POST /listings/:id/publish, /pause, /resume */
-  moveListing(id: string, move: 'publish' | 'pause' | 'resume'): Promise<ListingDetail>;
+  moveListing(id: string, move: OwnerMove): Promise<ListingDetail>;
   /** DELETE /listings/:id */
   deleteListing(id: string): Promise<void>;
   /** POST /listings/:id/photos. Sending the same picture again adds nothing. */

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { instantSchema } from './history.ts';
 import { listingSummarySchema } from './listing.ts';
+import { typedText } from './typed-text.ts';
 
 export const reportReasonSchema = z.enum(['sold', 'wrongPrice', 'fake', 'agentAsOwner', 'other']);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const reportInputSchema = z.object({
   reason: reportReasonSchema,
-  note: z.string().trim().max(1000).default(''),
+  note: typedText(1000).default(''),
 });
 export type ReportInput = z.input<typeof reportInputSchema>;
 

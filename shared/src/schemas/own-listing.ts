@@ -4,6 +4,7 @@ import { phoneSchema } from './account.ts';
 import { dealKindSchema, propertyKindSchema } from './enums.ts';
 import { latitudeSchema, longitudeSchema } from './geo.ts';
 import { listingFactsSchema } from './listing.ts';
+import { typedText } from './typed-text.ts';
 
 const PRICE = 'Price must be from 1 to 10,000,000,000';
 const AREA = 'Area must be from 1 to 100,000 m²';
@@ -22,20 +23,20 @@ const ownListingFields = z.object({
   floor: z.int(FLOOR).min(-3, FLOOR).max(200, FLOOR).nullish(),
   floorsTotal: z.int(FLOORS).min(1, FLOORS).max(200, FLOORS).nullish(),
   facts: listingFactsSchema.optional(),
-  address: z.string().trim().min(1, 'Enter the address').max(300),
+  address: typedText(300).min(1, 'Enter the address'),
   lat: latitudeSchema.nullish(),
   lng: longitudeSchema.nullish(),
-  description: z
-    .string()
-    .max(MAX_DESCRIPTION_LENGTH, `Description must be at most ${MAX_DESCRIPTION_LENGTH} characters`)
-    .optional(),
+  description: typedText(
+    MAX_DESCRIPTION_LENGTH,
+    `Description must be at most ${MAX_DESCRIPTION_LENGTH} characters`,
+  ).optional(),
   contactPhone: phoneSchema,
   sellerType: z.enum(['owner', 'agency']),
 });
 
 /** A user's listing, as the editor and the server both check it. Unfinished drafts stay on the device. */
 export const ownListingSchema = ownListingFields
-  .extend({ clientId: z.string().min(1).max(100).optional().describe('Makes creation idempotent') })
+  .extend({ clientId: typedText(100).min(1).optional().describe('Makes creation idempotent') })
   .refine(
     ({ floor, floorsTotal }) => floor == null || floorsTotal == null || floor <= floorsTotal,
     {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { instantSchema } from './history.ts';
 import { listingSummarySchema } from './listing.ts';
 import { catalogueQuerySchema } from './search-query.ts';
+import { typedText } from './typed-text.ts';
 
 export const favouriteSchema = z.object({
   listingId: z.string(),
@@ -12,7 +13,7 @@ export const favouriteSchema = z.object({
 export type Favourite = z.infer<typeof favouriteSchema>;
 
 export const searchToSaveSchema = z.object({
-  name: z.string().trim().min(1, 'Name the search').max(100),
+  name: typedText(100).min(1, 'Name the search'),
   query: catalogueQuerySchema,
 });
 export type SearchToSave = z.infer<typeof searchToSaveSchema>;

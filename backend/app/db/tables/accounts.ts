@@ -1,1 +1,74 @@
-export interface AccountTables {}
+import type { DeviceRegistration, ListingReport, ReportReason, SellerKind } from '@kvartal/shared';
+
+export interface UserRow {
+  id: string;
+  /** Never verified for a password account. Null when Apple gave none that is free. */
+  email: string | null;
+  passwordHash: string | null;
+  appleSubject: string | null;
+  displayName: string;
+  phone: string | null;
+  isModerator: 0 | 1;
+  notifySavedSearches: 0 | 1;
+  createdAt: number;
+  resetCodeHash: string | null;
+  resetExpiresAt: number | null;
+}
+
+export interface SessionRow {
+  tokenHash: string;
+  userId: string;
+  expiresAt: number;
+}
+
+export interface FavouriteRow {
+  userId: string;
+  listingId: number;
+  priceAtSave: number;
+  savedAt: number;
+}
+
+export interface SavedSearchRow {
+  id: string;
+  userId: string;
+  name: string;
+  /** JSON CatalogueQuery. */
+  query: string;
+  lastRunAt: number;
+  createdAt: number;
+}
+
+export interface ReportRow {
+  id: string;
+  listingId: number;
+  /** Null once its author's account is deleted. */
+  userId: string | null;
+  reason: ReportReason;
+  note: string;
+  state: ListingReport['state'];
+  createdAt: number;
+}
+
+/** What a user's listing has beyond an aggregated one. */
+export interface OwnListingRow {
+  listingId: number;
+  userId: string;
+  clientId: string | null;
+  /** As the publisher gave it, before the five-listing rule. */
+  declaredSellerType: SellerKind;
+}
+
+export interface AccountTables {
+  users: UserRow;
+  sessions: SessionRow;
+  /** A device's notification token lasts as long as its session. */
+  devices: DeviceRegistration & { sessionHash: string };
+  /** Wrong passwords in a row for an email, whether or not it has an account. */
+  signInFailures: { emailHash: string; count: number; lastAt: number };
+  favourites: FavouriteRow;
+  savedSearches: SavedSearchRow;
+  reports: ReportRow;
+  ownListings: OwnListingRow;
+  /** Listings that may have photo files to delete. The row outlives a crash; the intent would not. */
+  photoSweeps: { listingId: number };
+}

@@ -1,0 +1,25 @@
+import type { Db } from '../../db/store.ts';
+import type { OwnListingRow } from '../../db/tables/accounts.ts';
+import type { ListingRow } from '../../db/tables/catalogue.ts';
+
+export type OwnedListing = ListingRow & Pick<OwnListingRow, 'clientId' | 'declaredSellerType'>;
+
+/** The last created first. */
+export function listOwnedListings(db: Db, userId: string): Promise<OwnedListing[]> {
+  return db
+    .selectFrom('ownListings')
+    .innerJoin('listings', 'listings.id', 'ownListings.listingId')
+    .selectAll('listings')
+    .select(['clientId', 'declaredSellerType'])
+    .where('userId', '=', userId)
+    .orderBy('listings.id', 'desc')
+    .execute();
+}
+
+export async function saveOwnership(db: Db, row: OwnListingRow): Promise<void> {
+  await db
+    .insertInto('ownListings')
+    .values(row)
+    .onConflict((conflict) => conflict.column('listingId').doUpdateSet(row))
+    .execute();
+}

@@ -1,0 +1,33 @@
+import {
+  appleSignInSchema,
+  passwordResetSchema,
+  signedInSchema,
+  signInSchema,
+  signUpSchema,
+} from '@kvartal/shared';
+import { createAppleSignIn } from '../../services/users/apple.ts';
+import { resetPassword, signIn, signUp } from '../../services/users/passwords.ts';
+import { RATE_TIERS, type Router } from '../router.ts';
+
+const config = RATE_TIERS.credentials;
+const response = { 200: signedInSchema };
+
+export const authRouter: Router = async (app, { context }) => {
+  const { store } = context;
+  const signInWithApple = createAppleSignIn(context);
+
+  app.post(
+    '/auth/signup',
+    { config, schema: { body: signUpSchema, response: { 201: signedInSchema } } },
+    async ({ body }, reply) => reply.code(201).send(await signUp(store, body)),
+  );
+  app.post('/auth/signin', { config, schema: { body: signInSchema, response } }, ({ body }) =>
+    signIn(store, body),
+  );
+  app.post('/auth/apple', { config, schema: { body: appleSignInSchema, response } }, ({ body }) =>
+    signInWithApple(body),
+  );
+  app.post('/auth/reset', { config, schema: { body: passwordResetSchema, response } }, ({ body }) =>
+    resetPassword(store, body),
+  );
+};

@@ -1,0 +1,38 @@
+import { savedSearchSchema, searchToSaveSchema } from '@kvartal/shared';
+import {
+  deleteSearch,
+  openSearch,
+  saveSearch,
+  searchesOf,
+} from '../../services/users/saved-searches.ts';
+import { RATE_TIERS, type Router } from '../router.ts';
+import { admitOnly, callerOf } from './access.ts';
+import { idParams, listOf, NO_CONTENT } from './shapes.ts';
+
+const config = RATE_TIERS.writing;
+
+export const savedSearchesRouter: Router = async (app, { context }) => {
+  const { store } = context;
+  admitOnly('users', app, store);
+
+  app.get('/me/searches', { schema: { response: listOf(savedSearchSchema) } }, async (request) => ({
+    items: await searchesOf(context, callerOf(request)),
+  }));
+  app.post(
+    '/me/searches',
+    { config, schema: { body: searchToSaveSchema, response: { 201: savedSearchSchema } } },
+    async (request, reply) =>
+      reply.code(201).send(await saveSearch(store, callerOf(request), request.body)),
+  );
+  app.post(
+    '/me/searches/:id/open',
+    { config, schema: { params: idParams, response: { 200: savedSearchSchema } } },
+    (request) => openSearch(store, callerOf(request), request.params.id),
+  );
+  app.delete(
+    '/me/searches/:id',
+    { config, schema: { params: idParams, response: NO_CONTENT } },
+    async (request, reply) =>
+      reply.code(204).send(await deleteSearch(store, callerOf(request), request.params.id)),
+  );
+};

@@ -1,0 +1,64 @@
+import {
+  emailSchema,
+  Refusal,
+  refusal,
+  type AppleSignInInput,
+  type SignedIn,
+} from '@kvartal/shared';
+import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+import { findUser } from '../../repositories/users/users.ts';
+import type { Context } from '../context.ts';
+import { startSession } from './sessions.ts';
+import { createUser } from './user-rows.ts';
+
+const ISSUER = 'https://appleid.apple.com';
+
+/** Tells keys that cannot be fetched, which is no fault of the token's, from a key that is unknown. */
+function appleKeys({ config, log }: Context): JWTVerifyGetKey {
+  const keys = createRemoteJWKSet(new URL(config.apple.keysUrl));
+  return (header, token) =>
+    keys(header, token).catch((error: Error) => {
+      const isUnknownKey =
+        error instanceof errors.JWKSNoMatchingKey ||
+        error instanceof errors.JWKSMultipleMatchingKeys;
+      if (isUnknownKey) throw error;
+      log.warn({ cause: error.message }, 'could not fetch the keys of Sign in with Apple');
+      throw new Refusal('unavailable', 'Apple cannot be reached. Try again shortly.');
+    });
+}
+
+async function verifyIdentity(token: string, keys: JWTVerifyGetKey, audience: string[]) {
+  const { payload } = await jwtVerify(token, keys, {
+    issuer: ISSUER,
+    audience,
+    algorithms: ['RS256'],
+    requiredClaims: ['exp'],
+  }).catch((error: unknown) => {
+    throw error instanceof errors.JOSEError ? refusal('wrongAppleToken') : error;
+  });
+  if (!payload.sub) throw refusal('wrongAppleToken');
+  // Apple sends this claim as a boolean or as a string.
+  const isVerified = String(payload.email_verified) === 'true';
+  return { subject: payload.sub, email: isVerified && emailSchema.safeParse(payload.email).data };
+}
+
+/** Made once per server, since it keeps Apple's keys between calls. */
+export function createAppleSignIn(context: Context) {
+  const keys = appleKeys(context);
+  const { audiences } = context.config.apple;
+
+  return async ({ identityToken, displayName = '' }: AppleSignInInput): Promise<SignedIn> => {
+    if (audiences.length === 0) {
+      throw new Refusal('forbidden', 'Sign in with Apple is not set up on this server');
+    }
+    const { subject, email } = await verifyIdentity(identityToken, keys, audiences);
+    return context.store.write(async ({ db }) => {
+      const known = await findUser(db, 'appleSubject', subject);
+      if (known) return startSession(db, known);
+      // Anyone can sign up under another's email, so a match never joins the two accounts.
+      const freeEmail = email && !(await findUser(db, 'email', email)) ? email : null;
+      const user = await createUser(db, { appleSubject: subject, email: freeEmail, displayName });
+      return startSession(db, user);
+    });
+  };
+}

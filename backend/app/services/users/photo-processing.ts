@@ -1,0 +1,41 @@
+import { Refusal, refusal, refuseInvalid } from '@kvartal/shared';
+import sharp from 'sharp';
+
+/** Above a 50-megapixel phone camera. A few kilobytes of PNG can claim far more. */
+const MAX_MEGAPIXELS = 52;
+const LONGEST_SIDE = 1600;
+const SIGNATURES = [Buffer.from('ffd8ff', 'hex'), Buffer.from('89504e470d0a1a0a', 'hex')];
+
+// Each picture is read once, so a cache would only hold memory.
+sharp.cache(false);
+
+let lastConversion: Promise<unknown> = Promise.resolve();
+
+async function convert(upload: Buffer): Promise<Buffer> {
+  const picture = sharp(upload, { limitInputPixels: false, failOn: 'error' });
+  const { width, height } = await picture.metadata();
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    const message = `A photo can have at most ${MAX_MEGAPIXELS} megapixels`;
+    throw refuseInvalid([{ path: ['photo'], message }]);
+  }
+  return picture
+    .autoOrient()
+    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer();
+}
+
+/** Gives an upright JPEG of screen size. sharp copies no metadata, so the camera's position is gone. */
+export async function preparePhoto(upload: Buffer): Promise<Buffer> {
+  // Checked first, so that none of sharp's other decoders ever sees an upload.
+  if (!SIGNATURES.some((signature) => signature.equals(upload.subarray(0, signature.length)))) {
+    throw refusal('notAPhoto');
+  }
+  // One at a time: a large picture takes hundreds of megabytes to decode.
+  const conversion = lastConversion.then(() => convert(upload));
+  lastConversion = conversion.catch(() => undefined);
+  return conversion.catch((error: unknown) => {
+    throw error instanceof Refusal ? error : refusal('notAPhoto');
+  });
+}

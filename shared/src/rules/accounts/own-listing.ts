@@ -1,0 +1,83 @@
+import type { z } from 'zod';
+import { parseOrRefuse } from '../../schemas/errors.ts';
+import type { ListingFacts } from '../../schemas/listing.ts';
+import { ownListingSchema, type OwnListingChange } from '../../schemas/own-listing.ts';
+import { COVERED_BOUNDS, isWithin, pointOf } from '../geo.ts';
+import { hasTrait, PROPERTY_KIND_RULES, RENTAL_FACTS } from '../property-types.ts';
+import { refusal } from './refusals.ts';
+
+type CheckedInput = z.output<typeof ownListingSchema>;
+
+/** All that a publisher has stated about a listing, with null for what they have not. */
+export type ListingStatement = ReturnType<typeof statementOf>;
+
+function factsThatFit({ facts = {}, propertyType, dealType }: CheckedInput): ListingFacts {
+  const fitting: string[] = [
+    ...PROPERTY_KIND_RULES[propertyType].facts,
+    ...(dealType === 'rent' ? RENTAL_FACTS : []),
+  ];
+  return Object.fromEntries(Object.entries(facts).filter(([name]) => fitting.includes(name)));
+}
+
+function checkedPoint({ lat = null, lng = null }: CheckedInput) {
+  const point = pointOf({ lat, lng });
+  if ((lat === null) !== (lng === null)) throw refusal('halfPoint');
+  if (point && !isWithin(point, COVERED_BOUNDS)) throw refusal('pointOutside');
+  return { lat, lng };
+}
+
+/** Drops whatever does not fit the listing's type, such as a plot's rooms. */
+export function statementOf(input: CheckedInput) {
+  const { dealType, propertyType, price, areaM2, address, contactPhone, sellerType } = input;
+  const hasFloor = hasTrait(propertyType, 'floor');
+  const hasLand = hasTrait(propertyType, 'land');
+  const keep = (fits: boolean, value: number | null = null) => (fits ? value : null);
+  return {
+    dealType,
+    propertyType,
+    price,
+    areaM2,
+    landM2: keep(hasLand, input.landM2),
+    rooms: keep(hasTrait(propertyType, 'rooms'), input.rooms),
+    floor: keep(hasFloor, input.floor),
+    // A house has storeys, though it is on no floor.
+    floorsTotal: keep(hasFloor || hasLand, input.floorsTotal),
+    facts: factsThatFit(input),
+    address,
+    ...checkedPoint(input),
+    description: input.description ?? '',
+    contactPhone,
+    sellerType,
+  };
+}
+
+/** The result of an edit is checked whole, so a new floor still meets the old total. */
+export function reviseStatement(
+  current: Partial<Record<keyof ListingStatement, unknown>>,
+  change: OwnListingChange,
+  wasPublished: boolean,
+): ListingStatement {
+  const sent = Object.fromEntries(
+    Object.entries(change).filter(([, value]) => value !== undefined),
+  );
+  const changes = (name: keyof ListingStatement) => name in sent && sent[name] !== current[name];
+  // A rent in a sale's price history would pass for a price cut.
+  if (wasPublished && changes('dealType')) throw refusal('dealFixed');
+  const dropsPoint = changes('address') || 'lat' in sent || 'lng' in sent;
+  const dropsFloor = change.propertyType && !hasTrait(change.propertyType, 'floor');
+  return statementOf(
+    parseOrRefuse(ownListingSchema, {
+      ...current,
+      ...(dropsPoint && { lat: null, lng: null }),
+      ...(dropsFloor && { floor: null }),
+      ...sent,
+    }),
+  );
+}
+
+/** An edit can drop and reorder photos. Only an upload adds one. */
+export function revisePhotos(uploaded: string[], kept: string[] = uploaded): string[] {
+  const known = new Set(kept.filter((photo) => uploaded.includes(photo)));
+  if (known.size < kept.length) throw refusal('foreignPhoto');
+  return kept;
+}

@@ -1,0 +1,49 @@
+import type { ListingDetail, ListingSummary } from '../../schemas/listing.ts';
+import { refusal } from './refusals.ts';
+
+/** Null is a guest. */
+export type Viewer = { id: string; isModerator: boolean } | null;
+
+type Guarded = Pick<ListingSummary, 'state' | 'ownerUserId'>;
+
+/** Ten digits with a phone's punctuation between them, or eleven with its leading 7 or 8. */
+const PHONE_IN_TEXT = /(?:\+?[78][\s(.\-‐‑–—]{0,3}|\()?\d(?:[\s().\-‐‑–—]{0,3}\d){9}/g;
+
+const owns = (viewer: Viewer, { ownerUserId }: Guarded) => viewer?.id === ownerUserId;
+
+export function canOpen(viewer: Viewer, listing: Guarded): boolean {
+  if (listing.state === 'draft') return owns(viewer, listing);
+  if (listing.state === 'hidden') return owns(viewer, listing) || viewer?.isModerator === true;
+  return true;
+}
+
+/** A listing that the viewer may not open is refused as if it did not exist. */
+export function ensureOpenable<Listing extends Guarded>(
+  viewer: Viewer,
+  listing: Listing | null | undefined,
+): Listing {
+  if (!listing || !canOpen(viewer, listing)) throw refusal('noListing');
+  return listing;
+}
+
+export function ensureOwned<Listing extends Guarded>(
+  viewer: Viewer,
+  listing: Listing | null | undefined,
+): Listing {
+  const opened = ensureOpenable(viewer, listing);
+  if (!owns(viewer, opened)) throw refusal('notYours');
+  return opened;
+}
+
+/** A seller who has stopped advertising gets no calls, not even to a number in the description. */
+export function detailShownTo(viewer: Viewer, listing: ListingDetail | null): ListingDetail {
+  const detail = ensureOpenable(viewer, listing);
+  const offTheMarket = detail.state === 'removed' || detail.state === 'paused';
+  if (!offTheMarket || owns(viewer, detail)) return detail;
+  return {
+    ...detail,
+    contactPhone: null,
+    description: detail.description.replace(PHONE_IN_TEXT, '…'),
+    sources: detail.sources.map((source) => ({ ...source, phone: null })),
+  };
+}

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+/** Text that a user types and the database keeps. PostgreSQL cannot store a NUL. */
+export function typedText(maxLength: number, tooLong?: string) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, tooLong)
+    .refine((text) => !text.includes('\0'), 'must not contain a NUL character');
+}
