@@ -1,0 +1,53 @@
+import type { GeocodeMatch } from '@kvartal/shared';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants';
+import { api } from '@/services/api';
+import { Field, type TextFieldProps } from '../ui';
+import { Suggestions } from './Suggestions';
+import { useSuggestions } from './useSuggestions';
+
+interface Props extends TextFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  onPick: (match: GeocodeMatch) => void;
+}
+
+const geocode = (text: string, signal: AbortSignal) => api.geocode(text, signal);
+
+/** An address with the geocoder's suggestions below it. Enter takes the first of them. */
+export function AddressField({ onPick, onChangeText, ...field }: Props) {
+  const [typing, setTyping] = useState(false);
+  const suggested = useSuggestions('geocode', typing ? field.value : '', geocode);
+
+  const pick = (match: GeocodeMatch | undefined) => {
+    if (!match) return;
+    setTyping(false);
+    onPick(match);
+  };
+  return (
+    <View style={styles.stack}>
+      <Field
+        icon={MapPin}
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="search"
+        maxLength={200}
+        {...field}
+        onChangeText={(text) => {
+          setTyping(true);
+          onChangeText(text);
+        }}
+        onSubmitEditing={() => void suggested.best().then(pick)}
+      />
+      <Suggestions
+        suggested={suggested}
+        describe={({ label, precision }) => ({ name: label, kind: precision })}
+        onPick={pick}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.xs } });

@@ -1,0 +1,3 @@
+export { AddressField } from './AddressField';
+export { Suggestions } from './Suggestions';
+export { useSuggestions } from './useSuggestions';

@@ -1,0 +1,150 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Easing, KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Modalize } from 'react-native-modalize';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { corner, size, space, themedStyles } from '@/constants';
+import { IconButton } from './IconButton';
+import { InsideSheet } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  open: boolean;
+  /** The user closed it, by the button, a drag, the backdrop or Back. Set `open` to false. */
+  onClose: () => void;
+  /** It has left the screen. Navigate here, not before. */
+  onClosed?: () => void;
+  title: string;
+  /** Stays in view below the scrolling content, above the keyboard. */
+  footer?: ReactNode;
+  /** Takes the whole height, so that it keeps still while its content changes. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const SLIDE = { timing: { duration: 220, easing: Easing.out(Easing.cubic) } };
+
+/** A modal bottom sheet. Its children are mounted afresh each time that it opens. */
+export function Sheet(props: Props) {
+  const { open, title, onClose, onClosed } = props;
+  const styles = useStyles();
+  const [onScreen, setOnScreen] = useState(open);
+  if (open && !onScreen) setOnScreen(true);
+  if (!onScreen) return null;
+
+  const leave = () => {
+    setOnScreen(false);
+    onClosed?.();
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* On Android a Modal is a window of its own, which the app's gesture root does not reach. */}
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <InsideSheet value>
+            <View style={styles.fill}>
+              <Panel {...props} onClosed={leave} />
+            </View>
+          </InsideSheet>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Panel({ open, onClose, onClosed, title, footer, tall, children }: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const modalize = useRef<Modalize>(null);
+  const closing = useRef(false);
+
+  useEffect(() => {
+    if (open) modalize.current?.open();
+    else if (!closing.current) modalize.current?.close();
+  }, [open]);
+
+  const foot = { paddingBottom: Math.max(insets.bottom, space.md) };
+  return (
+    <Modalize
+      ref={modalize}
+      adjustToContentHeight={!tall}
+      disableScrollIfPossible={false}
+      // The Android workaround, with Tappable: a tap handler over the sheet steals its presses.
+      tapGestureEnabled={false}
+      avoidKeyboardLikeIOS={false}
+      useNativeDriver={Platform.OS !== 'web'}
+      handlePosition="inside"
+      modalTopOffset={insets.top}
+      openAnimationConfig={SLIDE}
+      closeAnimationConfig={SLIDE}
+      onClose={() => {
+        closing.current = true;
+        if (open) onClose();
+      }}
+      onClosed={() => {
+        closing.current = false;
+        onClosed?.();
+      }}
+      modalStyle={[styles.panel, tall && styles.tall]}
+      handleStyle={styles.handle}
+      overlayStyle={styles.scrim}
+      scrollViewProps={{
+        keyboardShouldPersistTaps: 'handled',
+        contentContainerStyle: [styles.content, !footer && foot],
+      }}
+      HeaderComponent={
+        <View style={styles.header}>
+          <Text role="heading" variant="title" style={styles.fill}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('close')} onPress={onClose} />
+        </View>
+      }
+      FooterComponent={footer ? <View style={[styles.footer, foot]}>{footer}</View> : undefined}
+    >
+      {children}
+    </Modalize>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column,
+    borderTopLeftRadius: corner.lg,
+    borderTopRightRadius: corner.lg,
+    borderTopWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  tall: { flexGrow: 1 },
+  handle: { width: 36, height: 4, backgroundColor: colors.inputBorder },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+  },
+  content: { gap: space.md, padding: space.md, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

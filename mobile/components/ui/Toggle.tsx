@@ -1,0 +1,48 @@
+import { StyleSheet, Switch, View } from 'react-native';
+import { size, space, useAppTheme } from '@/constants';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** A switch whose whole row can be pressed. */
+export function Toggle({ label, hint, value, onChange, disabled }: Props) {
+  const { colors } = useAppTheme();
+  // react-native-web colours the thumb of a switch that is on through a prop of its own.
+  const thumb = { thumbColor: colors.onPlate, activeThumbColor: colors.onPlate };
+  return (
+    <View style={styles.row}>
+      <Tappable
+        aria-hidden
+        tabIndex={-1}
+        role="none"
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.text}
+      >
+        <Text color="heading">{label}</Text>
+        {hint ? <Text variant="caption">{hint}</Text> : null}
+      </Tappable>
+      <Switch
+        {...thumb}
+        aria-label={label}
+        accessibilityHint={hint}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ false: colors.inputBorder, true: colors.accent }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  text: { flex: 1, minHeight: size.touch, justifyContent: 'center', paddingVertical: space.xs },
+});

@@ -1,0 +1,10 @@
+import account from './account';
+import common from './common';
+import favourites from './favourites';
+import listing from './listing';
+import map from './map';
+import moderation from './moderation';
+import myListings from './myListings';
+import search from './search';
+
+export default { account, common, favourites, listing, map, moderation, myListings, search };

@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The API's address is inlined into the bundle, so a new address must miss the cache.
+config.cacheVersion = `api:${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+
+module.exports = config;
