@@ -1,0 +1,43 @@
+import { moneyText, type ListingSummary } from '@kvartal/shared';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Tag from 'lucide-react-native/icons/tag';
+import { View } from 'react-native';
+import { useListingWords } from '../useListingWords';
+import { moveText } from './card-texts';
+import { IconLine } from './IconLine';
+
+/** What the history and the other sites reveal: the last move, a saving, the owner's own offer. */
+export function Findings({ listing }: { listing: ListingSummary }) {
+  const words = useListingWords();
+  const { t, language } = words;
+  const { lastMove, priceDropped, saving, ownerAlsoAdvertises } = listing;
+  const move = lastMove && moveText(lastMove, words);
+  return (
+    <>
+      {move !== null && (
+        <View role="img" aria-label={t(priceDropped ? 'priceDown' : 'priceUp', { move })}>
+          <IconLine
+            icon={priceDropped ? ArrowDown : ArrowUp}
+            color={priceDropped ? 'good' : 'bad'}
+            weight="semibold"
+            testID={priceDropped ? 'price-drop' : 'price-rise'}
+          >
+            {move}
+          </IconLine>
+        </View>
+      )}
+      {saving && (
+        <IconLine icon={Tag} color="good">
+          {t('saving', { amount: moneyText(saving.amount, language), site: saving.dearestSite })}
+        </IconLine>
+      )}
+      {ownerAlsoAdvertises && (
+        <IconLine icon={KeyRound} color="link">
+          {t('ownerAlsoAdvertises')}
+        </IconLine>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { typeScale } from '@/constants';
+
+interface Props extends ComponentProps<typeof Text> {
+  icon: LucideIcon;
+}
+
+/** Small text, with an icon of its colour beside the first line. */
+export function IconLine({ icon, color = 'secondary', ...text }: Props) {
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon icon={icon} color={color} size={15} />
+      </View>
+      <Text variant="small" color={color} {...text} style={styles.text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: 6, flexShrink: 1 },
+  icon: { height: typeScale.small.lineHeight, justifyContent: 'center' },
+  text: { flexShrink: 1 },
+});

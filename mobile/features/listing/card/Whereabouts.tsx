@@ -1,0 +1,44 @@
+import { distanceText, type ListingSummary } from '@kvartal/shared';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import { StyleSheet, View } from 'react-native';
+import { useListingWords } from '../useListingWords';
+import { addressText } from './card-texts';
+import { IconLine } from './IconLine';
+
+interface Props {
+  listing: ListingSummary;
+  /** The whole address and every station, where a card has two lines and the nearest. */
+  inFull?: boolean;
+}
+
+export function Whereabouts({ listing, inFull }: Props) {
+  const words = useListingWords();
+  const { metro, distanceKm } = listing;
+  return (
+    <>
+      <IconLine icon={MapPin} numberOfLines={inFull ? undefined : 2} selectable={inFull}>
+        {addressText(listing, words)}
+      </IconLine>
+      {(metro.length > 0 || distanceKm !== null) && (
+        <View style={styles.row}>
+          {metro.length > 0 && (
+            <IconLine icon={TrainFront} numberOfLines={inFull ? undefined : 1}>
+              {inFull ? metro.join(', ') : metro[0]}
+            </IconLine>
+          )}
+          {distanceKm !== null && (
+            <IconLine icon={Navigation} color="link" weight="semibold" testID="card-distance">
+              {distanceText(distanceKm, words.language)}
+            </IconLine>
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+});

@@ -1,0 +1,35 @@
+import {
+  dayText,
+  moneyText,
+  percentText,
+  unitPriceTexts,
+  type ListingSummary,
+  type PriceMove,
+} from '@kvartal/shared';
+import { dotted, type ListingWords } from '../useListingWords';
+
+/** "500,000 ₽ (5.6%) · 3 Feb". The arrow beside it gives the direction. */
+export function moveText({ amount, pct, at }: PriceMove, { language }: ListingWords): string {
+  const size = `${moneyText(Math.abs(amount), language)} (${percentText(pct, language)})`;
+  return dotted([size, dayText(at, language)]);
+}
+
+export function marketTimeText(days: number, { t }: ListingWords): string {
+  return days === 0 ? t('underADay') : t('daysOnMarket', { count: days });
+}
+
+/** Unit prices, then a rental's deposit and fee where they are known. */
+export function termsText(listing: ListingSummary, { t, language }: ListingWords): string {
+  const { deposit, feePct } = listing.dealType === 'rent' ? listing.facts : {};
+  return dotted([
+    ...unitPriceTexts(listing, language),
+    deposit
+      ? t('deposit', { amount: moneyText(deposit, language) })
+      : deposit === 0 && t('noDeposit'),
+    feePct ? t('fee', { percent: percentText(feePct, language) }) : feePct === 0 && t('noFee'),
+  ]);
+}
+
+export function addressText(listing: ListingSummary, { t }: ListingWords): string {
+  return listing.address ?? listing.district ?? listing.region ?? t('noAddress');
+}

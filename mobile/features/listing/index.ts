@@ -1,0 +1,2 @@
+export { ListingCard, ListingCardSkeleton } from './card/ListingCard';
+export { listingDetailOptions, openListing } from './queries';
