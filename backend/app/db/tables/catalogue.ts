@@ -1,5 +1,6 @@
 import type {
   DealKind,
+  HistoryEntry,
   ListingOrigin,
   ListingState,
   PropertyKind,
@@ -49,6 +50,82 @@ export interface ListingRow {
   ownerAlsoAdvertises: 0 | 1;
 }
 
+/** What runs and merging look at. The bulky rest is in `offerContents`, so this scans quickly. */
+export interface OfferRow {
+  id: number;
+  listingId: number;
+  /** The price line that it draws: its own id, or that of the first offer of which it is a repost. */
+  line: number;
+  source: string;
+  externalId: string;
+  active: 0 | 1;
+  price: number;
+  sellerType: SellerKind;
+  phone: string | null;
+  /** JSON: the rest of what merging compares. */
+  traits: string;
+  firstSeenAt: number;
+  updatedAt: number;
+  /** Null while its source still shows it: then it was last seen in the source's last run. */
+  lastSeenAt: number | null;
+  unreadableSince: number | null;
+  /** An operator split it from other offers, so its reposts follow it and no others. */
+  pinned: 0 | 1;
+  /** Of the raw record; a record with a known fingerprint is not read again. */
+  fingerprint: number | null;
+  addressBlock: number | null;
+  pointBlock: number | null;
+  /** Its source and point, when it has no house number: see `crowdedPoints`. */
+  loosePoint: number | null;
+  linkKey: number | null;
+}
+
+export interface OfferContentRow {
+  id: number;
+  /** JSON: the offer as it was read. */
+  offer: string;
+  /** JSON: where the gazetteer put it. */
+  place: string;
+}
+
+/** `position` counts a listing's entries in the order of writing. */
+export type EventRow = Required<HistoryEntry> & { listingId: number; position: number };
+
+export interface SourceRow {
+  name: string;
+  /** The time of the latest run that began to write; no run may be dated before it. */
+  writtenAt: number;
+  /** The time of the latest run that finished, held or not. */
+  readAt: number | null;
+  /** Live offers after the latest applied run; null before the first. */
+  liveOffers: number | null;
+}
+
+export interface RunRow {
+  id: number;
+  source: string;
+  status: 'applied' | 'held' | 'failed';
+  /** The time that the stock is dated. */
+  at: number;
+  /** By the clock. */
+  finishedAt: number;
+  /** JSON RunCounts. */
+  counts: string;
+  /** Why it failed or was held. */
+  error: string | null;
+}
+
 export interface CatalogueTables {
   listings: ListingRow;
+  /** Of users' own listings. An aggregated one shows its fullest offer's. */
+  descriptions: { listingId: number; text: string };
+  offers: OfferRow;
+  offerContents: OfferContentRow;
+  events: EventRow;
+  /** Points that a source gives to several homes, such as a village's centre. */
+  crowdedPoints: { key: number };
+  /** Phones that are on enough active listings to be an agency's. */
+  agencyPhones: { phone: string };
+  sources: SourceRow;
+  runs: RunRow;
 }

@@ -1,1 +1,4 @@
-export {};
+export * from './describe.ts';
+export * from './entries.ts';
+export * from './standing.ts';
+export * from './sellers.ts';

@@ -1,0 +1,59 @@
+import type { PriceStanding } from '@kvartal/shared';
+import { insertRows, numberList } from '../db/bulk.ts';
+import type { Db, Transaction } from '../db/store.ts';
+import type { ListingRow } from '../db/tables/catalogue.ts';
+import { deleteEvents } from './events.ts';
+
+const MAX_ID = 2 ** 31 - 1;
+
+/** An id as a link or a command gives it; null if no row could have it. */
+export function parseRowId(text: string): number | null {
+  return /^[1-9]\d*$/.test(text) && Number(text) <= MAX_ID ? Number(text) : null;
+}
+
+export async function findListing(db: Db, id: number): Promise<ListingRow | null> {
+  return (
+    (await db.selectFrom('listings').selectAll().where('id', '=', id).executeTakeFirst()) ?? null
+  );
+}
+
+/** Inserts the rows, or overwrites those that exist. */
+export async function saveListings(transaction: Transaction, rows: ListingRow[]): Promise<void> {
+  await insertRows(transaction.db, 'listings', rows, 'id');
+  transaction.touch(rows.map(({ id }) => id));
+}
+
+export async function updateListing(
+  transaction: Transaction,
+  id: number,
+  change: Partial<Omit<ListingRow, 'id'>>,
+): Promise<void> {
+  await transaction.db.updateTable('listings').set(change).where('id', '=', id).execute();
+  transaction.touch([id]);
+}
+
+/** Deletes users' own listings, with their descriptions and history. */
+export async function deleteListings(transaction: Transaction, ids: number[]): Promise<void> {
+  const { db } = transaction;
+  await deleteEvents(db, ids);
+  await db.deleteFrom('descriptions').where('listingId', 'in', numberList(db, ids)).execute();
+  await db.deleteFrom('listings').where('id', 'in', numberList(db, ids)).execute();
+  transaction.touch(ids);
+}
+
+export function standingColumns({ price, endedAt, lastMove, priceChangePct }: PriceStanding) {
+  return { price, endedAt, priceChangePct, lastMove: lastMove && JSON.stringify(lastMove) };
+}
+
+export function saveDescription(db: Db, listingId: number, text: string): Promise<void> {
+  return insertRows(db, 'descriptions', [{ listingId, text }], 'listingId');
+}
+
+export async function findDescription(db: Db, listingId: number): Promise<string> {
+  const row = await db
+    .selectFrom('descriptions')
+    .select('text')
+    .where('listingId', '=', listingId)
+    .executeTakeFirst();
+  return row?.text ?? '';
+}
