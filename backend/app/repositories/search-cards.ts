@@ -1,5 +1,8 @@
-import type { ListingFacts, StoredListing } from '@kvartal/shared';
+import type { ListingFacts, PlainListing, StoredListing } from '@kvartal/shared';
+import { numberList } from '../db/bulk.ts';
+import type { Db } from '../db/store.ts';
 import type { ListingRow } from '../db/tables/catalogue.ts';
+import { selectLatestVersion } from './changes.ts';
 
 const CARD_COLUMNS = [
   'id',
@@ -49,4 +52,21 @@ export function toStoredListing(row: CardRow): StoredListing {
     saving: parseOrNull(row.saving),
     ownerAlsoAdvertises: row.ownerAlsoAdvertises === 1,
   };
+}
+
+export async function findCards(db: Db, ids: readonly number[]) {
+  return db
+    .selectFrom('listings')
+    .select(CARD_COLUMNS)
+    .select(['settlement', 'street'])
+    .select(selectLatestVersion(db).as('version'))
+    .where('id', 'in', numberList(db, ids))
+    .execute();
+}
+
+export function toPlainListing(
+  row: CardRow & Pick<ListingRow, 'settlement' | 'street'>,
+  links: string[] = [],
+): PlainListing {
+  return { ...toStoredListing(row), settlement: row.settlement, street: row.street, links };
 }

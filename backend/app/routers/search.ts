@@ -1,3 +1,70 @@
+import {
+  CLUSTER_PARAMETERS,
+  clusterPageSchema,
+  errorEnvelopeSchema,
+  PAGE_PARAMETERS,
+  parseClusterParams,
+  parsePageParams,
+  resultCountsSchema,
+  resultPageSchema,
+  type Parameter,
+  type QueryParams,
+} from '@kvartal/shared';
+import { z } from 'zod';
 import type { Router } from './router.ts';
 
-export const searchRouter: Router = async () => {};
+/** A parameter as OpenAPI shows it: lists and coordinates travel as comma-separated text. */
+function documented({ schema, about }: Parameter): z.ZodType {
+  const { type, items } = z.toJSONSchema(schema);
+  if (type !== 'array' && type !== 'object') return schema.describe(about);
+  const members = typeof items === 'object' && 'enum' in items ? items.enum : undefined;
+  return z.string().describe(members ? `${about}. Any of ${members.join(',')}` : about);
+}
+
+/**
+ * The schemas here only document. The shared parser checks the request, and the answer is built
+ * field by field from checked rows: checking it again would cost more than the search.
+ */
+function route(summary: string, parameters: Record<string, Parameter>, answer: z.ZodType) {
+  const shape = Object.entries(parameters).map(([name, parameter]) => {
+    const schema = documented(parameter);
+    return [name, name === 'zoom' ? schema : schema.optional()] as const;
+  });
+  return {
+    schema: {
+      tags: ['search'],
+      summary,
+      querystring: z.object(Object.fromEntries(shape)),
+      response: { 200: answer, 422: errorEnvelopeSchema },
+    },
+    validatorCompiler: () => () => true,
+    serializerCompiler: () => (body: unknown) => JSON.stringify(body),
+  };
+}
+
+export const searchRouter: Router = (app, { context: { index } }) => {
+  app.get(
+    '/listings',
+    route('One page of a search, with exact totals', PAGE_PARAMETERS, resultPageSchema),
+    (request) => {
+      const { query, page } = parsePageParams(request.query as QueryParams);
+      return index.search(query, page);
+    },
+  );
+
+  app.get(
+    '/listings/count',
+    route('The totals of a search', PAGE_PARAMETERS, resultCountsSchema),
+    (request) => index.count(parsePageParams(request.query as QueryParams).query),
+  );
+
+  app.get(
+    '/clusters',
+    route('A search as pins for the map', CLUSTER_PARAMETERS, clusterPageSchema),
+    (request) => {
+      const { query, zoom } = parseClusterParams(request.query as QueryParams);
+      return index.clusters(query, zoom);
+    },
+  );
+  return Promise.resolve();
+};

@@ -1,10 +1,64 @@
+import {
+  atLeast,
+  clusterPlainly,
+  countPlainly,
+  searchPlainly,
+  type CatalogueQuery,
+  type ClusterPage,
+  type PageRequest,
+  type PlainListing,
+  type ResultCounts,
+  type ResultPage,
+} from '@kvartal/shared';
 import type { Logger } from 'pino';
-import type { Store } from '../db/store.ts';
+import type { Db, Store } from '../db/store.ts';
+import { listingIdsByLink } from '../repositories/offer-links.ts';
+import { findCards, toPlainListing } from '../repositories/search-cards.ts';
+import { IndexKeeper } from './index-keeper.ts';
+import { findPage } from './pages.ts';
 
+/** Search over the catalogue. Calls made during the first load wait for it. */
 export interface LiveIndex {
+  search(query: CatalogueQuery, page: PageRequest): Promise<ResultPage>;
+  count(query: CatalogueQuery, only?: { firstSeenAfter?: number }): Promise<ResultCounts>;
+  clusters(query: CatalogueQuery, zoom: number): Promise<ClusterPage>;
+  isReady(): boolean;
   close(): Promise<void>;
 }
 
-export async function openLiveIndex(_store: Store, _log: Logger): Promise<LiveIndex> {
-  return { close: async () => {} };
+/** A link also finds removed listings, which the index lacks. It finds few, so they go plainly. */
+async function linkedListings(db: Db, { filters }: CatalogueQuery): Promise<PlainListing[] | null> {
+  const link = filters.url?.trim();
+  if (!link) return null;
+  const rows = await findCards(db, await listingIdsByLink(db, link));
+  return rows.map((row) => toPlainListing(row, [link]));
+}
+
+export function openLiveIndex(store: Store, log: Logger): Promise<LiveIndex> {
+  const keeper = new IndexKeeper(store, log);
+  const db = store.reader;
+  return Promise.resolve({
+    async search(query, page) {
+      const linked = await linkedListings(db, query);
+      if (linked) return searchPlainly(linked, query, page, Date.now());
+      return findPage(db, keeper, query, page);
+    },
+    async count(query, { firstSeenAfter } = {}) {
+      const linked = await linkedListings(db, query);
+      const since = (firstSeenAfter ?? -Infinity) + 1;
+      if (linked) {
+        const recent = linked.filter(({ firstSeenAt }) => firstSeenAt >= since);
+        return countPlainly(recent, query, Date.now());
+      }
+      const further = firstSeenAfter === undefined ? [] : [atLeast('firstSeenAt', since)];
+      return (await keeper.current()).index.count(query, Date.now(), further);
+    },
+    async clusters(query, zoom) {
+      const linked = await linkedListings(db, query);
+      if (linked) return clusterPlainly(linked, query, zoom, Date.now());
+      return (await keeper.current()).index.cluster(query, Date.now(), zoom);
+    },
+    isReady: () => keeper.isReady(),
+    close: () => keeper.close(),
+  });
 }

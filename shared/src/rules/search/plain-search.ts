@@ -6,7 +6,7 @@ import { MEASURES, TAGS, type SearchableListing } from './attributes.ts';
 import { conditionsOf } from './conditions.ts';
 import type { Condition } from './filters.ts';
 import { cursorAfter, MEASURED_ORDERS, rankOfCursor, type Rank } from './order.ts';
-import { placeKeysMeant, placeNameKey, placeNamesOf } from './place-match.ts';
+import { placeKeysMeant, placeNameKey, placeNamesOf, type PlaceVocabulary } from './place-match.ts';
 import { DEFAULT_PAGE_SIZE } from './query-string.ts';
 import { summariseListing, type StoredListing } from './summary.ts';
 
@@ -22,7 +22,16 @@ type Test = (listing: Candidate) => boolean;
 
 const placeKeysOf = (listing: Candidate) => placeNamesOf(listing).map(placeNameKey);
 
-function testOf(condition: Condition, query: CatalogueQuery, searched: Candidate[]): Test {
+function vocabularyOf(listings: Candidate[]): PlaceVocabulary {
+  const known = new Set(listings.flatMap(placeKeysOf));
+  return { has: (key) => known.has(key), candidates: () => known };
+}
+
+function testOf(
+  condition: Condition,
+  query: CatalogueQuery,
+  vocabulary: () => PlaceVocabulary,
+): Test {
   switch (condition.kind) {
     case 'range':
       return (listing) => {
@@ -32,9 +41,7 @@ function testOf(condition: Condition, query: CatalogueQuery, searched: Candidate
     case 'anyTag':
       return (listing) => condition.tags.some((tag) => TAGS[tag](listing));
     case 'place': {
-      const known = new Set(searched.flatMap(placeKeysOf));
-      const vocabulary = { has: (key: string) => known.has(key), candidates: () => known };
-      const meant = placeKeysMeant(condition.text, vocabulary);
+      const meant = placeKeysMeant(condition.text, vocabulary());
       return (listing) => placeKeysOf(listing).some((key) => meant.has(key));
     }
     case 'link':
@@ -49,11 +56,15 @@ function distanceFrom({ near }: CatalogueQuery, listing: Candidate): number {
   return near && point ? greatCircleKm(near, point) : Infinity;
 }
 
-/** The definition of which listings a query finds. The server's index is tested against it. */
+/**
+ * The definition of which listings a query finds. The server's index is tested against it.
+ * Pass the catalogue's `vocabulary` when `listings` are only a part of it.
+ */
 export function matchPlainly(
   listings: readonly PlainListing[],
   query: CatalogueQuery,
   now: number,
+  vocabulary?: PlaceVocabulary,
 ) {
   const { dealType, types, bounds } = query;
   const conditions = conditionsOf(query.filters, now);
@@ -66,7 +77,7 @@ export function matchPlainly(
       hasSaving: listing.saving !== null,
     }));
   const narrow = (from: Candidate[], condition: Condition) =>
-    from.filter(testOf(condition, query, searched));
+    from.filter(testOf(condition, query, () => vocabulary ?? vocabularyOf(searched)));
 
   const anywhere = conditions
     .filter(({ kind }) => kind !== 'radius')
@@ -92,7 +103,7 @@ export function countPlainly(
   return { total: matches.length, withoutPosition };
 }
 
-function sortKey(listing: Candidate, query: CatalogueQuery): number {
+export function sortKeyOf(listing: Candidate, query: CatalogueQuery): number {
   if (query.sort === 'distance') return distanceFrom(query, listing);
   const { measure, sign } = MEASURED_ORDERS[query.sort];
   const value = MEASURES[measure](listing);
@@ -113,7 +124,7 @@ export function searchPlainly(
   const after = rankOfCursor(query, cursor);
   const { matches, withoutPosition } = matchPlainly(listings, query, now);
   const rest = matches
-    .map((listing) => ({ listing, id: listing.id, key: sortKey(listing, query) }))
+    .map((listing) => ({ listing, id: listing.id, key: sortKeyOf(listing, query) }))
     .filter((rank) => !after || compareRanks(rank, after) > 0)
     .sort(compareRanks);
   return {

@@ -1,0 +1,32 @@
+import type { Db, Store } from '../db/store.ts';
+
+/** The version of the last commit that touched listings, as a query or a subquery. */
+export function selectLatestVersion(db: Db) {
+  return db.selectFrom('counters').select('value').where('name', '=', 'changes');
+}
+
+export async function latestVersion(db: Db): Promise<number> {
+  return (await selectLatestVersion(db).executeTakeFirst())?.value ?? 0;
+}
+
+export async function changesAfter(db: Db, version: number, limit: number) {
+  const rows = await db
+    .selectFrom('changes')
+    .select(['version', 'listingIds'])
+    .where('version', '>', version)
+    .orderBy('version')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => ({ ...row, listingIds: JSON.parse(row.listingIds) as number[] }));
+}
+
+/** Drops the log's start, up to its last entry older than `time`, so the rest has no gaps. */
+export async function pruneChanges(store: Store, time: number): Promise<void> {
+  const { last } = await store.reader
+    .selectFrom('changes')
+    .select(({ fn }) => fn.max<number | null>('version').as('last'))
+    .where('at', '<', time)
+    .executeTakeFirstOrThrow();
+  if (last === null) return;
+  await store.write(({ db }) => db.deleteFrom('changes').where('version', '<=', last).execute());
+}

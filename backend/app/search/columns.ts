@@ -1,0 +1,136 @@
+import {
+  MEASURES,
+  placeNamesOf,
+  TAGS,
+  type Measure,
+  type SearchableListing,
+  type Tag,
+} from '@kvartal/shared';
+import type { IndexedListing } from '../repositories/search-rows.ts';
+import { addSlot, emptyBitset, firstSlot, fullBitset, hasSlot, type Bitset } from './bitset.ts';
+import { curvePosition } from './hilbert-curve.ts';
+import { giveWay } from './pacing.ts';
+import type { PlaceNames } from './place-names.ts';
+import { Postings } from './postings.ts';
+import { sortedPositions } from './sorting.ts';
+
+const NUMBERS = {
+  ...MEASURES,
+  lat: ({ lat, lng }: SearchableListing) => (lng === null ? null : lat),
+  lng: ({ lat, lng }: SearchableListing) => (lat === null ? null : lng),
+};
+
+/** Listings by column, one slot each. Numbers keep all 64 bits, and NaN is a missing value. */
+export interface Columns {
+  ids: Uint32Array;
+  numbers: Record<Measure | 'lat' | 'lng', Float64Array>;
+  tags: Record<Tag, Bitset>;
+  places: Postings;
+  /** The only part that changes: a slot leaves it when its listing changes or goes. */
+  live: Bitset;
+}
+
+export async function buildEach<Name extends string, Entry, Built>(
+  table: Record<Name, Entry>,
+  build: (name: Name, entry: Entry) => Built,
+): Promise<Record<Name, Built>> {
+  const built: [Name, Built][] = [];
+  for (const name of Object.keys(table) as Name[]) {
+    built.push([name, build(name, table[name])]);
+    await giveWay();
+  }
+  return Object.fromEntries(built) as Record<Name, Built>;
+}
+
+export async function columnsOf(listings: IndexedListing[], names: PlaceNames): Promise<Columns> {
+  const size = listings.length;
+  const placeNumbers: number[] = [];
+  const placeSlots: number[] = [];
+  listings.forEach((listing, slot) => {
+    for (const name of placeNamesOf(listing)) {
+      placeNumbers.push(names.numberOf(name));
+      placeSlots.push(slot);
+    }
+  });
+  return {
+    ids: new Uint32Array(listings.map(({ id }) => id)),
+    numbers: await buildEach(NUMBERS, (_name, read) => {
+      const values = new Float64Array(size);
+      for (let slot = 0; slot < size; slot++) values[slot] = read(listings[slot]!) ?? NaN;
+      return values;
+    }),
+    tags: await buildEach(TAGS, (_name, applies) => {
+      const bits = emptyBitset(size);
+      for (let slot = 0; slot < size; slot++) if (applies(listings[slot]!)) addSlot(bits, slot);
+      return bits;
+    }),
+    places: new Postings(new Uint32Array(placeNumbers), new Uint32Array(placeSlots)),
+    live: fullBitset(size),
+  };
+}
+
+const NO_POINT = 2 ** 31;
+const DEAD = NO_POINT + 1;
+
+/** For each part, the merged slot of each of its slots, or -1 for a dead one. */
+async function slotsAlongCurve(parts: Columns[]): Promise<{ size: number; targets: Int32Array[] }> {
+  const keys = new Uint32Array(parts.reduce((sum, { ids }) => sum + ids.length, 0));
+  const allTargets = new Int32Array(keys.length).fill(-1);
+  const targets: Int32Array[] = [];
+  let at = 0;
+  for (const { numbers, live, ids } of parts) {
+    const { lat, lng } = numbers;
+    targets.push(allTargets.subarray(at, at + ids.length));
+    for (let slot = 0; slot < ids.length; slot++) {
+      if (!hasSlot(live, slot)) keys[at++] = DEAD;
+      else keys[at++] = Number.isNaN(lat[slot]) ? NO_POINT : curvePosition(lat[slot]!, lng[slot]!);
+    }
+    await giveWay();
+  }
+  const order = sortedPositions(keys);
+  let size = 0;
+  for (; size < order.length && keys[order[size]!] !== DEAD; size++)
+    allTargets[order[size]!] = size;
+  return { size, targets };
+}
+
+/** Joins the live slots so that neighbours on the map are neighbours here; those with no point go last. */
+export async function mergeColumns(parts: Columns[]): Promise<Columns> {
+  const { size, targets } = await slotsAlongCurve(parts);
+
+  function mergeValues<Values extends Uint32Array | Float64Array>(
+    merged: Values,
+    pick: (part: Columns) => Values,
+  ): Values {
+    targets.forEach((target, part) => {
+      const values = pick(parts[part]!);
+      for (let slot = 0; slot < target.length; slot++)
+        if (target[slot]! >= 0) merged[target[slot]!] = values[slot]!;
+    });
+    return merged;
+  }
+
+  function mergeTag(tag: Tag): Bitset {
+    const merged = emptyBitset(size);
+    targets.forEach((target, part) => {
+      const { tags, live } = parts[part]!;
+      for (let word = 0; word < live.length; word++)
+        for (let bits = tags[tag][word]! & live[word]!; bits !== 0; bits &= bits - 1)
+          addSlot(merged, target[firstSlot(word, bits)]!);
+    });
+    return merged;
+  }
+
+  return {
+    ids: mergeValues<Uint32Array>(new Uint32Array(size), ({ ids }) => ids),
+    numbers: await buildEach(NUMBERS, (name) =>
+      mergeValues<Float64Array>(new Float64Array(size), ({ numbers }) => numbers[name]),
+    ),
+    tags: await buildEach(TAGS, mergeTag),
+    places: Postings.merge(
+      parts.map(({ places }) => places),
+      targets,
+    ),
+    live: fullBitset(size),
+  };
+}

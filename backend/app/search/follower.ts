@@ -1,0 +1,62 @@
+import type { Db } from '../db/store.ts';
+import { changesAfter, latestVersion } from '../repositories/changes.ts';
+import { activeListingsAfter, activeListingsAmong } from '../repositories/search-rows.ts';
+import { ListingIndex } from './listing-index.ts';
+import { giveWay } from './pacing.ts';
+
+const ROWS_PER_SCAN = 5000;
+/** Small, because SQLite answers on the event loop and requests wait meanwhile. */
+const ROWS_PER_RELOAD = 200;
+const CHANGES_PER_READ = 50;
+const IDS_PER_STEP = 20_000;
+
+/** An index that holds every change up to `version`, and perhaps some later ones. */
+export interface Replica {
+  index: ListingIndex;
+  version: number;
+}
+
+async function* scanActive(db: Db) {
+  for (let lastId = 0; ;) {
+    const listings = await activeListingsAfter(db, lastId, ROWS_PER_SCAN);
+    if (listings.length === 0) return;
+    lastId = listings.at(-1)!.id;
+    yield listings;
+    await giveWay();
+  }
+}
+
+async function* reload(db: Db, ids: number[]) {
+  for (let at = 0; at < ids.length; at += ROWS_PER_RELOAD) {
+    yield await activeListingsAmong(db, ids.slice(at, at + ROWS_PER_RELOAD));
+    await giveWay();
+  }
+}
+
+/** Needs no snapshot: whatever changes during the scan is in the log after `version`. */
+export async function loadReplica(db: Db): Promise<Replica> {
+  const version = await latestVersion(db);
+  const index = new ListingIndex();
+  await index.replace([], scanActive(db));
+  return { index, version };
+}
+
+/** Applies the changes committed so far. False means that the log no longer leads on from here. */
+export async function followLog(db: Db, replica: Replica): Promise<boolean> {
+  const target = await latestVersion(db);
+  if (target < replica.version) return false;
+  for (let steps = 0; replica.version < target; steps++) {
+    if (steps > 0) await replica.index.compact();
+    const ids = new Set<number>();
+    let reached = replica.version;
+    for (const change of await changesAfter(db, reached, CHANGES_PER_READ)) {
+      if (change.version !== reached + 1 || ids.size >= IDS_PER_STEP) break;
+      for (const id of change.listingIds) ids.add(id);
+      reached = change.version;
+    }
+    if (reached === replica.version) return false;
+    await replica.index.replace([...ids], reload(db, [...ids]));
+    replica.version = reached;
+  }
+  return true;
+}

@@ -1,0 +1,86 @@
+import type { Logger } from 'pino';
+import type { Store } from '../db/store.ts';
+import { pruneChanges } from '../repositories/changes.ts';
+import { followLog, loadReplica, type Replica } from './follower.ts';
+
+const POLL_MS = 200;
+const PRUNE_EVERY_MS = 10 * 60_000;
+/** A process cut off for longer than this loads its index afresh. */
+const LOG_KEPT_MS = 60 * 60_000;
+
+/** Keeps this process's index level with the database, whoever writes to it. */
+export class IndexKeeper {
+  private replica: Replica | null = null;
+  private failing = false;
+  private closed = false;
+  /** The end of the queue of jobs that change the index. It never rejects. */
+  private lastJob: Promise<unknown> = Promise.resolve();
+  private queuedCatchUp: Promise<Replica> | null = null;
+  private pruning: Promise<void> = Promise.resolve();
+  private readonly timers: NodeJS.Timeout[];
+
+  constructor(
+    private readonly store: Store,
+    private readonly log: Logger,
+  ) {
+    const poll = () => void this.catchUp();
+    const prune = () => {
+      this.pruning = pruneChanges(store, Date.now() - LOG_KEPT_MS).catch((error: unknown) =>
+        this.warn(error, 'the change log was not pruned'),
+      );
+    };
+    this.timers = [setInterval(poll, POLL_MS).unref(), setInterval(prune, PRUNE_EVERY_MS).unref()];
+    store.onListingsChanged(async () => void (await this.catchUp()));
+    poll();
+  }
+
+  /** Loaded, and its last look at the change log went well. */
+  isReady(): boolean {
+    return this.replica !== null && !this.failing;
+  }
+
+  /** Waits only during the first load. */
+  current(): Replica | Promise<Replica> {
+    return this.replica ?? this.catchUp();
+  }
+
+  /** Resolves once the index holds all that was committed before this call. */
+  catchUp(): Promise<Replica> {
+    // A job that has not begun yet will see this caller's commit too, so callers share it.
+    if (this.queuedCatchUp) return this.queuedCatchUp;
+    const job = this.lastJob.then(() => {
+      this.queuedCatchUp = null;
+      return this.refresh();
+    });
+    this.queuedCatchUp = job;
+    this.lastJob = job
+      .then(({ index }) => index.compact())
+      .catch((error: unknown) => {
+        if (!this.failing && !this.closed) this.warn(error, 'the search index fell behind');
+        this.failing = true;
+      });
+    return job;
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    for (const timer of this.timers) clearInterval(timer);
+    await Promise.all([this.lastJob, this.pruning]);
+  }
+
+  private async refresh(): Promise<Replica> {
+    if (this.closed) throw new Error('The search index is closed');
+    const db = this.store.reader;
+    while (!this.replica || !(await followLog(db, this.replica))) {
+      const startedAt = Date.now();
+      this.replica = await loadReplica(db);
+      this.log.info({ ms: Date.now() - startedAt }, 'search index loaded');
+    }
+    this.failing = false;
+    return this.replica;
+  }
+
+  private warn(error: unknown, message: string): void {
+    this.log.warn({ reason: error instanceof Error ? error.message : String(error) }, message);
+  }
+}

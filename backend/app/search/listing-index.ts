@@ -1,0 +1,116 @@
+import {
+  ClusterGrid,
+  propertyKindSchema,
+  WHOLE_WORLD,
+  type CatalogueQuery,
+  type ClusterPage,
+  type Condition,
+  type DealKind,
+  type PropertyKind,
+  type Rank,
+  type ResultCounts,
+} from '@kvartal/shared';
+import type { IndexedListing } from '../repositories/search-rows.ts';
+import { clusterMatches } from './clusters.ts';
+import { columnsOf, type Columns } from './columns.ts';
+import { rankMatches } from './orders.ts';
+import { PlaceNames } from './place-names.ts';
+import { planOf } from './plan.ts';
+import { Segment } from './segment.ts';
+import { Shortlist } from './shortlist.ts';
+
+/** A segment is merged with the newer ones once they hold this share of its size. */
+const MERGE_SHARE = 1 / 8;
+
+/** Listings of one deal and type, from the oldest and largest segment to the newest. */
+type Partition = Segment[];
+type Batches = AsyncIterable<IndexedListing[]> | Iterable<IndexedListing[]>;
+
+const emptyPartitions = () =>
+  new Map<PropertyKind, Partition>(propertyKindSchema.options.map((type) => [type, []]));
+
+function append<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
+}
+
+/** The active listings, searchable. Its writes must come one at a time; reads may come between. */
+export class ListingIndex {
+  private readonly partitions: Record<DealKind, Map<PropertyKind, Partition>> = {
+    sale: emptyPartitions(),
+    rent: emptyPartitions(),
+  };
+  private readonly allPartitions = Object.values(this.partitions).flatMap((of) => [...of.values()]);
+  readonly placeNames = new PlaceNames((place) =>
+    this.allPartitions.some((segments) => segments.some((segment) => segment.carriesPlace(place))),
+  );
+
+  /** Replaces the listings with these ids by those in `batches`, in one step as readers see it. */
+  async replace(ids: readonly number[], batches: Batches): Promise<void> {
+    const parts = new Map<Partition, Columns[]>();
+    for await (const batch of batches) {
+      const groups = new Map<Partition, IndexedListing[]>();
+      for (const listing of batch)
+        append(groups, this.partitions[listing.dealType].get(listing.propertyType)!, listing);
+      for (const [partition, listings] of groups)
+        append(parts, partition, await columnsOf(listings, this.placeNames));
+    }
+    const packed = new Map<Partition, Segment>();
+    for (const [partition, columns] of parts)
+      packed.set(partition, await Segment.pack(columns.splice(0)));
+
+    for (const segment of this.allPartitions.flat()) for (const id of ids) segment.remove(id);
+    for (const [partition, segment] of packed) partition.push(segment);
+  }
+
+  /** Merges small and half-dead segments, which keeps a handful in each partition. */
+  async compact(): Promise<void> {
+    for (const partition of this.allPartitions) {
+      let first = partition.length;
+      let newer = 0;
+      for (let at = partition.length - 1; at >= 0; at--) {
+        const { liveCount, columns } = partition[at]!;
+        if (newer >= liveCount * MERGE_SHARE || liveCount < columns.ids.length / 2) first = at;
+        newer += liveCount;
+      }
+      if (first === partition.length) continue;
+      const merged = await Segment.pack(partition.slice(first).map(({ columns }) => columns));
+      partition.splice(first, Infinity, ...(merged.liveCount > 0 ? [merged] : []));
+    }
+  }
+
+  private match(query: CatalogueQuery, now: number, further?: Condition[]) {
+    const plan = planOf(query, now, this.placeNames, further);
+    const counts: ResultCounts = { total: 0, withoutPosition: 0 };
+    const segments: Segment[] = [];
+    for (const [type, partition] of this.partitions[query.dealType]) {
+      if (query.types.length > 0 && !query.types.includes(type)) continue;
+      for (const segment of partition) {
+        const { total, withoutPosition } = segment.match(plan);
+        counts.total += total;
+        counts.withoutPosition += withoutPosition;
+        if (total > 0) segments.push(segment);
+      }
+    }
+    return { counts, segments };
+  }
+
+  count(query: CatalogueQuery, now: number, further?: Condition[]): ResultCounts {
+    return this.match(query, now, further).counts;
+  }
+
+  /** The counts, and the first `size` matches after a cursor. */
+  rank(query: CatalogueQuery, now: number, after: Rank<number> | null, size: number) {
+    const { counts, segments } = this.match(query, now);
+    const shortlist = new Shortlist(size, after);
+    rankMatches(segments, query, shortlist);
+    return { counts, ranks: shortlist.ranks };
+  }
+
+  cluster(query: CatalogueQuery, now: number, zoom: number): ClusterPage {
+    const bounds = query.bounds ?? WHOLE_WORLD;
+    const { counts, segments } = this.match({ ...query, bounds }, now);
+    return { clusters: clusterMatches(segments, ClusterGrid.covering(bounds, zoom)), ...counts };
+  }
+}
