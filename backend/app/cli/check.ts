@@ -1,3 +1,50 @@
+import { pipeline } from 'node:stream/promises';
 import type { Command } from 'commander';
+import { toOwnLine } from '../collector/formats/own.ts';
+import { repeatedId, type Rejection, type RejectionReason } from '../collector/offer.ts';
+import { readOffers, type ReadingOptions } from '../collector/reading/index.ts';
+import { feedInputs } from '../collector/sources/inputs.ts';
+import { addReadingOptions, readingOptionsOf, type ReadingFlags } from './reading-options.ts';
 
-export function addCheckCommand(_program: Command): void {}
+/** Yields the accepted offers as text, and prints rejections and totals on stderr. */
+async function* checkedLines(locations: string[], options: ReadingOptions): AsyncGenerator<string> {
+  const acceptedIds = new Set<string>();
+  const rejected = new Map<RejectionReason, number>();
+
+  function reject({ id, reason, detail }: Rejection): void {
+    rejected.set(reason, (rejected.get(reason) ?? 0) + 1);
+    console.error(`rejected ${id ?? 'an offer'}: ${reason}: ${detail}`);
+  }
+
+  for await (const input of feedInputs(locations)) {
+    for await (const batch of readOffers(input, options)) {
+      let lines = '';
+      for (const reading of batch) {
+        if ('rejection' in reading) reject(reading.rejection);
+        else if (acceptedIds.has(reading.offer.id)) reject(repeatedId(reading.offer.id));
+        else {
+          acceptedIds.add(reading.offer.id);
+          lines += `${toOwnLine(reading.offer)}\n`;
+        }
+      }
+      yield lines;
+    }
+  }
+  const reasons = [...rejected].map(([reason, count]) => `${count} ${reason}`);
+  console.error(`accepted ${acceptedIds.size}, rejected ${reasons.join(', ') || 'none'}`);
+}
+
+export function addCheckCommand(program: Command): void {
+  addReadingOptions(program.command('check <files...>'))
+    .description('print the offers of files or links as JSON Lines, and write nothing')
+    .option('--data <dir>', 'unused; taken so that import and check can share their options')
+    .action(async (locations: string[], flags: ReadingFlags) => {
+      const lines = checkedLines(locations, await readingOptionsOf(flags));
+      await pipeline(lines, process.stdout, { end: false }).catch(
+        (error: NodeJS.ErrnoException) => {
+          // `check FILE | head` closes the pipe early.
+          if (error.code !== 'EPIPE') throw error;
+        },
+      );
+    });
+}

@@ -1,0 +1,48 @@
+import { FileFault } from '../reading/faults.ts';
+import type { Mapping } from '../reading/mapping.ts';
+import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
+import { JsonRecords } from './json-record.ts';
+
+function parseLine(line: string, position: string): unknown {
+  try {
+    return JSON.parse(line);
+  } catch {
+    // The offer on a broken line has no id, so going on would end it by mistake.
+    throw new FileFault(
+      `${position} is not one whole JSON object: the file is malformed or cut off, ` +
+        'or its offers are in a list that a mapping must name under "records"',
+    );
+  }
+}
+
+export async function* readJsonLines(
+  texts: AsyncIterable<string>,
+  fingerprints: Fingerprints,
+  mapping: Mapping | undefined,
+): AsyncGenerator<RecordBatch> {
+  const records = new JsonRecords(mapping);
+  let lineNumber = 0;
+
+  function readLine(written: string): RecordBatch {
+    const position = `line ${++lineNumber}`;
+    const line = written.trim();
+    if (!line) return [];
+    const fingerprint = fingerprints.of(line);
+    if (!fingerprints.isKnown(fingerprint)) {
+      return [records.read(parseLine(line, position), position, fingerprint)];
+    }
+    records.skip();
+    return [{ unchanged: fingerprint }];
+  }
+
+  let unfinished = '';
+  for await (const text of texts) {
+    // A closing \r waits for the next chunk, which may begin with its \n.
+    const lines = (unfinished + text).split(/\r\n|\n|\r(?!$)/);
+    unfinished = lines.pop() ?? '';
+    yield lines.flatMap(readLine);
+  }
+  const last = readLine(unfinished);
+  records.end();
+  yield last;
+}

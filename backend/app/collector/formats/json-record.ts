@@ -1,0 +1,81 @@
+import { checkNesting } from '../reading/faults.ts';
+import type { Mapping } from '../reading/mapping.ts';
+import { LIST_SEPARATOR, type SourceRecord } from '../reading/raw-offer.ts';
+import { cellValue, columnKey, type Layout } from './layout.ts';
+import { layoutsFor, missingColumns, missingColumnsFault } from './layouts.ts';
+
+/** JSON's decimal point is certain, and a fourth decimal keeps 1.234 from looking like 1,234. */
+function numberText(value: number): string {
+  const text = String(value);
+  return /\.\d{3}$/.test(text) ? `${text}0` : text;
+}
+
+/** Nested keys are joined by dots, and a list's items by the list separator. */
+function addCells(cells: Map<string, string>, key: string, value: unknown, depth: number): void {
+  if (Array.isArray(value)) {
+    checkNesting(depth);
+    for (const item of value) addCells(cells, key, item, depth + 1);
+  } else if (typeof value === 'object') {
+    checkNesting(depth);
+    for (const [name, inner] of Object.entries(value ?? {})) {
+      addCells(cells, key ? `${key}.${columnKey(name)}` : columnKey(name), inner, depth + 1);
+    }
+  } else {
+    const text = typeof value === 'number' ? numberText(value) : `${value as string | boolean}`;
+    const earlier = cells.get(key);
+    cells.set(key, earlier ? earlier + LIST_SEPARATOR + text : text);
+  }
+}
+
+function flawOf(value: unknown, id: string | undefined): string | undefined {
+  if (typeof value !== 'object' || Array.isArray(value)) return 'it is not an object';
+  const isRounded =
+    Number(id) > Number.MAX_SAFE_INTEGER && !JSON.stringify(value).includes(`"${id}"`);
+  return isRounded ? 'its id is a number too long for JSON to keep; put it in quotes' : undefined;
+}
+
+/** Reads the objects of one JSON or JSON Lines file, in which any key may be left out. */
+export class JsonRecords {
+  private readonly mapping: Mapping | undefined;
+  private readonly layouts: Layout[];
+  /** The required columns that no record has had yet; undefined before the first record. */
+  private unseen: string[][] | undefined;
+  private hasFitted = false;
+
+  constructor(mapping: Mapping | undefined) {
+    this.mapping = mapping;
+    this.layouts = layoutsFor(mapping);
+  }
+
+  read(value: unknown, position: string, fingerprint: number): SourceRecord {
+    const cells = new Map<string, string>();
+    addCells(cells, '', value, 1);
+    const has = (key: string) => cells.has(key);
+    const [layout, missing] = this.closestLayout(has);
+    // A record with half of a layout's keys is a faulty offer, and one with fewer is a stranger.
+    this.hasFitted ||= missing.length < layout.required.length / 2;
+    this.unseen ??= missing;
+
+    const raw = layout.toRawOffer((key) => cellValue(cells.get(key)));
+    // Our own JSON says "unknown" with null, which leaves -1 free to mean a basement.
+    if (!this.mapping?.columns && cells.has('propertytype') && cells.get('floor') === '-1') {
+      raw.floor = '-1';
+    }
+    return { raw, notation: 'table', position, fingerprint, flaw: flawOf(value, raw.id) };
+  }
+
+  /** Notes a record that an earlier run has read. */
+  skip(): void {
+    this.hasFitted = true;
+  }
+
+  end(): void {
+    if (this.unseen && !this.hasFitted) throw missingColumnsFault(this.unseen, this.mapping);
+  }
+
+  private closestLayout(has: (key: string) => boolean): [Layout, string[][]] {
+    return this.layouts
+      .map((layout): [Layout, string[][]] => [layout, missingColumns(layout, has)])
+      .reduce((chosen, next) => (chosen[1].length === 0 ? chosen : next));
+  }
+}

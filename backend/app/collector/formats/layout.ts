@@ -1,0 +1,92 @@
+import { foldText } from '@kvartal/shared';
+import type { ColumnRule, Mapping } from '../reading/mapping.ts';
+import { remembered } from '../reading/memo.ts';
+import { LIST_SEPARATOR, type OfferField, type RawOffer } from '../reading/raw-offer.ts';
+import { readTitle } from '../reading/titles.ts';
+import { propertyNamed } from '../reading/vocabulary.ts';
+
+/** Gives a row's cell by its column's key; undefined when it is empty or unknown. */
+export type Row = (key: string) => string | undefined;
+
+/** How a table's columns make an offer. */
+export interface Layout {
+  /** The columns that a table in this layout must have; a list offers alternatives. */
+  required: string[][];
+  toRawOffer(row: Row): RawOffer;
+}
+
+const LIST_FIELDS = ['photos', 'metro', 'phone'];
+const UNKNOWN = /^(?:[-−]1(?:[.,]0+)?|[-–—]|null|none|nan|#?n\/?a|#?н\/д)?$/i;
+
+/** The form in which column names are compared: `Deal type`, `deal_type` and `dealType` are one. */
+export const columnKey = remembered((name) => foldText(name).replace(/[ _-]/g, ''));
+
+/** A cell's text, unless it is empty or one of the ways in which tables say "unknown". */
+export function cellValue(cell: string | undefined): string | undefined {
+  const text = cell?.trim() ?? '';
+  return UNKNOWN.test(text) ? undefined : text;
+}
+
+type FieldSource = string | string[] | ColumnRule;
+
+export function columnsOf(source: FieldSource): string[] {
+  return typeof source === 'string' ? [source] : Array.isArray(source) ? source : [source.column];
+}
+
+function ruleReader({ column, unit, values = {} }: ColumnRule) {
+  const key = columnKey(column);
+  const replacements = new Map(
+    Object.entries(values).map(([word, value]) => [foldText(word), String(value ?? '')]),
+  );
+  return (row: Row) => {
+    const cell = row(key);
+    if (cell === undefined) return undefined;
+    const text = replacements.get(foldText(cell)) ?? replacements.get('*') ?? cell;
+    return unit && /^[\d\s.,]+$/.test(text) ? `${text} ${unit}` : text;
+  };
+}
+
+function fieldReader(field: string, source: FieldSource): (row: Row) => string | undefined {
+  if (typeof source === 'string') {
+    const key = columnKey(source);
+    return (row) => row(key);
+  }
+  if (!Array.isArray(source)) return ruleReader(source);
+  const keys = source.map(columnKey);
+  const separator = LIST_FIELDS.includes(field) ? LIST_SEPARATOR : ', ';
+  return (row) => keys.flatMap((key) => row(key) ?? []).join(separator);
+}
+
+function withTitleFacts(raw: RawOffer, title: string): RawOffer {
+  const facts = readTitle(title);
+  const merged = { ...raw };
+  for (const [field, text] of Object.entries(facts) as [OfferField, string | undefined][]) {
+    if (text) merged[field] ??= text;
+  }
+  // Portals file shares under flats and houses, and give the whole one's area.
+  if (facts.propertyType === 'share' && propertyNamed(raw.propertyType) !== 'share') {
+    merged.propertyType = 'share';
+    merged.wholeAreaM2 ??= raw.areaM2;
+  }
+  return merged;
+}
+
+/** Reads a row by a mapping. A column beats the title, and the title beats a constant. */
+export function mappedReader({ columns = {}, constants = {} }: Mapping): Layout['toRawOffer'] {
+  const readers = Object.entries(columns).map(
+    ([field, source]) => [field as OfferField, fieldReader(field, source)] as const,
+  );
+  const defaults = Object.entries(constants).map(
+    ([field, value]) => [field as OfferField, String(value).trim() || undefined] as const,
+  );
+  return (row) => {
+    let raw: RawOffer = {};
+    for (const [field, read] of readers) {
+      const text = read(row);
+      if (text) raw[field] = text;
+    }
+    if (raw.title) raw = withTitleFacts(raw, raw.title);
+    for (const [field, text] of defaults) raw[field] ??= text;
+    return raw;
+  };
+}

@@ -1,0 +1,21 @@
+import { toIsoTime } from '@kvartal/shared';
+import type { Offer } from '../offer.ts';
+import type { Mapping } from '../reading/mapping.ts';
+import { OFFER_FIELDS } from '../reading/raw-offer.ts';
+import { mappedReader, type Layout } from './layout.ts';
+
+/** Our own format: each field in the column of its name. */
+export function ownLayout(constants: Mapping['constants'] = {}): Layout {
+  const columns = Object.fromEntries(OFFER_FIELDS.map((field) => [field, field]));
+  const kinds = (['dealType', 'propertyType'] as const).filter((field) => !constants[field]);
+  return {
+    required: [['id', 'url'], ['price'], ...kinds.map((field) => [field])],
+    toRawOffer: mappedReader({ columns, constants }),
+  };
+}
+
+/** A JSON line that reads back as the same offer. */
+export function toOwnLine({ facts, publishedAt, ...offer }: Offer): string {
+  const published = publishedAt === null ? null : toIsoTime(publishedAt);
+  return JSON.stringify({ ...offer, publishedAt: published, ...facts });
+}

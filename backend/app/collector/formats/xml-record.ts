@@ -1,0 +1,54 @@
+import type { FeedFormat } from '../reading/options.ts';
+import { LIST_SEPARATOR, type RawOffer } from '../reading/raw-offer.ts';
+
+/** The values of one offer's element, by paths such as `price/value` and `Image/@url`. */
+export class XmlRecord {
+  private readonly values = new Map<string, string[]>();
+
+  add(path: string, text: string): void {
+    const value = text.trim();
+    if (!value) return;
+    const earlier = this.values.get(path);
+    if (earlier) earlier.push(value);
+    else this.values.set(path, [value]);
+  }
+
+  text(path: string): string | undefined {
+    return this.values.get(path)?.[0];
+  }
+
+  all(path: string): string[] {
+    return this.values.get(path) ?? [];
+  }
+
+  /** A number followed by its unit, as a person would write it. */
+  quantity(valuePath: string, unit: string | undefined): string | undefined {
+    const value = this.text(valuePath);
+    return value && unit ? `${value} ${unit}` : value;
+  }
+}
+
+export interface XmlFormat {
+  name: FeedFormat;
+  root: string;
+  item: string;
+  /** The element that may hold unescaped HTML. */
+  prose: string;
+  toRawOffer(record: XmlRecord): RawOffer;
+}
+
+/** A separator within an item can only be part of a URL, so it is escaped as one. */
+export function listText(items: string[]): string | undefined {
+  return (
+    items.map((item) => item.replaceAll(LIST_SEPARATOR, '%7C')).join(LIST_SEPARATOR) || undefined
+  );
+}
+
+/** Joins an address's parts, widest first, leaving out those that a later part repeats. */
+export function addressText(parts: (string | undefined)[]): string | undefined {
+  const address = parts.reduceRight<string>((rest, part) => {
+    if (!part || `, ${rest},`.includes(` ${part},`)) return rest;
+    return rest ? `${part}, ${rest}` : part;
+  }, '');
+  return address || undefined;
+}

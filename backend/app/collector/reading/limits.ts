@@ -1,0 +1,15 @@
+/** The most text that may pass before an offer ends. Real offers take a few thousand. */
+export const MAX_RECORD_CHARACTERS = 1_000_000;
+export const MAX_NESTING = 32;
+export const MAX_UNPACKED_BYTES = 16 * 1024 ** 3;
+/** Real feeds pack 5 to 30 times, and gzip can reach 1,000. */
+export const MAX_PACKING_RATIO = 200;
+/** A small file may pack as well as it likes. */
+export const PACKING_RATIO_FROM_BYTES = 16 * 1024 ** 2;
+
+export const MAX_ID_LENGTH = 500;
+export const MAX_URL_LENGTH = 2000;
+export const MAX_ADDRESS_LENGTH = 500;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_FEED_DESCRIPTION_LENGTH = 10_000;
+export const MAX_LIST_LENGTH = 50;

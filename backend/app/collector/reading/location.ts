@@ -1,0 +1,42 @@
+import { COVERED_BOUNDS, isWithin, type GeoPoint } from '@kvartal/shared';
+import { parseAddress } from '../../places/index.ts';
+import { OfferFault, quoted, unreadable } from './faults.ts';
+import { MAX_ADDRESS_LENGTH } from './limits.ts';
+import { plainLine } from './plain-text.ts';
+import type { RawOffer } from './raw-offer.ts';
+import { vocabulary } from './vocabulary.ts';
+
+const countryNamed = vocabulary({ Russia: 'Россия, РФ, Российская Федерация, RU, RUS' });
+
+function degreesIn(text: string | undefined): number[] {
+  return text?.match(/-?\d+(?:[.,]\d+)?/g)?.map((it) => Number(it.replace(',', '.'))) ?? [];
+}
+
+function writtenPoint(raw: RawOffer): GeoPoint | null {
+  const [lat, lng, extra] = raw.lngLat
+    ? degreesIn(raw.lngLat).reverse()
+    : degreesIn(raw.latLng ?? (raw.lat && raw.lng && `${raw.lat} ${raw.lng}`));
+  return lat && lng && extra === undefined ? { lat, lng } : null;
+}
+
+/** The address and point of an offer in Moscow or its oblast. Any other offer is rejected. */
+export function readLocation(raw: RawOffer) {
+  if (raw.country && !countryNamed(raw.country)) {
+    throw new OfferFault('outside-region', `the country is ${quoted(raw.country)}`);
+  }
+  const address = plainLine(raw.address, MAX_ADDRESS_LENGTH);
+  const parsed = parseAddress(address);
+  if (address && parsed.region === 'elsewhere') {
+    throw new OfferFault('outside-region', `the address is ${quoted(address)}`);
+  }
+  const written = writtenPoint(raw);
+  const point = written && isWithin(written, COVERED_BOUNDS) ? written : null;
+  if (written && !point && parsed.region === 'unknown') {
+    const text = `${written.lat}, ${written.lng}`;
+    throw isWithin({ lat: written.lng, lng: written.lat }, COVERED_BOUNDS)
+      ? unreadable('point', text, 'has its latitude and longitude swapped')
+      : new OfferFault('outside-region', `the point is ${text}`);
+  }
+  const unitNumber = plainLine(raw.unitNumber) ?? parsed.flatNumber ?? parsed.plotNumber;
+  return { address, point, unitNumber };
+}

@@ -1,0 +1,26 @@
+import type { SellerKind } from '@kvartal/shared';
+import type { Mapping } from './mapping.ts';
+
+export const FEED_FORMATS = ['yrl', 'cian', 'avito', 'csv', 'json', 'jsonl'] as const;
+export type FeedFormat = (typeof FEED_FORMATS)[number];
+
+export interface FeedInput {
+  name: string;
+  /** In bytes, when it is known. */
+  size?: number;
+  /** Its bytes, which may be gzipped. */
+  open(): Promise<AsyncIterable<Uint8Array>> | AsyncIterable<Uint8Array>;
+}
+
+export interface ReadingOptions {
+  /** Refuses a file in any other format. The content tells the format either way. */
+  format?: FeedFormat;
+  mapping?: Mapping;
+  encoding?: string;
+  pricesAreTotals?: boolean;
+  defaultSellerType?: SellerKind;
+  /** The link of an offer that has none, with `{id}` for its id. */
+  linkTemplate?: string;
+  /** Keeps pictures under /demo/ on this server. Only the demo's own feeds may do that. */
+  keepLocalPhotos?: boolean;
+}

@@ -1,0 +1,130 @@
+import {
+  foldText,
+  parseTypedAmount,
+  PROPERTY_KIND_RULES,
+  type DealKind,
+  type PropertyKind,
+} from '@kvartal/shared';
+import { OfferFault, quoted, unreadable } from './faults.ts';
+import { remembered } from './memo.ts';
+import { areaUnitNamed, M2_PER_UNIT, splitQuantity, type AreaUnit } from './quantities.ts';
+import type { RawOffer } from './raw-offer.ts';
+import { vocabulary } from './vocabulary.ts';
+
+/** Anything lower stands for "ask us". */
+const MIN_PRICE: Record<DealKind, number> = { sale: 10_000, rent: 500 };
+const MAX_PRICE = 1e12;
+const MONTHS_PER_YEAR = 12;
+
+/** Roubles per m² above which a "rate" is far more likely to be the total, mislabelled. */
+const MAX_RATE = { inTown: 5_000_000, outOfTown: 500_000, monthly: 30_000 };
+
+const termNamed = vocabulary({
+  roubles: '₽, р, руб, рубль, рубля, рублей, rub, rur',
+  foreign: '$, €, £, ¥, usd, eur, cny, gbp, долл, долларов, евро',
+  month: 'мес, месяц, monthly, mo',
+  year: 'год, annual, yearly',
+  night: 'день, сут, сутки, посуточно, day, daily',
+  filler: 'за, в, все, кв, all, per, sq, a',
+});
+
+interface Terms {
+  unit?: AreaUnit;
+  period?: 'month' | 'year' | 'night';
+  isForeign?: boolean;
+  unknownWord?: string;
+}
+
+/** What words such as «₽ в год за м²» say about an amount. */
+const termsOf = remembered((words): Terms => {
+  const terms: Terms = {};
+  for (const word of foldText(words.replace(/sq\.? ?m\b/i, 'm2')).match(/[^\s./,]+/g) ?? []) {
+    const term = termNamed(word);
+    const unit = areaUnitNamed(word);
+    if (unit) terms.unit = unit;
+    else if (term === 'foreign') terms.isForeign = true;
+    else if (term === undefined) terms.unknownWord ??= word;
+    else if (term !== 'roubles' && term !== 'filler') terms.period = term;
+  }
+  return terms;
+});
+
+/** «18,5 млн ₽/мес.» as its roubles and the words after them; null when it is no amount. */
+export function splitAmount(text: string): { amount: number; words: string } | null {
+  if (/^\d+(?:\.\d\d?|\.\d{4,})?$/.test(text)) return { amount: Number(text), words: '' };
+  const [, sign = '', rest = ''] = /^([₽$€£¥]|rub\b)?\s*(.*)$/is.exec(text) ?? [];
+  const quantity = splitQuantity(rest);
+  // A spreadsheet's 1.2E+07 has lost the price's last digits, so it is not read.
+  if (!quantity || /e/i.test(quantity.digits)) return null;
+  const multiplier = /^(?:тыс|млн|млрд|мил)[а-я]*/i.exec(quantity.words)?.[0] ?? '';
+  const amount = parseTypedAmount(
+    `${quantity.digits.replace(/[.,]\d\d?$/, multiplier && '$&')} ${multiplier}`,
+  );
+  if (amount === null) return null;
+  const kopecks = multiplier ? 0 : Number(`0.${/[.,](\d\d?)$/.exec(quantity.digits)?.[1] ?? 0}`);
+  return { amount: amount + kopecks, words: `${sign} ${quantity.words.slice(multiplier.length)}` };
+}
+
+interface Priced {
+  dealType: DealKind;
+  propertyType: PropertyKind;
+  areaM2: number | null;
+  landM2: number | null;
+}
+
+function maxRate({ dealType, propertyType }: Priced): number {
+  if (dealType === 'rent') return MAX_RATE.monthly;
+  const isOutOfTown = PROPERTY_KIND_RULES[propertyType].facts.includes('landStatus');
+  return isOutOfTown ? MAX_RATE.outOfTown : MAX_RATE.inTown;
+}
+
+function totalOf(rate: number, unit: AreaUnit, raw: RawOffer, offer: Priced): number {
+  const areaM2 = unit === 'm2' || offer.propertyType === 'plot' ? offer.areaM2 : offer.landM2;
+  const ratePerM2 = rate / M2_PER_UNIT[unit];
+  // «Соток» counts sotki and cannot follow "per": the exporter copied it from the area.
+  if (ratePerM2 > maxRate(offer) || foldText(raw.priceUnit ?? '') === 'соток') {
+    throw new OfferFault(
+      'doubtful-price',
+      `price ${quoted(raw.price ?? '')} is marked per ${unit} but looks like a total; ` +
+        'if this source gives totals, use --prices-are-totals',
+    );
+  }
+  if (areaM2 === null) {
+    throw new OfferFault('no-price', `the price is per ${unit}, and the area is missing`);
+  }
+  return ratePerM2 * areaM2;
+}
+
+/** Whole roubles: the total for a sale, the monthly rent for a rental. */
+export function readPrice(raw: RawOffer, offer: Priced, pricesAreTotals = false): number {
+  const { price: text = '', currency } = raw;
+  if (currency && termNamed(currency.replace(/\.$/, '')) !== 'roubles') {
+    throw new OfferFault('foreign-currency', `the currency is ${quoted(currency)}`);
+  }
+  if (!/\d/.test(text)) {
+    throw new OfferFault(
+      'no-price',
+      text ? `the price is ${quoted(text)}` : 'the price is missing',
+    );
+  }
+  const written = splitAmount(text);
+  if (!written) throw unreadable('price', text, 'is not one exact amount, such as 8500000');
+
+  // Exporters fill the period's field on sales too.
+  const periodWords = offer.dealType === 'rent' ? raw.pricePeriod : undefined;
+  const { unit, period, isForeign, unknownWord } = termsOf(
+    `${written.words} ${raw.priceUnit ?? ''} ${periodWords ?? ''}`,
+  );
+  if (isForeign) throw new OfferFault('foreign-currency', `the price is ${quoted(text)}`);
+  if (period === 'night') throw new OfferFault('nightly-or-bed-rent', 'the price is per night');
+  if (unknownWord) throw unreadable('price', text, `has the unknown unit ${quoted(unknownWord)}`);
+  if (period && offer.dealType === 'sale') throw unreadable('price', text, 'is a rent, on a sale');
+
+  const amount = period === 'year' ? written.amount / MONTHS_PER_YEAR : written.amount;
+  const price = Math.round(unit && !pricesAreTotals ? totalOf(amount, unit, raw, offer) : amount);
+  if (price < MIN_PRICE[offer.dealType]) {
+    throw new OfferFault('no-price', `price ${quoted(text)} is too low to be real`);
+  }
+  if (price > MAX_PRICE) throw unreadable('price', text, 'is too high to be real');
+  return price;
+}

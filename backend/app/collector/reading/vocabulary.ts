@@ -1,0 +1,49 @@
+import { foldText, type DealKind, type PropertyKind, type SellerKind } from '@kvartal/shared';
+import { remembered } from './memo.ts';
+
+/** Looks a word up, whatever its case, among each meaning's comma-separated spellings. */
+export function vocabulary<Meaning extends string>(
+  spellings: Record<Meaning, string>,
+): (word: string | undefined) => Meaning | undefined {
+  const meanings = new Map(
+    Object.entries<string>(spellings).flatMap(([meaning, words]) =>
+      [meaning, ...words.split(',')].map((word) => [foldText(word), meaning as Meaning]),
+    ),
+  );
+  const lookUp = remembered((word) => meanings.get(foldText(word)));
+  return (word) => (word ? lookUp(word) : undefined);
+}
+
+export const dealNamed = vocabulary<DealKind | 'nightly'>({
+  sale: 'продажа, продам, sell',
+  rent: 'аренда, сдам, rent_long',
+  nightly: 'посуточно, rent_short',
+});
+
+export const propertyNamed = vocabulary<PropertyKind | 'bed'>({
+  flat: 'квартира, квартиры, апартаменты, студия, apartment',
+  newbuild: 'новостройка, newBuildingFlat',
+  room: 'комната, комнаты',
+  share: 'доля, часть дома, house-part, flatShare, houseShare',
+  house: 'дом, дом с участком, house with lot, дача',
+  cottage: 'коттедж',
+  townhouse: 'таунхаус, дуплекс, duplex',
+  plot: 'участок, земельный участок, земельные участки, lot, land, land-plot',
+  office: 'офис, офисное помещение',
+  bed: 'койко-место',
+});
+
+export const sellerNamed = vocabulary<Exclude<SellerKind, 'unknown'>>({
+  owner: 'собственник, владелец, хозяин, homeowner',
+  agency: `агентство, агент, риелтор, риэлтор, посредник, застройщик, agent, realtor, developer,
+    real_estate_agent, official_representative, representative_developer`,
+});
+
+const answerNamed = vocabulary({
+  yes: 'да, true, истина, 1, 1.0, +, новостройка',
+  no: 'нет, false, ложь, 0, 0.0, -',
+});
+
+export function isYes(word: string | undefined): boolean {
+  return answerNamed(word) === 'yes';
+}
