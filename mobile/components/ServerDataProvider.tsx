@@ -2,10 +2,12 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { forgetCache, keepCacheOnDisk, queryClient, restoreCache } from '@/services/query-cache';
+import { useDraftStore } from '@/stores/drafts';
 import { useSessionStore } from '@/stores/session';
 
 async function restore(): Promise<void> {
   await useSessionStore.persist.rehydrate();
+  await useDraftStore.persist.rehydrate();
   await restoreCache(useSessionStore.getState().accountId);
 }
 
@@ -32,7 +34,7 @@ function RestoredData({ children }: { children: ReactNode }) {
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 
-/** Shows the app once the session and its cache are read from the device. */
+/** Shows the app once the session, its cache and the drafts are read from the device. */
 export function ServerDataProvider({ children }: { children: ReactNode }) {
   const [restored, setRestored] = useState(false);
   useEffect(() => void restore().then(() => setRestored(true)), []);

@@ -1,7 +1,13 @@
 import { Refusal } from '@kvartal/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
+import {
+  hashKey,
+  QueryClient,
+  type DehydratedState,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -90,11 +96,19 @@ export async function restoreCache(accountId: string | null): Promise<void> {
   }).catch(() => undefined);
 }
 
+let pinned = new Set<string>();
+
+/** Names the queries that go to disk besides those marked `offline`, in place of the last such list. */
+export function pinToDisk(keys: QueryKey[]): void {
+  pinned = new Set(keys.map(hashKey));
+}
+
 export function keepCacheOnDisk(accountId: string | null): () => void {
   return persistQueryClientSubscribe({
     ...cacheOf(accountId),
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.offline && state.data),
+      shouldDehydrateQuery: ({ meta, state, queryHash }) =>
+        state.data !== undefined && (meta?.offline === true || pinned.has(queryHash)),
       shouldDehydrateMutation: () => false,
     },
   });
@@ -102,7 +116,12 @@ export function keepCacheOnDisk(accountId: string | null): () => void {
 
 /** Drops every answer, in memory and on disk. Screens in view fetch theirs again. */
 export function forgetCache(): void {
-  queryClient.removeQueries({ type: 'inactive', predicate: (query) => !query.getObserversCount() });
+  queryClient.removeQueries({ predicate: (query) => !query.getObserversCount() });
   void queryClient.resetQueries();
   void persister.removeClient();
+}
+
+/** A change to one listing can show in any result list, count, map or detail. */
+export function refreshCatalogue(): void {
+  void queryClient.invalidateQueries();
 }

@@ -1,1 +1,24 @@
-export default {};
+export default {
+  report: 'Report',
+  reportTitle: 'Report this listing',
+  reason: 'What is wrong?',
+  chooseReason: 'Choose a reason',
+  reasons: {
+    sold: 'Already sold or let',
+    wrongPrice: 'Wrong price',
+    fake: 'Fake listing',
+    agentAsOwner: 'Agent posing as owner',
+    other: 'Something else',
+  },
+  note: 'Note (optional)',
+  send: 'Send report',
+  sent: 'Thank you. A moderator will look at it.',
+  queue: 'Moderation queue',
+  hide: 'Hide',
+  dismiss: 'Dismiss',
+  done: { hide: 'Listing hidden', dismiss: 'Reports dismissed' },
+  empty: 'No open reports',
+  emptyHint: 'Listings that users report will wait here.',
+  closed: 'For moderators only',
+  closedHint: 'This screen needs a moderator’s account.',
+};

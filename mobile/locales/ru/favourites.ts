@@ -1,4 +1,35 @@
 import type english from '../en/favourites';
 import type { RussianOf } from '../translation';
 
-export default {} satisfies RussianOf<typeof english>;
+export default {
+  add: 'В избранное',
+  remove: 'Убрать из избранного',
+  listings: 'Объявления',
+  searches: 'Сохранённые поиски',
+  searchesTab: 'Поиски',
+  searchesWithNews: 'Поиски · есть новое',
+  empty: 'В избранном пока пусто',
+  emptyHint: 'Нажмите на сердечко в объявлении, чтобы следить за ценой.',
+  guestHint: 'Войдите, чтобы сохранять объявления и поиски и следить за ценами.',
+  toSearch: 'Перейти к поиску',
+  sinceSaving: '{{change}} с момента сохранения',
+  saveSearch: 'Сохранить поиск',
+  saveSearchHint: 'В избранном будет видно, сколько появилось новых объявлений.',
+  searchName: 'Название',
+  searchSaved: 'Поиск сохранён',
+  alreadySaved: 'Этот поиск уже есть в избранном',
+  noSearches: 'Сохранённых поисков пока нет',
+  noSearchesHint: 'Задайте фильтры в поиске и нажмите на закладку.',
+  newMatches_one: '{{count, grouped}} новое',
+  newMatches_few: '{{count, grouped}} новых',
+  newMatches_many: '{{count, grouped}} новых',
+  newMatches_other: '{{count, grouped}} новых',
+  noNewMatches: 'Новых нет',
+  since: 'с {{day}}',
+  alert_one: '{{count, grouped}} новое объявление',
+  alert_few: '{{count, grouped}} новых объявления',
+  alert_many: '{{count, grouped}} новых объявлений',
+  alert_other: '{{count, grouped}} нового объявления',
+  deleteSearch: 'Удалить поиск: {{name}}',
+  deleteSearchTitle: 'Удалить этот поиск?',
+} satisfies RussianOf<typeof english>;

@@ -1,4 +1,27 @@
 import type english from '../en/moderation';
 import type { RussianOf } from '../translation';
 
-export default {} satisfies RussianOf<typeof english>;
+export default {
+  report: 'Пожаловаться',
+  reportTitle: 'Жалоба',
+  reason: 'Что не так?',
+  chooseReason: 'Выберите причину',
+  reasons: {
+    sold: 'Уже продано или сдано',
+    wrongPrice: 'Неверная цена',
+    fake: 'Фальшивое объявление',
+    agentAsOwner: 'Агент под видом собственника',
+    other: 'Другое',
+  },
+  note: 'Комментарий (необязательно)',
+  send: 'Отправить жалобу',
+  sent: 'Спасибо. Модератор проверит объявление.',
+  queue: 'Очередь модерации',
+  hide: 'Скрыть',
+  dismiss: 'Отклонить',
+  done: { hide: 'Объявление скрыто', dismiss: 'Жалобы отклонены' },
+  empty: 'Открытых жалоб нет',
+  emptyHint: 'Здесь появятся объявления, на которые пожаловались.',
+  closed: 'Только для модераторов',
+  closedHint: 'Для этого экрана нужен аккаунт модератора.',
+} satisfies RussianOf<typeof english>;

@@ -1,0 +1,68 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '@/constants';
+import { useIsOnline } from '@/services/connectivity';
+import { FormFailure } from './form';
+import { OfflineBanner } from './OfflineBanner';
+import { Loadable } from './ui';
+import { useRefreshOnFocus } from './useRefreshOnFocus';
+
+interface Props<Row> {
+  request: UseQueryResult<unknown>;
+  rows: readonly Row[];
+  keyOf: (row: Row) => string;
+  renderRow: (row: Row) => ReactElement;
+  skeleton: ReactElement;
+  empty: ReactElement;
+}
+
+/** A short list from the server, refreshed by a pull and on each return to its screen. */
+export function RefreshedList<Row>({
+  request,
+  rows,
+  keyOf,
+  renderRow,
+  skeleton,
+  empty,
+}: Props<Row>) {
+  const [pulled, setPulled] = useState(false);
+  const online = useIsOnline();
+  useRefreshOnFocus(request.refetch);
+
+  const refresh = () => {
+    setPulled(true);
+    void request.refetch().finally(() => setPulled(false));
+  };
+  const hasRows = rows.length > 0;
+  return (
+    <>
+      <OfflineBanner style={styles.notice} />
+      {online && hasRows && request.error && (
+        <View style={styles.notice}>
+          <FormFailure error={request.error} onRetry={refresh} />
+        </View>
+      )}
+      <FlatList
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => renderRow(item)}
+        refreshing={pulled}
+        onRefresh={refresh}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <View>
+            <Loadable request={request} skeleton={skeleton}>
+              {() => empty}
+            </Loadable>
+          </View>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.md, marginBottom: space.sm },
+  content: { gap: space.md, padding: space.md, paddingTop: space.sm, paddingBottom: space.xl },
+});

@@ -1,0 +1,4 @@
+export { FormFailure } from './FormFailure';
+export { FormField, type BoundFieldProps } from './FormField';
+export { PhoneField } from './PhoneField';
+export { useServerForm } from './useServerForm';

@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Refusal } from '@kvartal/shared';
+import { useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import type { z } from 'zod';
+
+/** For checks that have no sentence of their own: zod's defaults are written for programmers. */
+const PLAIN_WORDING = { error: () => 'Check this value' };
+
+/** A form checked by a shared schema. A refusal lands on its field, or else in `failure`. */
+export function useServerForm<Values extends FieldValues, Checked>(
+  schema: z.ZodType<Checked, Values>,
+  defaultValues: DefaultValues<Values>,
+) {
+  const form = useForm<Values, unknown, Checked>({
+    resolver: zodResolver(schema, PLAIN_WORDING),
+    defaultValues,
+  });
+  const [failure, setFailure] = useState<unknown>(null);
+
+  function showFailure(error: unknown) {
+    const problem = error instanceof Refusal ? error.details[0] : undefined;
+    const field = problem?.field as Path<Values>;
+    if (problem?.field && form.getValues(field) !== undefined) {
+      form.setError(field, { message: problem.message }, { shouldFocus: true });
+    } else setFailure(error);
+  }
+
+  const busy = form.formState.isSubmitting;
+
+  /** Makes a press handler that checks the form, then sends it. */
+  function submitWith(send: (checked: Checked) => Promise<unknown>, onInvalid?: () => void) {
+    return () => {
+      if (busy) return;
+      setFailure(null);
+      void form.handleSubmit((checked) => send(checked).catch(showFailure), onInvalid)();
+    };
+  }
+
+  return { form, control: form.control, busy, failure, submitWith };
+}

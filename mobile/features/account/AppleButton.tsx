@@ -1,0 +1,51 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle as ButtonStyle,
+  AppleAuthenticationButtonType as ButtonType,
+  AppleAuthenticationScope as Scope,
+  isAvailableAsync,
+  signInAsync,
+} from 'expo-apple-authentication';
+import { Platform, StyleSheet } from 'react-native';
+import { FormFailure } from '@/components/form';
+import { size, useAppTheme } from '@/constants';
+import { api } from '@/services/api';
+import { beginSession } from '@/stores/session';
+
+async function signInThroughApple(): Promise<void> {
+  const { identityToken, fullName } = await signInAsync({
+    requestedScopes: [Scope.FULL_NAME, Scope.EMAIL],
+  });
+  if (!identityToken) throw new Error('Apple gave no identity token');
+  // Apple gives the name once, at the first sign-in, and never puts it in the token.
+  const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
+  beginSession(await api.signInWithApple({ identityToken, displayName }));
+}
+
+const wasCancelled = (error: Error) => 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
+
+export function AppleButton() {
+  const { scheme } = useAppTheme();
+  const { data: available } = useQuery({
+    queryKey: ['apple-sign-in'],
+    queryFn: isAvailableAsync,
+    enabled: Platform.OS === 'ios',
+  });
+  const { mutate, error, isPending } = useMutation({ mutationFn: signInThroughApple });
+  if (!available) return null;
+  return (
+    <>
+      <AppleAuthenticationButton
+        buttonType={ButtonType.CONTINUE}
+        buttonStyle={scheme === 'dark' ? ButtonStyle.WHITE : ButtonStyle.BLACK}
+        cornerRadius={size.button / 2}
+        style={styles.button}
+        onPress={() => isPending || mutate()}
+      />
+      {error && !wasCancelled(error) && <FormFailure error={error} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { height: size.button } });

@@ -1,0 +1,123 @@
+import type { UserProfile } from '@kvartal/shared';
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionRow } from '@/components/ActionRow';
+import { Card, ConfirmPrompt, Screen, Section, Text, toast, Toggle } from '@/components/ui';
+import { useAction } from '@/components/useAction';
+import { useRefreshOnFocus } from '@/components/useRefreshOnFocus';
+import { space } from '@/constants';
+import { useSignedInUser } from '@/stores/session';
+import { PasswordChange } from './PasswordChange';
+import { eraseAccount, saveProfile, signOut, turnOnAlerts, useProfileRefresh } from './profile';
+import { ProfileForm } from './ProfileForm';
+import { SignInInvitation } from './SignInInvitation';
+
+function AlertsToggle({ user }: { user: UserProfile }) {
+  const { t } = useTranslation('account');
+  const { mutate, isPending, variables } = useAction(async (notifySavedSearches: boolean) => {
+    await saveProfile({ notifySavedSearches });
+    if (notifySavedSearches && !(await turnOnAlerts())) toast(t('alertsBlocked'));
+  });
+  return (
+    <Toggle
+      label={t('alerts')}
+      hint={t('alertsHint')}
+      value={isPending ? variables : user.notifySavedSearches}
+      disabled={isPending}
+      onChange={mutate}
+    />
+  );
+}
+
+function AccountActions({ user }: { user: UserProfile }) {
+  const { t } = useTranslation(['account', 'common', 'moderation']);
+  const [dialog, setDialog] = useState<'password' | 'deletion' | null>(null);
+  const close = () => setDialog(null);
+  const deletion = useAction(async () => {
+    await eraseAccount(user.id).finally(close);
+    toast(t('deleted'));
+  });
+  return (
+    <Card style={styles.menu}>
+      {user.isModerator && (
+        <ActionRow
+          icon={ShieldCheck}
+          title={t('moderation:queue')}
+          onPress={() => router.push('/queue')}
+        />
+      )}
+      {user.hasPassword && (
+        <ActionRow
+          icon={KeyRound}
+          title={t('changePassword')}
+          onPress={() => setDialog('password')}
+        />
+      )}
+      <ActionRow icon={LogOut} title={t('signOut')} onPress={signOut} />
+      <ActionRow
+        destructive
+        icon={Trash}
+        title={t('deleteAccount')}
+        onPress={() => setDialog('deletion')}
+      />
+      {dialog === 'password' && <PasswordChange onClose={close} />}
+      <ConfirmPrompt
+        destructive
+        open={dialog === 'deletion'}
+        title={t('deleteTitle')}
+        message={t('deleteMessage')}
+        confirmTitle={t('common:delete')}
+        loading={deletion.isPending}
+        onConfirm={() => deletion.mutate()}
+        onCancel={close}
+      />
+    </Card>
+  );
+}
+
+function OwnProfile({ user }: { user: UserProfile }) {
+  const { t } = useTranslation('account');
+  useRefreshOnFocus(useProfileRefresh().refetch);
+  return (
+    <>
+      <Card style={styles.details}>
+        <Text variant="subheading">{user.email ?? t('appleAccount')}</Text>
+        <ProfileForm user={user} />
+      </Card>
+      <Section title={t('notifications')}>
+        <Card>
+          <AlertsToggle user={user} />
+        </Card>
+      </Section>
+      <Section title={t('account')}>
+        <AccountActions user={user} />
+      </Section>
+    </>
+  );
+}
+
+export function ProfileScreen() {
+  const { t } = useTranslation(['account', 'common']);
+  const user = useSignedInUser();
+  return (
+    <Screen title={t('common:tabs.profile')} scroll={user !== null}>
+      {user ? (
+        <OwnProfile key={user.id} user={user} />
+      ) : (
+        <SignInInvitation icon={UserRound} title={t('guest')} message={t('intro.signIn')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: space.md },
+  menu: { gap: 0, paddingVertical: space.xs },
+});

@@ -1,0 +1,35 @@
+import type { SearchToSave, StoredSearch } from '@kvartal/shared';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { api } from '@/services/api';
+import { queryClient } from '@/services/query-cache';
+import { useSignedInUser } from '@/stores/session';
+
+const searchesOptions = queryOptions({
+  queryKey: ['saved-searches'],
+  queryFn: async ({ signal }) => (await api.savedSearches(signal)).items,
+  meta: { offline: true },
+});
+
+export function useSavedSearches(refetchInterval?: number) {
+  return useQuery({ ...searchesOptions, refetchInterval, enabled: useSignedInUser() !== null });
+}
+
+function record(change: (searches: StoredSearch[]) => StoredSearch[]): void {
+  queryClient.setQueryData(searchesOptions.queryKey, (searches = []) => change(searches));
+  void queryClient.invalidateQueries({ queryKey: searchesOptions.queryKey });
+}
+
+export async function keepSearch(search: SearchToSave): Promise<void> {
+  const saved = await api.saveSearch(search);
+  record((searches) => [saved, ...searches.filter(({ id }) => id !== saved.id)]);
+}
+
+export async function markSearchOpened(id: string): Promise<void> {
+  const opened = await api.openSearch(id);
+  record((searches) => searches.map((search) => (search.id === id ? opened : search)));
+}
+
+export async function dropSearch(id: string): Promise<void> {
+  await api.deleteSearch(id);
+  record((searches) => searches.filter((search) => search.id !== id));
+}

@@ -1,0 +1,34 @@
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { createStore, del, get, set } from 'idb-keyval';
+
+// A picked file's `blob:` address dies with the page, and localStorage is too small for photos.
+const shelf = createStore('kvartal', 'draft-photos');
+const addresses = new Map<string, string>();
+
+export function pickedFile({ file }: ImagePickerAsset): Blob {
+  return file ?? new Blob();
+}
+
+export async function shelvePhoto(id: string, asset: ImagePickerAsset): Promise<void> {
+  // A copy of the bytes: a stored File still points at the original, which its owner may move.
+  const file = pickedFile(asset);
+  await set(id, new Blob([await file.arrayBuffer()], { type: file.type }), shelf);
+}
+
+export async function readShelvedPhoto(id: string): Promise<Blob> {
+  const photo = await get<Blob>(id, shelf);
+  if (!photo) throw new Error('The photo is gone');
+  return photo;
+}
+
+export async function shelvedPhotoUri(id: string): Promise<string> {
+  const address = addresses.get(id) ?? URL.createObjectURL(await readShelvedPhoto(id));
+  addresses.set(id, address);
+  return address;
+}
+
+export function dropShelvedPhoto(id: string): void {
+  URL.revokeObjectURL(addresses.get(id) ?? '');
+  addresses.delete(id);
+  void del(id, shelf);
+}
