@@ -2,7 +2,7 @@ import type { Db } from '../../db/store.ts';
 import type { OwnListingRow } from '../../db/tables/accounts.ts';
 import type { ListingRow } from '../../db/tables/catalogue.ts';
 
-export type OwnedListing = ListingRow & Pick<OwnListingRow, 'clientId' | 'declaredSellerType'>;
+type OwnedListing = ListingRow & Pick<OwnListingRow, 'clientId' | 'declaredSellerType'>;
 
 /** The last created first. */
 export function listOwnedListings(db: Db, userId: string): Promise<OwnedListing[]> {
@@ -21,5 +21,17 @@ export async function saveOwnership(db: Db, row: OwnListingRow): Promise<void> {
     .insertInto('ownListings')
     .values(row)
     .onConflict((conflict) => conflict.column('listingId').doUpdateSet(row))
+    .execute();
+}
+
+export async function setDeclaredSellerType(
+  db: Db,
+  listingId: number,
+  declaredSellerType: OwnListingRow['declaredSellerType'],
+): Promise<void> {
+  await db
+    .updateTable('ownListings')
+    .set({ declaredSellerType })
+    .where('listingId', '=', listingId)
     .execute();
 }

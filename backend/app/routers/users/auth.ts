@@ -8,6 +8,7 @@ import {
 import { createAppleSignIn } from '../../services/users/apple.ts';
 import { resetPassword, signIn, signUp } from '../../services/users/passwords.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
+import { whenCreated } from './shapes.ts';
 
 const config = RATE_TIERS.credentials;
 const response = { 200: signedInSchema };
@@ -19,7 +20,7 @@ export const authRouter: Router = async (app, { context }) => {
   app.post(
     '/auth/signup',
     { config, schema: { body: signUpSchema, response: { 201: signedInSchema } } },
-    async ({ body }, reply) => reply.code(201).send(await signUp(store, body)),
+    ({ body }, reply) => whenCreated(reply, signUp(store, body)),
   );
   app.post('/auth/signin', { config, schema: { body: signInSchema, response } }, ({ body }) =>
     signIn(store, body),

@@ -1,8 +1,27 @@
 import type { Router } from '../router.ts';
 import { authRouter } from './auth.ts';
+import { favouritesRouter } from './favourites.ts';
+import { listingDetailRouter } from './listing-detail.ts';
+import { meRouter } from './me.ts';
+import { moderationRouter, reportsRouter } from './moderation.ts';
+import { ownListingsRouter } from './own-listings.ts';
+import { photosRouter, photoUploadRouter } from './photos.ts';
 import { savedSearchesRouter } from './saved-searches.ts';
 
 /** Each router is a scope of its own, so its guard reaches no other. */
 export const usersRouter: Router = async (app, { context }) => {
-  for (const router of [authRouter, savedSearchesRouter]) await app.register(router, { context });
+  for (const router of [
+    authRouter,
+    meRouter,
+    listingDetailRouter,
+    favouritesRouter,
+    savedSearchesRouter,
+    ownListingsRouter,
+    photoUploadRouter,
+    photosRouter,
+    reportsRouter,
+    moderationRouter,
+  ]) {
+    await app.register(router, { context });
+  }
 };

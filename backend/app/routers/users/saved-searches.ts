@@ -7,7 +7,7 @@ import {
 } from '../../services/users/saved-searches.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
-import { idParams, listOf, NO_CONTENT } from './shapes.ts';
+import { idParams, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';
 
 const config = RATE_TIERS.writing;
 
@@ -21,8 +21,7 @@ export const savedSearchesRouter: Router = async (app, { context }) => {
   app.post(
     '/me/searches',
     { config, schema: { body: searchToSaveSchema, response: { 201: savedSearchSchema } } },
-    async (request, reply) =>
-      reply.code(201).send(await saveSearch(store, callerOf(request), request.body)),
+    (request, reply) => whenCreated(reply, saveSearch(store, callerOf(request), request.body)),
   );
   app.post(
     '/me/searches/:id/open',
@@ -32,7 +31,6 @@ export const savedSearchesRouter: Router = async (app, { context }) => {
   app.delete(
     '/me/searches/:id',
     { config, schema: { params: idParams, response: NO_CONTENT } },
-    async (request, reply) =>
-      reply.code(204).send(await deleteSearch(store, callerOf(request), request.params.id)),
+    (request, reply) => whenDone(reply, deleteSearch(store, callerOf(request), request.params.id)),
   );
 };

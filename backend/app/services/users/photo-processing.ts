@@ -1,10 +1,9 @@
-import { Refusal, refusal, refuseInvalid } from '@kvartal/shared';
+import { ensurePhoto, Refusal, refusal, refuseInvalid } from '@kvartal/shared';
 import sharp from 'sharp';
 
 /** Above a 50-megapixel phone camera. A few kilobytes of PNG can claim far more. */
 const MAX_MEGAPIXELS = 52;
 const LONGEST_SIDE = 1600;
-const SIGNATURES = [Buffer.from('ffd8ff', 'hex'), Buffer.from('89504e470d0a1a0a', 'hex')];
 
 // Each picture is read once, so a cache would only hold memory.
 sharp.cache(false);
@@ -29,9 +28,7 @@ async function convert(upload: Buffer): Promise<Buffer> {
 /** Gives an upright JPEG of screen size. sharp copies no metadata, so the camera's position is gone. */
 export async function preparePhoto(upload: Buffer): Promise<Buffer> {
   // Checked first, so that none of sharp's other decoders ever sees an upload.
-  if (!SIGNATURES.some((signature) => signature.equals(upload.subarray(0, signature.length)))) {
-    throw refusal('notAPhoto');
-  }
+  ensurePhoto(upload);
   // One at a time: a large picture takes hundreds of megabytes to decode.
   const conversion = lastConversion.then(() => convert(upload));
   lastConversion = conversion.catch(() => undefined);

@@ -22,7 +22,7 @@ function factsThatFit({ facts = {}, propertyType, dealType }: CheckedInput): Lis
 function checkedPoint({ lat = null, lng = null }: CheckedInput) {
   const point = pointOf({ lat, lng });
   if ((lat === null) !== (lng === null)) throw refusal('halfPoint');
-  if (point && !isWithin(point, COVERED_BOUNDS)) throw refusal('pointOutside');
+  if (point && !isWithin(point, COVERED_BOUNDS)) throw refusal('outsideRegion');
   return { lat, lng };
 }
 

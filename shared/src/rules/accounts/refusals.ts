@@ -26,7 +26,7 @@ const REFUSALS = {
   alreadyPublished: ['wrongState', 'This listing is paused. Resume it instead.'],
   noPoint: ['invalid', 'The address was not found. Place a pin on the map.', 'address'],
   halfPoint: ['invalid', 'Send both lat and lng, or neither', 'lat'],
-  pointOutside: ['invalid', 'The pin is outside Moscow and its region', 'address'],
+  outsideRegion: ['invalid', 'This place is outside Moscow and its region', 'address'],
   dealFixed: ['invalid', 'A published listing cannot switch between sale and rent', 'dealType'],
   foreignPhoto: ['invalid', 'Photos must be this listing’s own uploads, each once', 'photos'],
   notAPhoto: ['invalid', 'A photo must be a JPEG or PNG picture', 'photo'],

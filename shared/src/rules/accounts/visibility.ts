@@ -35,6 +35,16 @@ export function ensureOwned<Listing extends Guarded>(
   return opened;
 }
 
+/** A draft is private, and a report would put it before the moderators. */
+export function ensureReportable<Listing extends Guarded>(
+  viewer: Viewer,
+  listing: Listing | null | undefined,
+): Listing {
+  const opened = ensureOpenable(viewer, listing);
+  if (opened.state === 'draft') throw refusal('notPublished');
+  return opened;
+}
+
 /** A seller who has stopped advertising gets no calls, not even to a number in the description. */
 export function detailShownTo(viewer: Viewer, listing: ListingDetail | null): ListingDetail {
   const detail = ensureOpenable(viewer, listing);

@@ -1,0 +1,44 @@
+import {
+  deviceTokenSchema,
+  passwordChangeSchema,
+  profileChangeSchema,
+  userProfileSchema,
+} from '@kvartal/shared';
+import { changePassword } from '../../services/users/passwords.ts';
+import { changeProfile, deleteAccount } from '../../services/users/profile.ts';
+import { registerDevice, signOut } from '../../services/users/sessions.ts';
+import { RATE_TIERS, type Router } from '../router.ts';
+import { admitOnly, callerOf } from './access.ts';
+import { NO_CONTENT, whenDone } from './shapes.ts';
+
+const config = RATE_TIERS.writing;
+const response = { 200: userProfileSchema };
+
+export const meRouter: Router = async (app, { context }) => {
+  const { store } = context;
+  admitOnly('users', app, store);
+
+  app.get('/me', { schema: { response } }, (request) => callerOf(request));
+  app.patch('/me', { config, schema: { body: profileChangeSchema, response } }, (request) =>
+    changeProfile(store, callerOf(request), request.body),
+  );
+  app.delete('/me', { config, schema: { response: NO_CONTENT } }, (request, reply) =>
+    whenDone(reply, deleteAccount(context, callerOf(request))),
+  );
+  app.post(
+    '/me/password',
+    {
+      config: RATE_TIERS.credentials,
+      schema: { body: passwordChangeSchema, response: NO_CONTENT },
+    },
+    (request, reply) => whenDone(reply, changePassword(store, callerOf(request), request.body)),
+  );
+  app.put(
+    '/me/device',
+    { config, schema: { body: deviceTokenSchema, response: NO_CONTENT } },
+    (request, reply) => whenDone(reply, registerDevice(store, callerOf(request), request.body)),
+  );
+  app.post('/auth/signout', { config, schema: { response: NO_CONTENT } }, (request, reply) =>
+    whenDone(reply, signOut(store, callerOf(request))),
+  );
+};

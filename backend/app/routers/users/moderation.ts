@@ -1,0 +1,40 @@
+import { queuedReportSchema, reportInputSchema, reportSchema } from '@kvartal/shared';
+import { moderate, reportListing, reportQueue } from '../../services/users/moderation.ts';
+import { RATE_TIERS, type Router } from '../router.ts';
+import { admitOnly, callerOf } from './access.ts';
+import { idParams, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';
+
+const config = RATE_TIERS.writing;
+
+export const reportsRouter: Router = async (app, { context: { store } }) => {
+  admitOnly('users', app, store);
+
+  app.post(
+    '/listings/:id/reports',
+    {
+      config,
+      schema: { params: idParams, body: reportInputSchema, response: { 201: reportSchema } },
+    },
+    (request, reply) =>
+      whenCreated(reply, reportListing(store, callerOf(request), request.params.id, request.body)),
+  );
+};
+
+export const moderationRouter: Router = async (app, { context: { store } }) => {
+  admitOnly('moderators', app, store);
+
+  app.get(
+    '/moderation/reports',
+    { schema: { response: listOf(queuedReportSchema) } },
+    async () => ({
+      items: await reportQueue(store),
+    }),
+  );
+  for (const verdict of ['hide', 'dismiss'] as const) {
+    app.post(
+      `/moderation/listings/:id/${verdict}`,
+      { config, schema: { params: idParams, response: NO_CONTENT } },
+      ({ params }, reply) => whenDone(reply, moderate(store, params.id, verdict)),
+    );
+  }
+};
