@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
-import { AppFrame } from '@/components/ui/AppFrame';
 import { ServerDataProvider } from '@/components/ServerDataProvider';
+import { AppFrame } from '@/components/ui/AppFrame';
+import { AccountSync } from '@/features/account';
+import { FavouritesSync } from '@/features/favourites';
 
 export { ErrorBoundary } from 'expo-router';
 
@@ -14,6 +16,8 @@ export default function AppLayout() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>
+        <AccountSync />
+        <FavouritesSync />
       </ServerDataProvider>
     </AppFrame>
   );

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function SearchRoute() {
-  return <Screen title="Search">{null}</Screen>;
-}
+export { SearchScreen as default } from '@/features/search';

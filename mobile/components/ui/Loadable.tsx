@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, useAppTheme } from '@/constants';
+import { queryClient } from '@/services/query-cache';
 import { useErrorText } from '../useErrorText';
 import { Button } from './Button';
 import { EmptyNotice } from './EmptyNotice';
@@ -23,22 +24,28 @@ interface Request<Data> {
 interface Props<Data> {
   request: Request<Data>;
   skeleton: ReactNode;
-  /** Replaces `refetch`, which joins a first load that hangs instead of starting again. */
-  onRetry?: () => void;
   children: (data: Data) => ReactNode;
 }
 
+/** `refetch` would only join a first load that hangs, so such loads are cancelled and begun anew. */
+function restartFirstLoads() {
+  void queryClient.resetQueries({
+    type: 'active',
+    fetchStatus: 'fetching',
+    predicate: ({ state }) => state.data === undefined,
+  });
+}
+
 /** The loading, slow, offline and failed states of a request. Data at hand always shows. */
-export function Loadable<Data>({ request, skeleton, onRetry, children }: Props<Data>) {
+export function Loadable<Data>({ request, skeleton, children }: Props<Data>) {
   const { data, error, fetchStatus, refetch } = request;
   if (data !== undefined) return children(data);
-  const retry = onRetry ?? (() => void refetch());
   if (fetchStatus === 'paused' || (error && fetchStatus === 'idle')) {
-    return <FailureNotice error={error} onRetry={retry} />;
+    return <FailureNotice error={error} onRetry={() => void refetch()} />;
   }
   return (
     <>
-      <SlowNotice onRetry={retry} />
+      <SlowNotice onRetry={restartFirstLoads} />
       {skeleton}
     </>
   );

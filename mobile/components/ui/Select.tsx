@@ -19,6 +19,10 @@ interface Props<Value> {
   value: Value;
   onChange: (value: Value) => void;
   error?: string;
+  /** Keeps the label for screen readers only. */
+  labelHidden?: boolean;
+  /** Shown while the value is undefined, in place of that option's label. */
+  placeholder?: string;
   /** Drawn as a line of text, with no box and no visible label. */
   inline?: boolean;
   icon?: LucideIcon;
@@ -27,27 +31,30 @@ interface Props<Value> {
 
 /** One choice from a list, made in the platform's own picker. */
 export function Select<Value>(props: Props<Value>) {
-  const { label, options, value, onChange, error, inline, icon, style } = props;
+  const { label, options, value, onChange, error, labelHidden, placeholder, inline, icon, style } =
+    props;
   const styles = useStyles();
   const index = options.findIndex((option) => option.value === value);
+  const unset = value === undefined && placeholder !== undefined;
+  const boxInk = unset ? 'label' : 'heading';
   const Control = Platform.OS === 'ios' ? WheelInSheet : Dropdown;
   const choose = (chosenIndex: number) => {
     const chosen = options[chosenIndex];
     if (chosen && chosenIndex !== index) onChange(chosen.value);
   };
   return (
-    <Labelled label={inline ? undefined : label} error={error} style={style}>
+    <Labelled label={inline || labelHidden ? undefined : label} error={error} style={style}>
       <Control label={label} names={options.map((o) => o.label)} index={index} onChoose={choose}>
         <View style={[styles.face, !inline && styles.box, Boolean(error) && styles.wrong]}>
           {icon && <Icon icon={icon} size={16} color={inline ? 'link' : 'secondary'} />}
           <Text
             variant={inline ? 'small' : 'body'}
             weight={inline ? 'semibold' : 'regular'}
-            color={inline ? 'link' : 'heading'}
+            color={inline ? 'link' : boxInk}
             numberOfLines={1}
             style={styles.value}
           >
-            {options[index]?.label}
+            {unset ? placeholder : options[index]?.label}
           </Text>
           <Icon icon={ChevronDown} size={16} color={inline ? 'link' : 'secondary'} />
         </View>
@@ -75,7 +82,8 @@ function Dropdown({ label, names, index, onChoose, children }: ControlProps) {
     <View style={focused && styles.focused}>
       <View aria-hidden>{children}</View>
       <Picker
-        aria-label={label}
+        // The Android picker ignores `aria-label`.
+        accessibilityLabel={label}
         prompt={label}
         selectedValue={index}
         onValueChange={(_, chosen) => onChoose(chosen)}

@@ -6,6 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Modalize } from 'react-native-modalize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, size, space, themedStyles } from '@/constants';
+import type { Action } from './Banner';
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { InsideSheet } from './Tappable';
 import { Text } from './Text';
@@ -17,6 +19,8 @@ interface Props {
   /** It has left the screen. Navigate here, not before. */
   onClosed?: () => void;
   title: string;
+  /** A quiet button beside the title. */
+  action?: Action;
   /** Stays in view below the scrolling content, above the keyboard. */
   footer?: ReactNode;
   /** Takes the whole height, so that it keeps still while its content changes. */
@@ -60,7 +64,7 @@ export function Sheet(props: Props) {
   );
 }
 
-function Panel({ open, onClose, onClosed, title, footer, tall, children }: Props) {
+function Panel({ open, onClose, onClosed, title, action, footer, tall, children }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -106,6 +110,7 @@ function Panel({ open, onClose, onClosed, title, footer, tall, children }: Props
           <Text role="heading" variant="title" style={styles.fill}>
             {title}
           </Text>
+          {action && <Button {...action} small variant="ghost" />}
           <IconButton icon={X} label={t('close')} onPress={onClose} />
         </View>
       }

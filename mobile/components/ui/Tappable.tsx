@@ -12,20 +12,28 @@ export interface TappableProps extends Omit<ViewProps, 'hitSlop'> {
 
 /** The base of everything that can be pressed. It dims under the finger. */
 export function Tappable({ onPress, disabled, style, role = 'button', ...rest }: TappableProps) {
+  const insideSheet = useContext(InsideSheet);
+  const props = {
+    ...rest,
+    role,
+    disabled,
+    onPress: () => onPress(),
+    style: ({ pressed }: { pressed: boolean }) => [
+      style,
+      pressed && styles.pressed,
+      disabled && styles.disabled,
+    ],
+  };
+  if (!insideSheet || Platform.OS !== 'android') return <Pressable {...props} />;
+
   // On Android, Modalize's gesture handlers swallow the presses of React Native's own Pressable.
-  const Base = useContext(InsideSheet) && Platform.OS === 'android' ? GesturePressable : Pressable;
+  // This one hands its props straight to a native view, which does not read `aria-*`.
   return (
-    <Base
-      {...rest}
-      role={role}
-      aria-disabled={disabled}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }: { pressed: boolean }) => [
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+    <GesturePressable
+      {...props}
+      accessibilityLabel={rest['aria-label']}
+      accessibilityState={{ checked: rest['aria-checked'], busy: rest['aria-busy'], disabled }}
+      importantForAccessibility={rest['aria-hidden'] ? 'no-hide-descendants' : 'auto'}
     />
   );
 }

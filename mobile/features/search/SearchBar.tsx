@@ -1,0 +1,89 @@
+import { dealKindSchema } from '@kvartal/shared';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Segmented, Tappable, Text } from '@/components/ui';
+import { corner, size, space, themedStyles } from '@/constants';
+import { useLanguage } from '@/locales';
+import { changeQuery, useCatalogueQuery } from '@/stores/query';
+import { FiltersSheet } from './filters/FiltersSheet';
+import { constraintsOf } from './query/constraints';
+import { placesOf, withDeal } from './query/edits';
+
+/** The deal toggle, and the two ways into the filters. */
+export function SearchBar() {
+  const styles = useStyles();
+  const { t } = useTranslation(['search', 'common']);
+  const query = useCatalogueQuery();
+  const count = constraintsOf(query, useLanguage()).length;
+  const places = placesOf(query.filters).join(', ');
+  const [scope, setScope] = useState<'all' | 'place'>();
+  return (
+    <View style={styles.bar}>
+      <Segmented
+        label={t('deal')}
+        options={dealKindSchema.options.map((value) => ({
+          value,
+          label: t(`common:deal.${value}`),
+        }))}
+        value={query.dealType}
+        onChange={(deal) => changeQuery(withDeal(query, deal))}
+      />
+      <View style={styles.ways}>
+        <Tappable onPress={() => setScope('place')} style={[styles.pill, styles.place]}>
+          <Icon icon={Search} size={18} />
+          <Text
+            variant="small"
+            color={places ? 'heading' : 'secondary'}
+            numberOfLines={1}
+            style={styles.placeText}
+          >
+            {places || t('where')}
+          </Text>
+        </Tappable>
+        <Tappable
+          aria-label={count ? t('filters.titleWithCount', { count }) : t('filters.title')}
+          onPress={() => setScope('all')}
+          style={[styles.pill, count > 0 && styles.active]}
+        >
+          <Icon icon={SlidersHorizontal} size={18} color={count ? 'link' : 'heading'} />
+          {count > 0 && (
+            <Text variant="small" weight="bold" color="link">
+              {count}
+            </Text>
+          )}
+        </Tappable>
+      </View>
+      {scope && <FiltersSheet scope={scope} onClosed={() => setScope(undefined)} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+  // With large text this no longer fits beside the toggle, and takes a row of its own.
+  ways: { flexDirection: 'row', flexGrow: 1, flexBasis: 132, gap: space.sm },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: size.touch,
+    paddingHorizontal: 12,
+    borderRadius: corner.full,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  place: { flex: 1 },
+  placeText: { flex: 1 },
+  active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+}));

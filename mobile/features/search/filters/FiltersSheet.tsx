@@ -1,0 +1,81 @@
+import { toQueryString, type CatalogueQuery } from '@kvartal/shared';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Sheet, useSettled } from '@/components/ui';
+import { useLanguage } from '@/locales';
+import { changeQuery, useCatalogueQuery } from '@/stores/query';
+import { totalOptions } from '../query/requests';
+import { draftOf, emptyDraft, readDraft } from './draft';
+import { FilterFields } from './FilterFields';
+import type { FilterForm } from './form';
+import { PlaceField } from './PlaceField';
+
+interface Props {
+  /** `place` leaves out every other filter. */
+  scope: 'all' | 'place';
+  onClosed: () => void;
+}
+
+/** Opens when mounted. Nothing changes the search until Apply. */
+export function FiltersSheet({ scope, onClosed }: Props) {
+  const { t } = useTranslation('search');
+  const language = useLanguage();
+  const current = useCatalogueQuery();
+  const [draft, setDraft] = useState(() => draftOf(current, language));
+  const [dismissed, setDismissed] = useState(false);
+  const [linkedId, setLinkedId] = useState<string>();
+  const { query, problems } = readDraft(draft, current);
+
+  const form: FilterForm = {
+    ...draft,
+    query: current,
+    problems,
+    pick: (change) => setDraft((old) => ({ ...old, picked: { ...old.picked, ...change } })),
+    type: (change) => setDraft((old) => ({ ...old, typed: { ...old.typed, ...change } })),
+  };
+  const apply = () => {
+    changeQuery(query);
+    setDismissed(true);
+  };
+  const leave = () => {
+    onClosed();
+    if (linkedId) router.push(`/listing/${linkedId}`);
+  };
+  const reset = { title: t('filters.reset'), onPress: () => setDraft(emptyDraft(current)) };
+
+  return (
+    <Sheet
+      tall
+      open={!dismissed && !linkedId}
+      title={t(scope === 'all' ? 'filters.title' : 'place.title')}
+      action={scope === 'all' ? reset : undefined}
+      onClose={() => setDismissed(true)}
+      onClosed={leave}
+      footer={
+        <ApplyButton query={query} valid={Object.keys(problems).length === 0} onPress={apply} />
+      }
+    >
+      <PlaceField form={form} alone={scope === 'place'} onListingFound={setLinkedId} />
+      {scope === 'all' && <FilterFields form={form} />}
+    </Sheet>
+  );
+}
+
+interface ApplyProps {
+  query: CatalogueQuery;
+  valid: boolean;
+  onPress: () => void;
+}
+
+function ApplyButton({ query, valid, onPress }: ApplyProps) {
+  const { t } = useTranslation('search');
+  const key = toQueryString(query);
+  const settled = useSettled(key) === key;
+  const { data: count } = useQuery({ ...totalOptions(query), enabled: valid && settled });
+  const counted = count === undefined ? t('filters.apply') : t('filters.applyCounted', { count });
+  return (
+    <Button title={valid ? counted : t('filters.fixFirst')} disabled={!valid} onPress={onPress} />
+  );
+}

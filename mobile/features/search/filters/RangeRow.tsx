@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Labelled, useSettled } from '@/components/ui';
+import { space } from '@/constants';
+import type { DraftProblem } from './draft';
+
+/** A maximum is below the minimum for its first few digits, so the error waits for a pause. */
+const ERROR_AFTER_MS = 700;
+
+interface Props {
+  label: string;
+  problem?: DraftProblem;
+  renderEnd: (end: 'Min' | 'Max', invalid: boolean) => ReactNode;
+  children?: ReactNode;
+}
+
+export function RangeRow({ label, problem, renderEnd, children }: Props) {
+  const { t } = useTranslation('search');
+  const shown = useSettled(problem, ERROR_AFTER_MS) && problem;
+  return (
+    <Labelled label={label} error={shown && t(`problems.${shown}`)}>
+      <View style={styles.row}>
+        <View style={styles.end}>{renderEnd('Min', Boolean(shown))}</View>
+        <View style={styles.end}>{renderEnd('Max', Boolean(shown))}</View>
+      </View>
+      {children}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  end: { flex: 1 },
+});

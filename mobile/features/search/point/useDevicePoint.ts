@@ -1,0 +1,68 @@
+import type { GeoPoint } from '@kvartal/shared';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import { useEffect, useRef, useState } from 'react';
+
+export type LocatingTrouble = 'denied' | 'slow' | 'failed';
+
+const SLOW_AFTER_MS = 5000;
+// `maximumAge` is read on the web alone, where the default accepts a position of any age.
+const FRESH_ENOUGH = { accuracy: Accuracy.Balanced, maximumAge: 60_000 };
+
+/** To about 10 m: the point ends up in links and saved searches. */
+const coarse = (degrees: number) => Number(degrees.toFixed(4));
+
+async function findPoint(): Promise<GeoPoint | LocatingTrouble> {
+  try {
+    const { status, granted } = await requestForegroundPermissionsAsync();
+    if (!granted) return String(status) === 'denied' ? 'denied' : 'failed';
+    const { coords } = await getCurrentPositionAsync(FRESH_ENOUGH);
+    return { lat: coarse(coords.latitude), lng: coarse(coords.longitude) };
+  } catch {
+    return 'failed';
+  }
+}
+
+interface Outcomes {
+  onPoint: (point: GeoPoint) => void;
+  onTrouble: () => void;
+}
+
+/** Asks the device where it is, once. A slow answer still counts, unless `cancel` came first. */
+export function useDevicePoint({ onPoint, onTrouble }: Outcomes) {
+  const [status, setStatus] = useState<'locating' | LocatingTrouble>();
+  const slowTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const attempt = useRef(0);
+  useEffect(() => () => clearTimeout(slowTimer.current), []);
+
+  const report = (trouble: LocatingTrouble) => {
+    setStatus(trouble);
+    onTrouble();
+  };
+
+  const cancel = () => {
+    attempt.current++;
+    clearTimeout(slowTimer.current);
+    setStatus((old) => (old === 'locating' ? undefined : old));
+  };
+
+  const locate = async () => {
+    cancel();
+    const own = attempt.current;
+    setStatus('locating');
+    slowTimer.current = setTimeout(() => report('slow'), SLOW_AFTER_MS);
+    const outcome = await findPoint();
+    if (own !== attempt.current) return;
+    clearTimeout(slowTimer.current);
+    if (typeof outcome === 'string') return report(outcome);
+    setStatus(undefined);
+    onPoint(outcome);
+  };
+
+  return { status, locate: () => void locate(), cancel, forget: () => setStatus(undefined) };
+}
+
+export type DevicePoint = ReturnType<typeof useDevicePoint>;

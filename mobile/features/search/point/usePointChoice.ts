@@ -1,0 +1,44 @@
+import { dayAndTimeText, type CatalogueQuery, type ResultOrder } from '@kvartal/shared';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/locales';
+import { changeQuery, useCatalogueQuery } from '@/stores/query';
+import { useDevicePoint } from './useDevicePoint';
+
+/** Choosing the order. Distance first needs a point: the device's, or failing that an address. */
+export function usePointChoice() {
+  const { t } = useTranslation('search');
+  const language = useLanguage();
+  const { near } = useCatalogueQuery();
+  const [asking, setAsking] = useState(false);
+  const sortsByIt = useRef(false);
+
+  const device = useDevicePoint({
+    // The point stays fixed and may be seen again days later, so its name says when it was taken.
+    onPoint: (point) =>
+      choose({ ...point, label: t('point.here', { time: dayAndTimeText(Date.now(), language) }) }),
+    onTrouble: () => setAsking(true),
+  });
+
+  function dismiss() {
+    device.cancel();
+    sortsByIt.current = false;
+    setAsking(false);
+  }
+
+  function choose(point: CatalogueQuery['near']) {
+    changeQuery({ near: point, ...(sortsByIt.current && { sort: 'distance' }) });
+    dismiss();
+  }
+
+  function sortBy(sort: ResultOrder) {
+    dismiss();
+    if (sort !== 'distance' || near) return changeQuery({ sort });
+    sortsByIt.current = true;
+    device.locate();
+  }
+
+  return { asking, device, ask: () => setAsking(true), dismiss, choose, sortBy };
+}
+
+export type PointChoice = ReturnType<typeof usePointChoice>;

@@ -1,0 +1,114 @@
+import {
+  activeFilterNames,
+  areaText,
+  landText,
+  numberText,
+  propertyKindText,
+  shortAmountText,
+  type CatalogueQuery,
+  type FilterName,
+  type Language,
+} from '@kvartal/shared';
+import { i18n } from '@/locales';
+import { areaUnitOf, placesOf, sentQuery, withoutFilters } from './edits';
+
+/** One thing that narrows a search, in words, with the query that is left when it is dropped. */
+export interface Constraint {
+  id: string;
+  label: string;
+  without: CatalogueQuery;
+}
+
+export const RANGES = ['price', 'area', 'land', 'floor'] as const;
+export type RangeName = (typeof RANGES)[number];
+
+type RangeEnd = `${RangeName}${'Min' | 'Max'}`;
+type Words = ReturnType<typeof wordsOf>;
+
+const wordsOf = (language: Language) => i18n.getFixedT(language, 'search');
+
+export const roomsLabel = (count: number) => (count === 4 ? '4+' : String(count));
+
+function rangeText(t: Words, write: (value: number) => string, min?: number, max?: number) {
+  if (max === undefined) return min === undefined ? null : t('chips.from', { value: write(min) });
+  if (min === undefined) return t('chips.upTo', { value: write(max) });
+  if (min === max) return write(max);
+  // "8–12 sotki": a unit that both ends share is written once.
+  const [low, high] = [write(min), write(max)];
+  const unitOf = (text: string) => text.replace(/^.*\d/, '');
+  const sharesUnit = unitOf(low).slice(0, 4) === unitOf(high).slice(0, 4);
+  return `${sharesUnit ? low.slice(0, low.length - unitOf(low).length) : low}–${high}`;
+}
+
+function rangeLabel(name: RangeName, { filters, types }: CatalogueQuery, language: Language) {
+  const t = wordsOf(language);
+  const write = {
+    price: shortAmountText,
+    area: areaUnitOf(types) === 'sotka' ? landText : areaText,
+    land: landText,
+    floor: numberText,
+  }[name];
+  const ends = [filters[`${name}Min`], filters[`${name}Max`]] as const;
+  const range = rangeText(t, (value) => write(value, language), ...ends);
+  if (range === null || name === 'area') return range;
+  return name === 'price' ? `${range} ₽` : t(`chips.${name}`, { range });
+}
+
+function otherLabels({ filters }: CatalogueQuery, language: Language) {
+  const t = wordsOf(language);
+  const { rooms = [], seller = [], publishedWithin, minDaysOnMarket, radiusKm = 0 } = filters;
+  const counts = rooms.filter(Boolean).sort().map(roomsLabel).join(', ');
+  return {
+    place: placesOf(filters).join(', '),
+    rooms: [rooms.includes(0) && t('filters.studio'), counts && t('chips.rooms', { counts })]
+      .filter(Boolean)
+      .join(', '),
+    seller: seller.map((kind) => i18n.getFixedT(language)(`seller.${kind}`)).join(', '),
+    notFirstOrLast: t('filters.notFirstOrLast'),
+    newbuildOnly: t('filters.newbuildOnly'),
+    withPhotos: t('filters.withPhotos'),
+    priceCut: t('filters.priceCut'),
+    cheaperElsewhere: t('filters.cheaperElsewhere'),
+    publishedWithin: t('chips.published', { count: publishedWithin ?? 0 }),
+    minDaysOnMarket: t('chips.onMarket', { count: minDaysOnMarket ?? 0 }),
+    radiusKm: t('chips.radius', { km: numberText(radiusKm, language, 2) }),
+    url: t('chips.link'),
+  } satisfies Record<Exclude<FilterName, RangeEnd>, string>;
+}
+
+/** Every filter that is sent, and the map's bounds. */
+export function constraintsOf(query: CatalogueQuery, language: Language): Constraint[] {
+  const sent = sentQuery(query);
+  const labels: Partial<Record<FilterName, string>> = otherLabels(sent, language);
+  const others = activeFilterNames(sent.filters).map((name) => ({
+    id: name,
+    label: labels[name],
+    without: withoutFilters(query, name),
+  }));
+  const ranges = RANGES.map((name) => ({
+    id: name,
+    label: rangeLabel(name, sent, language),
+    without: withoutFilters(query, `${name}Min`, `${name}Max`),
+  }));
+  const bounds = {
+    id: 'bounds',
+    label: query.bounds && wordsOf(language)('chips.bounds'),
+    without: { ...query, bounds: null },
+  };
+  return [bounds, ...ranges, ...others].flatMap(({ label, ...rest }) =>
+    label ? [{ label, ...rest }] : [],
+  );
+}
+
+export function typesLabel({ types }: CatalogueQuery, language: Language): string {
+  return types.map((type) => propertyKindText(type, language)).join(', ');
+}
+
+/** "Rent · Flat · up to 60,000 ₽". */
+export function searchName(query: CatalogueQuery, language: Language): string {
+  return [
+    i18n.getFixedT(language)(`deal.${query.dealType}`),
+    typesLabel(query, language) || wordsOf(language)('everything'),
+    ...constraintsOf(query, language).map(({ label }) => label),
+  ].join(' · ');
+}

@@ -1,0 +1,43 @@
+import { parseQueryString, QUERY_PARAMETERS, toQueryParams } from '@kvartal/shared';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '@/components/ui';
+import { changeQuery } from '@/stores/query';
+import { useSentQuery } from './useSentQuery';
+
+const NAMES = Object.keys(QUERY_PARAMETERS);
+
+/** Every parameter of ours, so that setting them also clears those that are gone. */
+const ours = (params: Record<string, string | string[] | undefined>) =>
+  Object.fromEntries(NAMES.map((name) => [name, params[name]]));
+
+const NOTHING = JSON.stringify(ours({}));
+
+/**
+ * Keeps the route's parameters equal to the query. Parameters that arrive from outside, by a link
+ * or the browser's history, replace the query. A bare address keeps the last one.
+ */
+export function useQueryInUrl() {
+  const { t } = useTranslation('search');
+  const focused = useIsFocused();
+  const routeParams = ours(useLocalSearchParams());
+  const queryParams = ours(toQueryParams(useSentQuery()));
+  const known = useRef(NOTHING);
+
+  useEffect(() => {
+    const inRoute = JSON.stringify(routeParams);
+    const arrived = inRoute !== known.current && inRoute !== NOTHING;
+    known.current = inRoute;
+    if (inRoute === JSON.stringify(queryParams)) return;
+    if (arrived) {
+      try {
+        changeQuery(parseQueryString(routeParams));
+        return;
+      } catch {
+        toast(t('badLink'));
+      }
+    }
+    if (focused) router.setParams(queryParams);
+  });
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FailureNotice, Loadable, SlowNotice, Text } from '@/components/ui';
+import { space } from '@/constants';
+import { ListingCardSkeleton } from '@/features/listing';
+import { NothingFound } from './NothingFound';
+import type { Results } from './useResults';
+
+/** Room for the floating buttons under the last card. */
+const CLEARANCE = 88;
+
+/** What follows the cards, or stands in for them: loading, failed, empty or ended. */
+export function ResultsFooter({ results, columns }: { results: Results; columns: number }) {
+  const { t } = useTranslation('search');
+  const { request, rows } = results;
+  const retryPage = () => void request.fetchNextPage();
+
+  const skeletons = (
+    <View style={styles.skeletons}>
+      {Array.from({ length: columns }, (_, column) => (
+        <View key={column} style={styles.column}>
+          <ListingCardSkeleton />
+          {rows.length === 0 && <ListingCardSkeleton />}
+        </View>
+      ))}
+    </View>
+  );
+
+  const afterCards = () => {
+    if (rows.length === 0) return <NothingFound />;
+    if (!request.hasNextPage) {
+      return (
+        <Text variant="caption" centered>
+          {t('results.end')}
+        </Text>
+      );
+    }
+    if (request.isFetchNextPageError && !request.isFetching) {
+      return <FailureNotice error={request.error} onRetry={retryPage} />;
+    }
+    return (
+      <>
+        {request.isFetching && <SlowNotice onRetry={retryPage} />}
+        {skeletons}
+      </>
+    );
+  };
+
+  return (
+    <View style={styles.footer}>
+      <Loadable request={request} skeleton={skeletons}>
+        {afterCards}
+      </Loadable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { padding: space.sm, paddingBottom: CLEARANCE },
+  skeletons: { flexDirection: 'row', gap: space.md },
+  column: { flex: 1, gap: space.md },
+});

@@ -1,0 +1,20 @@
+import type { CatalogueQuery, ListingSummary, ResultPage } from '@kvartal/shared';
+
+export type ResultRow =
+  | { kind: 'listing'; key: string; listing: ListingSummary }
+  | { kind: 'unplaced'; key: string; count: number };
+
+/** The pages as one list. By distance, a divider stands before the listings that have no point. */
+export function rowsOf(pages: readonly ResultPage[], { sort }: CatalogueQuery): ResultRow[] {
+  // A listing whose price changes during the scroll can come again on a later page.
+  const rows = new Map<string, ResultRow>();
+  for (const { items, withoutPosition } of pages) {
+    for (const listing of items) {
+      if (sort === 'distance' && listing.distanceKm === null) {
+        rows.set('unplaced', { kind: 'unplaced', key: 'unplaced', count: withoutPosition });
+      }
+      rows.set(listing.id, { kind: 'listing', key: listing.id, listing });
+    }
+  }
+  return [...rows.values()];
+}

@@ -1,0 +1,44 @@
+import type { CatalogueQuery } from '@kvartal/shared';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { RESULTS_KEY, resultsOptions } from '../query/requests';
+import { rowsOf } from './rows';
+
+export function useResults(sent: CatalogueQuery) {
+  const client = useQueryClient();
+  const options = resultsOptions(sent);
+  const { queryKey } = options;
+  const request = useInfiniteQuery(options);
+  const { data, hasNextPage, isFetching, isFetchNextPageError } = request;
+  const rows = useMemo(() => rowsOf(data?.pages ?? [], sent), [data, sent]);
+  const [refreshing, setRefreshing] = useState(false);
+
+  // Only the last answered search is kept: it is the one that shows offline.
+  useEffect(() => {
+    if (data) client.removeQueries({ queryKey: RESULTS_KEY, type: 'inactive' });
+  }, [client, data]);
+
+  const refresh = async () => {
+    setRefreshing(true);
+    client.setQueryData(
+      queryKey,
+      (old) => old && { pages: old.pages.slice(0, 1), pageParams: old.pageParams.slice(0, 1) },
+    );
+    await request.refetch();
+    setRefreshing(false);
+  };
+
+  return {
+    request,
+    rows,
+    total: data?.pages[0]?.total,
+    refreshing,
+    refresh: () => void refresh(),
+    /** A page that failed waits for Retry. */
+    loadMore: () => {
+      if (hasNextPage && !isFetching && !isFetchNextPageError) void request.fetchNextPage();
+    },
+  };
+}
+
+export type Results = ReturnType<typeof useResults>;
