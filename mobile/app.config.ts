@@ -1,7 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
-import { PALETTES } from './constants/colors.ts';
+import brand from './constants/brand.json';
 
-const { dark, light } = PALETTES;
 const env = process.env as Record<string, string | undefined>;
 const appId = env.KVARTAL_APP_ID ?? 'app.kvartal';
 
@@ -40,7 +39,7 @@ export default {
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
-      backgroundColor: dark.card,
+      backgroundColor: brand.navy,
     },
     googleServicesFile: env.KVARTAL_GOOGLE_SERVICES_FILE,
     // The template and the libraries add these. Photos come through the system's own picker.
@@ -56,15 +55,15 @@ export default {
     'expo-apple-authentication',
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/notification.png', color: dark.accent }],
+    ['expo-notifications', { icon: './assets/notification.png', color: brand.sky }],
     ['react-native-maps', { androidGoogleMapsApiKey: env.KVARTAL_ANDROID_MAPS_KEY }],
     [
       'expo-splash-screen',
       {
         image: './assets/mark.png',
         imageWidth: 240,
-        backgroundColor: light.page,
-        dark: { backgroundColor: dark.page },
+        backgroundColor: brand.mist,
+        dark: { backgroundColor: brand.night },
       },
     ],
     [

@@ -1,15 +1,18 @@
+// The icon and the splash need these too, and Expo's config can import JSON but not TypeScript.
+import brand from './brand.json';
+
 const dark = {
-  page: '#000000',
-  card: '#0C1220',
+  page: brand.night,
+  card: brand.navy,
   raised: '#101828',
   heading: '#F1F5F9',
   body: '#CBD5E1',
   secondary: '#94A3B8',
   label: '#7C8CA0',
-  accent: '#0FA4E9',
+  accent: brand.sky,
   onAccent: '#000000',
   /** The accent as text: it keeps its contrast on every ground. */
-  link: '#0FA4E9',
+  link: brand.sky,
   good: '#34D399',
   warning: '#FBBF24',
   bad: '#F87171',
@@ -32,7 +35,7 @@ const dark = {
 export type Palette = typeof dark;
 
 const light: Palette = {
-  page: '#EAEEF3',
+  page: brand.mist,
   card: '#FFFFFF',
   raised: '#F1F4F8',
   heading: '#0F172A',
