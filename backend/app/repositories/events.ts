@@ -14,11 +14,6 @@ export function findEvents(db: Db, listingIds: number[]): Promise<EventRow[]> {
     .execute();
 }
 
-export function toEventRow(listingId: number, position: number, entry: HistoryEntry): EventRow {
-  const { at, kind, line, sourceSite, price, publishedAt = null } = entry;
-  return { listingId, position, at, kind, line, sourceSite, price, publishedAt };
-}
-
 export function insertEvents(db: Db, rows: EventRow[]): Promise<void> {
   return insertRows(db, 'events', rows);
 }
@@ -32,7 +27,14 @@ export async function appendEvent(
   const earlier = await findEvents(db, [listingId]);
   // A clock that steps back must not reorder what one owner did.
   const at = Math.max(entry.at, earlier.at(-1)?.at ?? 0);
-  const row = toEventRow(listingId, earlier.length, { ...entry, at });
+  const row = {
+    listingId,
+    position: earlier.length,
+    offerId: null,
+    publishedAt: null,
+    ...entry,
+    at,
+  };
   await insertEvents(db, [row]);
   return [...earlier, row];
 }

@@ -1,4 +1,5 @@
 import type { PriceStanding } from '@kvartal/shared';
+import { sql } from 'kysely';
 import { insertRows, numberList } from '../db/bulk.ts';
 import type { Db, Transaction } from '../db/store.ts';
 import type { ListingRow } from '../db/tables/catalogue.ts';
@@ -15,6 +16,17 @@ export async function findListing(db: Db, id: number): Promise<ListingRow | null
   return (
     (await db.selectFrom('listings').selectAll().where('id', '=', id).executeTakeFirst()) ?? null
   );
+}
+
+/** Spelt out, since a partial index serves only a query that repeats its condition. */
+export const HIDDEN_LISTING_IDS = sql`(select id from listings where state = 'hidden')`;
+
+export async function findHiddenListings(db: Db, among: number[]): Promise<Set<number>> {
+  const { rows } = await sql<{ value: number }>`
+    select value from ${numberList(db, among)} as asked where value in ${HIDDEN_LISTING_IDS}`.execute(
+    db,
+  );
+  return new Set(rows.map(({ value }) => value));
 }
 
 /** Inserts the rows, or overwrites those that exist. */

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { insertRows, textList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
+import { HIDDEN_LISTING_IDS } from './listings.ts';
 
-/** Literals, since a partial index serves only a query that spells out its condition. */
-const ON_ACTIVE_LISTING = sql<boolean>`active = 1 and phone is not null
-  and "listingId" not in (select id from listings where state = 'hidden')`;
+const LIVE_WITH_PHONE = sql<boolean>`active = 1 and phone is not null`;
+const ON_ACTIVE_LISTING = sql<boolean>`${LIVE_WITH_PHONE} and "listingId" not in ${HIDDEN_LISTING_IDS}`;
 
 export async function countListingsWithPhone(db: Db, phone: string): Promise<number> {
   const { count } = await db
@@ -34,7 +34,7 @@ export async function findListingsByPrivatePhones(db: Db, phones: string[]): Pro
     .select('listingId')
     .distinct()
     .where('phone', 'in', textList(db, phones))
-    .where(sql<boolean>`active = 1 and phone is not null`)
+    .where(LIVE_WITH_PHONE)
     .where('sellerType', '!=', 'agency')
     .execute();
   return rows.map(({ listingId }) => listingId);

@@ -1,4 +1,5 @@
-import { insertRows, numberList } from '../db/bulk.ts';
+import { sql } from 'kysely';
+import { insertRows, numberList, textList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 import type { OfferContentRow, OfferRow } from '../db/tables/catalogue.ts';
 
@@ -34,4 +35,101 @@ export async function saveOffers(
 ): Promise<void> {
   await insertRows(db, 'offers', rows, 'id');
   await insertRows(db, 'offerContents', contents, 'id');
+}
+
+const STOCK_COLUMNS = [
+  'id',
+  'listingId',
+  'externalId',
+  'fingerprint',
+  'loosePoint',
+  'lastSeenAt',
+  'unreadableSince',
+] as const;
+
+export type StockRow = Pick<OfferRow, (typeof STOCK_COLUMNS)[number]>;
+
+export function findLiveOffers(db: Db, source: string): Promise<StockRow[]> {
+  return db
+    .selectFrom('offers')
+    .select(STOCK_COLUMNS)
+    .where('source', '=', source)
+    .where(sql<boolean>`active = 1`)
+    .execute();
+}
+
+/** Oldest first: a source can use one id for several homes in turn. */
+export function findEndedOffers(
+  db: Db,
+  source: string,
+  externalIds: string[],
+): Promise<StockRow[]> {
+  return db
+    .selectFrom('offers')
+    .select(STOCK_COLUMNS)
+    .where('source', '=', source)
+    .where(sql<boolean>`active = 0`)
+    .where('externalId', 'in', textList(db, externalIds))
+    .orderBy('id')
+    .execute();
+}
+
+export async function markOffers(
+  db: Db,
+  ids: number[],
+  marks: Partial<Pick<OfferRow, 'lastSeenAt' | 'unreadableSince'>>,
+): Promise<void> {
+  await db.updateTable('offers').set(marks).where('id', 'in', numberList(db, ids)).execute();
+}
+
+const NEIGHBOUR_COLUMNS = [
+  'id',
+  'listingId',
+  'line',
+  'source',
+  'externalId',
+  'active',
+  'price',
+  'phone',
+  'traits',
+  'pinned',
+  'addressBlock',
+  'pointBlock',
+  'loosePoint',
+] as const;
+
+export type NeighbourRow = Pick<OfferRow, (typeof NEIGHBOUR_COLUMNS)[number]>;
+
+/** All the offers of each listing that has one in any of these blocks, oldest first. */
+export function findNeighbours(
+  db: Db,
+  addressBlocks: number[],
+  pointBlocks: number[],
+): Promise<NeighbourRow[]> {
+  const listingsIn = (column: 'addressBlock' | 'pointBlock', blocks: number[]) =>
+    db.selectFrom('offers').select('listingId').where(column, 'in', numberList(db, blocks));
+  return db
+    .selectFrom('offers')
+    .select(NEIGHBOUR_COLUMNS)
+    .where(
+      'listingId',
+      'in',
+      listingsIn('addressBlock', addressBlocks).unionAll(listingsIn('pointBlock', pointBlocks)),
+    )
+    .orderBy('listingId')
+    .orderBy('id')
+    .execute();
+}
+
+export async function findCrowdedPoints(db: Db): Promise<Set<number>> {
+  const rows = await db.selectFrom('crowdedPoints').select('key').execute();
+  return new Set(rows.map(({ key }) => key));
+}
+
+export function insertCrowdedPoints(db: Db, keys: number[]): Promise<void> {
+  return insertRows(
+    db,
+    'crowdedPoints',
+    keys.map((key) => ({ key })),
+  );
 }

@@ -23,4 +23,8 @@ export class StoredOffer implements ListedOffer {
   get live(): boolean {
     return this.row.active === 1;
   }
+
+  with(change: Partial<OfferRow>): StoredOffer {
+    return new StoredOffer({ ...this.row, ...change }, this.content, this.offer, this.place);
+  }
 }

@@ -55,6 +55,7 @@ async function createListings(db: Kysely<unknown>): Promise<void> {
     .createTable('events')
     .addColumn('listingId', 'integer', required)
     .addColumn('position', 'integer', required)
+    .addColumn('offerId', 'integer')
     .addColumn('at', 'bigint', required)
     .addColumn('kind', 'text', required)
     .addColumn('line', 'integer', required)

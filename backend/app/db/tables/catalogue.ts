@@ -88,8 +88,13 @@ export interface OfferContentRow {
   place: string;
 }
 
-/** `position` counts a listing's entries in the order of writing. */
-export type EventRow = Required<HistoryEntry> & { listingId: number; position: number };
+export interface EventRow extends Required<HistoryEntry> {
+  listingId: number;
+  /** Counts a listing's entries in the order of writing. */
+  position: number;
+  /** Null in a user's own listing. */
+  offerId: number | null;
+}
 
 export interface SourceRow {
   name: string;

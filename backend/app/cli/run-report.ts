@@ -1,0 +1,34 @@
+import { numberText } from '@kvartal/shared';
+import type { RunReport } from '../collector/runs/index.ts';
+
+const OUTCOMES = ['created', 'merged', 'repriced', 'removed', 'republished'] as const;
+
+const figure = (count: number) => numberText(count, 'en');
+
+/** What a run read and did, or why it failed, on one line. */
+export function describeRun(run: RunReport): string {
+  if (run.status === 'failed') return `failed: ${run.error}`;
+  const reasons = Object.entries(run.rejected).map(
+    ([reason, count]) => `${figure(count)} ${reason}`,
+  );
+  return [
+    `${run.status}: ${figure(run.accepted)} of ${figure(run.read)} accepted`,
+    reasons.length > 0 ? ` (rejected: ${reasons.join(', ')})` : '',
+    `; ${OUTCOMES.map((name) => `${figure(run[name])} ${name}`).join(', ')}`,
+  ].join('');
+}
+
+export function runAsJson({ at, finishedAt, ...run }: RunReport): string {
+  return JSON.stringify({ ...run, at: new Date(at), finishedAt: new Date(finishedAt) });
+}
+
+/** Prints a run's outcome. Any but `applied` also says why on stderr and fails the command. */
+export function printRunReport(run: RunReport, json = false): void {
+  if (json) console.log(runAsJson(run));
+  else if (run.status !== 'failed') console.log(`${run.source} ${describeRun(run)}`);
+  if (run.status === 'applied') return;
+  const advice =
+    run.status === 'held' ? '. Removals wait: if they are real, repeat with --accept-removals' : '';
+  console.error(`error: ${run.source}: ${run.error}${advice}`);
+  process.exitCode = 1;
+}

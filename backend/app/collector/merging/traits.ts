@@ -1,0 +1,56 @@
+import { foldText, hasTrait, type DealKind, type PropertyKind } from '@kvartal/shared';
+import type { Located, ParsedAddress } from '../../places/index.ts';
+import type { Offer } from '../offer.ts';
+
+/** What merging compares, each in the form in which it is compared. Unknown values are left out. */
+export interface Traits {
+  dealType: DealKind;
+  propertyType: PropertyKind;
+  areaM2?: number;
+  landM2?: number;
+  rooms?: number;
+  floor?: number;
+  /** Only if it has a house number. */
+  address?: string;
+  /** Only the site's own pin, or the building's point. */
+  point?: { lat: number; lng: number; isPin: boolean };
+  unitNumber?: string;
+  cadastralNumber?: string;
+  share?: number;
+  sellerName?: string;
+}
+
+/** What portals print when a seller gave no name. */
+const NO_NAME = new Set(['', 'пользователь', 'частное лицо', 'собственник', 'агентство', 'агент']);
+
+function shareOf(fraction: string): number {
+  const [numerator, denominator] = fraction.split('/');
+  return Number(numerator) / Number(denominator);
+}
+
+export function traitsOf(
+  offer: Offer,
+  address: ParsedAddress,
+  { lat, lng, precision }: Located,
+): Traits {
+  const { dealType, propertyType, facts } = offer;
+  const floor = hasTrait(propertyType, 'floor') ? offer.floor : null;
+  const exact = lat !== null && lng !== null && (precision === 'pin' || precision === 'house');
+  const unitNumber = offer.unitNumber ?? address.plotNumber;
+  const sellerName = foldText(offer.sellerName ?? '');
+  return {
+    dealType,
+    propertyType,
+    areaM2: offer.areaM2 || undefined,
+    landM2: (hasTrait(propertyType, 'land') && offer.landM2) || undefined,
+    rooms: (hasTrait(propertyType, 'rooms') ? offer.rooms : null) ?? undefined,
+    // Sites write a semi-basement as 0 or as −1.
+    floor: floor === -1 ? 0 : (floor ?? undefined),
+    address: (address.key && offer.address) ?? undefined,
+    point: exact ? { lat, lng, isPin: precision === 'pin' } : undefined,
+    unitNumber: unitNumber?.toLowerCase().replace(/^[№0\s]+|\s/g, '') || undefined,
+    cadastralNumber: offer.cadastralNumber?.match(/[1-9]\d*/g)?.join(':'),
+    share: facts.shareFraction ? shareOf(facts.shareFraction) : undefined,
+    sellerName: NO_NAME.has(sellerName) ? undefined : sellerName,
+  };
+}

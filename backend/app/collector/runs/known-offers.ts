@@ -1,0 +1,136 @@
+import { findEndedOffers } from '../../repositories/offers.ts';
+import {
+  areRivalAgents,
+  factsClash,
+  isAnotherProperty,
+  type Comparable,
+} from '../merging/compare.ts';
+import type { Traits } from '../merging/traits.ts';
+import { endOffer } from './removals.ts';
+import { Revision } from './revision.ts';
+import { inBatches, type Run } from './run.ts';
+import type { Incoming, KnownIncoming, Stock } from './stock.ts';
+import type { StoredOffer } from './stored-offer.ts';
+import { loadVersions, toStoredOffer, type Version } from './versions.ts';
+
+/** Applies today's version to a stored offer. False if it has to be matched afresh instead. */
+type Update = (revision: Revision, old: StoredOffer, version: Version) => boolean;
+
+function comparable({ row }: StoredOffer): Comparable {
+  return { ...row, traits: JSON.parse(row.traits) as Traits, crowded: false };
+}
+
+/** Gives the offers that `update` turned down. */
+async function updateAll(
+  run: Run,
+  stage: string,
+  pairs: KnownIncoming[],
+  update: Update,
+): Promise<Incoming[]> {
+  const refused: Incoming[] = [];
+  pairs.sort((a, b) => a.known.listingId - b.known.listingId || a.known.id - b.known.id);
+  await inBatches(run, stage, pairs, async (batch) => {
+    const versions = await loadVersions(
+      run,
+      batch.map(({ incoming }) => incoming),
+    );
+    await run.store.write(async (transaction) => {
+      const revision = await new Revision(transaction).load(
+        batch.map(({ known }) => known.listingId),
+      );
+      batch.forEach(({ known, incoming }, index) => {
+        if (!update(revision, revision.offer(known), versions[index] as Version))
+          refused.push(incoming);
+      });
+      await revision.save();
+    });
+  });
+  return refused;
+}
+
+/** Gives the offers that now describe another property; their old selves have ended. */
+export function updateLiveOffers(run: Run, { changed }: Stock): Promise<Incoming[]> {
+  return updateAll(run, 'Updating offers', changed, (revision, old, version) => {
+    const next = toStoredOffer(run, version, old.row);
+    const { fingerprint } = next.row;
+    if (next.content.offer === old.content.offer && next.content.place === old.content.place) {
+      const marked = old.row.lastSeenAt !== null || old.row.unreadableSince !== null;
+      if (marked || fingerprint !== old.row.fingerprint) {
+        revision.put(old.with({ fingerprint, lastSeenAt: null, unreadableSince: null }));
+      }
+      return true;
+    }
+    if (isAnotherProperty(comparable(old).traits, version.traits)) {
+      endOffer(run, revision, old);
+      return false;
+    }
+    revision.put(next);
+    if (next.row.price !== old.row.price) {
+      revision.record(next, 'priceChanged', run.at);
+      run.counts.repriced++;
+    }
+    return true;
+  });
+}
+
+/** While it was away, the listing may have gained an offer that it cannot stand beside. */
+function placeIsTaken(
+  stock: Stock,
+  old: StoredOffer,
+  next: StoredOffer,
+  offers: StoredOffer[],
+): boolean {
+  const returning = comparable(next);
+  return offers.some((other) => {
+    if (!other.live) return false;
+    const isSuccessor = other.source === old.source && other.row.firstSeenAt >= old.row.updatedAt;
+    return (
+      other.row.line === old.row.line ||
+      factsClash(returning.traits, comparable(other).traits) ||
+      (isSuccessor &&
+        (stock.missing.has(other.row.id) || !areRivalAgents(returning, comparable(other))))
+    );
+  });
+}
+
+/** Brings back ended offers whose id has returned, and gives those of `offers` that are left. */
+export async function reviveOffers(
+  run: Run,
+  stock: Stock,
+  offers: Incoming[],
+): Promise<Incoming[]> {
+  const ended = await findEndedOffers(
+    run.store.reader,
+    run.source.name,
+    offers.map(({ externalId }) => externalId),
+  );
+  const latest = new Map(ended.map((row) => [row.externalId, row]));
+  const returning: KnownIncoming[] = [];
+  const unseen: Incoming[] = [];
+  for (const incoming of offers) {
+    const known = latest.get(incoming.externalId);
+    if (known) returning.push({ known, incoming });
+    else unseen.push(incoming);
+  }
+  const refused = await updateAll(
+    run,
+    'Bringing offers back',
+    returning,
+    (revision, old, version) => {
+      const next = toStoredOffer(run, version, old.row);
+      const { offers, events } = revision.dossier(old.row.listingId);
+      if (
+        isAnotherProperty(comparable(old).traits, version.traits) ||
+        placeIsTaken(stock, old, next, offers)
+      )
+        return false;
+      if (events.findLast(({ line }) => line === old.row.line)?.price !== next.row.price)
+        run.counts.repriced++;
+      revision.put(next);
+      revision.record(next, 'republished', run.at);
+      run.counts.republished++;
+      return true;
+    },
+  );
+  return unseen.concat(refused);
+}

@@ -1,0 +1,62 @@
+import { priceStanding } from '@kvartal/shared';
+import type { EventRow, ListingRow } from '../../db/tables/catalogue.ts';
+import { standingColumns } from '../../repositories/listings.ts';
+import { currentOffers, describeHome, describeSeller, savingOf } from '../merging/presentation.ts';
+import type { StoredOffer } from './stored-offer.ts';
+
+/** All that an aggregated listing is derived from, oldest first. */
+export interface Dossier {
+  id: number;
+  offers: StoredOffer[];
+  events: EventRow[];
+}
+
+export function toListingRow(
+  { id, offers, events }: Dossier,
+  hidden: boolean,
+  agencyPhones: ReadonlySet<string>,
+): ListingRow {
+  const standing = priceStanding(events);
+  const [oldest] = currentOffers(offers);
+  if (!standing || !oldest) throw new Error(`Listing ${id} has no offers or no history`);
+  const { price, endedAt, priceChangePct, lastMove } = standingColumns(standing);
+  const home = describeHome(offers);
+  const seller = describeSeller(offers, agencyPhones);
+  const saving = savingOf(offers);
+  const onMarket = oldest.live ? 'active' : 'removed';
+  return {
+    id,
+    origin: 'aggregated',
+    state: hidden ? 'hidden' : onMarket,
+    ownerUserId: null,
+    dealType: oldest.offer.dealType,
+    propertyType: oldest.offer.propertyType,
+    price,
+    areaM2: home.areaM2,
+    landM2: home.landM2,
+    rooms: home.rooms,
+    floor: home.floor,
+    floorsTotal: home.floorsTotal,
+    facts: JSON.stringify(home.facts),
+    address: home.address,
+    region: home.region,
+    district: home.district,
+    settlement: home.settlement,
+    street: home.street,
+    metro: JSON.stringify(home.metro),
+    lat: home.lat,
+    lng: home.lng,
+    photos: JSON.stringify(home.photos),
+    sellerType: seller.sellerType,
+    sellerName: seller.sellerName,
+    contactPhone: seller.contactPhone,
+    sourceCount: new Set(offers.filter(({ live }) => live).map(({ source }) => source)).size,
+    firstSeenAt: Math.min(...offers.map(({ row }) => row.firstSeenAt)),
+    updatedAt: Math.max(...offers.map(({ row }) => row.updatedAt)),
+    endedAt,
+    priceChangePct,
+    lastMove,
+    saving: saving && JSON.stringify(saving),
+    ownerAlsoAdvertises: seller.ownerAlsoAdvertises ? 1 : 0,
+  };
+}

@@ -1,0 +1,71 @@
+import type { OfferRow } from '../../db/tables/catalogue.ts';
+import { markOffers, type StockRow } from '../../repositories/offers.ts';
+import { Revision } from './revision.ts';
+import { inBatches, type Run } from './run.ts';
+import type { Stock } from './stock.ts';
+import type { StoredOffer } from './stored-offer.ts';
+
+const ALWAYS_ALLOWED_REMOVALS = 50;
+
+/** The offer as no longer live. This alone writes no history. */
+export function asEnded(run: Run, offer: StoredOffer): StoredOffer {
+  const lastSeenAt = offer.row.lastSeenAt ?? Math.max(offer.row.updatedAt, run.source.readAt ?? 0);
+  return offer.with({ active: 0, updatedAt: run.at, lastSeenAt, unreadableSince: null });
+}
+
+export function endOffer(run: Run, revision: Revision, offer: StoredOffer): void {
+  revision.put(asEnded(run, offer));
+  revision.record(offer, 'removed', run.at);
+  run.counts.removed++;
+}
+
+/**
+ * Why the missing offers must wait for an operator, if they must. The measure is the last applied
+ * run, so a held run stays held when repeated, whatever it added.
+ */
+export function reasonToHold({ counts, source }: Run, { missing }: Stock): string | null {
+  if (counts.accepted === 0) return 'The run accepted no offers';
+  const live = source.liveOffers ?? 0;
+  return missing.size > ALWAYS_ALLOWED_REMOVALS && missing.size > live / 2
+    ? `${missing.size} offers are missing, against ${live} live after the last applied run`
+    : null;
+}
+
+export function endMissingOffers(run: Run, { missing }: Stock): Promise<void> {
+  const rows = [...missing.values()].sort((a, b) => a.listingId - b.listingId || a.id - b.id);
+  return inBatches(run, 'Ending missing offers', rows, (batch) =>
+    run.store.write(async (transaction) => {
+      const revision = await new Revision(transaction).load(
+        batch.map(({ listingId }) => listingId),
+      );
+      for (const row of batch) endOffer(run, revision, revision.offer(row));
+      await revision.save();
+    }),
+  );
+}
+
+/** Notes which live offers this run did not see, or could not read. */
+export async function markAbsences(run: Run, stock: Stock, held: boolean): Promise<void> {
+  const mark = (
+    rows: StockRow[],
+    marks: Partial<Pick<OfferRow, 'lastSeenAt' | 'unreadableSince'>>,
+  ) =>
+    inBatches(
+      run,
+      'Noting absent offers',
+      rows.map(({ id }) => id),
+      (ids) => run.store.write(({ db }) => markOffers(db, ids, marks)),
+    );
+  await mark(stock.recovered, { lastSeenAt: null, unreadableSince: null });
+  await mark(
+    stock.unreadable.filter((row) => row.unreadableSince === null),
+    { unreadableSince: run.at },
+  );
+  await mark(
+    stock.unreadable.filter((row) => row.lastSeenAt !== null),
+    { lastSeenAt: null },
+  );
+  if (!held) return;
+  const newlyMissing = [...stock.missing.values()].filter(({ lastSeenAt }) => lastSeenAt === null);
+  await mark(newlyMissing, { lastSeenAt: run.source.readAt });
+}

@@ -1,0 +1,101 @@
+import type { Db } from '../../db/store.ts';
+import { findNeighbours, type NeighbourRow } from '../../repositories/offers.ts';
+import { blocksAround } from '../merging/blocks.ts';
+import {
+  Neighbourhood,
+  type Arrival,
+  type Neighbour,
+  type NeighbourHome,
+} from '../merging/neighbourhood.ts';
+import type { Traits } from '../merging/traits.ts';
+import type { Stock } from './stock.ts';
+import type { Version } from './versions.ts';
+
+/** A neighbourhood that is filled from the database as batches need it, each block once. */
+export class Surroundings extends Neighbourhood {
+  private readonly loadedBlocks = new Set<number>();
+  private readonly loadedHomes = new Set<number>();
+
+  constructor(
+    private readonly missing: Stock['missing'],
+    private readonly crowdedPoints: ReadonlySet<number | null>,
+  ) {
+    super();
+  }
+
+  /** Loads all that these offers could merge with, and gives them as arrivals. */
+  async welcome(db: Db, source: string, versions: Version[]): Promise<Arrival[]> {
+    const addressBlocks: number[] = [];
+    const pointBlocks: number[] = [];
+    const arrivals = versions.map(({ offer, incoming, traits, addressBlock, pointBlock }) => {
+      const { byAddress, byPoint } = blocksAround(traits, addressBlock, traits.point);
+      this.takeUnloaded(byAddress, addressBlocks);
+      this.takeUnloaded(byPoint, pointBlocks);
+      const { id: externalId, price, phone } = offer;
+      const { loosePoint } = incoming;
+      const row = {
+        id: 0,
+        line: 0,
+        source,
+        externalId,
+        active: 1,
+        price,
+        phone,
+        pinned: 0,
+        addressBlock,
+        pointBlock,
+        loosePoint,
+      } as const;
+      return { offer: this.toNeighbour(row, traits, null), reach: byAddress.concat(byPoint) };
+    });
+
+    let home: NeighbourHome | undefined;
+    for (const row of await findNeighbours(db, addressBlocks, pointBlocks)) {
+      if (home?.id !== row.listingId) {
+        if (this.loadedHomes.has(row.listingId)) continue;
+        home = { id: row.listingId, offers: [] };
+        this.remember(home);
+      }
+      const offer = this.toNeighbour(row, JSON.parse(row.traits) as Traits, home);
+      home.offers.push(offer);
+      this.file(offer);
+    }
+    return arrivals;
+  }
+
+  /** Keeps a stored home from being loaded a second time. */
+  remember(home: NeighbourHome): void {
+    this.loadedHomes.add(home.id);
+  }
+
+  private takeUnloaded(blocks: number[], unloaded: number[]): void {
+    for (const block of blocks) {
+      if (!this.loadedBlocks.has(block)) unloaded.push(block);
+      this.loadedBlocks.add(block);
+    }
+  }
+
+  private toNeighbour(
+    row: Omit<NeighbourRow, 'listingId' | 'traits'>,
+    traits: Traits,
+    home: NeighbourHome | null,
+  ): Neighbour {
+    const vanishing = this.missing.has(row.id);
+    return {
+      id: row.id,
+      line: row.line,
+      source: row.source,
+      externalId: row.externalId,
+      price: row.price,
+      phone: row.phone,
+      traits,
+      crowded: this.crowdedPoints.has(row.loosePoint),
+      live: row.active === 1 && !vanishing,
+      vanishing,
+      pinned: row.pinned === 1,
+      addressBlock: row.addressBlock,
+      pointBlock: row.pointBlock,
+      home,
+    };
+  }
+}

@@ -1,0 +1,74 @@
+import type { OfferRow } from '../../db/tables/catalogue.ts';
+import { parseAddress, type Located } from '../../places/index.ts';
+import { linkKeyOf } from '../../repositories/offer-links.ts';
+import { blocksOf } from '../merging/blocks.ts';
+import { traitsOf, type Traits } from '../merging/traits.ts';
+import type { Offer } from '../offer.ts';
+import type { Run } from './run.ts';
+import type { Incoming } from './stock.ts';
+import { StoredOffer } from './stored-offer.ts';
+
+/** Today's version of an offer, located and ready to compare or store. */
+export interface Version {
+  incoming: Incoming;
+  text: string;
+  offer: Offer;
+  place: Located;
+  traits: Traits;
+  addressBlock: number | null;
+  pointBlock: number | null;
+}
+
+export async function loadVersions(
+  { spool, gazetteer }: Run,
+  batch: Incoming[],
+): Promise<Version[]> {
+  const texts = batch.map((incoming) => spool.read(incoming));
+  const offers = texts.map((text) => JSON.parse(text) as Offer);
+  const places = await gazetteer.locate(offers);
+  return batch.map((incoming, index) => {
+    const [text, offer, place] = [
+      texts[index] as string,
+      offers[index] as Offer,
+      places[index] as Located,
+    ];
+    const address = parseAddress(offer.address);
+    const traits = traitsOf(offer, address, place);
+    const { addressBlock, pointBlock } = blocksOf(traits, address.key, traits.point);
+    return { incoming, text, offer, place, traits, addressBlock, pointBlock };
+  });
+}
+
+type Identity = Pick<OfferRow, 'id' | 'listingId' | 'line' | 'firstSeenAt' | 'pinned'>;
+
+export function toStoredOffer(run: Run, version: Version, identity: Identity): StoredOffer {
+  const { incoming, offer, place } = version;
+  const row: OfferRow = {
+    id: identity.id,
+    listingId: identity.listingId,
+    line: identity.line,
+    source: run.source.name,
+    externalId: offer.id,
+    active: 1,
+    price: offer.price,
+    sellerType: offer.sellerType,
+    phone: offer.phone,
+    traits: JSON.stringify(version.traits),
+    firstSeenAt: identity.firstSeenAt,
+    updatedAt: run.at,
+    lastSeenAt: null,
+    unreadableSince: null,
+    pinned: identity.pinned,
+    fingerprint: incoming.fingerprint,
+    addressBlock: version.addressBlock,
+    pointBlock: version.pointBlock,
+    loosePoint: incoming.loosePoint,
+    linkKey: linkKeyOf(offer.url),
+  };
+  return new StoredOffer(
+    row,
+    { id: row.id, offer: version.text, place: JSON.stringify(place) },
+    offer,
+    place,
+  );
+}
