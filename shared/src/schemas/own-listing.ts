@@ -34,6 +34,8 @@ const ownListingFields = z.object({
   sellerType: z.enum(['owner', 'agency']),
 });
 
+const bothFloors = ownListingFields.pick({ floor: true, floorsTotal: true });
+
 /** A user's listing, as the editor and the server both check it. Unfinished drafts stay on the device. */
 export const ownListingSchema = ownListingFields
   .extend({ clientId: typedText(100).min(1).optional().describe('Makes creation idempotent') })
@@ -42,6 +44,8 @@ export const ownListingSchema = ownListingFields
     {
       path: ['floor'],
       message: 'Floor exceeds total floors',
+      // Otherwise zod would wait until every other field is valid.
+      when: ({ value }) => bothFloors.safeParse(value).success,
     },
   );
 export type OwnListingInput = z.input<typeof ownListingSchema>;

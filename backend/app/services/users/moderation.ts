@@ -17,6 +17,7 @@ import {
   resolveReports,
   saveReport,
 } from '../../repositories/users/reports.ts';
+import { hideAggregatedListing } from '../listing-corrections.ts';
 import { toListingSummary } from '../listing-summary.ts';
 import { listingRow } from './listing-access.ts';
 import { recordHistory, refreshSeller } from './own-listing-rows.ts';
@@ -63,8 +64,9 @@ export async function reportQueue({ reader }: Store): Promise<QueuedReport[]> {
 }
 
 async function hide(transaction: Transaction, listing: ListingRow): Promise<void> {
+  if (listing.ownerUserId === null) return hideAggregatedListing(transaction, listing.id);
   await updateListing(transaction, listing.id, { state: 'hidden' });
-  if (listing.ownerUserId === null || listing.state !== 'active') return;
+  if (listing.state !== 'active') return;
   await recordHistory(transaction, listing, 'removed');
   await refreshSeller(transaction, listing.ownerUserId);
 }

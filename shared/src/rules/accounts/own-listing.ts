@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { DealKind, PropertyKind } from '../../schemas/enums.ts';
 import { parseOrRefuse } from '../../schemas/errors.ts';
 import type { ListingFacts } from '../../schemas/listing.ts';
 import { ownListingSchema, type OwnListingChange } from '../../schemas/own-listing.ts';
@@ -11,11 +12,15 @@ type CheckedInput = z.output<typeof ownListingSchema>;
 /** All that a publisher has stated about a listing, with null for what they have not. */
 export type ListingStatement = ReturnType<typeof statementOf>;
 
+export function factNamesOf(
+  propertyType: PropertyKind,
+  dealType: DealKind,
+): (keyof ListingFacts)[] {
+  return [...PROPERTY_KIND_RULES[propertyType].facts, ...(dealType === 'rent' ? RENTAL_FACTS : [])];
+}
+
 function factsThatFit({ facts = {}, propertyType, dealType }: CheckedInput): ListingFacts {
-  const fitting: string[] = [
-    ...PROPERTY_KIND_RULES[propertyType].facts,
-    ...(dealType === 'rent' ? RENTAL_FACTS : []),
-  ];
+  const fitting: string[] = factNamesOf(propertyType, dealType);
   return Object.fromEntries(Object.entries(facts).filter(([name]) => fitting.includes(name)));
 }
 

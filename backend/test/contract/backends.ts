@@ -1,0 +1,80 @@
+import { DAY_MS } from '@kvartal/shared';
+import { afterAll, beforeAll, describe, expect } from 'vitest';
+import { BUILDINGS, createStandIn, FIXED_HOMES } from '../../../mobile/services/stand-in/index.ts';
+import { runSource } from '../../app/collector/runs/index.ts';
+import { savePlaces } from '../../app/places/index.ts';
+import { closeContext, openContext } from '../../app/services/context.ts';
+import { emptyConfig } from '../support/store.ts';
+import { peopleOf, serve } from '../users/people.ts';
+
+const ADVERTS = Object.entries(FIXED_HOMES).flatMap(([id, { adverts, ...home }]) =>
+  adverts.map((advert) => ({ id, home, ...advert })),
+);
+
+const linkTo = ({ site, id }) => `https://${site}.example/offers/${id}`;
+
+function stockOf(site, daysAgo) {
+  return ADVERTS.filter((advert) => advert.site === site).flatMap((advert) => {
+    const { id, sellerType, changes } = advert;
+    const { place, ...home } = advert.home;
+    const price = changes.findLast(([when]) => when >= daysAgo)?.[1];
+    const where = place.label
+      ? { address: place.label, lat: place.lat, lng: place.lng }
+      : { address: place };
+    const phone = `+7495000${String(ADVERTS.indexOf(advert)).padStart(4, '0')}`;
+    return price ? { ...home, ...where, id, url: linkTo(advert), price, sellerType, phone } : [];
+  });
+}
+
+/** Gives the server the stand-in's catalogue, by collecting it day by day. */
+async function collectFixedCatalogue(config) {
+  const context = await openContext(config);
+  await savePlaces(
+    context.store,
+    Object.values(BUILDINGS).flatMap(({ label, lat, lng, district, station }) => [
+      { kind: 'building', address: label, lat, lng, district },
+      { kind: 'station', name: station, within: 'Москва', lat, lng },
+    ]),
+  );
+  const days = new Set(ADVERTS.flatMap(({ changes }) => changes.map(([daysAgo]) => daysAgo)));
+  for (const daysAgo of [...days].sort((one, other) => other - one)) {
+    for (const source of new Set(ADVERTS.map(({ site }) => site))) {
+      const feed = Buffer.from(JSON.stringify(stockOf(source, daysAgo)));
+      const inputs = [{ name: 'stock.json', open: () => ReadableStream.from([feed]) }];
+      const at = Date.now() - daysAgo * DAY_MS;
+      const report = await runSource(context.store, { source, inputs, reading: {}, at });
+      expect(report).toMatchObject({ status: 'applied' });
+    }
+  }
+  await closeContext(context);
+}
+
+const BACKENDS = {
+  'stand-in': async () => peopleOf(createStandIn()),
+  async server(cleanUp) {
+    const config = await emptyConfig({}, cleanUp);
+    await collectFixedCatalogue(config);
+    return serve(config, cleanUp);
+  },
+};
+
+/**
+ * Runs the same tests against the stand-in and the real server. The tests of a file share one
+ * backend. `world.ids` has the listing id of each fixed home.
+ */
+export function onBothBackends(defineTests) {
+  describe.each(Object.keys(BACKENDS))('%s', (name) => {
+    const world = { ids: {} };
+    const cleanUps = [];
+    beforeAll(async () => {
+      Object.assign(world, await BACKENDS[name]((cleanUp) => cleanUps.unshift(cleanUp)));
+      for (const advert of ADVERTS) {
+        [world.ids[advert.id]] = await world.found({ filters: { url: linkTo(advert) } });
+      }
+    });
+    afterAll(async () => {
+      for (const cleanUp of cleanUps) await cleanUp();
+    });
+    defineTests(world);
+  });
+}
