@@ -1,2 +1,3 @@
 export { ListingCard, ListingCardSkeleton } from './card/ListingCard';
 export { listingDetailOptions, openListing } from './queries';
+export { ListingScreen } from './detail/ListingScreen';

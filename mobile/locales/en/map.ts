@@ -1,1 +1,20 @@
-export default {};
+export default {
+  label: 'Map',
+  searchArea: 'Search this area',
+  withoutPosition_one: '{{count, grouped}} listing without map position',
+  withoutPosition_other: '{{count, grouped}} listings without map position',
+  listings_one: '{{count, grouped}} listing',
+  listings_other: '{{count, grouped}} listings',
+  cluster: '{{listings}} from {{price}}',
+  list: 'List',
+  nothingHere: 'No listings in this area',
+  wholeRegion: 'Whole region',
+  failed: 'Listings could not be loaded',
+  pinGone: 'These listings have just left the search.',
+  more: 'Show more',
+  moreFailed: 'Could not load more. Retry',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  placedPin: 'The chosen position',
+  placeAtCentre: 'Place the pin at the centre',
+};

@@ -1,4 +1,27 @@
 import type english from '../en/map';
 import type { RussianOf } from '../translation';
 
-export default {} satisfies RussianOf<typeof english>;
+export default {
+  label: 'Карта',
+  searchArea: 'Искать в этой области',
+  withoutPosition_one: '{{count, grouped}} объявление без точки на карте',
+  withoutPosition_few: '{{count, grouped}} объявления без точки на карте',
+  withoutPosition_many: '{{count, grouped}} объявлений без точки на карте',
+  withoutPosition_other: '{{count, grouped}} объявления без точки на карте',
+  listings_one: '{{count, grouped}} объявление',
+  listings_few: '{{count, grouped}} объявления',
+  listings_many: '{{count, grouped}} объявлений',
+  listings_other: '{{count, grouped}} объявления',
+  cluster: '{{listings}} от {{price}}',
+  list: 'Список',
+  nothingHere: 'Здесь нет объявлений',
+  wholeRegion: 'Весь регион',
+  failed: 'Не удалось загрузить объявления',
+  pinGone: 'Эти объявления только что пропали из поиска.',
+  more: 'Показать ещё',
+  moreFailed: 'Не загрузилось. Повторить',
+  zoomIn: 'Приблизить',
+  zoomOut: 'Отдалить',
+  placedPin: 'Выбранная точка',
+  placeAtCentre: 'Поставить точку в центр',
+} satisfies RussianOf<typeof english>;

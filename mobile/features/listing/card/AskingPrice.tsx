@@ -7,7 +7,7 @@ interface Props extends ComponentProps<typeof Text> {
   listing: ListingSummary;
 }
 
-export function isOffMarket({ state }: ListingSummary): boolean {
+function isOffMarket({ state }: ListingSummary): boolean {
   return state === 'removed' || state === 'paused';
 }
 

@@ -1,0 +1,130 @@
+import {
+  listingTitle,
+  priceText,
+  propertyKindText,
+  Refusal,
+  type ListingSummary,
+} from '@kvartal/shared';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Banner, EmptyNotice, IconButton, Loadable, Screen, Skeleton } from '@/components/ui';
+import { corner } from '@/constants';
+import { HistoryCard } from '../history/HistoryCard';
+import { SourcesCard } from '../history/SourcesCard';
+import { TimelineCard } from '../history/TimelineCard';
+import { listingDetailOptions, tappedSummaryOptions } from '../queries';
+import { dotted, useListingWords } from '../useListingWords';
+import { ContactBar } from './ContactBar';
+import { DescriptionCard } from './DescriptionCard';
+import { FactsCard } from './FactsCard';
+import { Gallery, GALLERY_RATIO } from './Gallery';
+import { HeaderCard } from './HeaderCard';
+import { shareListing } from './outside-actions';
+import { SellerCard } from './SellerCard';
+
+interface Props {
+  id: string;
+  /** The header's buttons that belong to other features. */
+  actions: (listing: ListingSummary) => ReactNode;
+}
+
+export function ListingScreen({ id, actions }: Props) {
+  const { t, language } = useListingWords();
+  const request = useQuery(listingDetailOptions(id));
+  const tapped = useQuery(tappedSummaryOptions(id));
+  if (request.error instanceof Refusal && request.error.code === 'notFound') return <GoneScreen />;
+
+  const listing = request.data ?? tapped.data;
+  const isPublic = listing && listing.state !== 'draft' && listing.state !== 'hidden';
+  const phone = request.data?.contactPhone;
+  return (
+    <Screen
+      back
+      title={listing ? propertyKindText(listing.propertyType, language) : t('title')}
+      actions={
+        isPublic && (
+          <>
+            <ShareButton listing={listing} />
+            {actions(listing)}
+          </>
+        )
+      }
+      footer={phone ? <ContactBar phone={phone} /> : undefined}
+    >
+      <OfflineBanner />
+      {listing && <Overview listing={listing} />}
+      <Loadable request={request} skeleton={<DetailSkeleton withPhoto={!listing} />}>
+        {(detail) => (
+          <>
+            <HistoryCard listing={detail} knownAt={request.dataUpdatedAt} />
+            <SourcesCard listing={detail} />
+            <FactsCard listing={detail} />
+            <DescriptionCard text={detail.description} />
+            <SellerCard listing={detail} />
+            <TimelineCard listing={detail} />
+          </>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}
+
+/** The part that a summary is enough for. */
+function Overview({ listing }: { listing: ListingSummary }) {
+  const { t } = useListingWords();
+  const { state } = listing;
+  return (
+    <>
+      {state !== 'active' && (
+        <Banner
+          tone="warning"
+          icon={EyeOff}
+          title={t(`state.${state}`)}
+          detail={t(`stateDetail.${state}`)}
+        />
+      )}
+      <Gallery photos={listing.photos} />
+      <HeaderCard listing={listing} />
+    </>
+  );
+}
+
+function ShareButton({ listing }: { listing: ListingSummary }) {
+  const { t, language } = useListingWords();
+  const { id, price, dealType } = listing;
+  const headline = dotted([listingTitle(listing, language), priceText(price, dealType, language)]);
+  return (
+    <IconButton icon={Share} label={t('share')} onPress={() => void shareListing(id, headline)} />
+  );
+}
+
+function DetailSkeleton({ withPhoto }: { withPhoto: boolean }) {
+  return (
+    <>
+      {withPhoto && (
+        <Skeleton width="100%" aspectRatio={GALLERY_RATIO} borderRadius={corner.card} />
+      )}
+      <Skeleton width="100%" height={280} borderRadius={corner.card} />
+    </>
+  );
+}
+
+function GoneScreen() {
+  const { t } = useTranslation(['listing', 'common']);
+  return (
+    <Screen back title={t('title')}>
+      <EmptyNotice
+        icon={SearchX}
+        title={t('gone.title')}
+        message={t('gone.message')}
+        action={{ title: t('common:notFound.action'), onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

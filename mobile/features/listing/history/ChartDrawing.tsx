@@ -1,0 +1,156 @@
+import { dayText, moscowDay, roundedAmountText, shortAmountText } from '@kvartal/shared';
+import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { typeface, useAppTheme } from '@/constants';
+import { useListingWords } from '../useListingWords';
+import {
+  areaPath,
+  labelCentre,
+  stepPath,
+  type ChartGeometry,
+  type Stretch,
+} from './chart-geometry';
+import { useLineLooks } from './ChartLegend';
+
+/** SVG text cannot be measured before it is drawn, so widths are judged by the letter. */
+export const LETTER_WIDTH = 6.2;
+/** With more steps than this, full-size points would hide the line. */
+const MAX_LARGE_POINTS = 12;
+
+interface Props {
+  geometry: ChartGeometry;
+  width: number;
+  height: number;
+  now: number;
+  selected: Stretch;
+}
+
+export function ChartDrawing({ geometry, width, height, now, selected }: Props) {
+  const { colors } = useAppTheme();
+  const looks = useLineLooks();
+  const { plot, lowest, sites } = geometry;
+  const radius = lowest.length > MAX_LARGE_POINTS ? 2 : 4;
+  return (
+    <Svg width={width} height={height}>
+      {lowest.map(({ from, to, y }, index) =>
+        y !== null ? null : (
+          <Rect
+            key={index}
+            x={from}
+            y={plot.top}
+            width={to - from}
+            height={plot.bottom - plot.top}
+            fill={colors.skeleton}
+            testID="chart-gap"
+          />
+        ),
+      )}
+      <Axes geometry={geometry} now={now} />
+      <Path d={areaPath(lowest, plot.bottom)} fill={colors.accent} fillOpacity={0.1} />
+      {sites.map(({ name, stretches }, index) => (
+        <Path key={name} d={stepPath(stretches)} {...looks.site(index)} testID="chart-site" />
+      ))}
+      <Line
+        x1={selected.from}
+        x2={selected.from}
+        y1={plot.top}
+        y2={plot.bottom}
+        stroke={colors.inputBorder}
+      />
+      <Path d={stepPath(lowest)} {...looks.lowest} strokeLinejoin="round" />
+      {lowest.map((stretch, index) => {
+        const { from, to, y, step } = stretch;
+        if (y === null) return null;
+        const ink = step.likelyTypo ? looks.typo.stroke : colors.accent;
+        return (
+          <G key={index}>
+            {step.likelyTypo && <Line x1={from} x2={to} y1={y} y2={y} {...looks.typo} />}
+            <Circle
+              cx={from}
+              cy={y}
+              r={stretch === selected ? 5.5 : radius}
+              fill={stretch === selected ? ink : colors.card}
+              stroke={ink}
+              strokeWidth={2}
+              testID="chart-point"
+            />
+          </G>
+        );
+      })}
+      <Extremes geometry={geometry} />
+    </Svg>
+  );
+}
+
+function Axes({ geometry, now }: Pick<Props, 'geometry' | 'now'>) {
+  const { colors } = useAppTheme();
+  const { t, language } = useListingWords();
+  const { plot, priceTicks, timeTicks } = geometry;
+  const font = { fontFamily: typeface.regular, fontSize: 12, fill: colors.secondary };
+  const dates = timeTicks.map(({ at }) =>
+    moscowDay(at) === moscowDay(now) ? t('history.today') : dayText(at, language),
+  );
+  return (
+    <>
+      {priceTicks.map(({ price, y }) => (
+        <G key={price}>
+          <Line
+            x1={plot.left}
+            x2={plot.right}
+            y1={y}
+            y2={y}
+            stroke={colors.divider}
+            opacity={0.6}
+          />
+          <SvgText {...font} x={plot.left - 10} y={y + 4} textAnchor="end">
+            {roundedAmountText(price, language)}
+          </SvgText>
+        </G>
+      ))}
+      {timeTicks.map(({ x }, index) =>
+        dates[index] === dates[index - 1] ? null : (
+          <SvgText
+            key={index}
+            {...font}
+            x={x}
+            y={plot.bottom + 18}
+            textAnchor={index === 0 ? 'start' : index === dates.length - 1 ? 'end' : 'middle'}
+          >
+            {dates[index]}
+          </SvgText>
+        ),
+      )}
+    </>
+  );
+}
+
+function Extremes({ geometry: { low, high, plot } }: Pick<Props, 'geometry'>) {
+  const { colors } = useAppTheme();
+  const { t, language } = useListingWords();
+  if (!low || !high || low.step.price === high.step.price) return null;
+  const extremes = [
+    { name: 'high', stretch: high, offset: -11 },
+    { name: 'low', stretch: low, offset: 20 },
+  ] as const;
+  return extremes.map(({ name, stretch, offset }) => {
+    const price = shortAmountText(stretch.step.price ?? 0, language);
+    const label = t(`history.${name}`, { price });
+    const width = label.length * LETTER_WIDTH + 4;
+    const x = labelCentre(stretch, width, plot);
+    const y = (stretch.y ?? 0) + offset;
+    return (
+      <G key={name}>
+        <Rect x={x - width / 2} y={y - 12} width={width} height={16} rx={4} fill={colors.card} />
+        <SvgText
+          x={x}
+          y={y}
+          textAnchor="middle"
+          fontFamily={typeface.semibold}
+          fontSize={12}
+          fill={colors.heading}
+        >
+          {label}
+        </SvgText>
+      </G>
+    );
+  });
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Text } from '@/components/ui';
+import { useAppTheme } from '@/constants';
+import type { ChartGeometry } from './chart-geometry';
+
+const SITE_INKS = ['warning', 'heading', 'label'] as const;
+const SITE_DASHES = [undefined, '5 3', '2 2', '9 3 2 3'];
+
+/** Sites differ by dash as well as colour, and twelve pass before a look repeats. */
+export function useLineLooks() {
+  const { colors } = useAppTheme();
+  return {
+    lowest: { fill: 'none', stroke: colors.accent, strokeWidth: 3 },
+    typo: { fill: 'none', stroke: colors.bad, strokeWidth: 2, strokeDasharray: '3 3' },
+    gap: { stroke: colors.skeleton, strokeWidth: 12 },
+    site: (index: number) => ({
+      fill: 'none',
+      stroke: colors[SITE_INKS[index % SITE_INKS.length] ?? 'label'],
+      strokeWidth: 1.25,
+      strokeDasharray: SITE_DASHES[index % SITE_DASHES.length],
+    }),
+  };
+}
+
+export function ChartLegend({ geometry: { lowest, sites } }: { geometry: ChartGeometry }) {
+  const { t } = useTranslation('listing');
+  const looks = useLineLooks();
+  const entries = [
+    sites.length > 0 && { name: t('history.lowest'), look: looks.lowest },
+    ...sites.map(({ name }, index) => ({ name, look: looks.site(index) })),
+    lowest.some(({ y }) => y === null) && { name: t('history.offMarket'), look: looks.gap },
+    lowest.some(({ step }) => step.likelyTypo) && {
+      name: t('history.likelyTypo'),
+      look: looks.typo,
+    },
+  ].filter((entry) => entry !== false);
+  if (entries.length === 0) return null;
+  return (
+    <View aria-hidden style={styles.legend}>
+      {entries.map(({ name, look }) => (
+        <View key={name} style={styles.entry}>
+          <Svg width={18} height={12}>
+            <Path d="M0 6H18" {...look} />
+          </Svg>
+          <Text variant="caption" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 2 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,132 @@
+import {
+  dayText,
+  moneyChangeText,
+  moneyText,
+  phoneText,
+  type ListingDetail,
+  type SourceOffer,
+} from '@kvartal/shared';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Section, Text } from '@/components/ui';
+import { space } from '@/constants';
+import { callPhone, openOriginal, originalLinkOf } from '../detail/outside-actions';
+import { dotted, useListingWords } from '../useListingWords';
+import { Folded } from './Folded';
+import { useTableStyles } from './useTableStyles';
+
+/** Live offers from the cheapest, then ended ones from the latest. */
+function inTableOrder(sources: readonly SourceOffer[]): SourceOffer[] {
+  return [...sources].sort(
+    (a, b) =>
+      Number(b.active) - Number(a.active) ||
+      (a.active ? a.price - b.price : b.lastSeenAt.localeCompare(a.lastSeenAt)),
+  );
+}
+
+export function SourcesCard({ listing: { sources, price } }: { listing: ListingDetail }) {
+  const { t } = useListingWords();
+  if (sources.length === 0) return null;
+  const compared = sources.filter(({ active }) => active).length > 1;
+  return (
+    <Card style={styles.card}>
+      <Section title={t('sources.title')}>
+        <Folded rows={inTableOrder(sources)}>
+          {(offers) => (
+            <View role="table" aria-label={t('sources.title')}>
+              {offers.map((offer, index) => (
+                <SourceRow
+                  key={offer.id}
+                  offer={offer}
+                  excess={compared ? offer.price - price : null}
+                  ruled={index > 0}
+                />
+              ))}
+            </View>
+          )}
+        </Folded>
+      </Section>
+    </Card>
+  );
+}
+
+interface RowProps {
+  offer: SourceOffer;
+  /** Its price less the headline; null when there is no other live offer. */
+  excess: number | null;
+  ruled: boolean;
+}
+
+function SourceRow({ offer, excess, ruled }: RowProps) {
+  const table = useTableStyles();
+  const { t, language } = useListingWords();
+  const sellerKind = useTranslation().t(`seller.${offer.sellerType}`);
+  const { active, sourceSite: site, phone } = offer;
+  const ink = active ? 'heading' : 'label';
+  const link = originalLinkOf(offer);
+  return (
+    <View role="row" style={[table.row, ruled && table.ruled]}>
+      <View role="rowheader" style={table.words}>
+        <Text variant="subheading" color={ink}>
+          {site}
+        </Text>
+        <Text variant="caption" color={active ? 'body' : 'label'}>
+          {dotted([sellerKind, offer.sellerName])}
+        </Text>
+      </View>
+      <View role="cell" style={table.figures}>
+        <Text variant="subheading" color={ink} tabular>
+          {moneyText(offer.price, language)}
+        </Text>
+        {!active && (
+          <Text variant="caption" color="label" weight="semibold">
+            {t('sources.ended')}
+          </Text>
+        )}
+        {active && excess !== null && (
+          <Text variant="caption" color={excess ? 'bad' : 'good'} weight="semibold" tabular>
+            {excess ? moneyChangeText(excess, language) : t('sources.lowest')}
+          </Text>
+        )}
+      </View>
+      <View role="cell" style={table.wholeLine}>
+        <Text variant="caption" color={active ? 'secondary' : 'label'}>
+          {t('sources.seen', {
+            first: dayText(offer.firstSeenAt, language),
+            last: dayText(offer.lastSeenAt, language),
+          })}
+        </Text>
+        <View style={styles.buttons}>
+          {link !== null && (
+            <Button
+              {...FLUSH_BUTTON}
+              icon={ExternalLink}
+              title={t('sources.open')}
+              aria-label={t('sources.openOn', { site })}
+              onPress={() => void openOriginal(link)}
+            />
+          )}
+          {active && phone !== null && (
+            <Button
+              {...FLUSH_BUTTON}
+              icon={Phone}
+              title={phoneText(phone)}
+              aria-label={t('seller.callNumber', { phone: phoneText(phone) })}
+              onPress={() => void callPhone(phone)}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  flush: { paddingHorizontal: 0 },
+});
+
+const FLUSH_BUTTON = { small: true, variant: 'ghost', style: styles.flush } as const;

@@ -1,0 +1,142 @@
+import { DAY_MS, type ListingDetail, type PriceStep } from '@kvartal/shared';
+import { priceScaleOf, type PriceScale } from './chart-scale';
+
+export type PriceLines = Pick<ListingDetail, 'priceSeries' | 'siteSeries'>;
+
+/** The part of the picture that the lines are drawn in. */
+export interface Plot {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+/** The time for which a step held. `y` is null off the market, and at the edge for a typo. */
+export interface Stretch {
+  step: PriceStep;
+  from: number;
+  to: number;
+  y: number | null;
+}
+
+export interface ChartGeometry {
+  plot: Plot;
+  lowest: Stretch[];
+  sites: { name: string; stretches: Stretch[] }[];
+  priceTicks: { price: number; y: number }[];
+  timeTicks: { at: number; x: number }[];
+  low: Stretch | undefined;
+  high: Stretch | undefined;
+}
+
+/** After a removal the axis runs on by this share, to show the gap without drowning in it. */
+const TAIL_AFTER_REMOVAL = 0.12;
+const TIME_TICK_SPACING = 105;
+const SNAP_DISTANCE = 14;
+
+const timeOf = (step: PriceStep) => Date.parse(step.at);
+
+export function trustedPrice({ price, likelyTypo }: PriceStep): number | null {
+  return likelyTypo ? null : price;
+}
+
+/** One site's own line would only repeat the lowest price. */
+function siteLinesOf({ siteSeries }: PriceLines) {
+  return siteSeries.length > 1 ? siteSeries : [];
+}
+
+function allSteps(lines: PriceLines): PriceStep[] {
+  return [...lines.priceSeries, ...siteLinesOf(lines).flatMap(({ steps }) => steps)];
+}
+
+export function scaleOfLines(lines: PriceLines): PriceScale {
+  return priceScaleOf(allSteps(lines).flatMap((step) => trustedPrice(step) ?? []));
+}
+
+function timeSpanOf(lines: PriceLines, now: number) {
+  const times = allSteps(lines).map(timeOf);
+  const start = Math.min(...times);
+  const latest = Math.max(...times);
+  const ended = lines.priceSeries.at(-1)?.price === null;
+  const end = ended ? Math.min(now, latest + (latest - start) * TAIL_AFTER_REMOVAL) : now;
+  // The phone's clock may be behind the server's.
+  return { start, end: Math.max(end, latest, start + 1) };
+}
+
+export function chartGeometry(lines: PriceLines, plot: Plot, now: number): ChartGeometry {
+  const { min, max, ticks } = scaleOfLines(lines);
+  const { start, end } = timeSpanOf(lines, now);
+  const width = plot.right - plot.left;
+  const xOf = (at: number) => plot.left + ((at - start) / (end - start)) * width;
+  const yOf = (price: number) => {
+    const share = Math.min(1, Math.max(0, (price - min) / (max - min)));
+    return plot.bottom - share * (plot.bottom - plot.top);
+  };
+  const stretchesOf = (steps: PriceStep[]) =>
+    steps.map((step, index): Stretch => {
+      const next = steps[index + 1];
+      const y = step.price === null ? null : yOf(step.price);
+      return { step, from: xOf(timeOf(step)), to: next ? xOf(timeOf(next)) : plot.right, y };
+    });
+
+  const lowest = stretchesOf(lines.priceSeries);
+  const byPrice = lowest
+    .filter(({ step }) => trustedPrice(step) !== null)
+    .sort((a, b) => (a.step.price ?? 0) - (b.step.price ?? 0));
+  const wholeDays = Math.floor((end - start) / DAY_MS);
+  const intervals = Math.max(1, Math.min(wholeDays, Math.floor(width / TIME_TICK_SPACING)));
+  return {
+    plot,
+    lowest,
+    sites: siteLinesOf(lines).map(({ sourceSite, steps }) => ({
+      name: sourceSite,
+      stretches: stretchesOf(steps),
+    })),
+    priceTicks: ticks.map((price) => ({ price, y: yOf(price) })),
+    timeTicks: Array.from({ length: intervals + 1 }, (_, index) => {
+      const at = start + ((end - start) * index) / intervals;
+      return { at, x: xOf(at) };
+    }),
+    low: byPrice[0],
+    high: byPrice.at(-1),
+  };
+}
+
+/** Runs of stretches with a trusted price: the line breaks at gaps and typos. */
+function unbrokenRuns(stretches: readonly Stretch[]): Stretch[][] {
+  const runs: Stretch[][] = [[]];
+  for (const stretch of stretches) {
+    if (trustedPrice(stretch.step) === null) runs.push([]);
+    else runs.at(-1)?.push(stretch);
+  }
+  return runs.filter((run) => run.length > 0);
+}
+
+const runPath = (run: Stretch[]) =>
+  run.map(({ from, to, y }, index) => `${index ? 'V' : `M${from} `}${y}H${to}`).join('');
+
+/** An SVG path that holds each price until the next, since prices do not drift. */
+export function stepPath(stretches: readonly Stretch[]): string {
+  return unbrokenRuns(stretches).map(runPath).join('');
+}
+
+/** The same path, closed down to `floor`. */
+export function areaPath(stretches: readonly Stretch[], floor: number): string {
+  return unbrokenRuns(stretches)
+    .map((run) => `${runPath(run)}V${floor}H${run[0]?.from}Z`)
+    .join('');
+}
+
+/** The index of the step under a finger: a point close by, else the price that held then. */
+export function stepIndexAt(stretches: readonly Stretch[], x: number): number {
+  const distances = stretches.map(({ from }) => Math.abs(from - x));
+  const nearest = Math.min(...distances);
+  if (nearest <= SNAP_DISTANCE) return distances.lastIndexOf(nearest);
+  return Math.max(0, stretches.filter(({ from }) => from <= x).length - 1);
+}
+
+/** Where to centre a label over its stretch so that it stays inside the plot. */
+export function labelCentre({ from, to }: Stretch, labelWidth: number, plot: Plot): number {
+  const half = labelWidth / 2;
+  return Math.max(plot.left + half, Math.min(plot.right - half, (from + to) / 2));
+}

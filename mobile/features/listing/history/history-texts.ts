@@ -1,0 +1,73 @@
+import {
+  DAY_MS,
+  dayText,
+  shortAmountText,
+  type ListingDetail,
+  type PriceStep,
+} from '@kvartal/shared';
+import { marketTimeText } from '../card/card-texts';
+import { dotted, type ListingWords } from '../useListingWords';
+import { trustedPrice } from './chart-geometry';
+
+type History = Pick<ListingDetail, 'priceSeries' | 'firstSeenAt' | 'daysOnMarket'>;
+
+/** Each step with its change from the last price that was not a typo, across any gap. */
+export function withChanges(steps: readonly PriceStep[]) {
+  let previous: number | null = null;
+  return steps.map((step) => {
+    const price = trustedPrice(step);
+    const change = price === null || previous === null ? 0 : price - previous;
+    previous = price ?? previous;
+    return { step, change, pct: price === null ? 0 : (100 * change) / (price - change) };
+  });
+}
+
+/** "Price cut · B". */
+export function causeText(step: PriceStep, { t }: ListingWords): string {
+  const cause = step.likelyTypo ? t('history.likelyTypo') : t(`history.cause.${step.cause}`);
+  return dotted([cause, step.sourceSite]);
+}
+
+/** "after 2 cuts and one rise". Another site's arrival or end is no move of a seller's. */
+function movesText(steps: readonly PriceStep[], { t }: ListingWords): string {
+  const changes = withChanges(steps)
+    .filter(({ step }) => ['cut', 'raised', 'republished'].includes(step.cause))
+    .map(({ change }) => change);
+  const cuts = changes.filter((change) => change < 0).length;
+  const rises = changes.filter((change) => change > 0).length;
+  const moves = [
+    cuts > 0 && (cuts === 1 ? t('history.oneCut') : t('history.cuts', { count: cuts })),
+    rises > 0 && (rises === 1 ? t('history.oneRise') : t('history.rises', { count: rises })),
+  ].filter(Boolean);
+  return moves.length > 0 ? t('history.after', { moves: moves.join(t('history.and')) }) : '';
+}
+
+/** "First asked 9.0 m on 3 Feb; now 8.5 m after one cut; 64 days on the market". */
+export function historySentence(history: History, words: ListingWords): string {
+  const { t, language } = words;
+  const { priceSeries, firstSeenAt, daysOnMarket } = history;
+  const priced = priceSeries.filter(({ price }) => price !== null);
+  const first = priced.find(({ likelyTypo }) => !likelyTypo);
+  const last = priced.at(-1);
+  if (!first || !last) return '';
+  const ended = last !== priceSeries.at(-1);
+  const amount = ({ price }: PriceStep) => shortAmountText(price ?? 0, language);
+  const opening = { price: amount(first), date: dayText(first.at, language) };
+  const marketTime = marketTimeText(daysOnMarket, words);
+  if (priced.every(({ price }) => price === first.price)) {
+    return `${t(ended ? 'history.steadyEnded' : 'history.steady', opening)}; ${marketTime}`;
+  }
+
+  // A site may have carried the home, at prices unknown to us, before we first read it.
+  const seenLate = Date.parse(first.at) - Date.parse(firstSeenAt) > DAY_MS;
+  const movedSite = last.cause !== 'cheapestEnded' && last.sourceSite !== first.sourceSite;
+  const latest = [
+    t(ended ? 'history.last' : 'history.now', { price: amount(last) }),
+    last.likelyTypo && t('history.typoAside'),
+    movedSite && t('history.onSite', { site: last.sourceSite }),
+    movesText(priceSeries, words),
+    last.cause === 'cheapestEnded' && t('history.sinceEnded'),
+  ];
+  const earliest = t(seenLate ? 'history.firstKnown' : 'history.first', opening);
+  return [earliest, latest.filter(Boolean).join(' '), marketTime].join('; ');
+}

@@ -1,0 +1,63 @@
+import { toQueryString, type CatalogueQuery, type ListingSummary } from '@kvartal/shared';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Loadable, Sheet, Text } from '@/components/ui';
+import { ListingCard, ListingCardSkeleton, openListing } from '@/features/listing';
+import { api } from '@/services/api';
+
+export interface TappedPin {
+  /** The search that finds this pin's listings and no others. */
+  query: CatalogueQuery;
+  count: number;
+}
+
+/** The preview of one home, or the list of those that share a pin. */
+export function PinSheet({ pin, onGone }: { pin: TappedPin; onGone: () => void }) {
+  const { t } = useTranslation('map');
+  const [open, setOpen] = useState(true);
+  const [chosen, setChosen] = useState<ListingSummary>();
+  const request = useInfiniteQuery({
+    queryKey: ['pinListings', toQueryString(pin.query)],
+    queryFn: ({ pageParam, signal }) => api.search(pin.query, { cursor: pageParam }, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
+  const compact = pin.count > 1;
+  const choose = (listing: ListingSummary) => {
+    setChosen(listing);
+    setOpen(false);
+  };
+  return (
+    <Sheet
+      open={open}
+      title={t('listings', { count: pin.count })}
+      onClose={() => setOpen(false)}
+      onClosed={() => {
+        onGone();
+        if (chosen) openListing(chosen);
+      }}
+    >
+      <Loadable request={request} skeleton={<ListingCardSkeleton compact={compact} />}>
+        {(listings) =>
+          listings.length === 0 ? (
+            <Text>{t('pinGone')}</Text>
+          ) : (
+            listings.map((listing) => (
+              <ListingCard key={listing.id} listing={listing} compact={compact} onPress={choose} />
+            ))
+          )
+        }
+      </Loadable>
+      {request.hasNextPage && (
+        <Button
+          variant="secondary"
+          title={t(request.isFetchNextPageError ? 'moreFailed' : 'more')}
+          loading={request.isFetchingNextPage}
+          onPress={() => void request.fetchNextPage()}
+        />
+      )}
+    </Sheet>
+  );
+}
