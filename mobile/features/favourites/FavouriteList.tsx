@@ -2,6 +2,7 @@ import { moneyChangeText, type Favourite } from '@kvartal/shared';
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CircleOff from 'lucide-react-native/icons/circle-off';
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { RefreshedList } from '@/components/RefreshedList';
@@ -12,20 +13,29 @@ import { FavouriteButton } from './FavouriteButton';
 import { useFavourites } from './favourites';
 
 function FavouriteCard({ favourite: { listing, priceAtSave } }: { favourite: Favourite }) {
-  const { t } = useTranslation('favourites');
+  const { t } = useTranslation(['favourites', 'listing']);
   const language = useLanguage();
   const change = listing.price - priceAtSave;
+  const moved = change !== 0 && (
+    <Banner
+      tone={change < 0 ? 'good' : 'bad'}
+      icon={change < 0 ? ArrowDown : ArrowUp}
+      title={t('sinceSaving', { change: moneyChangeText(change, language) })}
+    />
+  );
+  const ended = listing.state !== 'active' && (
+    <Banner tone="warning" icon={CircleOff} title={t(`listing:state.${listing.state}`)} />
+  );
   return (
     <ListingCard
       listing={listing}
       action={<FavouriteButton listing={listing} />}
       footer={
-        change !== 0 && (
-          <Banner
-            tone={change < 0 ? 'good' : 'bad'}
-            icon={change < 0 ? ArrowDown : ArrowUp}
-            title={t('sinceSaving', { change: moneyChangeText(change, language) })}
-          />
+        (ended || moved) && (
+          <>
+            {ended}
+            {moved}
+          </>
         )
       }
     />

@@ -45,6 +45,7 @@ export const SERVER_MESSAGES: Record<string, string> = {
     'Можно оставить только фото этого объявления, без повторов',
   'A photo must be a JPEG or PNG picture': 'Фото должно быть в формате JPEG или PNG',
   'A photo can be at most # MB': 'Фото должно быть не больше # МБ',
+  'A photo can have at most # megapixels': 'В фото должно быть не больше # мегапикселей',
   'You can have at most # active listings': 'Можно иметь не больше # активных объявлений',
   'You can have at most # listings, drafts included':
     'Можно иметь не больше # объявлений вместе с черновиками',

@@ -1,0 +1,96 @@
+import { refusal, type ListingDetail } from '@kvartal/shared';
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loadable, Screen, Skeleton } from '@/components/ui';
+import { SignInInvitation } from '@/features/account';
+import { api } from '@/services/api';
+import { useDraftStore, type ListingDraft } from '@/stores/drafts';
+import { useSessionStore } from '@/stores/session';
+import { randomId } from '../random-id';
+import { toDraftValues } from './draft-values';
+import { EditorForm } from './EditorForm';
+
+interface Target {
+  accountId: string;
+  draftId?: string;
+  listingId?: string;
+}
+
+function startDraft(accountId: string, id: string, listing: Partial<ListingDetail>): ListingDraft {
+  return {
+    id,
+    accountId,
+    listingId: listing.id ?? null,
+    published: (listing.state ?? 'draft') !== 'draft',
+    values: toDraftValues(listing),
+    photos: (listing.photos ?? []).map((url) => ({ id: url, url })),
+  };
+}
+
+function draftOnDevice({ accountId, draftId, listingId }: Target): ListingDraft | undefined {
+  const stored = useDraftStore
+    .getState()
+    .drafts.find(
+      (draft) =>
+        draft.accountId === accountId &&
+        (draftId ? draft.id === draftId : draft.listingId === listingId),
+    );
+  if (stored || !draftId) return stored;
+  return startDraft(accountId, draftId, { contactPhone: useSessionStore.getState().user?.phone });
+}
+
+/** Edits start from the server's copy as it is now: a cached one could undo a later change. */
+async function draftFromServer({ accountId, listingId = '' }: Target, signal: AbortSignal) {
+  const listing = await api.listing(listingId, signal);
+  if (listing.ownerUserId !== accountId) throw refusal('notYours');
+  return startDraft(accountId, listingId, listing);
+}
+
+function OpenedEditor(target: Target) {
+  const { t } = useTranslation('myListings');
+  const [onDevice] = useState(() => draftOnDevice(target));
+  const request = useQuery({
+    queryKey: ['editor-start', target],
+    queryFn: ({ signal }) => draftFromServer(target, signal),
+    enabled: !onDevice,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const draft = onDevice ?? request.data;
+  if (draft) return <EditorForm draft={draft} />;
+  return (
+    <Screen back title={t('editTitle')}>
+      <Loadable request={request} skeleton={<Skeleton height={280} />}>
+        {() => null}
+      </Loadable>
+    </Screen>
+  );
+}
+
+/** `?draft=` opens or starts a draft on the device, and `?listing=` edits one on the server. */
+export function EditorScreen() {
+  const { t } = useTranslation('myListings');
+  const { draft, listing } = useLocalSearchParams<{ draft?: string; listing?: string }>();
+  // The account, not the user, so that the form outlasts an expired session.
+  const accountId = useSessionStore((session) => session.accountId);
+  if (!accountId) {
+    return (
+      <Screen back title={t('newListing')} scroll={false}>
+        <SignInInvitation icon={SquarePen} title={t('guest')} message={t('guestHint')} />
+      </Screen>
+    );
+  }
+  if (!draft && !listing)
+    return <Redirect href={{ pathname: '/editor', params: { draft: randomId() } }} />;
+  return (
+    <OpenedEditor
+      key={`${accountId} ${draft} ${listing}`}
+      accountId={accountId}
+      draftId={draft}
+      listingId={listing}
+    />
+  );
+}

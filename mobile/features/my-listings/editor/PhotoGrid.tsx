@@ -1,0 +1,147 @@
+import { MAX_PHOTO_MB, MAX_PHOTOS } from '@kvartal/shared';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { FormFailure } from '@/components/form';
+import { Icon, IconButton, Tappable, Text } from '@/components/ui';
+import { useAction } from '@/components/useAction';
+import { corner, space, themedStyles, useAppTheme } from '@/constants';
+import { photoUrl } from '@/services/api';
+import { shelvedPhotoUri } from '@/services/photo-shelf';
+import { latestOf, useDraftStore, type DraftPhoto, type ListingDraft } from '@/stores/drafts';
+import { pickPhotos, removePhoto, sendPhoto } from './draft-photos';
+
+interface TileProps {
+  draft: ListingDraft;
+  photo: DraftPhoto;
+  number: number;
+  sending: boolean;
+}
+
+function PhotoTile({ draft, photo, number, sending }: TileProps) {
+  const { t } = useTranslation(['myListings', 'common']);
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  const { id, url, failed } = photo;
+  const { listingId } = draft;
+  const shelved = useQuery({
+    queryKey: ['shelved-photo', id],
+    queryFn: () => shelvedPhotoUri(id),
+    enabled: !url,
+  });
+  const retry = useAction((target: string) => sendPhoto(draft, target, id));
+  const uploading = !url && (sending || retry.isPending);
+  return (
+    <View style={styles.tile}>
+      <Image
+        source={url ? photoUrl(url) : shelved.data}
+        alt={t('photos.photo', { number })}
+        style={StyleSheet.absoluteFill}
+      />
+      {uploading && (
+        <View style={styles.veil}>
+          <ActivityIndicator aria-label={t('common:loading')} color={colors.onPlate} />
+        </View>
+      )}
+      {!uploading && failed && listingId && (
+        <Tappable
+          aria-label={t('photos.retry', { number })}
+          onPress={() => retry.mutate(listingId)}
+          style={[styles.veil, styles.failed]}
+        >
+          <Icon icon={RotateCw} color="onPlate" />
+          <Text variant="caption" weight="semibold" color="onPlate">
+            {t('common:retry')}
+          </Text>
+        </Tappable>
+      )}
+      {!uploading && (
+        <IconButton
+          icon={X}
+          ground="plate"
+          label={t('photos.remove', { number })}
+          onPress={() => removePhoto(draft, photo)}
+          style={styles.remove}
+        />
+      )}
+    </View>
+  );
+}
+
+export function PhotoGrid({ draft: opened, sending }: Pick<TileProps, 'draft' | 'sending'>) {
+  const { t } = useTranslation('myListings');
+  const styles = useStyles();
+  const draft = useDraftStore(({ drafts }) => latestOf(opened, drafts));
+  const picking = useMutation({ mutationFn: () => pickPhotos(draft) });
+  const { photos } = draft;
+  return (
+    <>
+      <View style={styles.grid}>
+        {photos.map((photo, index) => (
+          <View key={photo.id} style={styles.cell}>
+            <PhotoTile draft={draft} photo={photo} number={index + 1} sending={sending} />
+          </View>
+        ))}
+        {photos.length < MAX_PHOTOS && (
+          <View style={styles.cell}>
+            <Tappable onPress={() => picking.mutate()} style={[styles.tile, styles.add]}>
+              <Icon icon={ImagePlus} color="link" size={24} />
+              <Text variant="caption" weight="semibold" color="link" centered>
+                {t('photos.add')}
+              </Text>
+            </Tappable>
+          </View>
+        )}
+      </View>
+      <FormFailure error={picking.error} />
+      {!sending && photos.some(({ failed }) => failed) && (
+        <Text variant="caption" color="bad">
+          {t('photos.failed')}
+        </Text>
+      )}
+      <Text variant="caption">
+        {t('photos.hint', { held: photos.length, most: MAX_PHOTOS, megabytes: MAX_PHOTO_MB })}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { width: '33.33%', padding: space.xs },
+  tile: {
+    aspectRatio: 1,
+    borderRadius: corner.md,
+    overflow: 'hidden',
+    backgroundColor: colors.raised,
+  },
+  add: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+  },
+  veil: { ...StyleSheet.absoluteFill, justifyContent: 'center', backgroundColor: colors.plate },
+  failed: {
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: space.sm,
+    borderRadius: corner.md,
+    borderWidth: 2,
+    borderColor: colors.bad,
+  },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    borderRadius: 0,
+    borderBottomLeftRadius: corner.md,
+  },
+}));

@@ -1,0 +1,106 @@
+import { factNamesOf, hasTrait, ownListingSchema, PROPERTY_KIND_RULES } from '@kvartal/shared';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { FormField } from '@/components/form';
+import { Select, Toggle } from '@/components/ui';
+import { space } from '@/constants';
+import { typedFactsOf, type EditorControl } from './draft-values';
+import { TYPED_FACTS } from './typed-facts';
+
+const MAX_ROOMS = ownListingSchema.shape.rooms.unwrap().unwrap().maxValue ?? 0;
+
+// A basement is floor −1, and the number pad of iOS has no minus.
+const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function PropertyFields({ control }: { control: EditorControl }) {
+  const { t } = useTranslation('myListings');
+  const [propertyType, dealType] = useWatch({ control, name: ['propertyType', 'dealType'] });
+  const rooms = useController({ control, name: 'rooms' }).field;
+  const apartments = useController({ control, name: 'isApartments' }).field;
+  const { title, areaUnit } = PROPERTY_KIND_RULES[propertyType];
+  const partOfAFlat = title === 'room' || title === 'share';
+  const roomChoices = [
+    { value: null, label: t('field.notStated') },
+    ...Array.from({ length: MAX_ROOMS + 1 }, (_, value) => ({
+      value,
+      label: value === 0 ? t('field.studio') : String(value),
+    })),
+  ];
+  const cell = { control, style: styles.cell };
+  return (
+    <>
+      <View style={styles.grid}>
+        <FormField
+          {...cell}
+          name="areaM2"
+          label={t(partOfAFlat ? `field.${title}Area` : 'field.area')}
+          inputMode="decimal"
+          unit={t(`unit.${areaUnit}`)}
+        />
+        {hasTrait(propertyType, 'rooms') && (
+          <Select
+            label={t(partOfAFlat ? 'field.roomsInFlat' : 'field.rooms')}
+            options={roomChoices}
+            value={rooms.value}
+            onChange={rooms.onChange}
+            style={styles.cell}
+          />
+        )}
+      </View>
+      {hasTrait(propertyType, 'floor') && (
+        <View style={styles.grid}>
+          <FormField {...cell} name="floor" label={t('field.floor')} keyboardType={SIGNED_KEYPAD} />
+          <FormField
+            {...cell}
+            name="floorsTotal"
+            label={t('field.floorsTotal')}
+            inputMode="numeric"
+          />
+        </View>
+      )}
+      {hasTrait(propertyType, 'land') && (
+        <View style={styles.grid}>
+          <FormField
+            {...cell}
+            name="landM2"
+            label={t('field.land')}
+            inputMode="decimal"
+            unit={t('unit.sotka')}
+          />
+          <FormField {...cell} name="floorsTotal" label={t('field.storeys')} inputMode="numeric" />
+        </View>
+      )}
+      <View style={styles.grid}>
+        {typedFactsOf({ propertyType, dealType }).map((name) => {
+          const { parse, unit } = TYPED_FACTS[name];
+          return (
+            <FormField
+              key={name}
+              control={control}
+              name={`facts.${name}`}
+              label={t(`fact.${name}`)}
+              inputMode={parse ? 'decimal' : 'text'}
+              unit={unit && t(`unit.${unit}`)}
+              style={parse ? styles.cell : styles.line}
+            />
+          );
+        })}
+      </View>
+      {factNamesOf(propertyType, dealType).includes('isApartments') && (
+        <Toggle
+          label={t('fact.isApartments')}
+          hint={t('fact.apartmentsHint')}
+          value={apartments.value}
+          onChange={apartments.onChange}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: 12 },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+  line: { flexBasis: '100%' },
+});

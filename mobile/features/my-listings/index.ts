@@ -1,0 +1,2 @@
+export { EditorScreen } from './editor/EditorScreen';
+export { MyListingsScreen } from './MyListingsScreen';
