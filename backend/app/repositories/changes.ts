@@ -1,12 +1,13 @@
 import type { Db, Store } from '../db/store.ts';
 
-/** The version of the last commit that touched listings, as a query or a subquery. */
-export function selectLatestVersion(db: Db) {
-  return db.selectFrom('counters').select('value').where('name', '=', 'changes');
-}
-
+/** The version of the last commit that touched listings. */
 export async function latestVersion(db: Db): Promise<number> {
-  return (await selectLatestVersion(db).executeTakeFirst())?.value ?? 0;
+  const counter = await db
+    .selectFrom('counters')
+    .select('value')
+    .where('name', '=', 'changes')
+    .executeTakeFirst();
+  return counter?.value ?? 0;
 }
 
 export async function changesAfter(db: Db, version: number, limit: number) {

@@ -1,34 +1,64 @@
-import type { SearchableListing } from '@kvartal/shared';
-import { sql } from 'kysely';
-import { numberList } from '../db/bulk.ts';
-import type { Db } from '../db/store.ts';
+import type { PlainListing, SearchableListing } from '@kvartal/shared';
+import { ListingReader, type Reader } from './search-json.ts';
 
 export type IndexedListing = SearchableListing & { id: number };
 
-function selectActive(db: Db) {
-  return db
-    .selectFrom('listings')
-    .select(['id', 'dealType', 'propertyType', 'price', 'areaM2', 'landM2', 'rooms', 'floor'])
-    .select(['floorsTotal', 'lat', 'lng', 'region', 'district', 'settlement', 'street', 'metro'])
-    .select(['sellerType', 'firstSeenAt', 'priceChangePct'])
-    .select(sql<boolean | 0 | 1>`photos <> '[]'`.as('hasPhotos'))
-    .select(sql<boolean | 0 | 1>`saving is not null`.as('hasSaving'))
-    .where('state', '=', 'active');
+const ACTIVE = `state = 'active'`;
+
+const SEARCHED = {
+  dealType: 'column',
+  propertyType: 'column',
+  price: 'column',
+  areaM2: 'column',
+  landM2: 'column',
+  rooms: 'column',
+  floor: 'column',
+  floorsTotal: 'column',
+  lat: 'column',
+  lng: 'column',
+  region: 'column',
+  district: 'column',
+  settlement: 'column',
+  street: 'column',
+  metro: 'json',
+  sellerType: 'column',
+  firstSeenAt: 'column',
+  priceChangePct: 'column',
+} as const;
+
+const indexed = new ListingReader<IndexedListing>({
+  ...SEARCHED,
+  id: 'column',
+  hasPhotos: { holds: `photos <> '[]'` },
+  hasSaving: { holds: 'saving is not null' },
+});
+
+const cards = new ListingReader<Omit<PlainListing, 'links'>>({
+  ...SEARCHED,
+  id: { sql: 'cast(id as text)' },
+  origin: 'column',
+  state: 'column',
+  ownerUserId: 'column',
+  facts: 'json',
+  address: 'column',
+  photos: 'json',
+  sellerName: 'column',
+  sourceCount: 'column',
+  updatedAt: 'column',
+  endedAt: 'column',
+  lastMove: 'json',
+  saving: 'json',
+  ownerAlsoAdvertises: { holds: '"ownerAlsoAdvertises" = 1' },
+});
+
+export async function activeListingsAfter(store: Reader, id: number, limit: number) {
+  return (await indexed.after(store, id, limit, ACTIVE)).listings;
 }
 
-async function read(query: ReturnType<typeof selectActive>): Promise<IndexedListing[]> {
-  return (await query.execute()).map((row) => ({
-    ...row,
-    metro: JSON.parse(row.metro) as string[],
-    hasPhotos: Boolean(row.hasPhotos),
-    hasSaving: Boolean(row.hasSaving),
-  }));
+export async function activeListingsAmong(store: Reader, ids: readonly number[]) {
+  return (await indexed.among(store, ids, ACTIVE)).listings;
 }
 
-export function activeListingsAfter(db: Db, id: number, limit: number): Promise<IndexedListing[]> {
-  return read(selectActive(db).where('id', '>', id).orderBy('id').limit(limit));
-}
-
-export function activeListingsAmong(db: Db, ids: readonly number[]): Promise<IndexedListing[]> {
-  return read(selectActive(db).where('id', 'in', numberList(db, ids)));
+export function findCards(store: Reader, ids: readonly number[]) {
+  return cards.among(store, ids);
 }

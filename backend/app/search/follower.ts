@@ -1,4 +1,4 @@
-import type { Db } from '../db/store.ts';
+import type { Store } from '../db/store.ts';
 import { changesAfter, latestVersion } from '../repositories/changes.ts';
 import { activeListingsAfter, activeListingsAmong } from '../repositories/search-rows.ts';
 import { ListingIndex } from './listing-index.ts';
@@ -16,46 +16,46 @@ export interface Replica {
   version: number;
 }
 
-async function* scanActive(db: Db) {
+async function* scanActive(store: Store) {
   for (let lastId = 0; ;) {
-    const listings = await activeListingsAfter(db, lastId, ROWS_PER_SCAN);
+    const listings = await activeListingsAfter(store, lastId, ROWS_PER_SCAN);
     if (listings.length === 0) return;
-    lastId = listings.at(-1)!.id;
+    for (const { id } of listings) lastId = Math.max(lastId, id);
     yield listings;
     await giveWay();
   }
 }
 
-async function* reload(db: Db, ids: number[]) {
+async function* reload(store: Store, ids: number[]) {
   for (let at = 0; at < ids.length; at += ROWS_PER_RELOAD) {
-    yield await activeListingsAmong(db, ids.slice(at, at + ROWS_PER_RELOAD));
+    yield await activeListingsAmong(store, ids.slice(at, at + ROWS_PER_RELOAD));
     await giveWay();
   }
 }
 
 /** Needs no snapshot: whatever changes during the scan is in the log after `version`. */
-export async function loadReplica(db: Db): Promise<Replica> {
-  const version = await latestVersion(db);
+export async function loadReplica(store: Store): Promise<Replica> {
+  const version = await latestVersion(store.reader);
   const index = new ListingIndex();
-  await index.replace([], scanActive(db));
+  await index.replace([], scanActive(store));
   return { index, version };
 }
 
 /** Applies the changes committed so far. False means that the log no longer leads on from here. */
-export async function followLog(db: Db, replica: Replica): Promise<boolean> {
-  const target = await latestVersion(db);
+export async function followLog(store: Store, replica: Replica): Promise<boolean> {
+  const target = await latestVersion(store.reader);
   if (target < replica.version) return false;
   for (let steps = 0; replica.version < target; steps++) {
     if (steps > 0) await replica.index.compact();
     const ids = new Set<number>();
     let reached = replica.version;
-    for (const change of await changesAfter(db, reached, CHANGES_PER_READ)) {
+    for (const change of await changesAfter(store.reader, reached, CHANGES_PER_READ)) {
       if (change.version !== reached + 1 || ids.size >= IDS_PER_STEP) break;
       for (const id of change.listingIds) ids.add(id);
       reached = change.version;
     }
     if (reached === replica.version) return false;
-    await replica.index.replace([...ids], reload(db, [...ids]));
+    await replica.index.replace([...ids], reload(store, [...ids]));
     replica.version = reached;
   }
   return true;

@@ -70,10 +70,9 @@ export class IndexKeeper {
 
   private async refresh(): Promise<Replica> {
     if (this.closed) throw new Error('The search index is closed');
-    const db = this.store.reader;
-    while (!this.replica || !(await followLog(db, this.replica))) {
+    while (!this.replica || !(await followLog(this.store, this.replica))) {
       const startedAt = Date.now();
-      this.replica = await loadReplica(db);
+      this.replica = await loadReplica(this.store);
       this.log.info({ ms: Date.now() - startedAt }, 'search index loaded');
     }
     this.failing = false;

@@ -11,9 +11,9 @@ import {
   type ResultPage,
 } from '@kvartal/shared';
 import type { Logger } from 'pino';
-import type { Db, Store } from '../db/store.ts';
+import type { Store } from '../db/store.ts';
 import { listingIdsByLink } from '../repositories/offer-links.ts';
-import { findCards, toPlainListing } from '../repositories/search-cards.ts';
+import { findCards } from '../repositories/search-rows.ts';
 import { IndexKeeper } from './index-keeper.ts';
 import { findPage } from './pages.ts';
 
@@ -27,24 +27,26 @@ export interface LiveIndex {
 }
 
 /** A link also finds removed listings, which the index lacks. It finds few, so they go plainly. */
-async function linkedListings(db: Db, { filters }: CatalogueQuery): Promise<PlainListing[] | null> {
+async function linkedListings(
+  store: Store,
+  { filters }: CatalogueQuery,
+): Promise<PlainListing[] | null> {
   const link = filters.url?.trim();
   if (!link) return null;
-  const rows = await findCards(db, await listingIdsByLink(db, link));
-  return rows.map((row) => toPlainListing(row, [link]));
+  const { listings } = await findCards(store, await listingIdsByLink(store.reader, link));
+  return listings.map((listing) => ({ ...listing, links: [link] }));
 }
 
 export function openLiveIndex(store: Store, log: Logger): Promise<LiveIndex> {
   const keeper = new IndexKeeper(store, log);
-  const db = store.reader;
   return Promise.resolve({
     async search(query, page) {
-      const linked = await linkedListings(db, query);
+      const linked = await linkedListings(store, query);
       if (linked) return searchPlainly(linked, query, page, Date.now());
-      return findPage(db, keeper, query, page);
+      return findPage(store, keeper, query, page);
     },
     async count(query, { firstSeenAfter } = {}) {
-      const linked = await linkedListings(db, query);
+      const linked = await linkedListings(store, query);
       const since = (firstSeenAfter ?? -Infinity) + 1;
       if (linked) {
         const recent = linked.filter(({ firstSeenAt }) => firstSeenAt >= since);
@@ -54,7 +56,7 @@ export function openLiveIndex(store: Store, log: Logger): Promise<LiveIndex> {
       return (await keeper.current()).index.count(query, Date.now(), further);
     },
     async clusters(query, zoom) {
-      const linked = await linkedListings(db, query);
+      const linked = await linkedListings(store, query);
       if (linked) return clusterPlainly(linked, query, zoom, Date.now());
       return (await keeper.current()).index.cluster(query, Date.now(), zoom);
     },

@@ -9,15 +9,20 @@ import {
   type PageRequest,
   type ResultPage,
 } from '@kvartal/shared';
-import type { Db } from '../db/store.ts';
-import { findCards, toPlainListing } from '../repositories/search-cards.ts';
+import type { Store } from '../db/store.ts';
+import { findCards } from '../repositories/search-rows.ts';
 import type { Replica } from './follower.ts';
 import type { IndexKeeper } from './index-keeper.ts';
 
 const CATCH_UPS_PER_PAGE = 3;
 
 /** The index picks the ids and the database gives the cards, which may be newer than the index. */
-async function readPage(db: Db, replica: Replica, query: CatalogueQuery, request: PageRequest) {
+async function readPage(
+  store: Store,
+  replica: Replica,
+  query: CatalogueQuery,
+  request: PageRequest,
+) {
   const { cursor, limit = DEFAULT_PAGE_SIZE } = request;
   const { index, version } = replica;
   const now = Date.now();
@@ -27,9 +32,9 @@ async function readPage(db: Db, replica: Replica, query: CatalogueQuery, request
   const shown = ranks.slice(0, limit);
   const ids = shown.map(({ id }) => id);
 
-  const rows = ids.length > 0 ? await findCards(db, ids) : [];
-  let listings = rows.map((row) => toPlainListing(row));
-  if (rows[0]?.version !== version) {
+  const cards = await findCards(store, ids);
+  let { listings } = cards;
+  if (cards.version !== version) {
     const keys = new Map(shown.map(({ id, key }) => [String(id), key]));
     const { matches } = matchPlainly(listings, query, now, index.placeNames.vocabulary);
     listings = matches.filter((listing) => sortKeyOf(listing, query) === keys.get(listing.id));
@@ -48,13 +53,13 @@ async function readPage(db: Db, replica: Replica, query: CatalogueQuery, request
 
 /** A card that no longer matches, or has moved in the order, is never shown. */
 export async function findPage(
-  db: Db,
+  store: Store,
   keeper: IndexKeeper,
   query: CatalogueQuery,
   request: PageRequest,
 ): Promise<ResultPage> {
-  let read = await readPage(db, await keeper.current(), query, request);
+  let read = await readPage(store, await keeper.current(), query, request);
   for (let tries = 0; !read.isWhole && tries < CATCH_UPS_PER_PAGE; tries++)
-    read = await readPage(db, await keeper.catchUp(), query, request);
+    read = await readPage(store, await keeper.catchUp(), query, request);
   return read.page;
 }

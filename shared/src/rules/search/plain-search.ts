@@ -14,7 +14,7 @@ export interface PlainListing extends StoredListing {
   settlement: string | null;
   street: string | null;
   /** Its offers' links, live or ended. */
-  links: string[];
+  links?: string[];
 }
 
 type Candidate = PlainListing & SearchableListing;
@@ -45,7 +45,7 @@ function testOf(
       return (listing) => placeKeysOf(listing).some((key) => meant.has(key));
     }
     case 'link':
-      return ({ links }) => links.includes(condition.url);
+      return ({ links }) => links?.includes(condition.url) ?? false;
     case 'radius':
       return (listing) => distanceFrom(query, listing) <= condition.km;
   }

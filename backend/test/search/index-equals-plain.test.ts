@@ -1,0 +1,84 @@
+import { clusterPlainly, countPlainly, searchPlainly, toQueryString } from '@kvartal/shared';
+import { pino } from 'pino';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { Chance } from '../../app/demo/chance.ts';
+import { deleteListings, saveListings } from '../../app/repositories/listings.ts';
+import { openLiveIndex } from '../../app/search/index.ts';
+import { toStoredListing } from '../../app/services/listing-summary.ts';
+import { emptyStore } from '../support/store.ts';
+import { FIRST_ID, NOW, save, someQuery, someRow } from './samples.ts';
+
+async function expectSamePages(index, listings, query, limit) {
+  let cursor;
+  for (let pages = 0; pages < 25 && cursor !== null; pages++) {
+    const plain = searchPlainly(listings, query, { limit, cursor }, NOW);
+    const page = await index.search(query, { limit, cursor });
+    expect(JSON.stringify(page), toQueryString(query, { limit, cursor })).toBe(
+      JSON.stringify(plain),
+    );
+    cursor = page.nextCursor;
+  }
+}
+
+async function expectSameClusters(index, listings, query, zoom) {
+  const plain = clusterPlainly(listings, query, zoom, NOW);
+  // Sums depend on the order of adding, so a mean may differ in its last digit.
+  const clusters = plain.clusters.map((cluster) => ({
+    ...cluster,
+    lat: expect.closeTo(cluster.lat, 5),
+    lng: expect.closeTo(cluster.lng, 5),
+  }));
+  expect(await index.clusters(query, zoom)).toEqual({ ...plain, clusters });
+}
+
+test.each([
+  { seed: 1, size: 30, rounds: 40 },
+  { seed: 2, size: 400, rounds: 20 },
+  { seed: 3, size: 3000, rounds: 6 },
+])('the index equals the plain search as $size listings change', async ({ seed, size, rounds }) => {
+  vi.useFakeTimers({ now: NOW, toFake: ['Date'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const chance = new Chance(seed);
+  const store = await emptyStore();
+  await save(
+    store,
+    Array.from({ length: size }, (_, serial) => someRow(chance, serial)),
+  );
+  const index = await openLiveIndex(store, pino({ level: 'silent' }));
+  onTestFinished(() => index.close());
+  const someSerials = (most) => [
+    ...new Set(Array.from({ length: chance.whole(1, most) }, () => chance.whole(0, size * 1.3))),
+  ];
+
+  let found = 0;
+  for (let round = 0; round < rounds; round++) {
+    await store.write(async (transaction) => {
+      const most = chance.pick([3, size / 10, size]);
+      await saveListings(
+        transaction,
+        someSerials(most).map((serial) => someRow(chance, serial)),
+      );
+      await deleteListings(
+        transaction,
+        someSerials(most).map((serial) => FIRST_ID + serial),
+      );
+    });
+    const rows = await store.reader.selectFrom('listings').selectAll().execute();
+    const listings = rows.map(toStoredListing);
+
+    for (let asked = 0; asked < 10; asked++) {
+      const query = someQuery(chance);
+      const { total } = countPlainly(listings, query, NOW);
+      await expectSamePages(index, listings, query, Math.min(100, 1 + Math.floor(total / 6)));
+      await expectSameClusters(index, listings, query, chance.between(0, 18));
+      const { firstSeenAt: firstSeenAfter } = chance.pick(listings);
+      const newer = listings.filter(({ firstSeenAt }) => firstSeenAt > firstSeenAfter);
+      if (!query.filters.place)
+        expect(await index.count(query, { firstSeenAfter })).toEqual(
+          countPlainly(newer, query, NOW),
+        );
+      if (total > 0) found++;
+    }
+  }
+  expect(found).toBeGreaterThan(rounds * 4);
+});

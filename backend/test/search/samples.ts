@@ -1,0 +1,127 @@
+import {
+  DAY_MS,
+  FILTER_NAMES,
+  parseQueryString,
+  propertyKindSchema,
+  resultOrderSchema,
+} from '@kvartal/shared';
+import { saveListings } from '../../app/repositories/listings.ts';
+
+export const NOW = Date.parse('2026-10-01T12:00:00Z');
+export const FIRST_ID = 100_000_001;
+
+export function listingRow(serial, change = {}) {
+  return {
+    id: FIRST_ID + serial,
+    origin: 'aggregated',
+    state: 'active',
+    ownerUserId: null,
+    dealType: 'sale',
+    propertyType: 'flat',
+    price: 10_000_000,
+    areaM2: 50,
+    landM2: null,
+    rooms: 2,
+    floor: 3,
+    floorsTotal: 9,
+    facts: '{}',
+    address: 'Москва, Песчаная улица, 1',
+    region: 'Москва',
+    district: null,
+    settlement: null,
+    street: null,
+    metro: '[]',
+    lat: 55.75,
+    lng: 37.6,
+    photos: '[]',
+    sellerType: 'owner',
+    sellerName: null,
+    contactPhone: '+70001234567',
+    sourceCount: 1,
+    firstSeenAt: NOW,
+    updatedAt: NOW,
+    endedAt: null,
+    priceChangePct: null,
+    lastMove: null,
+    saving: null,
+    ownerAlsoAdvertises: 0,
+    ...change,
+  };
+}
+
+export const save = (store, rows) => store.write((transaction) => saveListings(transaction, rows));
+
+const NAMES = ['Сокол', 'Сокольники', 'Парк Победы', 'Парковая улица', 'Щёлково', 'ул. Арбат'];
+const TERMS = [...NAMES, 'сок', 'парк', 'щелк', 'арбат', 'сокол, парк', 'нигде'];
+
+const maybe = (chance, value, odds = 0.85) => (chance.odds(odds) ? value : null);
+/** Half the draws come from a few values, so that ties and exact bounds are common. */
+const lumpy = (chance, low, high) =>
+  chance.odds(0.5) ? low + (chance.whole(0, 4) * (high - low)) / 4 : chance.between(low, high);
+const somePrice = (chance) => Math.round(lumpy(chance, 1e6, 5e9));
+const someArea = (chance) => Math.round(lumpy(chance, 0, 216.4) * 10) / 10;
+
+function somePoint(chance) {
+  if (chance.odds(0.02)) return { lat: chance.between(-90, 90), lng: chance.between(-180, 180) };
+  return { lat: lumpy(chance, 55.5, 56), lng: lumpy(chance, 37.3, 37.9) };
+}
+
+export function someRow(chance, serial) {
+  return listingRow(serial, {
+    state: chance.odds(0.9) ? 'active' : chance.pick(['draft', 'paused', 'removed', 'hidden']),
+    dealType: chance.odds(0.8) ? 'sale' : 'rent',
+    propertyType: chance.odds(0.6) ? 'flat' : chance.pick(propertyKindSchema.options),
+    price: somePrice(chance),
+    areaM2: maybe(chance, someArea(chance)),
+    landM2: maybe(chance, someArea(chance), 0.5),
+    rooms: maybe(chance, chance.whole(0, 6)),
+    floor: maybe(chance, chance.whole(-1, 9)),
+    floorsTotal: maybe(chance, chance.whole(5, 9)),
+    district: maybe(chance, chance.pick(NAMES), 0.2),
+    settlement: maybe(chance, chance.pick(NAMES), 0.2),
+    street: maybe(chance, chance.pick(NAMES), 0.2),
+    metro: JSON.stringify(NAMES.filter(() => chance.odds(0.1))),
+    ...(maybe(chance, somePoint(chance)) ?? { lat: null, lng: null }),
+    photos: chance.odds(0.7) ? '["https://pictures.example/1.jpg"]' : '[]',
+    sellerType: chance.pick(['owner', 'agency', 'unknown']),
+    firstSeenAt: NOW - Math.round(lumpy(chance, 0, 40 * DAY_MS)),
+    priceChangePct: maybe(chance, lumpy(chance, -10, 10)),
+    saving: maybe(chance, '{"amount":1,"cheapestSite":"A","dearestSite":"B"}', 0.4),
+  });
+}
+
+const FILTER_SAMPLES = {
+  priceMin: somePrice,
+  priceMax: somePrice,
+  areaMin: someArea,
+  areaMax: someArea,
+  landMin: someArea,
+  landMax: someArea,
+  floorMin: (chance) => chance.whole(-1, 9),
+  floorMax: (chance) => chance.whole(-1, 9),
+  rooms: (chance) => [chance.whole(0, 4), chance.whole(0, 4)],
+  seller: (chance) => chance.pick(['owner', 'agency', 'owner,unknown']),
+  publishedWithin: (chance) => chance.pick([1, 7, 10, 30]),
+  minDaysOnMarket: (chance) => chance.pick([0, 10, 25]),
+  place: (chance) => chance.pick(TERMS),
+  radiusKm: (chance) => chance.pick([0.5, 5, 20, 9000]),
+};
+
+/** Any valid query. A filter with no sample above is sent as a flag, or fails to parse. */
+export function someQuery(chance) {
+  const { lat, lng } = somePoint(chance);
+  const params = {
+    deal: chance.odds(0.8) ? 'sale' : 'rent',
+    sort: chance.pick(resultOrderSchema.options),
+    near: `${lat},${lng}`,
+  };
+  if (chance.odds(0.4)) params.types = `flat,${chance.pick(propertyKindSchema.options)}`;
+  if (chance.odds(0.3))
+    params.bounds = `${lumpy(chance, 37.3, 37.6)},${lumpy(chance, 55.5, 55.75)},37.75,55.875`;
+  for (const name of FILTER_NAMES)
+    if (name !== 'url' && chance.odds(0.08))
+      params[name] = String(FILTER_SAMPLES[name]?.(chance) ?? true);
+  for (const range of ['price', 'area', 'land', 'floor'])
+    if (Number(params[`${range}Min`]) > Number(params[`${range}Max`])) delete params[`${range}Min`];
+  return parseQueryString(params);
+}
