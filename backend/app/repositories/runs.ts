@@ -13,7 +13,7 @@ export interface RunCounts {
   repriced: number;
   /** Offers that ended. */
   removed: number;
-  /** Offers that came back, under their old id or a new one. */
+  /** Ended offers that came back, under their old id or a new one. */
   republished: number;
 }
 

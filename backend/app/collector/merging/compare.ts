@@ -8,7 +8,9 @@ const LAND_TOLERANCE = 0.05;
 const CLOSE_PRICE_TOLERANCE = 0.05;
 const MAX_PRICE_RATIO = 1.5;
 /** Sellers correct an area, or count the balcony; a greater change is another home. */
-const AREA_CORRECTION = 0.1;
+const AREA_CORRECTION = 0.2;
+/** Developers redraw plots, and keep one offer for a village's plot of the day. */
+const PLOT_CORRECTION = 0.5;
 const PIN_CORRECTION_KM = 1;
 
 /** An offer as merging sees it. */
@@ -24,6 +26,10 @@ export interface Comparable {
 /** Inclusive, and relative to the larger. The epsilon keeps 50 and 49 within 2% in floating point. */
 function within(a: number, b: number, tolerance: number): boolean {
   return Math.abs(a - b) <= Math.max(a, b) * tolerance + 1e-9;
+}
+
+function apart(a: number | undefined, b: number | undefined, tolerance: number): boolean {
+  return a !== undefined && b !== undefined && !within(a, b, tolerance);
 }
 
 function differ<Value>(a: Value | undefined, b: Value | undefined): boolean {
@@ -51,7 +57,7 @@ function samePlace(a: Comparable, b: Comparable): boolean {
 }
 
 /** A known fact shows two properties, whatever the prices and sellers. */
-export function factsClash(a: Traits, b: Traits): boolean {
+function factsClash(a: Traits, b: Traits): boolean {
   return (
     a.dealType !== b.dealType ||
     differ(a.floor, b.floor) ||
@@ -59,9 +65,7 @@ export function factsClash(a: Traits, b: Traits): boolean {
     differ(a.unitNumber, b.unitNumber) ||
     differ(a.cadastralNumber, b.cadastralNumber) ||
     differ(a.share, b.share) ||
-    (a.landM2 !== undefined &&
-      b.landM2 !== undefined &&
-      !within(a.landM2, b.landM2, LAND_TOLERANCE))
+    apart(a.landM2, b.landM2, LAND_TOLERANCE)
   );
 }
 
@@ -121,9 +125,16 @@ export function isAnotherProperty(before: Traits, now: Traits): boolean {
     // A new-build becomes a flat, and a house is relabelled a cottage, without being another home.
     PROPERTY_KIND_RULES[before.propertyType].title !==
       PROPERTY_KIND_RULES[now.propertyType].title ||
-    (before.areaM2 !== undefined &&
-      now.areaM2 !== undefined &&
-      !within(before.areaM2, now.areaM2, AREA_CORRECTION)) ||
+    apart(
+      before.areaM2,
+      now.areaM2,
+      now.propertyType === 'plot' ? PLOT_CORRECTION : AREA_CORRECTION,
+    ) ||
     hasMoved(before, now)
   );
+}
+
+/** A known offer, as it now is, cannot be for the same home as this other offer of its listing. */
+export function contradicts(now: Traits, other: Traits): boolean {
+  return factsClash(now, other) || apart(now.areaM2, other.areaM2, AREA_CORRECTION);
 }

@@ -1,6 +1,6 @@
 import { bandOfBlock } from '../merging/blocks.ts';
 import type { Neighbour, NeighbourHome, Placement } from '../merging/neighbourhood.ts';
-import { asEnded, endOffer } from './removals.ts';
+import { endOffer } from './removals.ts';
 import { Revision } from './revision.ts';
 import { inBatches, type Run } from './run.ts';
 import type { Incoming, Stock } from './stock.ts';
@@ -43,13 +43,17 @@ function addOffer(
     counts[placement ? 'merged' : 'created']++;
     return;
   }
-  counts.republished++;
-  if (placement.continues && placement.replaces.price !== offer.price) counts.repriced++;
+  const { replaces, continues } = placement;
+  if (continues && replaces.price !== offer.price) counts.repriced++;
+  if (!stock.missing.delete(replaces.id)) {
+    counts.republished++;
+    return;
+  }
   // The old offer ends after its repost has begun, so that the listing never leaves the market.
-  if (!stock.missing.delete(placement.replaces.id)) return;
-  const old = revision.offer({ id: placement.replaces.id, listingId: home.id });
-  if (placement.continues) revision.put(asEnded(run, old));
-  else endOffer(run, revision, old);
+  counts.merged++;
+  endOffer(run, revision, revision.offer({ id: replaces.id, listingId: home.id }), {
+    lineGoesOn: continues,
+  });
 }
 
 function saveArrivals(run: Run, stock: Stock, settled: Settled[]): Promise<void> {

@@ -1,7 +1,7 @@
 import { findEndedOffers } from '../../repositories/offers.ts';
 import {
   areRivalAgents,
-  factsClash,
+  contradicts,
   isAnotherProperty,
   type Comparable,
 } from '../merging/compare.ts';
@@ -48,6 +48,16 @@ async function updateAll(
   return refused;
 }
 
+function noLongerBelongs(revision: Revision, old: StoredOffer, now: Traits): boolean {
+  const others = revision
+    .dossier(old.row.listingId)
+    .offers.filter((other) => other.live && other !== old);
+  return (
+    isAnotherProperty(comparable(old).traits, now) ||
+    others.some((other) => contradicts(now, comparable(other).traits))
+  );
+}
+
 /** Gives the offers that now describe another property; their old selves have ended. */
 export function updateLiveOffers(run: Run, { changed }: Stock): Promise<Incoming[]> {
   return updateAll(run, 'Updating offers', changed, (revision, old, version) => {
@@ -60,7 +70,7 @@ export function updateLiveOffers(run: Run, { changed }: Stock): Promise<Incoming
       }
       return true;
     }
-    if (isAnotherProperty(comparable(old).traits, version.traits)) {
+    if (next.row.traits !== old.row.traits && noLongerBelongs(revision, old, version.traits)) {
       endOffer(run, revision, old);
       return false;
     }
@@ -86,7 +96,7 @@ function placeIsTaken(
     const isSuccessor = other.source === old.source && other.row.firstSeenAt >= old.row.updatedAt;
     return (
       other.row.line === old.row.line ||
-      factsClash(returning.traits, comparable(other).traits) ||
+      contradicts(returning.traits, comparable(other).traits) ||
       (isSuccessor &&
         (stock.missing.has(other.row.id) || !areRivalAgents(returning, comparable(other))))
     );

@@ -7,15 +7,15 @@ import type { StoredOffer } from './stored-offer.ts';
 
 const ALWAYS_ALLOWED_REMOVALS = 50;
 
-/** The offer as no longer live. This alone writes no history. */
-export function asEnded(run: Run, offer: StoredOffer): StoredOffer {
+export function endOffer(
+  run: Run,
+  revision: Revision,
+  offer: StoredOffer,
+  { lineGoesOn = false } = {},
+): void {
   const lastSeenAt = offer.row.lastSeenAt ?? Math.max(offer.row.updatedAt, run.source.readAt ?? 0);
-  return offer.with({ active: 0, updatedAt: run.at, lastSeenAt, unreadableSince: null });
-}
-
-export function endOffer(run: Run, revision: Revision, offer: StoredOffer): void {
-  revision.put(asEnded(run, offer));
-  revision.record(offer, 'removed', run.at);
+  revision.put(offer.with({ active: 0, updatedAt: run.at, lastSeenAt, unreadableSince: null }));
+  if (!lineGoesOn) revision.record(offer, 'removed', run.at);
   run.counts.removed++;
 }
 
