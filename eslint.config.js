@@ -50,6 +50,11 @@ export default defineConfig(
   { ignores: ['mobile/**'], plugins: { import: imports } },
   { languageOptions: { globals: globals.node } },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['**/*.{ts,tsx}'], extends: [ts.configs.recommended] },
   {
     files: ['**/*.{ts,tsx}'],
@@ -62,6 +67,8 @@ export default defineConfig(
       'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
     },
     rules: {
+      // Fastify plugins, and the stand-in's calls, are async so that a throw becomes a rejection.
+      '@typescript-eslint/require-await': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-imports': [

@@ -1,6 +1,7 @@
-import type { Command } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 import { readConfig, type Config } from '../core/config.ts';
 import { openStore, type Store } from '../db/store.ts';
+import { refuseDemoCatalogue } from '../services/server-info.ts';
 
 export interface DataOption {
   data: string;
@@ -24,4 +25,23 @@ export async function withStore<Result>(
   } finally {
     await store.close();
   }
+}
+
+/** For commands that bring in real data. */
+export function withRealStore<Result>(
+  option: DataOption,
+  work: (store: Store, config: Config) => Promise<Result>,
+): Promise<Result> {
+  return withStore(option, async (store, config) => {
+    await refuseDemoCatalogue(store);
+    return work(store, config);
+  });
+}
+
+export function wholeNumberFrom(min: number, max: number): (text: string) => number {
+  return (text) => {
+    const value = Number(text);
+    if (/^\d+$/.test(text) && value >= min && value <= max) return value;
+    throw new InvalidArgumentError(`It must be a whole number from ${min} to ${max}.`);
+  };
 }

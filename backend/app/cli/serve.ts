@@ -1,16 +1,34 @@
 import type { Command } from 'commander';
+import { loadSourcesFile } from '../collector/sources/sources-file.ts';
 import { readConfig } from '../core/config.ts';
 import { buildServer } from '../routers/server.ts';
-import { openContext } from '../services/context.ts';
-import { dataCommand } from './command.ts';
+import { closeContext, openContext } from '../services/context.ts';
+import { refuseDemoCatalogue } from '../services/server-info.ts';
+import { startScheduler } from '../tasks/scheduler.ts';
+import { dataCommand, type DataOption } from './command.ts';
+import { addListenOptions, listenUntilStopped, type ListenOptions } from './listen.ts';
+
+async function serve(options: DataOption & ListenOptions & { sources?: string }): Promise<void> {
+  const sourcesFile = options.sources ? await loadSourcesFile(options.sources) : null;
+  const context = await openContext(readConfig(options.data));
+  let stopScheduler;
+  try {
+    if (sourcesFile) {
+      await refuseDemoCatalogue(context.store);
+      stopScheduler = await startScheduler(context, sourcesFile);
+    }
+    await listenUntilStopped(buildServer(context), options, (address) =>
+      console.log(`Kvartal is at ${address}`),
+    );
+  } finally {
+    await stopScheduler?.();
+    await closeContext(context);
+  }
+}
 
 export function addServeCommand(program: Command): void {
-  dataCommand(program, 'serve')
-    .option('--port <port>', 'port', '4000')
-    .action(async ({ data, port }: { data: string; port: string }) => {
-      await buildServer(await openContext(readConfig(data))).listen({
-        host: '127.0.0.1',
-        port: Number(port),
-      });
-    });
+  addListenOptions(dataCommand(program, 'serve'))
+    .description('serve the API and the web app, and collect every day')
+    .option('--sources <file>', 'the sources to collect on their schedule')
+    .action(serve);
 }

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './operator-error.ts';
 
@@ -19,6 +19,8 @@ const environmentSchema = z.object({
     .regex(/^https?:\/\/.*\{z\}/, 'must be a URL with {z}, {x} and {y}')
     .optional(),
   KVARTAL_TILE_ATTRIBUTION: z.string().default(''),
+  // The build puts the web app beside the bundled backend.
+  KVARTAL_WEB_DIR: z.string().default(join(import.meta.dirname, 'web')),
 });
 
 export type Config = ReturnType<typeof readConfig>;
@@ -33,6 +35,7 @@ export function readConfig(dataDir: string, environment: NodeJS.ProcessEnv = pro
   }
   return {
     dataDir: resolve(dataDir),
+    webDir: resolve(env.KVARTAL_WEB_DIR),
     databaseUrl: env.DATABASE_URL,
     rateLimits: env.KVARTAL_RATE_LIMITS === 'on',
     trustedProxies: env.KVARTAL_TRUSTED_PROXIES,

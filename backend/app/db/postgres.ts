@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import type { Db, Engine } from './engine.ts';
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -20,7 +21,7 @@ export function openPostgres(connectionString: string): Engine {
     const pool = new pg.Pool({ ...settings, max });
     pool.on('error', ignoreLostConnection);
     pool.on('connect', (client) => client.on('error', ignoreLostConnection));
-    return new Kysely({ dialect: new PostgresDialect({ pool }) });
+    return new Kysely({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
   };
   const reader = connect(10);
   // A pool of their own, so that writers queuing for their turn never starve readers.

@@ -81,3 +81,12 @@ export async function openStore({
     onListingsChanged: (listener) => void listeners.push(listener),
   };
 }
+
+/** Lends the SQLite catalogue in a folder, whatever database is configured. */
+export async function withEmbeddedStore<Result>(
+  dataDir: string,
+  work: (store: Store) => Promise<Result>,
+): Promise<Result> {
+  const store = await openStore({ dataDir, databaseUrl: undefined });
+  return work(store).finally(() => store.close());
+}

@@ -1,26 +1,53 @@
-import swagger from '@fastify/swagger';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import { Refusal, refuseInvalid } from '@kvartal/shared';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import swagger from '@fastify/swagger';
+import { refuseInvalid } from '@kvartal/shared';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
+import { VERSION } from '../core/version.ts';
 import type { Context } from '../services/context.ts';
 import { sendError } from './errors.ts';
 import { placesRouter } from './places.ts';
 import { RATE_TIERS } from './router.ts';
 import { searchRouter } from './search.ts';
+import { statusRouter } from './status.ts';
 import { usersRouter } from './users/index.ts';
+import { serveWebApp } from './web-app.ts';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+/** Long enough for a photo over a poor mobile link. */
+const REQUEST_TIMEOUT_MS = 300_000;
+
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      // Offers' photos and map tiles are elsewhere; the editor's photos are blobs until sent.
+      imgSrc: ['*', 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:'],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      baseUri: ["'none'"],
+      frameAncestors: ["'none'"],
+    },
+  },
+  strictTransportSecurity: { includeSubDomains: false },
+  crossOriginResourcePolicy: { policy: 'same-site' as const },
+};
 
 /** Builds the server without listening, so that tests can inject requests into the real thing. */
 export function buildServer(context: Context): FastifyInstance {
   const { config } = context;
+  const log: FastifyBaseLogger = context.log;
   const app = Fastify({
-    loggerInstance: context.log as FastifyBaseLogger,
+    loggerInstance: log,
     // Addresses and query strings are personal.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: sendError,
   });
@@ -30,11 +57,31 @@ export function buildServer(context: Context): FastifyInstance {
   });
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler(() => {
-    throw new Refusal('notFound', 'No such path');
+
+  app.register(helmet, SECURITY_HEADERS);
+  if (config.corsOrigins.length > 0) {
+    app.register(cors, {
+      origin: config.corsOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    });
+  }
+  app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
   });
+  // Before the limiter, which would count each of the app's files as a request.
+  serveWebApp(app, config.webDir);
   if (config.rateLimits) app.register(rateLimit, RATE_TIERS.browsing.rateLimit);
-  app.register(swagger, { transform: jsonSchemaTransform });
-  for (const router of [searchRouter, placesRouter, usersRouter]) app.register(router, { context });
+  app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: 'Kvartal', version: VERSION },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  for (const router of [searchRouter, placesRouter, usersRouter, statusRouter]) {
+    app.register(router, { context });
+  }
   return app;
 }

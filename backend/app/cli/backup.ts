@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Command } from 'commander';
+import { readConfig } from '../core/config.ts';
+import { OperatorError } from '../core/operator-error.ts';
+import { SQLITE_FILE } from '../db/sqlite.ts';
+import { backUp, restore } from '../tasks/backup.ts';
+import { dataCommand, withStore, type DataOption } from './command.ts';
+import { withProgressBar } from './progress.ts';
+
+type TransferOptions = DataOption & { overwrite: boolean };
+
+function transfer(move: typeof backUp, file: string, options: TransferOptions): Promise<number> {
+  return withStore(options, (store, { dataDir }) =>
+    withProgressBar((onProgress) =>
+      move(store, { file, dataDir, overwrite: options.overwrite, onProgress }),
+    ),
+  );
+}
+
+export function addBackupCommands(program: Command): void {
+  dataCommand(program, 'backup <file>')
+    .description('write the whole catalogue, accounts and photos to one file')
+    .option('--overwrite', 'replace the file if it exists', false)
+    .action(async (file: string, options: TransferOptions) => {
+      // A mistyped folder must not give a good-looking backup of nothing.
+      const { databaseUrl, dataDir } = readConfig(options.data);
+      if (!databaseUrl && !existsSync(join(dataDir, SQLITE_FILE)))
+        throw new OperatorError(`There is no catalogue in ${dataDir}`);
+      console.log(`Backed up ${await transfer(backUp, file, options)} listings to ${file}`);
+    });
+
+  dataCommand(program, 'restore <file>')
+    .description('load a backup into an empty catalogue, on either database')
+    .option('--overwrite', 'replace the catalogue that is there', false)
+    .action(async (file: string, options: TransferOptions) => {
+      console.log(`Restored ${await transfer(restore, file, options)} listings from ${file}`);
+    });
+}

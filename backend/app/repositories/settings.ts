@@ -1,0 +1,33 @@
+import type { Db } from '../db/store.ts';
+
+interface Settings {
+  /** Present only in a demo catalogue. */
+  demo: 'building' | 'ready';
+  /** Kept so that every process can judge the collector's health, whichever one collects. */
+  schedule: { pattern: string; sources: string[]; since: number };
+}
+
+export async function readSetting<Name extends keyof Settings>(
+  db: Db,
+  name: Name,
+): Promise<Settings[Name] | null> {
+  const row = await db
+    .selectFrom('settings')
+    .select('value')
+    .where('name', '=', name)
+    .executeTakeFirst();
+  return row ? (JSON.parse(row.value) as Settings[Name]) : null;
+}
+
+export async function writeSetting<Name extends keyof Settings>(
+  db: Db,
+  name: Name,
+  setting: Settings[Name],
+): Promise<void> {
+  const value = JSON.stringify(setting);
+  await db
+    .insertInto('settings')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+}

@@ -1,0 +1,99 @@
+import { copyFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { DEFAULT_QUERY } from '@kvartal/shared';
+import { expect, test } from 'vitest';
+import { SQLITE_FILE } from '../../app/db/sqlite.ts';
+import { withEmbeddedStore } from '../../app/db/store.ts';
+import { savePlaces } from '../../app/places/index.ts';
+import { backUp, restore } from '../../app/tasks/backup.ts';
+import { importOffers } from '../support/runs.ts';
+import { flats } from '../support/stock.ts';
+import { emptyConfig, scratchDir } from '../support/store.ts';
+import { serve } from '../users/people.ts';
+import { picture } from '../users/samples.ts';
+
+const transfer = (move, { store, context }, file, overwrite = false) =>
+  move(store, { file, overwrite, dataDir: context.config.dataDir, onProgress: () => {} });
+
+async function livedIn(server, shade = 0) {
+  await savePlaces(server.store, [
+    { kind: 'station', name: `Станция ${shade}`, lat: 55.8, lng: 37.5 },
+  ]);
+  await importOffers(server.store, 'A', flats(5), { at: Date.now() - 1000 });
+  await importOffers(server.store, 'A', flats(4, 8_000_000 + shade));
+  const owner = await server.user();
+  const { id } = await owner.publish();
+  const { url } = await owner.uploadPhoto(id, new Blob([await picture(shade).png().toBuffer()]));
+  await owner.addFavourite((await server.found()).at(-1));
+  await owner.saveSearch({ name: 'All', query: DEFAULT_QUERY });
+  return { token: owner.token, photo: url };
+}
+
+async function answers(server, { token, photo }) {
+  const api = server.withToken(token);
+  const page = await api.search(DEFAULT_QUERY);
+  return {
+    page,
+    details: await Promise.all(page.items.map(({ id }) => api.listing(id))),
+    own: [await api.profile(), await api.favourites(), await api.savedSearches()],
+    places: await api.geocode('Станция'),
+    photo: (await server.app.inject(photo)).rawPayload,
+  };
+}
+
+async function backedUp(config) {
+  const server = await serve(config);
+  const visitor = await livedIn(server);
+  const file = join(scratchDir(), 'catalogue.backup');
+  expect(await transfer(backUp, server, file)).toBe(6);
+  await expect.poll(() => server.guest.geocode('Станция'), { timeout: 30_000 }).toHaveLength(1);
+  return { server, visitor, file, expected: await answers(server, visitor) };
+}
+
+const onSqlite = async () => ({ ...(await emptyConfig()), databaseUrl: undefined });
+
+test.each([
+  ['from SQLite', onSqlite, emptyConfig],
+  ['to SQLite', emptyConfig, onSqlite],
+])('a backup moved %s answers as the original did, in a running server', async (_, from, to) => {
+  const { visitor, file, expected } = await backedUp(await from());
+  const target = await serve(await to());
+  await transfer(restore, target, file);
+  await expect.poll(() => answers(target, visitor), { timeout: 30_000 }).toEqual(expected);
+  expect(expected.photo.subarray(0, 2).toString('hex')).toBe('ffd8');
+  expect(await importOffers(target.store, 'A', flats(4, 8_000_000))).toMatchObject({
+    created: 0,
+    repriced: 0,
+  });
+});
+
+test('neither a catalogue nor a backup is overwritten unasked', async () => {
+  const { server, visitor, file, expected } = await backedUp();
+  const target = await serve();
+  const other = await livedIn(target, 200);
+  await expect(transfer(backUp, server, file)).rejects.toThrow('--overwrite');
+  await expect(transfer(restore, target, file)).rejects.toThrow('--overwrite');
+  const otherPhoto = join(target.context.config.dataDir, other.photo);
+  expect(existsSync(otherPhoto)).toBe(true);
+
+  await transfer(restore, target, file, true);
+  await expect.poll(() => answers(target, visitor), { timeout: 30_000 }).toEqual(expected);
+  expect(existsSync(otherPhoto)).toBe(false);
+});
+
+test('a file that is not a whole backup changes nothing', async () => {
+  const { server, visitor, file, expected } = await backedUp();
+  const [folder, whole] = [scratchDir(), readFileSync(file)];
+  await withEmbeddedStore(folder, async () => {});
+  const spoilers = [
+    () => writeFileSync(file, 'not a database, but long enough to be read as one. '.repeat(20)),
+    () => writeFileSync(file, ''),
+    () => writeFileSync(file, whole.subarray(0, whole.length / 2)),
+    () => copyFileSync(join(folder, SQLITE_FILE), file),
+  ];
+  for (const spoil of spoilers) {
+    spoil();
+    await expect(transfer(restore, server, file, true)).rejects.toThrow('is not a Kvartal backup');
+  }
+  expect(await answers(server, visitor)).toEqual(expected);
+});

@@ -1,0 +1,30 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { kvartal, spawnServer } from '../support/command.ts';
+import { mockPortal } from '../support/mock-portal.ts';
+import { flats, jsonLines } from '../support/stock.ts';
+import { emptyConfig } from '../support/store.ts';
+
+test('two servers make up a missed run once, and a failing source does not stop the next', async () => {
+  const config = await emptyConfig();
+  const portal = await mockPortal(({ url }, response) =>
+    url === '/good' ? response.end(jsonLines(flats(3))) : response.writeHead(404).end(),
+  );
+  const file = join(config.dataDir, 'sources.json');
+  const sources = ['bad', 'good'].map((name) => ({ name, urls: [`${portal.url}/${name}`] }));
+  writeFileSync(file, JSON.stringify({ schedule: '0 0 1 1 *', sources }));
+
+  const servers = await Promise.all(
+    [1, 2].map(() => spawnServer(config, 'serve', '--sources', file)),
+  );
+  onTestFinished(() => Promise.all(servers.map((server) => server.stop())));
+  for (const { url } of servers) {
+    const total = async () => (await (await fetch(`${url}/listings`)).json()).total;
+    await expect.poll(total, { timeout: 90_000, interval: 200 }).toBe(3);
+  }
+  expect((await fetch(`${servers[0].url}/health/collector`)).status).toBe(503);
+  expect(await kvartal(config, 'collect', '--due', '--sources', file)).toBe('');
+  expect(portal.requests.map(({ url }) => url)).toEqual(['/bad', '/good']);
+  expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
+});

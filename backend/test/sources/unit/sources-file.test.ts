@@ -1,0 +1,66 @@
+import { writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { expect, test } from 'vitest';
+import { isDue } from '../../../app/collector/sources/schedule.ts';
+import { loadSourcesFile } from '../../../app/collector/sources/sources-file.ts';
+import { scratchDir } from '../../support/store.ts';
+
+function load(content, environment = {}) {
+  const path = join(scratchDir(), 'sources.json');
+  writeFileSync(path, typeof content === 'string' ? content : JSON.stringify(content));
+  return loadSourcesFile(path, environment);
+}
+
+const source = { name: 'a', files: ['a.xml'] };
+
+test('paths are taken from the file’s folder, and secrets from the environment', async () => {
+  const entry = {
+    ...source,
+    urls: ['https://a.example/?key=${KEY}'],
+    headers: { Authorization: 'Bearer ${KEY}' },
+  };
+  const { path, sources } = await load({ sources: [entry] }, { KEY: 'k' });
+  expect(sources[0].locations).toEqual([join(dirname(path), 'a.xml'), 'https://a.example/?key=k']);
+  expect(sources[0].fetching.headers).toEqual({ authorization: 'Bearer k' });
+});
+
+test('the documented example loads', async () => {
+  const { sources } = await loadSourcesFile('docs/examples/sources.json', { PORTAL_TOKEN: 'k' });
+  expect(sources).toHaveLength(3);
+});
+
+test.each([
+  ['{"sources": [', 'JSON'],
+  [{ sources: [{ name: 'a' }] }, 'sources[0] needs "files" or "urls"'],
+  [{ sources: [{ ...source, url: 'https://a.example' }] }, '"url"'],
+  [
+    { sources: [{ ...source, urls: ['ftp://a.example'] }] },
+    'sources[0].urls[0] must start with http',
+  ],
+  [{ sources: [{ ...source, linkTemplate: 'https://a.example' }] }, 'holds {id}'],
+  [
+    { sources: [{ ...source, headers: { key: '${UNSET}' } }] },
+    'needs the environment variable UNSET',
+  ],
+  [{ sources: [{ ...source, mapping: 'absent.json' }] }, 'absent.json'],
+  [{ sources: [source, source] }, 'two sources with one name'],
+  [{ schedule: 'daily', sources: [source] }, 'cron pattern'],
+])('%j is refused with its cause', async (content, cause) => {
+  await expect(load(content)).rejects.toThrow(cause);
+});
+
+const moscow = (time) => Date.parse(`2026-03-${time}+03:00`);
+
+test.each([
+  ['never run', undefined, '10T12:00', true],
+  ['run this morning', ['applied', '10T04:05'], '11T03:59', false],
+  ['run yesterday', ['applied', '10T04:05'], '11T04:01', true],
+  ['missed for days', ['applied', '03T04:05'], '10T01:00', true],
+  ['held this morning', ['held', '10T04:05'], '10T12:00', false],
+  ['failed just now', ['failed', '10T04:05'], '10T04:30', false],
+  ['failed an hour ago', ['failed', '10T04:05'], '10T05:05', true],
+])('a source %s: due is judged in Moscow time', (_, run, now, due) => {
+  expect(
+    isDue('0 4 * * *', run && { status: run[0], finishedAt: moscow(run[1]) }, moscow(now)),
+  ).toBe(due);
+});

@@ -1,0 +1,13 @@
+import { defineConfig } from 'tsdown';
+
+// Installed from a git URL, a workspace root cannot resolve its siblings, so they are bundled in.
+export default defineConfig({
+  entry: { kvartal: 'backend/app/cli/main.ts' },
+  platform: 'node',
+  target: 'node20',
+  fixedExtension: false,
+  dts: false,
+  clean: ['dist/*.js'],
+  logLevel: 'warn',
+  deps: { alwaysBundle: ['@kvartal/shared'] },
+});
