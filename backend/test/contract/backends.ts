@@ -1,9 +1,9 @@
 import { DAY_MS } from '@kvartal/shared';
 import { afterAll, beforeAll, describe, expect } from 'vitest';
 import { BUILDINGS, createStandIn, FIXED_HOMES } from '../../../mobile/services/stand-in/index.ts';
-import { runSource } from '../../app/collector/runs/index.ts';
+import { openStore } from '../../app/db/store.ts';
 import { savePlaces } from '../../app/places/index.ts';
-import { closeContext, openContext } from '../../app/services/context.ts';
+import { importOffers } from '../support/runs.ts';
 import { emptyConfig } from '../support/store.ts';
 import { peopleOf, serve } from '../users/people.ts';
 
@@ -28,9 +28,9 @@ function stockOf(site, daysAgo) {
 
 /** Gives the server the stand-in's catalogue, by collecting it day by day. */
 async function collectFixedCatalogue(config) {
-  const context = await openContext(config);
+  const store = await openStore(config);
   await savePlaces(
-    context.store,
+    store,
     Object.values(BUILDINGS).flatMap(({ label, lat, lng, district, station }) => [
       { kind: 'building', address: label, lat, lng, district },
       { kind: 'station', name: station, within: 'Москва', lat, lng },
@@ -39,14 +39,12 @@ async function collectFixedCatalogue(config) {
   const days = new Set(ADVERTS.flatMap(({ changes }) => changes.map(([daysAgo]) => daysAgo)));
   for (const daysAgo of [...days].sort((one, other) => other - one)) {
     for (const source of new Set(ADVERTS.map(({ site }) => site))) {
-      const feed = Buffer.from(JSON.stringify(stockOf(source, daysAgo)));
-      const inputs = [{ name: 'stock.json', open: () => ReadableStream.from([feed]) }];
       const at = Date.now() - daysAgo * DAY_MS;
-      const report = await runSource(context.store, { source, inputs, reading: {}, at });
+      const report = await importOffers(store, source, stockOf(source, daysAgo), { at });
       expect(report).toMatchObject({ status: 'applied' });
     }
   }
-  await closeContext(context);
+  await store.close();
 }
 
 const BACKENDS = {

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 
@@ -43,4 +45,18 @@ export async function outcomes(calls) {
 
 export function expectRefusal(call, code, message = expect.any(String)) {
   return expect(call).rejects.toMatchObject({ code, message });
+}
+
+/** The whole database, by table. */
+export async function everyRow({ reader }) {
+  const rows = {};
+  for (const { name } of await reader.introspection.getTables()) {
+    rows[name] = await reader.selectFrom(name).selectAll().execute();
+  }
+  return rows;
+}
+
+/** The path of every file and folder under the photos folder. */
+export function photoPaths({ dataDir }) {
+  return readdirSync(join(dataDir, 'photos'), { recursive: true }).sort();
 }

@@ -7,13 +7,20 @@ import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
 import { idParams, whenCreated } from './shapes.ts';
 
-/** Room for the form's own boundaries, headers and a few stray fields. */
-const FORM_OVERHEAD_BYTES = 64 * 1024;
+/** With room for the form's own boundaries, headers and a few stray fields. */
+const MAX_FORM_BYTES = MAX_PHOTO_BYTES + 64 * 1024;
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + FORM_OVERHEAD_BYTES) {
-    throw refusal('photoTooLarge');
-  }
+/** The form parser reports an oversized file only at its end, which a sender can put off for ever. */
+function refuseOverflow({ headers, raw }: FastifyRequest): Promise<never> {
+  return new Promise((_, reject) => {
+    const check = (bytes: number) => bytes > MAX_FORM_BYTES && reject(refusal('photoTooLarge'));
+    let received = 0;
+    check(Number(headers['content-length']));
+    raw.on('data', (chunk: Buffer) => check((received += chunk.length)));
+  });
+}
+
+async function readOnlyFile(request: FastifyRequest): Promise<Buffer> {
   const files: Buffer[] = [];
   try {
     for await (const part of request.files()) files.push(await part.toBuffer());
@@ -25,6 +32,9 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
   if (!files[0]) throw new Refusal('invalid', 'Send one photo per request, as multipart/form-data');
   return files[0];
 }
+
+const readUpload = (request: FastifyRequest) =>
+  Promise.race([readOnlyFile(request), refuseOverflow(request)]);
 
 export const photoUploadRouter: Router = async (app, { context }) => {
   admitOnly('users', app, context.store);

@@ -1,14 +1,17 @@
-import { ensurePhoto, Refusal, refusal, refuseInvalid } from '@kvartal/shared';
+import { ensurePhoto, MAX_PHOTO_BYTES, Refusal, refusal, refuseInvalid } from '@kvartal/shared';
 import sharp from 'sharp';
 
 /** Above a 50-megapixel phone camera. A few kilobytes of PNG can claim far more. */
 const MAX_MEGAPIXELS = 52;
 const LONGEST_SIDE = 1600;
+const MAX_CONVERSION_SECONDS = 30;
+const MAX_WAITING_BYTES = 20 * MAX_PHOTO_BYTES;
 
 // Each picture is read once, so a cache would only hold memory.
 sharp.cache(false);
 
 let lastConversion: Promise<unknown> = Promise.resolve();
+let waitingBytes = 0;
 
 async function convert(upload: Buffer): Promise<Buffer> {
   const picture = sharp(upload, { limitInputPixels: false, failOn: 'error' });
@@ -22,6 +25,7 @@ async function convert(upload: Buffer): Promise<Buffer> {
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })
+    .timeout({ seconds: MAX_CONVERSION_SECONDS })
     .toBuffer();
 }
 
@@ -29,8 +33,14 @@ async function convert(upload: Buffer): Promise<Buffer> {
 export async function preparePhoto(upload: Buffer): Promise<Buffer> {
   // Checked first, so that none of sharp's other decoders ever sees an upload.
   ensurePhoto(upload);
+  if (waitingBytes + upload.length > MAX_WAITING_BYTES) {
+    throw new Refusal('rateLimited', 'The server is busy with other photos. Try again shortly.');
+  }
+  waitingBytes += upload.length;
   // One at a time: a large picture takes hundreds of megabytes to decode.
-  const conversion = lastConversion.then(() => convert(upload));
+  const conversion = lastConversion
+    .then(() => convert(upload))
+    .finally(() => (waitingBytes -= upload.length));
   lastConversion = conversion.catch(() => undefined);
   return conversion.catch((error: unknown) => {
     throw error instanceof Refusal ? error : refusal('notAPhoto');

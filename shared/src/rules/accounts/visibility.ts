@@ -1,13 +1,11 @@
 import type { ListingDetail, ListingSummary } from '../../schemas/listing.ts';
+import { withoutPhones } from './phone.ts';
 import { refusal } from './refusals.ts';
 
 /** Null is a guest. */
 export type Viewer = { id: string; isModerator: boolean } | null;
 
 type Guarded = Pick<ListingSummary, 'state' | 'ownerUserId'>;
-
-/** Ten digits with a phone's punctuation between them, or eleven with its leading 7 or 8. */
-const PHONE_IN_TEXT = /(?:\+?[78][\s(.\-‐‑–—]{0,3}|\()?\d(?:[\s().\-‐‑–—]{0,3}\d){9}/g;
 
 const owns = (viewer: Viewer, { ownerUserId }: Guarded) => viewer?.id === ownerUserId;
 
@@ -53,7 +51,7 @@ export function detailShownTo(viewer: Viewer, listing: ListingDetail | null): Li
   return {
     ...detail,
     contactPhone: null,
-    description: detail.description.replace(PHONE_IN_TEXT, '…'),
+    description: withoutPhones(detail.description),
     sources: detail.sources.map((source) => ({ ...source, phone: null })),
   };
 }
