@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { ServerDataProvider } from '@/components/ServerDataProvider';
+import { layOutScreen, STACK_PRESENTATION } from '@/components/ui';
 import { AppFrame } from '@/components/ui/AppFrame';
 import { AccountSync } from '@/features/account';
 import { FavouritesSync } from '@/features/favourites';
@@ -13,7 +14,10 @@ export default function AppLayout() {
   return (
     <AppFrame>
       <ServerDataProvider>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack
+          screenLayout={layOutScreen}
+          screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+        >
           <Stack.Screen name="(tabs)" />
         </Stack>
         <AccountSync />

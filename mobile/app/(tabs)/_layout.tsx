@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/components/ui';
+import { Icon, layOutScreen } from '@/components/ui';
 import { size, typeface, useAppTheme } from '@/constants';
 
 const TABS = [
@@ -25,6 +25,7 @@ export default function TabsLayout() {
   const insets = useSafeAreaInsets();
   return (
     <Tabs
+      screenLayout={layOutScreen}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.link,

@@ -152,8 +152,8 @@ const useStyles = themedStyles((colors) => ({
     ...StyleSheet.absoluteFill,
     width: '100%',
     height: '100%',
-    // Not zero: Android's accessibility services skip a fully transparent view.
-    opacity: 0.01,
+    // Android's accessibility services skip a fully transparent view.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     // Smaller text makes Safari zoom the page.
     fontSize: typeScale.body.fontSize,
   },

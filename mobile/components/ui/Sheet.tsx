@@ -1,7 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Easing, KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import {
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Modalize } from 'react-native-modalize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,11 +42,14 @@ export function Sheet(props: Props) {
   const { open, title, onClose, onClosed } = props;
   const styles = useStyles();
   const [onScreen, setOnScreen] = useState(open);
+  // Each showing has its own panel, so a sheet that is opened while it closes comes back.
+  const [showing, setShowing] = useState(0);
   if (open && !onScreen) setOnScreen(true);
   if (!onScreen) return null;
 
   const leave = () => {
     setOnScreen(false);
+    setShowing((count) => count + 1);
     onClosed?.();
   };
   return (
@@ -55,7 +65,7 @@ export function Sheet(props: Props) {
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <InsideSheet value>
             <View style={styles.fill}>
-              <Panel {...props} onClosed={leave} />
+              <Panel key={showing} {...props} onClosed={leave} />
             </View>
           </InsideSheet>
         </KeyboardAvoidingView>
@@ -68,14 +78,18 @@ function Panel({ open, onClose, onClosed, title, action, footer, tall, children 
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const modalize = useRef<Modalize>(null);
   const closing = useRef(false);
 
   useEffect(() => {
+    if (closing.current) return;
     if (open) modalize.current?.open();
-    else if (!closing.current) modalize.current?.close();
+    else modalize.current?.close();
   }, [open]);
 
+  // The sheet stops short of the status bar, also when the keyboard pushes it up.
+  const top = insets.top + space.md;
   const foot = { paddingBottom: Math.max(insets.bottom, space.md) };
   return (
     <Modalize
@@ -88,19 +102,17 @@ function Panel({ open, onClose, onClosed, title, action, footer, tall, children 
       useNativeDriver={Platform.OS !== 'web'}
       handlePosition="inside"
       modalTopOffset={insets.top}
+      rootStyle={{ top }}
       openAnimationConfig={SLIDE}
       closeAnimationConfig={SLIDE}
       onClose={() => {
         closing.current = true;
         if (open) onClose();
       }}
-      onClosed={() => {
-        closing.current = false;
-        onClosed?.();
-      }}
+      onClosed={onClosed}
       modalStyle={[styles.panel, tall && styles.tall]}
       handleStyle={styles.handle}
-      overlayStyle={styles.scrim}
+      overlayStyle={[styles.scrim, { top: -top, height }]}
       scrollViewProps={{
         keyboardShouldPersistTaps: 'handled',
         contentContainerStyle: [styles.content, !footer && foot],

@@ -11,13 +11,15 @@ interface Props {
   disabled?: boolean;
 }
 
+const SWITCH_ROOM = 72;
+
 /** A switch whose whole row can be pressed. */
 export function Toggle({ label, hint, value, onChange, disabled }: Props) {
   const { colors } = useAppTheme();
   // react-native-web colours the thumb of a switch that is on through a prop of its own.
   const thumb = { thumbColor: colors.onPlate, activeThumbColor: colors.onPlate };
   return (
-    <View style={styles.row}>
+    <View>
       <Tappable
         aria-hidden
         tabIndex={-1}
@@ -29,20 +31,34 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props) {
         <Text color="heading">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </Tappable>
-      <Switch
-        {...thumb}
-        aria-label={label}
-        accessibilityHint={hint}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-        trackColor={{ false: colors.inputBorder, true: colors.accent }}
-      />
+      <View style={styles.switch}>
+        <Switch
+          {...thumb}
+          aria-label={label}
+          accessibilityHint={hint}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.inputBorder, true: colors.accent }}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  text: { flex: 1, minHeight: size.touch, justifyContent: 'center', paddingVertical: space.xs },
+  text: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    paddingRight: SWITCH_ROOM,
+  },
+  switch: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
 });

@@ -23,3 +23,4 @@ export { toast, ToastHost } from './Toast';
 export { Toggle } from './Toggle';
 export type { Tone } from './tones';
 export { useSettled } from './useSettled';
+export { layOutScreen, STACK_PRESENTATION } from './layOutScreen';

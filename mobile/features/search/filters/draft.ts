@@ -38,6 +38,8 @@ export function unitOf(range: 'area' | 'land', types: readonly PropertyKind[]) {
 const m2PerUnit = (range: 'area' | 'land', types: readonly PropertyKind[]) =>
   unitOf(range, types) === 'sotka' ? M2_PER_SOTKA : 1;
 
+const DECIMAL_MARK = { en: '.', ru: ',' };
+
 /** Drops the binary dust of a change of unit: 8.2 × 100 is 819.9999999999999. */
 const tidy = (value: number) => Number(value.toPrecision(14));
 
@@ -49,10 +51,7 @@ export function draftOf({ filters, types }: CatalogueQuery, language: Language):
     typed[field] =
       range === 'price'
         ? numberText(value, language)
-        : numberText(value / m2PerUnit(range, types), language, 2).replace(
-            language === 'ru' ? /\s/g : /,/g,
-            '',
-          );
+        : String(tidy(value / m2PerUnit(range, types))).replace('.', DECIMAL_MARK[language]);
   }
   return { picked: filters, typed };
 }

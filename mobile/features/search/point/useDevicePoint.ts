@@ -27,7 +27,7 @@ async function findPoint(): Promise<GeoPoint | LocatingTrouble> {
 }
 
 interface Outcomes {
-  onPoint: (point: GeoPoint) => void;
+  onPoint: (point: GeoPoint, at: number) => void;
   onTrouble: () => void;
 }
 
@@ -59,7 +59,7 @@ export function useDevicePoint({ onPoint, onTrouble }: Outcomes) {
     clearTimeout(slowTimer.current);
     if (typeof outcome === 'string') return report(outcome);
     setStatus(undefined);
-    onPoint(outcome);
+    onPoint(outcome, Date.now());
   };
 
   return { status, locate: () => void locate(), cancel, forget: () => setStatus(undefined) };

@@ -15,8 +15,8 @@ export function usePointChoice() {
 
   const device = useDevicePoint({
     // The point stays fixed and may be seen again days later, so its name says when it was taken.
-    onPoint: (point) =>
-      choose({ ...point, label: t('point.here', { time: dayAndTimeText(Date.now(), language) }) }),
+    onPoint: (point, at) =>
+      choose({ ...point, label: t('point.here', { time: dayAndTimeText(at, language) }) }),
     onTrouble: () => setAsking(true),
   });
 

@@ -35,6 +35,7 @@ function rangeText(t: Words, write: (value: number) => string, min?: number, max
   if (min === max) return write(max);
   // "8–12 sotki": a unit that both ends share is written once.
   const [low, high] = [write(min), write(max)];
+  // Its first letters are compared, since «сотка» and «соток» are one unit.
   const unitOf = (text: string) => text.replace(/^.*\d/, '');
   const sharesUnit = unitOf(low).slice(0, 4) === unitOf(high).slice(0, 4);
   return `${sharesUnit ? low.slice(0, low.length - unitOf(low).length) : low}–${high}`;
@@ -58,9 +59,10 @@ function otherLabels({ filters }: CatalogueQuery, language: Language) {
   const t = wordsOf(language);
   const { rooms = [], seller = [], publishedWithin, minDaysOnMarket, radiusKm = 0 } = filters;
   const counts = rooms.filter(Boolean).sort().map(roomsLabel).join(', ');
+  const countsText = counts === '1' ? t('chips.oneRoom') : t('chips.rooms', { counts });
   return {
     place: placesOf(filters).join(', '),
-    rooms: [rooms.includes(0) && t('filters.studio'), counts && t('chips.rooms', { counts })]
+    rooms: [rooms.includes(0) && t('filters.studio'), counts && countsText]
       .filter(Boolean)
       .join(', '),
     seller: seller.map((kind) => i18n.getFixedT(language)(`seller.${kind}`)).join(', '),
