@@ -1,5 +1,6 @@
 import type { ParsedAddress } from './parse.ts';
-import { knownTown, nameKey } from './regions.ts';
+import { knownTown } from './regions.ts';
+import { nameKey } from './words.ts';
 
 const SAME_NEIGHBOURHOOD_KM = 1;
 
@@ -10,21 +11,24 @@ const LEVELS = ['municipality', 'settlement', 'quarter'] as const;
 
 const differ = (a: string | null, b: string | null) =>
   a !== b && nameKey(a ?? '') !== nameKey(b ?? '');
+const contradict = (a: string | null, b: string | null) => a !== null && b !== null && differ(a, b);
 
 /** True if the two give different names at one level. A name left out contradicts nothing. */
 export function localitiesClash(a: Locality, b: Locality): boolean {
-  return LEVELS.some(
-    (level) => a[level] !== null && b[level] !== null && differ(a[level], b[level]),
-  );
+  return LEVELS.some((level) => contradict(a[level], b[level]));
 }
 
 export function sameLocality(a: Locality, b: Locality): boolean {
   return !LEVELS.some((level) => differ(a[level], b[level]));
 }
 
-/** Villages, garden villages and the streets in them have namesakes nearby; towns do not. */
-function mayHaveNamesake({ settlement, municipality, estate }: ParsedAddress): boolean {
-  return estate !== null || (settlement === null ? municipality !== null : !knownTown(settlement));
+export const localityKey = (locality: Locality) =>
+  LEVELS.map((level) => nameKey(locality[level] ?? '')).join('/');
+
+/** Moscow and the towns are one of a kind. Villages, and the streets in them, have namesakes. */
+function mayHaveNamesake({ region, settlement, municipality, estate }: ParsedAddress): boolean {
+  if (region === 'unknown' || estate !== null) return true;
+  return settlement === null ? municipality !== null : !knownTown(nameKey(settlement));
 }
 
 /** `pinsApartKm` is the distance between the two offers' own pins, if both have one. */
@@ -35,5 +39,12 @@ export function sameAddress(
 ): boolean {
   if (a.key === null || a.key !== b.key) return false;
   if (pinsApartKm === null) return !localitiesClash(a, b);
-  return pinsApartKm <= SAME_NEIGHBOURHOOD_KM || (sameLocality(a, b) && !mayHaveNamesake(a));
+  if (pinsApartKm <= SAME_NEIGHBOURHOOD_KM) return true;
+  // One pin is wrong, or there are two such addresses.
+  return (
+    sameLocality(a, b) &&
+    !contradict(a.district, b.district) &&
+    !mayHaveNamesake(a) &&
+    !mayHaveNamesake(b)
+  );
 }

@@ -8,21 +8,24 @@ export interface HouseNumbers {
 }
 
 const INNER_UNIT =
-  /(?<![а-я])(кв|квартира|ап|апарт|апартаменты?|пом|помещ|помещение|оф|офис|ком|комн|комната|эт|этаж|под|подъезд|секц|секция)[.\s№]*(\d[\d/-]*[а-я]?(?![а-я\d])|[ivx]+)/g;
-const NUMBERED_UNIT = /(?<![\d/.-])\d+(?:-?й)?\s*(?:эт|этаж|подъезд|секция)\.?$/;
+  /(?<![а-я])(кв|квартира|ап|апарт|апартаменты?|пом|помещ|помещение|оф|офис|ком|комн|комната|эт|этаж|под|подъезд|секц|секция)[\s№]*(\d[\d/-]*[а-я]?(?![а-я\d])|[ivx]+)/g;
+const NUMBERED_UNIT = /(?<![\d/.-])\d+(?:-?й)?\s*(?:эт|этаж|подъезд|секция)$/;
 
 // Markers become Latin capitals, so that they cannot be taken for a house letter afterwards.
 const MARKERS: [RegExp, string][] = [
-  [/^(?:жилой\s+)?(?:дом|д|здание|зд)[.\s]*(?=\d|вл)/, ''],
-  [/^(?:домовладение|владение|домовл|влад|двлд|влд|вл|дв)[.\s]*(?=\d)/, 'V'],
-  [/^(?:земельный\s+участок|участок|уч-к|уч|з\/у|зу)[.\s]*(?=\d)/, 'U'],
+  [/^(?:жилой\s+)?(?:дом|д|здание|зд)\s*(?=\d|вл)/, ''],
+  [/^(?:домовладение|владение|домовл|влад|двлд|влд|вл|дв)\s*(?=\d)/, 'V'],
+  [/^(?:земельный\s+участок|участок|уч-к|уч|з\/у|зу)\s*(?=\d)/, 'U'],
   [/корпус|корп|кор/g, 'K'],
   [/строение|строен|стр/g, 'S'],
   [/сооружение|соор/g, 'O'],
   [/здание|зд/g, 'Z'],
   [/литера|литер|лит/g, 'L'],
-  [/к(?=[.\s]*\d)|(?<![а-я])к(?=[.\s]*[а-я](?![а-я]))/g, 'K'],
-  [/с(?=[.\s]*\d)/g, 'S'],
+  [/к(?=\s*\d)/g, 'K'],
+  [/с(?=\s*\d)/g, 'S'],
+  // «4кБ» and «1ГсА», but not «22 км».
+  [/(?:(?<=\d\s?[а-я]?)к\s?|^к\s)(?=[a-zа-лн-я](?![а-я]))/g, 'K'],
+  [/(?:(?<=(?:\d|K)\s?[а-я]?)с\s?|^с\s)(?=[a-zа-я](?![а-я]))/g, 'S'],
 ];
 const SHOWN: Record<string, string> = {
   V: 'вл',
@@ -35,13 +38,13 @@ const SHOWN: Record<string, string> = {
 };
 
 const VALUE = String.raw`\d{1,5}[а-я]?(?:[/.-]\d{1,5}[а-я]?){0,3}`;
-const WELL_FORMED = new RegExp(`^([VU]?${VALUE})?((?:[KSOZL](?:${VALUE}|[а-я]\\d{0,2})){0,4})$`);
+const WELL_FORMED = new RegExp(`^([VU]?${VALUE})?((?:[KSOZL](?:${VALUE}|[a-zа-я]\\d{0,2})){0,4})$`);
 const LATIN_LETTERS: Record<string, string> = { a: 'а', c: 'с', e: 'е', k: 'к' };
 
 const show = (marked = '') =>
   marked.replace(/\p{L}/gu, (sign) => SHOWN[sign] ?? sign.toUpperCase());
 
-/** Reads text that holds a house's numbers and nothing else, such as «д. 12А, корп. 1, кв. 5». */
+/** Reads folded words that are a house's numbers and nothing else, such as «д 12а корп 1 кв 5». */
 export function readHouse(folded: string): HouseNumbers | null {
   let flat: string | null = null;
   let text = folded
@@ -54,10 +57,8 @@ export function readHouse(folded: string): HouseNumbers | null {
     .replace(/№|\bno?(?=\s*\d)/g, ' ')
     .trim();
   // Spaces are dropped below, which must not turn «5 7» into 57, nor the ordinal «2-я» into a house.
-  if (/\d\.?\s+\d|\d-?[яй](?![а-я])/.test(text)) return null;
+  if (/\d\s+\d|\d-?[яй](?![а-я])/.test(text)) return null;
   for (const [marker, sign] of MARKERS) text = text.replace(marker, sign);
-  const match = WELL_FORMED.exec(
-    text.replace(/\s|(?<!\d)\.|\.(?!\d)|-(?=[а-яKS])/g, '').replace('SS', 'S'),
-  );
+  const match = WELL_FORMED.exec(text.replace(/\s|-(?=[а-яKS])/g, '').replace(/([KS])\1/, '$1'));
   return match && { main: show(match[1]), blocks: show(match[2]), flat };
 }

@@ -1,17 +1,12 @@
-import { foldText } from '@kvartal/shared';
+import { nameKey } from './words.ts';
 
 export type RegionVerdict = 'moscow' | 'oblast' | 'elsewhere' | 'unknown';
 
 export const REGION_NAMES = { moscow: 'Москва', oblast: 'Московская область' } as const;
 
-/** The form in which the names of towns, districts and stations are compared. */
-export function nameKey(name: string): string {
-  return foldText(name.replace(/[^\p{L}\d]+/gu, ' '));
-}
-
 const list = (names: string) => names.trim().split(/\s*,\s*/);
 
-/** Every town of the oblast, past ones too, each with the adjective of its municipality. */
+/** Every town of the oblast, past ones too, with its municipality's adjective; then large villages. */
 const OBLAST_TOWNS = list(`
   Апрелевка, Балашиха/Балашихинский, Белоозёрский, Бронницы, Верея, Видное/Ленинский, Власиха,
   Волоколамск/Волоколамский, Воскресенск/Воскресенский, Высоковск, Голицыно, Дедовск, Дзержинский,
@@ -29,7 +24,9 @@ const OBLAST_TOWNS = list(`
   Солнечногорск/Солнечногорский, Старая Купавна, Ступино/Ступинский, Сходня, Талдом/Талдомский,
   Фрязино, Химки/Химкинский, Хотьково, Черноголовка, Чехов/Чеховский, Шатура/Шатурский,
   Шаховская/Шаховской, Щёлково/Щёлковский, Электрогорск, Электросталь, Электроугли, Юбилейный,
-  Яхрома`).map((entry) => entry.split('/') as [town: string, ...adjectives: string[]]);
+  Яхрома, Красково, Малаховка, Монино, Нахабино, Селятино, Томилино`).map(
+  (entry) => entry.split('/') as [town: string, ...adjectives: string[]],
+);
 
 export const ZELENOGRAD = 'Зеленоград';
 
@@ -88,10 +85,10 @@ const MUNICIPALITY_SEATS = new Map(
   OBLAST_TOWNS.flatMap((names) => names.map((name) => [nameKey(name), names[0]] as const)),
 );
 
-export const knownTown = (name: string) => KNOWN_TOWNS.get(nameKey(name));
+export const knownTown = (key: string) => KNOWN_TOWNS.get(key);
 
 /** «Одинцовский» and «Одинцово» are one municipality, which goes by the name of its town. */
-export const municipalitySeat = (name: string) => MUNICIPALITY_SEATS.get(nameKey(name));
+export const municipalitySeat = (key: string) => MUNICIPALITY_SEATS.get(key);
 
 const MOSCOW = /^(?:(?:г|гор|город) )?(?:новая )?(?:москва|мск|moscow)(?: (?:г|город))?$/;
 const OBLAST =
@@ -101,7 +98,8 @@ const KRAI =
   '(?:алтайский|забайкальский|камчатский|краснодарский|красноярский|пермский|приморский|ставропольский|хабаровский)';
 const OTHER_REGION = new RegExp(
   `^(?:[а-я]+(?:ская|цкая) (?:автономная )?(?:обл|область)|(?:обл|область) [а-я]+|${KRAI} край|край ${KRAI}` +
-    '|(?:республика|респ) [а-я ]+|[а-я ]+ (?:республика|респ|автономный округ(?: югра)?)' +
+    '|(?:республика|респ) (?:(?:марий|северная) )?[а-я]+|[а-я ]+(?:ская|цкая) (?:республика|респ)' +
+    '|[а-я]+ респ|[а-я ]+ автономный округ(?: югра)?' +
     '|(?:ханты мансийский|ямало ненецкий|ненецкий|чукотский) ао(?: югра)?|хмао(?: югра)?|янао|ленобласть' +
     '|крым|татарстан|башкортостан|дагестан|карелия|адыгея|чувашия|удмуртия|мордовия|бурятия' +
     '|беларусь|казахстан|абхазия|грузия|армения|турция|таиланд|оаэ|кипр)$',

@@ -1,5 +1,5 @@
 import { foldText } from '@kvartal/shared';
-import { nameKey } from './regions.ts';
+import { capitalise, nameKey } from './words.ts';
 
 export interface Street {
   /** As people search for it: «2-я Владимирская улица», «проспект Мира». */
@@ -8,36 +8,23 @@ export interface Street {
   key: string;
 }
 
-/** Each type with its other spellings. «Пр.» is проезд, as on Avito. */
-export const STREET_TYPES: Record<string, string> = {
-  улица: 'ул',
-  переулок: 'пер',
-  проспект: 'просп пр-т пр-кт пркт',
-  проезд: 'пр пр-д пр-зд',
-  бульвар: 'б-р бул бульв',
-  шоссе: 'ш',
-  набережная: 'наб',
-  площадь: 'пл',
-  аллея: 'ал',
-  тупик: 'туп',
-  линия: 'лн',
-  просек: '',
-  просека: '',
-  магистраль: '',
-  тракт: '',
-};
-
-type Genders = [feminine: string, masculine: string, neuter: string];
-
-const MODIFIERS: [RegExp, Genders][] = [
-  [/^(?:б|бол|больш(?:ая|ой|ое)?)$/, ['Большая', 'Большой', 'Большое']],
-  [/^(?:м|мал(?:ая|ый|ое)?)$/, ['Малая', 'Малый', 'Малое']],
-  [/^верх(?:н(?:яя|ий|ее)?)?$/, ['Верхняя', 'Верхний', 'Верхнее']],
-  [/^ср(?:ед(?:н(?:яя|ий|ее)?)?)?$/, ['Средняя', 'Средний', 'Среднее']],
-  [/^ниж(?:н(?:яя|ий|ее)?)?$/, ['Нижняя', 'Нижний', 'Нижнее']],
-  [/^нов(?:ая|ый|ое)?$/, ['Новая', 'Новый', 'Новое']],
-  [/^ст(?:ар(?:ая|ый|ое)?)?$/, ['Старая', 'Старый', 'Старое']],
-];
+/** Feminine, masculine, neuter and plural, after the short forms. */
+const MODIFIERS = [
+  ['б бол больш', 'Большая Большой Большое Большие'],
+  ['м мал', 'Малая Малый Малое Малые'],
+  ['верх верхн', 'Верхняя Верхний Верхнее Верхние'],
+  ['ср сред средн', 'Средняя Средний Среднее Средние'],
+  ['ниж нижн', 'Нижняя Нижний Нижнее Нижние'],
+  ['нов', 'Новая Новый Новое Новые'],
+  ['ст стар', 'Старая Старый Старое Старые'],
+] as const;
+const MODIFIER_FORMS = new Map(
+  MODIFIERS.flatMap(([short, full]) =>
+    foldText(`${short} ${full}`)
+      .split(' ')
+      .map((spelling) => [spelling, full.split(' ')] as const),
+  ),
+);
 const TITLES = new Map([
   ['акад', 'Академика'],
   ['ак', 'Академика'],
@@ -46,16 +33,11 @@ const TITLES = new Map([
   ['адм', 'Адмирала'],
 ]);
 const ORDINAL_STEMS = 'перв втор трет четверт пят шест седьм восьм девят десят'.split(' ');
-const ORDINAL_ENDINGS: Genders = ['я', 'й', 'е'];
+const ORDINAL_ENDINGS = 'яйе';
 const ORDINAL = /^(\d+)-?(?:[аь]?я|[иоы]?й|о?е)$/;
 const COUNT = /^(\d+)-?(?:ти|и|о?го|х)$/;
-const ADJECTIVE = /(?:[ая]я|[иы]й|[ое]е|[вдкнст]ой)$/;
-const POSSESSIVE = /(?:ов|ев|ин)$/;
+const MASCULINE = /(?:[иыо]й|ов|ев|ин)$/;
 const SURNAME = /(?:ого|[ое]ва|ина|[ое]вой)$/;
-
-export const capitalise = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
-
-const modifierOf = (folded: string) => MODIFIERS.find(([spelling]) => spelling.test(folded))?.[1];
 
 function ordinalOf(folded: string): string | undefined {
   const inWords = ORDINAL_STEMS.indexOf(folded.replace(/(?:ая|ья|ый|ий|ое|ье)$/, ''));
@@ -65,7 +47,7 @@ function ordinalOf(folded: string): string | undefined {
 /** True for an ordinal or a word like «Большая», which cannot name a street alone. */
 export function isQualifier(word: string): boolean {
   const folded = foldText(word);
-  return modifierOf(folded) !== undefined || ordinalOf(folded) !== undefined;
+  return MODIFIER_FORMS.has(folded) || ordinalOf(folded) !== undefined;
 }
 
 function genderOf(type: string): 0 | 1 | 2 {
@@ -76,36 +58,38 @@ function genderOf(type: string): 0 | 1 | 2 {
 /** One form for a word of a street's name, however it is inflected or cut short. */
 export function streetWord(word: string): string {
   const folded = foldText(word);
-  const full = modifierOf(folded)?.[0] ?? TITLES.get(folded);
+  const full = MODIFIER_FORMS.get(folded)?.[0] ?? TITLES.get(folded);
   return ordinalOf(folded) ?? COUNT.exec(folded)?.[1] ?? nameKey(full ?? word);
 }
 
 function showStreet(words: string[], type: string): string {
   const gender = genderOf(type);
+  // In «ул. М. Горького» the letter is an initial.
+  const ofPerson = words.some((word) => SURNAME.test(word));
+  const plural = words.some((word) => /[^и]ки$/.test(word));
   const ordinals: string[] = [];
   const modifiers: string[] = [];
   const rest: string[] = [];
-  // In «ул. М. Горького» the letter is an initial.
-  const ofPerson = words.some((word) => SURNAME.test(word));
   for (const word of words) {
     const folded = foldText(word);
-    const ordinal = ORDINAL.exec(folded)?.[1];
-    const modifier = words.length > 1 ? modifierOf(folded) : undefined;
+    // «улица 100-й Дивизии» is not the hundredth street.
+    const ordinal = gender === 0 && folded.endsWith('й') ? undefined : ORDINAL.exec(folded)?.[1];
+    const modifier = MODIFIER_FORMS.get(folded)?.[plural ? 3 : gender];
     if (ordinal) ordinals.push(`${ordinal}-${ORDINAL_ENDINGS[gender]}`);
-    else if (word.length === 1 && ofPerson && /\D/.test(word)) rest.push(`${capitalise(word)}.`);
-    else if (modifier) modifiers.push(ADJECTIVE.test(folded) ? capitalise(word) : modifier[gender]);
+    else if (ofPerson && /^\p{L}$/u.test(word)) rest.push(`${capitalise(word)}.`);
+    else if (modifier) modifiers.push(/[яйе]$/.test(folded) ? capitalise(word) : modifier);
     else rest.push(TITLES.get(folded) ?? (/^(?:года|лет)$/.test(word) ? word : capitalise(word)));
   }
-  const last = foldText(rest.at(-1) ?? '');
-  const agrees = ADJECTIVE.test(last) && (gender === 1 || !last.endsWith('й'));
-  const typeLast = rest.length <= 1 && (agrees || (gender === 1 && POSSESSIVE.test(last)));
-  const named = [...modifiers, ...rest];
-  return [...ordinals, ...(typeLast ? [...named, type] : [type, ...named])].join(' ');
+  const name = [...modifiers, ...rest];
+  const last = foldText(name.at(-1) ?? '');
+  const agrees = gender === 1 ? MASCULINE.test(last) : /[ая]я$|[ое]е$/.test(last);
+  const typeLast = rest.length <= 1 && agrees;
+  return [...ordinals, ...(typeLast ? [...name, type] : [type, ...name])].join(' ');
 }
 
 /** A street with no type word is a улица, never a wildcard. */
 export function nameStreet(words: string[], type = 'улица'): Street {
-  const spoken = words.filter((word, index) => index > 0 || !/^(?:им|имени)$/i.test(word));
+  const spoken = words.filter((word) => !/^(?:им|имени|№)$/i.test(word));
   const keyWords = spoken.flatMap((word) => streetWord(word).split(' '));
   return { name: showStreet(spoken, type), key: [...keyWords.sort(), type].join(' ') };
 }

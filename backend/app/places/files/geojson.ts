@@ -1,0 +1,97 @@
+import { latitudeSchema, longitudeSchema } from '@kvartal/shared';
+import { z } from 'zod';
+import { OperatorError } from '../../core/operator-error.ts';
+import { knownTown } from '../address/regions.ts';
+import { nameKey } from '../address/words.ts';
+import type { Line } from '../borders.ts';
+import type { PlaceInput } from '../save.ts';
+import type { PlaceFile } from './table.ts';
+
+const lineSchema = z
+  .array(
+    z
+      .tuple([longitudeSchema, latitudeSchema], z.number())
+      .transform(([lng, lat]): Line[number] => [lng, lat]),
+  )
+  .min(2);
+
+const collectionSchema = z.object({
+  type: z.literal('FeatureCollection'),
+  features: z.array(
+    z.object({
+      properties: z
+        .object({
+          name: z.string().max(200).nullish(),
+          kind: z.unknown().optional(),
+          region: z.unknown().optional(),
+        })
+        .nullish(),
+      geometry: z
+        .discriminatedUnion('type', [
+          z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
+          z.object({
+            type: z.enum(['MultiLineString', 'Polygon']),
+            coordinates: z.array(lineSchema).min(1),
+          }),
+          z.object({
+            type: z.literal('MultiPolygon'),
+            coordinates: z.array(z.array(lineSchema).min(1)).min(1),
+          }),
+          z.object({ type: z.enum(['Point', 'MultiPoint', 'GeometryCollection']) }),
+        ])
+        .nullable(),
+    }),
+  ),
+});
+type Feature = z.infer<typeof collectionSchema>['features'][number];
+
+const TYPE_WORDS = /(?:городской|муниципальный) округ|район|поселение|["«»]/gi;
+
+function linesOfFeature({ geometry }: Feature): Line[] | null {
+  if (!geometry || !('coordinates' in geometry)) return null;
+  if (geometry.type === 'LineString') return [geometry.coordinates];
+  return geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : geometry.coordinates;
+}
+
+function readFeature(feature: Feature): PlaceInput | null {
+  const lines = linesOfFeature(feature);
+  if (!lines) return null;
+  const { kind, region } = feature.properties ?? {};
+  const written = feature.properties?.name?.replace(/\p{Cc}/gu, '') ?? '';
+  const drawn = kind === 'ring' || kind === 'river' ? kind : 'road';
+  if (!feature.geometry?.type.endsWith('Polygon') || drawn !== 'road') {
+    return {
+      kind: 'outline',
+      outline: drawn,
+      name: written.startsWith('noname') ? '' : written,
+      lines,
+    };
+  }
+  const name = written
+    .replace(TYPE_WORDS, '')
+    .trim()
+    .replace(/-\p{Ll}/gu, (start) => start.toUpperCase());
+  if (!name) return null;
+  const isOblast =
+    /област/i.test(String(region)) ||
+    (/городской округ/i.test(written) && knownTown(nameKey(name))?.region !== 'moscow');
+  return {
+    kind: 'outline',
+    outline: 'district',
+    name,
+    lines,
+    region: isOblast ? 'oblast' : undefined,
+  };
+}
+
+/** Named polygons are districts; lines are rings, roads and rivers for the web map. */
+export function readGeoJson(text: string): PlaceFile {
+  const { data, error } = collectionSchema.safeParse(JSON.parse(text));
+  if (error) {
+    const [issue] = error.issues;
+    throw new OperatorError(
+      `not a GeoJSON FeatureCollection in degrees: at ${issue?.path.join('.')}: ${issue?.message}`,
+    );
+  }
+  return { content: 'outlines', inputs: data.features.map(readFeature) };
+}

@@ -1,0 +1,35 @@
+import { pointOf } from '@kvartal/shared';
+import type { Store } from '../db/store.ts';
+import { openAtlas } from './atlas.ts';
+import { locateOffers, type Locatable, type Located } from './locate.ts';
+import { saveSurvey } from './save.ts';
+import { Survey } from './survey.ts';
+
+/** The gazetteer as one collector run uses it. */
+export interface Gazetteer {
+  /** Notes an offer's own pin. Give it every offer of the run, and never a derived point. */
+  observe(offer: Locatable): void;
+  /**
+   * Stores what the pins teach. Doing so again changes nothing, so a run that calls it before its
+   * first `locate` gives the same catalogue even if it is killed and repeated.
+   */
+  learn(): Promise<void>;
+  locate(offers: readonly Locatable[]): Promise<Located[]>;
+}
+
+export async function openGazetteer(store: Store): Promise<Gazetteer> {
+  const atlas = await openAtlas(store);
+  let survey = new Survey(atlas.borders, 0);
+  return {
+    observe(offer) {
+      const pin = pointOf(offer);
+      if (pin) survey.add(offer.address, pin, offer.district, offer.metro);
+    },
+    async learn() {
+      await saveSurvey(store, survey);
+      survey = new Survey(atlas.borders, 0);
+      await atlas.refresh();
+    },
+    locate: (offers) => locateOffers(store.reader, atlas, offers),
+  };
+}

@@ -1,0 +1,166 @@
+import { pointOf, type GeoPoint } from '@kvartal/shared';
+import type { Db } from '../db/store.ts';
+import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
+import { findBuildings } from '../repositories/places.ts';
+import { parseAddress, type ParsedAddress } from './address/parse.ts';
+import { addressParts } from './address/parts.ts';
+import { REGION_NAMES } from './address/regions.ts';
+import type { Atlas } from './atlas.ts';
+import { inRegionOf, placesCalled, theOne, withMunicipality } from './namesakes.ts';
+import { SAME_PLACE_KM, surroundingsOf } from './place.ts';
+
+/** What an offer says of where it is. */
+export interface Locatable {
+  address: string | null;
+  lat: number | null;
+  lng: number | null;
+  district: string | null;
+  metro: string[];
+}
+
+type DerivedPrecision = 'house' | 'street' | 'complex' | 'settlement';
+
+export interface Located {
+  lat: number | null;
+  lng: number | null;
+  /** Only the offer's own `pin` and a known `house` stand for one building. */
+  precision: 'pin' | DerivedPrecision | null;
+  region: string | null;
+  district: string | null;
+  settlement: string | null;
+  street: string | null;
+  metro: string[];
+}
+
+interface Position extends GeoPoint {
+  precision: NonNullable<Located['precision']>;
+  district?: string | null;
+}
+
+export const SAME_BUILDING_KM = 1;
+const STATION_WALK_KM = 2;
+const NEAREST_STATIONS = 3;
+const SETTLEMENT_EDGE_KM = 1.5;
+
+/** «р-н Сокол» is searched for as «Сокол». An okrug is no district. */
+export function districtName(text: string | null): string | null {
+  const part = text
+    ? addressParts(text).find(({ kind }) => kind !== 'region' && kind !== 'okrug')
+    : undefined;
+  if (!part || !('name' in part)) return null;
+  // «Проспект Вернадского» is a district too.
+  return part.kind === 'street'
+    ? part.street.name.replace(/^./, (first) => first.toUpperCase())
+    : part.name;
+}
+
+export const stationName = (text: string) => text.replace(/^(?:м\.|метро )\s*/i, '');
+
+function derivePosition(
+  atlas: Atlas,
+  address: ParsedAddress,
+  buildings: BuildingRow[],
+): Position | null {
+  if (address.region === 'elsewhere') return null;
+  const building = theOne(atlas, address, buildings, SAME_BUILDING_KM);
+  if (building)
+    return {
+      lat: building.lat,
+      lng: building.lng,
+      precision: 'house',
+      district: building.district,
+    };
+
+  const called = (name: string | null, kind: PlaceKind) =>
+    (name ? placesCalled(atlas, name, kind) : [])
+      .map((place) => withMunicipality(atlas, place))
+      .filter((place) => inRegionOf(address, place));
+  const attempts = [
+    [
+      'street',
+      () => (address.street && address.baseKey && atlas.byBaseKey.get(address.baseKey)) || [],
+    ],
+    ['complex', () => called(address.complex, 'complex')],
+    ['complex', () => called(address.estate, 'complex')],
+    // Every town has a «микрорайон Северный».
+    [
+      'complex',
+      () =>
+        called(address.quarter, 'complex').filter(
+          ({ settlement }) => (settlement === null) === (address.settlement === null),
+        ),
+    ],
+    ['settlement', () => called(address.settlement, 'settlement')],
+  ] as const;
+  for (const [precision, places] of attempts) {
+    const place = theOne(atlas, address, places(), SAME_PLACE_KM[precision]);
+    if (place) return { lat: place.lat, lng: place.lng, precision };
+  }
+  return null;
+}
+
+function nearestStations(atlas: Atlas, point: GeoPoint): string[] {
+  const names = new Set<string>();
+  for (const { name } of atlas.importedNear('station')(point, STATION_WALK_KM)) {
+    if (names.size < NEAREST_STATIONS) names.add(name);
+  }
+  return [...names];
+}
+
+function describe(
+  atlas: Atlas,
+  offer: Locatable,
+  address: ParsedAddress,
+  position: Position | null,
+): Located {
+  // The middle of a street or a town may be districts away from the offer.
+  const spot =
+    position && position.precision !== 'street' && position.precision !== 'settlement'
+      ? position
+      : null;
+  const region = surroundingsOf(address).region ?? (position && atlas.borders.regionAt(position));
+  const stations = offer.metro.length > 0 ? offer.metro.map(stationName) : address.stations;
+  const nearestSettlement = () =>
+    spot && region === 'oblast'
+      ? atlas.importedNear('settlement')(spot, SETTLEMENT_EDGE_KM)[0]?.name
+      : null;
+  return {
+    lat: position?.lat ?? null,
+    lng: position?.lng ?? null,
+    precision: position?.precision ?? null,
+    region: region && REGION_NAMES[region],
+    district:
+      districtName(offer.district) ??
+      address.district ??
+      (spot && atlas.borders.districtAt(spot)?.name) ??
+      spot?.district ??
+      address.municipality,
+    settlement: address.settlement ?? nearestSettlement() ?? null,
+    street: address.street,
+    metro: stations.length === 0 && spot ? nearestStations(atlas, spot) : stations,
+  };
+}
+
+/** Fills in what offers leave out. Names must match exactly: nothing here guesses at a spelling. */
+export async function locateOffers(
+  db: Db,
+  atlas: Atlas,
+  offers: readonly Locatable[],
+): Promise<Located[]> {
+  const parsed = offers.map((offer) => ({
+    offer,
+    pin: pointOf(offer),
+    address: parseAddress(offer.address),
+  }));
+  const buildings = new Map<string | null, BuildingRow[]>();
+  const keys = new Set(parsed.flatMap(({ pin, address }) => (pin ? [] : (address.key ?? []))));
+  for (const row of keys.size > 0 ? await findBuildings(db, 'key', [...keys]) : []) {
+    buildings.set(row.key, [...(buildings.get(row.key) ?? []), row]);
+  }
+  return parsed.map(({ offer, pin, address }) => {
+    const position = pin
+      ? { lat: pin.lat, lng: pin.lng, precision: 'pin' as const }
+      : derivePosition(atlas, address, buildings.get(address.key) ?? []);
+    return describe(atlas, offer, address, position);
+  });
+}

@@ -1,0 +1,71 @@
+import MiniSearch, { type SearchOptions } from 'minisearch';
+import type { Atlas } from './atlas.ts';
+
+const MAX_WORDS = 8;
+const MIN_PREFIX_LENGTH = 2;
+const MIN_TYPO_LENGTH = 4;
+
+const QWERTY = '`qwertyuiop[]asdfghjkl;\'zxcvbnm,.~{}:"<>/?';
+const JCUKEN = 'ёйцукенгшщзхъфывапролджэячсмитьбюёхъжэбю.,';
+
+/** What the keys would have typed with the Russian layout on. Null if it was on. */
+export function inRussianLayout(text: string): string | null {
+  if (/[а-яё]/i.test(text) || !/[a-z]/i.test(text)) return null;
+  // A comma after a word and before a number is a comma in any layout, and a slash in a number a slash.
+  return text
+    .toLowerCase()
+    .replace(
+      /, (?=\d)|\d\/\d|./gs,
+      (key) => (key.length === 1 && JCUKEN[QWERTY.indexOf(key)]) || key,
+    );
+}
+
+/** How far from the typed word a word may be: as typed or longer, or with one slip. */
+export type Tolerance = 'prefix' | 'typo';
+
+export interface WordMatches {
+  word: string;
+  /** The words of known names that it may stand for. */
+  terms: Set<string>;
+}
+
+function swappedPairs(word: string): string[] {
+  return [...word.slice(1)].map(
+    (letter, at) => word.slice(0, at) + letter + word.charAt(at) + word.slice(at + 2),
+  );
+}
+
+/** Finds the atlas's names by their words. Namesakes share one entry, which keeps it small. */
+export class NameSearch {
+  private readonly index = new MiniSearch<{ id: string }>({
+    fields: ['id'],
+    tokenize: (name) => name.split(' '),
+    processTerm: (word) => word,
+  });
+
+  /** Follows an atlas that has not loaded anything yet. */
+  constructor(atlas: Atlas) {
+    atlas.onNewName = (id) => this.index.add({ id });
+  }
+
+  /** The names that hold any of the words, and what each word matched. */
+  find(words: string[], tolerance: Tolerance): { names: Set<string>; matches: WordMatches[] } {
+    const names = new Set<string>();
+    const matches = words.slice(0, MAX_WORDS).map((word) => {
+      const terms = new Set([word]);
+      const search = (query: string, options?: SearchOptions) => {
+        for (const result of this.index.search(query, options)) {
+          names.add(result.id as string);
+          for (const term of result.terms) terms.add(term);
+        }
+      };
+      // A number is never corrected: the 3rd Parkovaya is not the 13th.
+      const isText = !/\d/.test(word);
+      const mayHaveSlip = isText && tolerance === 'typo' && word.length >= MIN_TYPO_LENGTH;
+      search(word, { prefix: isText && word.length >= MIN_PREFIX_LENGTH, fuzzy: mayHaveSlip && 1 });
+      if (mayHaveSlip) search(swappedPairs(word).join(' '));
+      return { word, terms };
+    });
+    return { names, matches };
+  }
+}

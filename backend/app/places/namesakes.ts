@@ -1,0 +1,98 @@
+import type { GeoPoint } from '@kvartal/shared';
+import type { PlaceKind, SpotRow } from '../db/tables/places.ts';
+import { localitiesClash, sameLocality, type Locality } from './address/compare.ts';
+import type { ParsedAddress } from './address/parse.ts';
+import { knownTown } from './address/regions.ts';
+import { nameKey } from './address/words.ts';
+import type { Atlas } from './atlas.ts';
+import { byTrust, isNear, localityWithin, searchName, type Place } from './place.ts';
+
+const VILLAGE_REACH_KM = 4;
+const TOWN_REACH_KM = 12;
+const MAX_REMEMBERED_NAMES = 20_000;
+
+const searchNames = new Map<string, string>();
+
+/** Every place of one of these kinds that has this very name. */
+export function placesCalled(atlas: Atlas, name: string, ...kinds: PlaceKind[]): Place[] {
+  if (searchNames.size > MAX_REMEMBERED_NAMES) searchNames.clear();
+  let key = searchNames.get(name);
+  if (key === undefined) searchNames.set(name, (key = searchName(name)));
+  return atlas.byName.get(key)?.filter(({ kind }) => kinds.includes(kind)) ?? [];
+}
+
+export const reachOf = (place: Place) =>
+  place.kind === 'district' || knownTown(nameKey(place.name)) ? TOWN_REACH_KM : VILLAGE_REACH_KM;
+
+export function inRegionOf(address: ParsedAddress, place: Place): boolean {
+  return address.region === 'unknown' || place.region === null || place.region === address.region;
+}
+
+/** A garden village is imported with no municipality, which its point can supply. */
+export function withMunicipality(atlas: Atlas, place: Place): Place {
+  if (place.municipality !== null || place.region === 'moscow' || place.kind === 'station')
+    return place;
+  if (place.kind === 'district' || knownTown(nameKey(place.settlement ?? place.name))) return place;
+  const district = atlas.borders.districtAt(place);
+  return district
+    ? { ...place, region: place.region ?? district.region, municipality: district.municipality }
+    : place;
+}
+
+/**
+ * Within Moscow the key leaves the locality out, so a building that is stored without one must at
+ * least lie near the narrowest place that the address names.
+ */
+function nearNamedLocality(atlas: Atlas, address: ParsedAddress): (point: GeoPoint) => boolean {
+  const names =
+    address.region === 'moscow' ? [address.settlement, address.municipality, address.district] : [];
+  for (const name of names) {
+    const anchors = name
+      ? placesCalled(atlas, name, 'settlement', 'district').filter(
+          ({ region }) => region === 'moscow',
+        )
+      : [];
+    if (anchors.length > 0)
+      return (point) => anchors.some((anchor) => isNear(anchor, point, reachOf(anchor)));
+  }
+  return () => true;
+}
+
+const localityOf = (spot: SpotRow | Place): Locality =>
+  'kind' in spot ? localityWithin(spot) : spot;
+
+/** Of spots with one name or key, those that the address may mean, the likeliest first. */
+export function fitting<Spot extends SpotRow>(
+  atlas: Atlas,
+  address: ParsedAddress,
+  spots: Spot[],
+): Spot[] {
+  if (spots.length === 0) return spots;
+  const isNearLocality = nearNamedLocality(atlas, address);
+  const exact = (spot: Spot) => Number(sameLocality(address, localityOf(spot)));
+  const hasOwnLocality = address.settlement !== null || address.municipality !== null;
+  return spots
+    .filter(
+      (spot) =>
+        !localitiesClash(address, localityOf(spot)) &&
+        ((hasOwnLocality && exact(spot)) || isNearLocality(spot)),
+    )
+    .sort((a, b) => exact(b) - exact(a) || byTrust(a, b));
+}
+
+/** The spot that the address means, unless it may as well mean another one, over `km` away. */
+export function theOne<Spot extends SpotRow>(
+  atlas: Atlas,
+  address: ParsedAddress,
+  spots: Spot[],
+  km: number,
+): Spot | undefined {
+  const candidates = fitting(atlas, address, spots);
+  const exact = candidates.filter((spot) => sameLocality(address, localityOf(spot)));
+  const [first, ...others] = exact.length > 0 ? exact : candidates;
+  if (!first) return undefined;
+  // What was learned of a place does not compete with what was imported.
+  const rivals = others.filter(({ imported }) => imported >= first.imported);
+  if (rivals.some((rival) => !isNear(first, rival, km))) return undefined;
+  return candidates.filter((spot) => isNear(first, spot, km)).sort(byTrust)[0];
+}

@@ -1,0 +1,216 @@
+import { COVERED_BOUNDS, isWithin, type GeoPoint } from '@kvartal/shared';
+import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
+import { localityKey } from './address/compare.ts';
+import { houseKey, isMoscowKey, parseAddress, type ParsedAddress } from './address/parse.ts';
+import type { Borders } from './borders.ts';
+import { districtName, stationName } from './locate.ts';
+import { consensus, packPin, unpackPin, type PackedPin } from './pins.ts';
+import {
+  isNear,
+  NOWHERE,
+  placesNamed,
+  sketchPlace,
+  surroundingsOf,
+  type Place,
+  type PlaceSketch,
+} from './place.ts';
+
+const PINS_PER_HOUSE = 7;
+const PINS_PER_NAME = 63;
+const HOUSE_SPREAD_KM = 0.15;
+const SPREAD_KM: Record<PlaceKind, number> = {
+  street: 6,
+  complex: 1.5,
+  station: 3,
+  settlement: 6,
+  district: 12,
+};
+/** A corner house has two addresses. A pin with more is a sales office or a portal's default. */
+const MAX_ADDRESSES_PER_PIN = 2;
+/** A lone pin this far from every other house of a well-pinned street is a slip. */
+const STRAY_KM = 2;
+const WELL_PINNED_HOUSES = 4;
+
+interface House {
+  pins: PackedPin[];
+  district: string | null;
+}
+
+/** All that was seen on one street, or in one village or complex. */
+interface Stretch {
+  address: ParsedAddress;
+  houses: Map<string, House>;
+  /** Distinct pins that came with no house number. */
+  loosePins: PackedPin[];
+}
+
+interface Tally {
+  sketch: PlaceSketch;
+  pins: PackedPin[];
+}
+
+function addDistinct(pins: PackedPin[], pin: PackedPin): void {
+  if (pins.length < PINS_PER_NAME && !pins.includes(pin)) pins.push(pin);
+}
+
+function countUses(pinLists: Iterable<PackedPin[]>): (pin: PackedPin) => boolean {
+  const uses = new Map<PackedPin, number>();
+  for (const pins of pinLists)
+    for (const pin of new Set(pins)) uses.set(pin, (uses.get(pin) ?? 0) + 1);
+  return (pin) => (uses.get(pin) ?? 0) <= MAX_ADDRESSES_PER_PIN;
+}
+
+/**
+ * Turns addresses with points into buildings and named places. The result depends on the points
+ * and the borders alone, never on what was learned before, so repeating a run changes nothing.
+ */
+export class Survey {
+  private readonly stretches = new Map<string, Stretch>();
+  /** Districts and stations, by the text that offers give. */
+  private readonly mentions = {
+    district: new Map<string, PackedPin[]>(),
+    station: new Map<string, PackedPin[]>(),
+  };
+
+  /** An operator's file is believed; portals' pins are checked against each other. */
+  constructor(
+    private readonly borders: Borders,
+    private readonly imported: 0 | 1,
+  ) {}
+
+  /** False if it is of no use: outside the region, or naming nothing. */
+  add(
+    text: string | null,
+    point: GeoPoint,
+    district: string | null,
+    metro: readonly string[] = [],
+  ): boolean {
+    const address = parseAddress(text);
+    if (address.region === 'elsewhere' || !isWithin(point, COVERED_BOUNDS)) return false;
+    const pin = packPin(point);
+    const districtText = district ?? address.district;
+    // In the oblast a district is a part of a town or a whole municipality, and nothing says which.
+    if (districtText && address.region === 'moscow') this.mention('district', districtText, pin);
+    const station = metro[0] ?? address.stations[0];
+    if (station) this.mention('station', station, pin);
+    if (!this.isAttributable(address, point)) return false;
+
+    const { baseKey, municipality, settlement, quarter, complex, house } = address;
+    const id = [baseKey, municipality, settlement, quarter, complex].join('|');
+    let stretch = this.stretches.get(id);
+    if (!stretch) this.stretches.set(id, (stretch = { address, houses: new Map(), loosePins: [] }));
+    if (baseKey === null || house === null) {
+      addDistinct(stretch.loosePins, pin);
+      return true;
+    }
+    const known = stretch.houses.get(house);
+    if (!known) stretch.houses.set(house, { pins: [pin], district: districtName(districtText) });
+    else if (known.pins.length < PINS_PER_HOUSE) known.pins = known.pins.concat(pin);
+    return true;
+  }
+
+  results(): { buildings: BuildingRow[]; places: Place[] } {
+    const stretches = [...this.stretches.values()];
+    const housePins = (stretch: Stretch) => [...stretch.houses.values()].map(({ pins }) => pins);
+    const allPins = (stretch: Stretch) => [...housePins(stretch).flat(), ...stretch.loosePins];
+    const believed = () => true;
+    const marksOneHouse = this.imported ? believed : countUses(stretches.flatMap(housePins));
+    const marksOneStreet = this.imported ? believed : countUses(stretches.map(allPins));
+
+    const buildings = new Map<string, BuildingRow>();
+    const tallies = new Map<string, Tally>();
+    const tally = (sketch: PlaceSketch, pins: PackedPin[]) => {
+      const entry = tallies.get(sketch.id) ?? { sketch, pins: [] };
+      for (const pin of pins) entry.pins.push(pin);
+      tallies.set(sketch.id, entry);
+    };
+    for (const stretch of stretches) {
+      const pins = [...new Set(allPins(stretch))].filter(
+        (pin) => marksOneStreet(pin) && this.liesInRegion(stretch.address, pin),
+      );
+      for (const sketch of placesNamed(stretch.address)) tally(sketch, pins);
+      const usable = new Set(pins.filter(marksOneHouse));
+      for (const building of this.buildingsOf(stretch, usable)) {
+        if (building.weight > (buildings.get(building.id)?.weight ?? 0))
+          buildings.set(building.id, building);
+      }
+    }
+    for (const [text, pins] of this.mentions.station)
+      tally(sketchPlace('station', stationName(text), NOWHERE), pins);
+    for (const [text, pins] of this.mentions.district) {
+      const name = districtName(text);
+      if (name) tally(sketchPlace('district', name, { ...NOWHERE, region: 'moscow' }), pins);
+    }
+
+    const places = [...tallies.values()].flatMap(({ sketch, pins }) => {
+      const point = consensus(pins, SPREAD_KM[sketch.kind]);
+      // A town's own point is better than the middle of its buildings, even imported ones.
+      const imported = sketch.kind === 'street' || sketch.kind === 'complex' ? this.imported : 0;
+      return point ? [{ ...sketch, ...point, imported }] : [];
+    });
+    return { buildings: [...buildings.values()], places };
+  }
+
+  private mention(kind: 'district' | 'station', text: string, pin: PackedPin): void {
+    const pins = this.mentions[kind].get(text);
+    if (pins) addDistinct(pins, pin);
+    // A copy, so that the feed chunk behind the text can be freed.
+    else this.mentions[kind].set(Buffer.from(text).toString(), [pin]);
+  }
+
+  /** An address with no town is keyed as Moscow's, which only its point can confirm. */
+  private isAttributable(address: ParsedAddress, point: GeoPoint): boolean {
+    if (address.region !== 'unknown' || address.settlement !== null)
+      return (address.baseKey ?? address.settlement ?? address.estate) !== null;
+    return (
+      address.baseKey !== null &&
+      isMoscowKey(address.baseKey) &&
+      this.borders.regionAt(point) === 'moscow'
+    );
+  }
+
+  private liesInRegion(address: ParsedAddress, pin: PackedPin): boolean {
+    const { region } = surroundingsOf(address);
+    return (
+      this.imported === 1 ||
+      region === null ||
+      (this.borders.regionAt(unpackPin(pin)) ?? region) === region
+    );
+  }
+
+  private buildingsOf({ address, houses }: Stretch, usable: Set<PackedPin>): BuildingRow[] {
+    const { baseKey, municipality, settlement, quarter } = address;
+    const locality = localityKey(address);
+    const rows = [...houses].flatMap(([house, { pins, district }]): BuildingRow[] => {
+      const point = consensus(
+        pins.filter((pin) => usable.has(pin)),
+        HOUSE_SPREAD_KM,
+      );
+      if (!point || baseKey === null) return [];
+      const key = houseKey(baseKey, house);
+      const weight = this.imported ? 1 : point.weight;
+      const { lat, lng } = point;
+      return [
+        {
+          id: `${key}|${locality}`,
+          key,
+          baseKey,
+          house,
+          municipality,
+          settlement,
+          quarter,
+          district,
+          lat,
+          lng,
+          weight,
+          imported: this.imported,
+        },
+      ];
+    });
+    if (this.imported || rows.length < WELL_PINNED_HOUSES) return rows;
+    return rows.filter(
+      (row) =>
+        row.weight > 1 || rows.some((other) => other !== row && isNear(row, other, STRAY_KM)),
+    );
+  }
+}
