@@ -3,6 +3,7 @@ import { MAX_RECORD_CHARACTERS } from '../reading/limits.ts';
 import type { FeedFormat, ReadingOptions } from '../reading/options.ts';
 import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
 import { peek } from '../reading/text-stream.ts';
+import { findHeader } from './csv-header.ts';
 import { readCsv } from './csv.ts';
 import { readJsonLines } from './json-lines.ts';
 import { readJson } from './json.ts';
@@ -41,7 +42,7 @@ export async function* readRecords(
     if (/^\s*</.test(head)) return readXml(limited(), fingerprints, confirm);
     if (!/^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/.test(head)) {
       confirm('csv');
-      return readCsv(head, limited(), fingerprints, mapping, onRecord);
+      return readCsv(limited(), fingerprints, findHeader(head, mapping), onRecord);
     }
     const isLines = /^\s*\{/.test(head) && !mapping?.records;
     confirm(isLines ? 'jsonl' : 'json');

@@ -1,8 +1,9 @@
 import { checkNesting } from '../reading/faults.ts';
+import { MAX_PATH_LENGTH } from '../reading/limits.ts';
 import type { Mapping } from '../reading/mapping.ts';
 import { LIST_SEPARATOR, type SourceRecord } from '../reading/raw-offer.ts';
 import { cellValue, columnKey, type Layout } from './layout.ts';
-import { layoutsFor, missingColumns, missingColumnsFault } from './layouts.ts';
+import { closestLayout, layoutsFor, missingColumnsFault } from './layouts.ts';
 
 /** JSON's decimal point is certain, and a fourth decimal keeps 1.234 from looking like 1,234. */
 function numberText(value: number): string {
@@ -18,7 +19,8 @@ function addCells(cells: Map<string, string>, key: string, value: unknown, depth
   } else if (typeof value === 'object') {
     checkNesting(depth);
     for (const [name, inner] of Object.entries(value ?? {})) {
-      addCells(cells, key ? `${key}.${columnKey(name)}` : columnKey(name), inner, depth + 1);
+      const path = key ? `${key}.${columnKey(name)}` : columnKey(name);
+      addCells(cells, path.slice(0, MAX_PATH_LENGTH), inner, depth + 1);
     }
   } else {
     const text = typeof value === 'number' ? numberText(value) : `${value as string | boolean}`;
@@ -38,8 +40,8 @@ function flawOf(value: unknown, id: string | undefined): string | undefined {
 export class JsonRecords {
   private readonly mapping: Mapping | undefined;
   private readonly layouts: Layout[];
-  /** The required columns that no record has had yet; undefined before the first record. */
-  private unseen: string[][] | undefined;
+  /** The required keys that the first record lacks. */
+  private firstLacks: string[][] | undefined;
   private hasFitted = false;
 
   constructor(mapping: Mapping | undefined) {
@@ -50,11 +52,11 @@ export class JsonRecords {
   read(value: unknown, position: string, fingerprint: number): SourceRecord {
     const cells = new Map<string, string>();
     addCells(cells, '', value, 1);
-    const has = (key: string) => cells.has(key);
-    const [layout, missing] = this.closestLayout(has);
-    // A record with half of a layout's keys is a faulty offer, and one with fewer is a stranger.
-    this.hasFitted ||= missing.length < layout.required.length / 2;
-    this.unseen ??= missing;
+    const { layout, missing } = closestLayout(this.layouts, (key) => cells.has(key));
+    // One that lacks a key is a faulty offer. Any layout may have an id and a price, though.
+    const found = layout.required.length - missing.length;
+    this.hasFitted ||= missing.length === 0 || found > (this.mapping?.columns ? 0 : 2);
+    this.firstLacks ??= missing;
 
     const raw = layout.toRawOffer((key) => cellValue(cells.get(key)));
     // Our own JSON says "unknown" with null, which leaves -1 free to mean a basement.
@@ -70,12 +72,8 @@ export class JsonRecords {
   }
 
   end(): void {
-    if (this.unseen && !this.hasFitted) throw missingColumnsFault(this.unseen, this.mapping);
-  }
-
-  private closestLayout(has: (key: string) => boolean): [Layout, string[][]] {
-    return this.layouts
-      .map((layout): [Layout, string[][]] => [layout, missingColumns(layout, has)])
-      .reduce((chosen, next) => (chosen[1].length === 0 ? chosen : next));
+    if (!this.firstLacks || this.hasFitted) return;
+    const subject = 'its first record, unless it wraps a list to name under "records",';
+    throw missingColumnsFault(subject, this.firstLacks, this.mapping);
   }
 }

@@ -2,8 +2,7 @@ import { foldText } from '@kvartal/shared';
 import type { ColumnRule, Mapping } from '../reading/mapping.ts';
 import { remembered } from '../reading/memo.ts';
 import { LIST_SEPARATOR, type OfferField, type RawOffer } from '../reading/raw-offer.ts';
-import { readTitle } from '../reading/titles.ts';
-import { propertyNamed } from '../reading/vocabulary.ts';
+import { withTitleFacts } from '../reading/titles.ts';
 
 /** Gives a row's cell by its column's key; undefined when it is empty or unknown. */
 export type Row = (key: string) => string | undefined;
@@ -16,7 +15,8 @@ export interface Layout {
 }
 
 const LIST_FIELDS = ['photos', 'metro', 'phone'];
-const UNKNOWN = /^(?:[-−]1(?:[.,]0+)?|[-–—]|null|none|nan|#?n\/?a|#?н\/д)?$/i;
+const UNKNOWN =
+  /^(?:[-−]1(?:[.,]0+)?|[-–—]|null|none|nan|#?n\/?a|#?н\/д|неизвестно|не указан[аоы]?)?$/i;
 
 /** The form in which column names are compared: `Deal type`, `deal_type` and `dealType` are one. */
 export const columnKey = remembered((name) => foldText(name).replace(/[ _-]/g, ''));
@@ -57,21 +57,7 @@ function fieldReader(field: string, source: FieldSource): (row: Row) => string |
   return (row) => keys.flatMap((key) => row(key) ?? []).join(separator);
 }
 
-function withTitleFacts(raw: RawOffer, title: string): RawOffer {
-  const facts = readTitle(title);
-  const merged = { ...raw };
-  for (const [field, text] of Object.entries(facts) as [OfferField, string | undefined][]) {
-    if (text) merged[field] ??= text;
-  }
-  // Portals file shares under flats and houses, and give the whole one's area.
-  if (facts.propertyType === 'share' && propertyNamed(raw.propertyType) !== 'share') {
-    merged.propertyType = 'share';
-    merged.wholeAreaM2 ??= raw.areaM2;
-  }
-  return merged;
-}
-
-/** Reads a row by a mapping. A column beats the title, and the title beats a constant. */
+/** Reads a row by a mapping. A constant fills what the columns leave open, and the title the rest. */
 export function mappedReader({ columns = {}, constants = {} }: Mapping): Layout['toRawOffer'] {
   const readers = Object.entries(columns).map(
     ([field, source]) => [field as OfferField, fieldReader(field, source)] as const,
@@ -80,13 +66,12 @@ export function mappedReader({ columns = {}, constants = {} }: Mapping): Layout[
     ([field, value]) => [field as OfferField, String(value).trim() || undefined] as const,
   );
   return (row) => {
-    let raw: RawOffer = {};
+    const raw: RawOffer = {};
     for (const [field, read] of readers) {
       const text = read(row);
       if (text) raw[field] = text;
     }
-    if (raw.title) raw = withTitleFacts(raw, raw.title);
     for (const [field, text] of defaults) raw[field] ??= text;
-    return raw;
+    return raw.title ? withTitleFacts(raw, raw.title) : raw;
   };
 }

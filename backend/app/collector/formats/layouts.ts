@@ -6,8 +6,6 @@ import { ownLayout } from './own.ts';
 
 const MAX_NAMED_COLUMNS = 8;
 
-type HasColumn = (key: string) => boolean;
-
 /** The layouts that a table may be in, the most particular first. */
 export function layoutsFor(mapping: Mapping = {}): Layout[] {
   if (!mapping.columns) return [cianparserLayout(mapping.constants), ownLayout(mapping.constants)];
@@ -15,14 +13,22 @@ export function layoutsFor(mapping: Mapping = {}): Layout[] {
   return [{ required: [...names].map((name) => [name]), toRawOffer: mappedReader(mapping) }];
 }
 
-export function missingColumns(layout: Layout, has: HasColumn): string[][] {
-  return layout.required.filter((names) => !names.some((name) => has(columnKey(name))));
+/** The first layout that has all its columns, or else the last, with those that it lacks. */
+export function closestLayout(layouts: Layout[], has: (key: string) => boolean) {
+  return layouts
+    .map((layout) => ({
+      layout,
+      missing: layout.required.filter((names) => !names.some((name) => has(columnKey(name)))),
+    }))
+    .reduce((chosen, next) => (chosen.missing.length === 0 ? chosen : next));
 }
 
-export function missingColumnsFault(missing: string[][], mapping?: Mapping): FileFault {
+export function missingColumnsFault(
+  subject: string,
+  missing: string[][],
+  mapping?: Mapping,
+): FileFault {
   const names = missing.slice(0, MAX_NAMED_COLUMNS).map((it) => it.map(quoted).join(' or '));
-  const advice = mapping?.columns
-    ? 'which the mapping names'
-    : 'so it needs a --mapping that names its columns';
-  return new FileFault(`has no column ${names.join(', ')}, ${advice}`);
+  const advice = mapping?.columns ? 'which the mapping names' : 'so it needs a --mapping';
+  return new FileFault(`${subject} has no ${names.join(', ')}, ${advice}`);
 }

@@ -1,5 +1,6 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 import { checkNesting, FileFault, quoted } from '../reading/faults.ts';
+import { MAX_PATH_LENGTH } from '../reading/limits.ts';
 import { detached } from '../reading/memo.ts';
 import type { SourceRecord } from '../reading/raw-offer.ts';
 import { XmlRecord, type XmlFormat } from './xml-record.ts';
@@ -77,7 +78,8 @@ export class XmlFeedParser {
   private pathUnder(parent: ElementPath, name: string): ElementPath {
     let path = parent.children.get(name);
     if (!path) {
-      path = { text: detached(parent.text ? `${parent.text}/${name}` : name), children: new Map() };
+      const text = parent.text ? `${parent.text}/${name}` : name;
+      path = { text: detached(text.slice(0, MAX_PATH_LENGTH)), children: new Map() };
       if (this.rememberedPaths++ < MAX_REMEMBERED_PATHS) parent.children.set(detached(name), path);
     }
     return path;

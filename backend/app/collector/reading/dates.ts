@@ -1,8 +1,10 @@
-import { foldText, MOSCOW_OFFSET_MS } from '@kvartal/shared';
+import { DAY_MS, foldText, MOSCOW_OFFSET_MS } from '@kvartal/shared';
 import { unreadable } from './faults.ts';
 import type { Notation } from './raw-offer.ts';
 
 const MAX_DATE_LENGTH = 60;
+/** A spreadsheet cell that has lost its date format counts days from here. */
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30) - MOSCOW_OFFSET_MS;
 const MONTHS =
   'янв|jan фев|feb мар|mar апр|apr ма[йя]|may июн|jun июл|jul авг|aug сен|sep окт|oct ноя|nov дек|dec'
     .split(' ')
@@ -42,6 +44,9 @@ function instantOf(written: string): number | 'ambiguous' | null {
   if (ISO_INSTANT.test(written)) {
     const at = Date.parse(written);
     return Number.isNaN(at) ? null : at;
+  }
+  if (/^[3-6]\d{4}(?:\.\d+)?$/.test(written)) {
+    return SPREADSHEET_EPOCH + Math.round(Number(written) * DAY_MS);
   }
   if (/^\d{10}$/.test(written)) return Number(written) * 1000;
   if (/^\d{13}$/.test(written)) return Number(written);

@@ -1,6 +1,8 @@
 /** The most text that may pass before an offer ends. Real offers take a few thousand. */
 export const MAX_RECORD_CHARACTERS = 1_000_000;
 export const MAX_NESTING = 32;
+/** A longer key, or path of elements, is no field of ours. */
+export const MAX_PATH_LENGTH = 200;
 export const MAX_UNPACKED_BYTES = 16 * 1024 ** 3;
 /** Real feeds pack 5 to 30 times, and gzip can reach 1,000. */
 export const MAX_PACKING_RATIO = 200;

@@ -1,4 +1,10 @@
-import { COVERED_BOUNDS, isWithin, type GeoPoint } from '@kvartal/shared';
+import {
+  COVERED_BOUNDS,
+  hasTrait,
+  isWithin,
+  type GeoPoint,
+  type PropertyKind,
+} from '@kvartal/shared';
 import { parseAddress } from '../../places/index.ts';
 import { OfferFault, quoted, unreadable } from './faults.ts';
 import { MAX_ADDRESS_LENGTH } from './limits.ts';
@@ -13,6 +19,8 @@ function degreesIn(text: string | undefined): number[] {
 }
 
 function writtenPoint(raw: RawOffer): GeoPoint | null {
+  const plain = { lat: Number(raw.lat), lng: Number(raw.lng) };
+  if (plain.lat && plain.lng) return plain;
   const [lat, lng, extra] = raw.lngLat
     ? degreesIn(raw.lngLat).reverse()
     : degreesIn(raw.latLng ?? (raw.lat && raw.lng && `${raw.lat} ${raw.lng}`));
@@ -20,7 +28,7 @@ function writtenPoint(raw: RawOffer): GeoPoint | null {
 }
 
 /** The address and point of an offer in Moscow or its oblast. Any other offer is rejected. */
-export function readLocation(raw: RawOffer) {
+export function readLocation(raw: RawOffer, type: PropertyKind) {
   if (raw.country && !countryNamed(raw.country)) {
     throw new OfferFault('outside-region', `the country is ${quoted(raw.country)}`);
   }
@@ -37,6 +45,8 @@ export function readLocation(raw: RawOffer) {
       ? unreadable('point', text, 'has its latitude and longitude swapped')
       : new OfferFault('outside-region', `the point is ${text}`);
   }
-  const unitNumber = plainLine(raw.unitNumber) ?? parsed.flatNumber ?? parsed.plotNumber;
+  // In a flat's address, «з/у 12» numbers the land under the whole block.
+  const inAddress = hasTrait(type, 'floor') ? parsed.flatNumber : parsed.plotNumber;
+  const unitNumber = plainLine(raw.unitNumber) ?? inAddress;
   return { address, point, unitNumber };
 }

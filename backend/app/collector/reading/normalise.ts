@@ -15,6 +15,8 @@ import { LIST_SEPARATOR, type Notation, type RawOffer, type SourceRecord } from 
 import { dealNamed, isYes, propertyNamed, sellerNamed } from './vocabulary.ts';
 
 const LOCAL_PHOTO = /^\/demo\/[!-~]{1,200}$/;
+/** Agents write a flat's total, living and kitchen areas as 54/32/9. */
+const LIVING_AND_KITCHEN = /(?:\/[\d.,]{1,8}){2}/;
 
 function named(what: string, text: string | undefined): string {
   return `the ${what} is ${text ? quoted(text) : 'missing'}`;
@@ -37,7 +39,10 @@ function readOfferedArea(raw: RawOffer, type: PropertyKind, notation: Notation):
   const area = (text: string | undefined) => readArea('area', text, notation);
   if (type === 'room') return area(raw.areaM2);
   if (type === 'plot') return area(raw.landM2) ?? area(raw.areaM2 ?? raw.wholeAreaM2);
-  if (type !== 'share') return area(raw.areaM2) ?? area(raw.wholeAreaM2);
+  if (type !== 'share') {
+    const total = (text: string | undefined) => area(text?.replace(LIVING_AND_KITCHEN, ''));
+    return total(raw.areaM2) ?? total(raw.wholeAreaM2);
+  }
 
   const whole = area(raw.wholeAreaM2);
   if (whole === null) return area(raw.areaM2);
@@ -64,7 +69,7 @@ function readCadastralNumber(text: string | undefined): string | null {
 
 function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOptions): Offer {
   const { dealType, propertyType } = readKinds(raw);
-  const { address, point, unitNumber } = readLocation(raw);
+  const { address, point, unitNumber } = readLocation(raw, propertyType);
   const areaM2 = readOfferedArea(raw, propertyType, notation);
   const landM2 = hasTrait(propertyType, 'land') ? readArea('land', raw.landM2, notation) : null;
   const price = readPrice(raw, { dealType, propertyType, areaM2, landM2 }, options.pricesAreTotals);
@@ -98,7 +103,7 @@ function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOp
     photos: readList(raw.photos, options.keepLocalPhotos ? demoPhoto : webUrl),
     sellerType: sellerNamed(raw.sellerType) ?? options.defaultSellerType ?? 'unknown',
     sellerName: plainLine(raw.sellerName),
-    phone: readList(raw.phone?.replace(/[,;]/g, LIST_SEPARATOR), normalisePhone)[0] ?? null,
+    phone: raw.phone?.split(/[,;|]/).map(normalisePhone).find(Boolean) ?? null,
     publishedAt: readDate(raw.publishedAt, notation),
   };
 }

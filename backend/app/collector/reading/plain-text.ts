@@ -13,6 +13,7 @@ const OTHER_MARKUP = /<\/?[a-z][^<>]*>/gi;
 const UNPRINTABLE = /[^\P{Cc}\s]|\p{Cs}/gu;
 /** Anything but common printable characters, or a second space. Most text has neither. */
 const UNTIDY = /[^ -~¡-ӿ‐-‧₽№]| {2}/;
+const UNTIDY_LINES = /[^\n -~¡-ӿ‐-‧₽№]| [ \n]|\n(?: |\n\n)/;
 
 function bounded(text: string, maxLength: number): string {
   return detached(text.slice(0, maxLength).replace(UNPRINTABLE, '').trim());
@@ -29,8 +30,9 @@ function withoutMarkup(html: string): string {
   let text = html;
   for (let depth = 0; text.includes('<') || text.includes('&'); depth += 1) {
     if (depth > MAX_ESCAPING_DEPTH) return text.replace(/[<&]/g, ' ');
-    const stripped = decodeHTMLStrict(text)
-      .replace(UNPRINTABLE, '')
+    // Dropping a control character later could join the halves of a tag.
+    const decoded = text.includes('&') ? decodeHTMLStrict(text) : text;
+    const stripped = (UNTIDY_LINES.test(decoded) ? decoded.replace(UNPRINTABLE, '') : decoded)
       .replace(HIDDEN_MARKUP, '')
       .replace(LINE_MARKUP, '\n')
       .replace(OTHER_MARKUP, '');
@@ -43,9 +45,8 @@ function withoutMarkup(html: string): string {
 /** Tags go and line breaks stay. */
 export function plainDescription(html: string | undefined): string {
   if (!html) return '';
-  const text = withoutMarkup(html);
-  if (text.length <= MAX_FEED_DESCRIPTION_LENGTH && !UNTIDY.test(text))
-    return detached(text.trim());
+  const text = withoutMarkup(html).trim();
+  if (text.length <= MAX_FEED_DESCRIPTION_LENGTH && !UNTIDY_LINES.test(text)) return detached(text);
   const lines = text
     .split(/\r\n?|\n/)
     .map((line) => plainLine(line, MAX_FEED_DESCRIPTION_LENGTH) ?? '');

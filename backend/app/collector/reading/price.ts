@@ -17,7 +17,7 @@ const MAX_PRICE = 1e12;
 const MONTHS_PER_YEAR = 12;
 
 /** Roubles per m² above which a "rate" is far more likely to be the total, mislabelled. */
-const MAX_RATE = { inTown: 5_000_000, outOfTown: 500_000, monthly: 30_000 };
+const MAX_RATE = { inTown: 3_000_000, outOfTown: 500_000, monthly: 15_000 };
 
 const termNamed = vocabulary({
   roubles: '₽, р, руб, рубль, рубля, рублей, rub, rur',
@@ -49,20 +49,23 @@ const termsOf = remembered((words): Terms => {
   return terms;
 });
 
+/** Spreadsheets write 1.23E+07 after dropping digits, whereas programs' 1.234E7 and 5e+06 are exact. */
+const PLAIN_AMOUNT = /^\d+(?:\.\d\d?|\.\d{4,}|(?:\.\d+)?(?:e\+?|E)\d\d?)?$/;
+
 /** «18,5 млн ₽/мес.» as its roubles and the words after them; null when it is no amount. */
 export function splitAmount(text: string): { amount: number; words: string } | null {
-  if (/^\d+(?:\.\d\d?|\.\d{4,})?$/.test(text)) return { amount: Number(text), words: '' };
+  if (PLAIN_AMOUNT.test(text)) return { amount: Number(text), words: '' };
   const [, sign = '', rest = ''] = /^([₽$€£¥]|rub\b)?\s*(.*)$/is.exec(text) ?? [];
   const quantity = splitQuantity(rest);
-  // A spreadsheet's 1.2E+07 has lost the price's last digits, so it is not read.
-  if (!quantity || /e/i.test(quantity.digits)) return null;
-  const multiplier = /^(?:тыс|млн|млрд|мил)[а-я]*/i.exec(quantity.words)?.[0] ?? '';
-  const amount = parseTypedAmount(
-    `${quantity.digits.replace(/[.,]\d\d?$/, multiplier && '$&')} ${multiplier}`,
-  );
-  if (amount === null) return null;
-  const kopecks = multiplier ? 0 : Number(`0.${/[.,](\d\d?)$/.exec(quantity.digits)?.[1] ?? 0}`);
-  return { amount: amount + kopecks, words: `${sign} ${quantity.words.slice(multiplier.length)}` };
+  if (!quantity) return null;
+  const { digits, words } = quantity;
+  const multiplier = /^(?:тыс|млн|млрд|мил)[а-я]*/i.exec(words)?.[0] ?? '';
+  // A rate's kopecks count, once they are multiplied by the area.
+  const kopecks = multiplier ? null : /[.,](\d\d?)$/.exec(digits);
+  const roubles = parseTypedAmount(`${digits.slice(0, kopecks?.index)} ${multiplier}`);
+  if (roubles === null) return null;
+  const amount = roubles + Number(`0.${kopecks?.[1] ?? 0}`);
+  return { amount, words: `${sign} ${words.slice(multiplier.length)}` };
 }
 
 interface Priced {
@@ -98,7 +101,7 @@ function totalOf(rate: number, unit: AreaUnit, raw: RawOffer, offer: Priced): nu
 /** Whole roubles: the total for a sale, the monthly rent for a rental. */
 export function readPrice(raw: RawOffer, offer: Priced, pricesAreTotals = false): number {
   const { price: text = '', currency } = raw;
-  if (currency && termNamed(currency.replace(/\.$/, '')) !== 'roubles') {
+  if (currency && termNamed(currency) !== 'roubles') {
     throw new OfferFault('foreign-currency', `the currency is ${quoted(currency)}`);
   }
   if (!/\d/.test(text)) {

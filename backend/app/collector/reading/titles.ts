@@ -1,8 +1,10 @@
 import { foldText } from '@kvartal/shared';
 import { fractionNamedIn } from './fractions.ts';
-import type { RawOffer } from './raw-offer.ts';
+import type { OfferField, RawOffer } from './raw-offer.ts';
+import { dealNamed, propertyNamed } from './vocabulary.ts';
 
 const MAX_TITLE_LENGTH = 300;
+const NIGHTLY = 'посуточно';
 
 /** The word that comes first names the type: «комната в квартире», «дом на участке». */
 const TYPE_WORDS = Object.entries({
@@ -19,7 +21,6 @@ const TYPE_WORDS = Object.entries({
   premises: 'склад|торгов|свободного назначения',
 }).map(([type, words]) => ({ type, pattern: new RegExp(`(?<![а-я])(?:${words})`) }));
 
-/** Thousands may be set apart, but the 2 of «корпус 2 140 м²» is indistinguishable from that. */
 const NUMBER = String.raw`(?<![\d.,/])(?:\d{1,3}(?: \d{3})+|\d+)(?:[.,]\d+)?`;
 const AREA = new RegExp(String.raw`${NUMBER} ?(?:м²|м2|кв\.? ?м)`, 'g');
 const LAND = new RegExp(String.raw`${NUMBER} ?(?:сот|га(?![а-я]))`);
@@ -42,7 +43,10 @@ export function readTitle(written: string): RawOffer {
     title,
   )?.[1];
   return {
-    dealType: /посуточно|^(?:продажа|продам|аренда|сдам)/.exec(title)?.[0],
+    dealType:
+      title.includes(NIGHTLY) && !title.includes('не посуточно')
+        ? NIGHTLY
+        : /^(?:продажа|продам|аренда|сдам)/.exec(title)?.[0],
     propertyType,
     rooms: rooms ?? (title.includes('студи') ? '0' : undefined),
     areaM2: propertyType === 'room' ? firstArea : undefined,
@@ -54,4 +58,25 @@ export function readTitle(written: string): RawOffer {
     shareFraction: fractionNamedIn(title),
     isApartments: title.includes('апарт') ? 'true' : undefined,
   };
+}
+
+/** Fills an offer's gaps from its title. */
+export function withTitleFacts(raw: RawOffer, title: string): RawOffer {
+  const facts = readTitle(title);
+  const offer = { ...raw };
+  for (const [field, text] of Object.entries(facts) as [OfferField, string | undefined][]) {
+    if (text) offer[field] ??= text;
+  }
+  if (facts.dealType === NIGHTLY && dealNamed(raw.dealType) === 'rent') offer.dealType = NIGHTLY;
+
+  // Portals file a part under the whole one's type, so its price would pass for the whole one's.
+  const stated = propertyNamed(raw.propertyType);
+  const part = facts.propertyType;
+  if (part === 'share' && stated !== 'share' && (stated || !raw.propertyType)) {
+    return { ...offer, propertyType: part, wholeAreaM2: offer.wholeAreaM2 ?? raw.areaM2 };
+  }
+  if ((part === 'room' || part === 'bed') && stated === 'flat') {
+    return { ...offer, propertyType: part, areaM2: facts.areaM2 };
+  }
+  return offer;
 }

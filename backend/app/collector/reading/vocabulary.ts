@@ -1,16 +1,18 @@
 import { foldText, type DealKind, type PropertyKind, type SellerKind } from '@kvartal/shared';
 import { remembered } from './memo.ts';
 
+const comparable = (word: string) => foldText(word.normalize('NFKC')).replace(/\.$/, '');
+
 /** Looks a word up, whatever its case, among each meaning's comma-separated spellings. */
 export function vocabulary<Meaning extends string>(
   spellings: Record<Meaning, string>,
 ): (word: string | undefined) => Meaning | undefined {
   const meanings = new Map(
     Object.entries<string>(spellings).flatMap(([meaning, words]) =>
-      [meaning, ...words.split(',')].map((word) => [foldText(word), meaning as Meaning]),
+      [meaning, ...words.split(',')].map((word) => [comparable(word), meaning as Meaning]),
     ),
   );
-  const lookUp = remembered((word) => meanings.get(foldText(word)));
+  const lookUp = remembered((word) => meanings.get(comparable(word)));
   return (word) => (word ? lookUp(word) : undefined);
 }
 

@@ -1,0 +1,28 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { cian, read } from '../support.ts';
+
+const MAIN = join(import.meta.dirname, '../../../app/cli/main.ts');
+
+test('check prints offers that can be imported, reports the rest, and writes nothing', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'kvartal-check-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const file = join(folder, 'feed.xml');
+  const feed = cian({ TotalArea: 40 }, { ExternalId: 1 }, { BargainTerms: undefined });
+  writeFileSync(file, feed);
+
+  const command = ['--import', 'tsx', MAIN, 'check', file, '--data', join(folder, 'data')];
+  const { status, stdout, stderr } = spawnSync(process.execPath, command, { encoding: 'utf8' });
+
+  expect(stderr.trim().split('\n')).toEqual([
+    'rejected 1: repeated-id: an earlier offer has this id',
+    'rejected 3: no-price: line 1: the price is missing',
+    'accepted 1, rejected 1 repeated-id, 1 no-price',
+  ]);
+  expect(status).toBe(0);
+  expect(await read(stdout)).toEqual((await read(feed)).slice(0, 1));
+  expect(readdirSync(folder)).toEqual(['feed.xml']);
+});
