@@ -14,8 +14,8 @@ const FINEST_ZOOM = 22;
 export class ClusterGrid {
   readonly columns: number;
   readonly rows: number;
-  private readonly columnsPerDegree: number;
-  private readonly rowsPerDegree: number;
+  readonly columnsPerDegree: number;
+  readonly rowsPerDegree: number;
   private readonly firstColumn: number;
   private readonly firstRow: number;
 

@@ -20,6 +20,10 @@ export interface PlainListing extends StoredListing {
 type Candidate = PlainListing & SearchableListing;
 type Test = (listing: Candidate) => boolean;
 
+export function toSearchable(listing: PlainListing): Candidate {
+  return { ...listing, hasPhotos: listing.photos.length > 0, hasSaving: listing.saving !== null };
+}
+
 const placeKeysOf = (listing: Candidate) => placeNamesOf(listing).map(placeNameKey);
 
 function vocabularyOf(listings: Candidate[]): PlaceVocabulary {
@@ -71,11 +75,7 @@ export function matchPlainly(
   const byLink = conditions.some(({ kind }) => kind === 'link');
   const searched = listings
     .filter(({ state }) => state === 'active' || (byLink && state === 'removed'))
-    .map((listing) => ({
-      ...listing,
-      hasPhotos: listing.photos.length > 0,
-      hasSaving: listing.saving !== null,
-    }));
+    .map(toSearchable);
   const narrow = (from: Candidate[], condition: Condition) =>
     from.filter(testOf(condition, query, () => vocabulary ?? vocabularyOf(searched)));
 
