@@ -15,5 +15,5 @@ export function useListingWords(): ListingWords {
 
 /** Joins whatever is known with dots. */
 export function dotted(parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00a0· ');
 }

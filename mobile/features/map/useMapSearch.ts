@@ -1,5 +1,5 @@
 import { toQueryString, type CatalogueQuery } from '@kvartal/shared';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { areWithinRoom, centreOf, type Viewport } from '@/components/map/viewport';
 import { useSentQuery } from '@/features/search';
@@ -52,7 +52,9 @@ export function useMapSearch() {
           return { ...page, clusters: withoutOverlaps(page.clusters, pinned.zoom) };
         }
       : skipToken,
-    placeholderData: keepPreviousData,
+    // Old pins may stay during a move, but not under new filters: a sale's price is no rent.
+    placeholderData: (last, lastQuery) =>
+      lastQuery?.queryKey[1] === filtersKey ? last : undefined,
   });
 
   return {

@@ -1,4 +1,4 @@
-import { MOSCOW_OFFSET_MS } from '../rules/time.ts';
+import { DAY_MS, MOSCOW_OFFSET_MS } from '../rules/time.ts';
 import type { Language } from '../schemas/enums.ts';
 import { NBSP } from './numbers.ts';
 
@@ -7,17 +7,22 @@ const MONTHS = {
   ru: 'янв фев мар апр мая июн июл авг сен окт ноя дек'.split(' '),
 };
 
+/** In January, "25 Nov" can only mean last year's. */
+const RECENT_MS = 180 * DAY_MS;
+
 /** A date whose UTC fields read as Moscow's clock. */
 function onMoscowClock(at: string | number): Date {
   return new Date(new Date(at).getTime() + MOSCOW_OFFSET_MS);
 }
 
-/** The Moscow day of an instant: "3 Feb", or "3 Feb 2025" in any year but the present one. */
+/** The Moscow day of an instant: "3 Feb", or "3 Feb 2025" long ago in another year. */
 export function dayText(at: string | number, language: Language, now = Date.now()): string {
   const date = onMoscowClock(at);
   const year = date.getUTCFullYear();
   const parts = [date.getUTCDate(), MONTHS[language][date.getUTCMonth()]];
-  return (year === onMoscowClock(now).getUTCFullYear() ? parts : [...parts, year]).join(NBSP);
+  const today = onMoscowClock(now);
+  const recent = Math.abs(today.getTime() - date.getTime()) < RECENT_MS;
+  return (recent || year === today.getUTCFullYear() ? parts : [...parts, year]).join(NBSP);
 }
 
 /** "3 Feb, 09:05", in Moscow time. */

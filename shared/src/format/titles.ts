@@ -107,7 +107,7 @@ function shareAreaPart({ areaM2, facts }: TitledListing, language: Language): Pa
   const whole = facts.wholeAreaM2 && areaText(facts.wholeAreaM2, language);
   if (!areaM2) return whole && WORDS[language].inAll(whole);
   if (!whole) return `≈${areaText(areaM2, language)}`;
-  return `≈${numberText(areaM2, language, 1)} ${WORDS[language].outOf} ${whole}`;
+  return [`≈${numberText(areaM2, language, 1)}`, WORDS[language].outOf, whole].join(NBSP);
 }
 
 function titleParts(listing: TitledListing, language: Language, showPlotM2: boolean): Part[] {
@@ -149,5 +149,5 @@ export function listingTitle(
   language: Language,
   { showPlotM2 = false } = {},
 ): string {
-  return titleParts(listing, language, showPlotM2).filter(Boolean).join(' · ');
+  return titleParts(listing, language, showPlotM2).filter(Boolean).join(`${NBSP}· `);
 }

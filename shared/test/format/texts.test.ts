@@ -44,14 +44,15 @@ describe('numbers with units', () => {
   });
 });
 
-it('dates follow Moscow’s clock and name any other year', () => {
-  const now = Date.parse('2026-06-01');
+it('dates follow Moscow’s clock and name the year only when in doubt', () => {
+  const now = Date.parse('2026-09-01');
   const newYear = '2025-12-31T21:05:00Z';
   expect(inBoth((language) => shared.dayAndTimeText(newYear, language, now))).toEqual([
     '1 Jan, 00:05',
     '1 янв, 00:05',
   ]);
   expect(plain(shared.dayText('2025-12-31T20:59:00Z', 'en', now))).toBe('31 Dec 2025');
+  expect(plain(shared.dayText('2025-11-25', 'en', Date.parse('2026-01-06')))).toBe('25 Nov');
 });
 
 describe('titles', () => {

@@ -20,9 +20,11 @@ function outlineLooks(colors: Palette): [Outline['kind'], PathOptions][] {
     ['district', { color: colors.divider, weight: 1, fillColor: colors.card, fillOpacity: 1 }],
     ['river', { color: colors.accent, weight: 3.5, opacity: 0.4 }],
     ['road', { color: colors.inputBorder, weight: 1.5, opacity: 0.7 }],
-    ['ring', { color: colors.label, weight: 2, opacity: 0.7 }],
+    ['ring', { color: colors.label, weight: 2, opacity: 0.7, fillOpacity: 0.09 }],
   ];
 }
+
+const isClosed = (line: Outline['lines'][number]) => String(line[0]) === String(line.at(-1));
 
 export function outlineLayer(outlines: Outline[], colors: Palette): Layer {
   return layerGroup(
@@ -32,7 +34,9 @@ export function outlineLayer(outlines: Outline[], colors: Palette): Layer {
         .map(({ lines }) => {
           const points = lines.map((line) => line.map(([lng, lat]): LatLngTuple => [lat, lng]));
           const options = { ...look, interactive: false };
-          return kind === 'district' ? polygon(points, options) : polyline(points, options);
+          return look.fillOpacity && lines.every(isClosed)
+            ? polygon(points, options)
+            : polyline(points, options);
         }),
     ),
   );

@@ -3,7 +3,7 @@ import { areWithinRoom, type Viewport } from '../viewport';
 
 type PlaceLabel = Basemap['labels'][number];
 
-const STATIONS_FROM_ZOOM = 11.5;
+const STATIONS_FROM_ZOOM = 11;
 const LABEL_ROOM = { x: 104, y: 34 };
 
 /** The places to name in a view: in the basemap's order, less those that would overlap. */

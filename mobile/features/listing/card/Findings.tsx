@@ -1,18 +1,31 @@
-import { moneyText, type ListingSummary } from '@kvartal/shared';
+import { moneyText, percentText, type ListingSummary } from '@kvartal/shared';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Tag from 'lucide-react-native/icons/tag';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
 import { useListingWords } from '../useListingWords';
 import { moveText } from './card-texts';
 import { IconLine } from './IconLine';
 
+/** How far the headline has come from its own seller's first price. */
+export function Discount({ pct }: { pct: number | null }) {
+  const { t, language } = useListingWords();
+  if (!pct) return null;
+  return (
+    <IconLine icon={pct < 0 ? TrendingDown : TrendingUp} color={pct < 0 ? 'good' : 'bad'}>
+      {t(pct < 0 ? 'below' : 'above', { percent: percentText(pct, language) })}
+    </IconLine>
+  );
+}
+
 /** What the history and the other sites reveal: the last move, a saving, the owner's own offer. */
 export function Findings({ listing }: { listing: ListingSummary }) {
   const words = useListingWords();
   const { t, language } = words;
-  const { lastMove, priceDropped, saving, ownerAlsoAdvertises } = listing;
+  const { lastMove, priceDropped, priceChangePct, saving, ownerAlsoAdvertises } = listing;
   const move = lastMove && moveText(lastMove, words);
   return (
     <>
@@ -28,6 +41,7 @@ export function Findings({ listing }: { listing: ListingSummary }) {
           </IconLine>
         </View>
       )}
+      {priceChangePct !== lastMove?.pct && <Discount pct={priceChangePct} />}
       {saving && (
         <IconLine icon={Tag} color="good">
           {t('saving', { amount: moneyText(saving.amount, language), site: saving.dearestSite })}

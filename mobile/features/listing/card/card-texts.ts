@@ -1,8 +1,11 @@
 import {
   dayText,
   moneyText,
+  numberText,
   percentText,
+  PROPERTY_KIND_RULES,
   unitPriceTexts,
+  type ListingFacts,
   type ListingSummary,
   type PriceMove,
 } from '@kvartal/shared';
@@ -28,6 +31,24 @@ export function termsText(listing: ListingSummary, { t, language }: ListingWords
       : deposit === 0 && t('noDeposit'),
     feePct ? t('fee', { percent: percentText(feePct, language) }) : feePct === 0 && t('noFee'),
   ]);
+}
+
+/** "Q3 2027", or the year alone. */
+export function completionText(facts: ListingFacts, { t }: ListingWords): string | undefined {
+  const { completionYear: year, completionQuarter: quarter } = facts;
+  return year && quarter ? t('facts.quarter', { quarter, year }) : year?.toString();
+}
+
+/** What buyers ask next: a new-build's complex and date, or the road to a place out of town. */
+export function settingText({ facts, propertyType }: ListingSummary, words: ListingWords): string {
+  const { complex, highway, mkadKm } = facts;
+  const { t, language } = words;
+  return PROPERTY_KIND_RULES[propertyType].facts.includes('mkadKm')
+    ? dotted([
+        highway,
+        mkadKm !== undefined && t('fromMkad', { km: numberText(mkadKm, language, 1) }),
+      ])
+    : dotted([complex, completionText(facts, words)]);
 }
 
 export function addressText(listing: ListingSummary, { t }: ListingWords): string {

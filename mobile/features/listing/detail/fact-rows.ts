@@ -1,6 +1,5 @@
 import {
   areaText,
-  distanceText,
   hasTrait,
   landText,
   moneyText,
@@ -12,6 +11,7 @@ import {
   type ListingFacts,
   type ListingSummary,
 } from '@kvartal/shared';
+import { completionText } from '../card/card-texts';
 import { dotted, type ListingWords } from '../useListingWords';
 
 type Row = [label: string, value: string | false | 0 | null | undefined];
@@ -40,18 +40,18 @@ function measureRows(listing: ListingSummary, { t, language }: ListingWords): Ro
 
 function extraValues(facts: ListingFacts, words: ListingWords): Record<keyof ListingFacts, Row[1]> {
   const { t, language } = words;
-  const { completionYear: year, completionQuarter: quarter, mkadKm, deposit, feePct } = facts;
+  const { mkadKm, deposit, feePct } = facts;
   return {
     kitchenM2: facts.kitchenM2 && areaText(facts.kitchenM2, language),
     isApartments: facts.isApartments && t('facts.apartments'),
     complex: facts.complex,
-    completionYear: year && (quarter ? t('facts.quarter', { quarter, year }) : `${year}`),
+    completionYear: completionText(facts, words),
     completionQuarter: null,
     wholeAreaM2: facts.wholeAreaM2 && areaText(facts.wholeAreaM2, language),
     shareFraction: facts.shareFraction,
     landStatus: facts.landStatus,
     highway: facts.highway,
-    mkadKm: mkadKm !== undefined && distanceText(mkadKm, language),
+    mkadKm: mkadKm !== undefined && t('facts.km', { km: numberText(mkadKm, language, 1) }),
     officeClass: facts.officeClass,
     deposit: deposit === 0 ? t('facts.none') : deposit && moneyText(deposit, language),
     feePct: feePct === 0 ? t('facts.none') : feePct && percentText(feePct, language),

@@ -46,9 +46,6 @@ export function ChartDrawing({ geometry, width, height, now, selected }: Props) 
       )}
       <Axes geometry={geometry} now={now} />
       <Path d={areaPath(lowest, plot.bottom)} fill={colors.accent} fillOpacity={0.1} />
-      {sites.map(({ name, stretches }, index) => (
-        <Path key={name} d={stepPath(stretches)} {...looks.site(index)} testID="chart-site" />
-      ))}
       <Line
         x1={selected.from}
         x2={selected.from}
@@ -57,6 +54,10 @@ export function ChartDrawing({ geometry, width, height, now, selected }: Props) 
         stroke={colors.inputBorder}
       />
       <Path d={stepPath(lowest)} {...looks.lowest} strokeLinejoin="round" />
+      {/* Over the bold line, to show which site holds the lowest price. */}
+      {sites.map(({ name, stretches }, index) => (
+        <Path key={name} d={stepPath(stretches)} {...looks.site(index)} testID="chart-site" />
+      ))}
       {lowest.map((stretch, index) => {
         const { from, to, y, step } = stretch;
         if (y === null) return null;

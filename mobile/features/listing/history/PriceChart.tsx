@@ -20,7 +20,7 @@ export function PriceChart({ listing, now }: { listing: ListingDetail; now: numb
   const words = useListingWords();
   const { t, language } = words;
   const [width, setWidth] = useState(ASSUMED_WIDTH);
-  const [touched, setTouched] = useState(-1);
+  const [touched, setTouched] = useState(Infinity);
 
   const height = listing.priceEvents.length > 1 ? HEIGHT : FLAT_HEIGHT;
   const letters = scaleOfLines(listing).ticks.map(
@@ -29,10 +29,12 @@ export function PriceChart({ listing, now }: { listing: ListingDetail; now: numb
   const left = Math.max(0, ...letters) * LETTER_WIDTH + 10;
   const plot = { left, right: width - 7, top: 8, bottom: height - 24 };
   const geometry = chartGeometry(listing, plot, now);
-  const selected = geometry.lowest.at(touched);
+  const index = Math.min(touched, geometry.lowest.length - 1);
+  const selected = geometry.lowest[index];
   if (!selected) return null;
 
   const { step } = selected;
+  const afterTypo = listing.priceSeries[index - 1]?.likelyTypo ?? false;
   const point = (x: number) => setTouched(stepIndexAt(geometry.lowest, x));
   const follow = ({ nativeEvent }: GestureResponderEvent) => point(nativeEvent.locationX);
   return (
@@ -47,7 +49,7 @@ export function PriceChart({ listing, now }: { listing: ListingDetail; now: numb
           <Text variant="caption">{dayText(step.at, language)}</Text>
         </View>
         <Text variant="caption" numberOfLines={1}>
-          {causeText(step, words)}
+          {causeText({ step, afterTypo }, words)}
         </Text>
       </View>
       <View

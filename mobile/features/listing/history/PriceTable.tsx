@@ -15,14 +15,14 @@ export function PriceTable({ steps }: { steps: PriceStep[] }) {
     <Folded rows={withChanges(steps).reverse()}>
       {(rows) => (
         <View role="table" aria-label={t('history.table')}>
-          {rows.map(({ step, change, pct }, index) => (
+          {rows.map(({ step, change, pct, afterTypo }, index) => (
             <View key={index} accessible role="row" style={[styles.row, styles.ruled]}>
               <View role="rowheader" style={styles.words}>
                 <Text variant="small" weight="semibold" color="heading">
                   {dayText(step.at, language)}
                 </Text>
                 <Text variant="caption" color={step.likelyTypo ? 'bad' : 'secondary'}>
-                  {causeText(step, words)}
+                  {causeText({ step, afterTypo }, words)}
                 </Text>
               </View>
               <View role="cell" style={styles.figures}>

@@ -9,29 +9,41 @@ import { marketTimeText } from '../card/card-texts';
 import { dotted, type ListingWords } from '../useListingWords';
 import { trustedPrice } from './chart-geometry';
 
-type History = Pick<ListingDetail, 'priceSeries' | 'firstSeenAt' | 'daysOnMarket'>;
+type History = Pick<ListingDetail, 'priceSeries' | 'priceEvents' | 'firstSeenAt' | 'daysOnMarket'>;
 
 /** Each step with its change from the last price that was not a typo, across any gap. */
 export function withChanges(steps: readonly PriceStep[]) {
   let previous: number | null = null;
-  return steps.map((step) => {
+  return steps.map((step, index) => {
     const price = trustedPrice(step);
     const change = price === null || previous === null ? 0 : price - previous;
     previous = price ?? previous;
-    return { step, change, pct: price === null ? 0 : (100 * change) / (price - change) };
+    const pct = price === null ? 0 : (100 * change) / (price - change);
+    return { step, change, pct, afterTypo: steps[index - 1]?.likelyTypo ?? false };
   });
 }
 
+const isSellersMove = ({ cause }: PriceStep) => cause === 'cut' || cause === 'raised';
+
 /** "Price cut · B". */
-export function causeText(step: PriceStep, { t }: ListingWords): string {
-  const cause = step.likelyTypo ? t('history.likelyTypo') : t(`history.cause.${step.cause}`);
-  return dotted([cause, step.sourceSite]);
+export function causeText(
+  { step, afterTypo }: { step: PriceStep; afterTypo: boolean },
+  { t }: ListingWords,
+): string {
+  const cause = afterTypo && isSellersMove(step) ? 'corrected' : step.cause;
+  return dotted([
+    step.likelyTypo ? t('history.likelyTypo') : t(`history.cause.${cause}`),
+    step.sourceSite,
+  ]);
 }
 
 /** "after 2 cuts and one rise". Another site's arrival or end is no move of a seller's. */
-function movesText(steps: readonly PriceStep[], { t }: ListingWords): string {
-  const changes = withChanges(steps)
-    .filter(({ step }) => ['cut', 'raised', 'republished'].includes(step.cause))
+function movesText({ priceSeries, priceEvents }: History, { t }: ListingWords): string {
+  const isSellersRepost = ({ cause, at }: PriceStep) =>
+    cause === 'republished' &&
+    priceEvents.some((event) => event.at === at && event.oldPrice !== null);
+  const changes = withChanges(priceSeries)
+    .filter(({ step }) => isSellersMove(step) || isSellersRepost(step))
     .map(({ change }) => change);
   const cuts = changes.filter((change) => change < 0).length;
   const rises = changes.filter((change) => change > 0).length;
@@ -65,7 +77,7 @@ export function historySentence(history: History, words: ListingWords): string {
     t(ended ? 'history.last' : 'history.now', { price: amount(last) }),
     last.likelyTypo && t('history.typoAside'),
     movedSite && t('history.onSite', { site: last.sourceSite }),
-    movesText(priceSeries, words),
+    movesText(history, words),
     last.cause === 'cheapestEnded' && t('history.sinceEnded'),
   ];
   const earliest = t(seenLate ? 'history.firstKnown' : 'history.first', opening);
