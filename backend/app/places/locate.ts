@@ -2,11 +2,12 @@ import { pointOf, type GeoPoint } from '@kvartal/shared';
 import type { Db } from '../db/store.ts';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { findBuildings } from '../repositories/places.ts';
+import { sameLocality } from './address/compare.ts';
 import { parseAddress, type ParsedAddress } from './address/parse.ts';
 import { addressParts } from './address/parts.ts';
 import { REGION_NAMES } from './address/regions.ts';
 import type { Atlas } from './atlas.ts';
-import { inRegionOf, placesCalled, theOne, withMunicipality } from './namesakes.ts';
+import { belongsTo, inRegionOf, placesCalled, theOne, withMunicipality } from './namesakes.ts';
 import { SAME_PLACE_KM, surroundingsOf } from './place.ts';
 
 /** What an offer says of where it is. */
@@ -37,7 +38,7 @@ interface Position extends GeoPoint {
   district?: string | null;
 }
 
-export const SAME_BUILDING_KM = 1;
+const SAME_BUILDING_KM = 1;
 const STATION_WALK_KM = 2;
 const NEAREST_STATIONS = 3;
 const SETTLEMENT_EDGE_KM = 1.5;
@@ -62,7 +63,13 @@ function derivePosition(
   buildings: BuildingRow[],
 ): Position | null {
   if (address.region === 'elsewhere') return null;
-  const building = theOne(atlas, address, buildings, SAME_BUILDING_KM);
+  const holders = (address.baseKey && atlas.byBaseKey.get(address.baseKey)) || [];
+  const holder = theOne(atlas, address, holders, SAME_PLACE_KM.street);
+  // That only one of several namesake streets is known to have the house does not make it the one.
+  const onHolder = buildings.filter(
+    (row) => row.weight > 0 && (sameLocality(address, row) || (holder && belongsTo(row, holder))),
+  );
+  const building = theOne(atlas, address, onHolder, SAME_BUILDING_KM);
   if (building)
     return {
       lat: building.lat,
@@ -71,15 +78,13 @@ function derivePosition(
       district: building.district,
     };
 
+  if (holder?.kind === 'street') return { lat: holder.lat, lng: holder.lng, precision: 'street' };
+
   const called = (name: string | null, kind: PlaceKind) =>
     (name ? placesCalled(atlas, name, kind) : [])
       .map((place) => withMunicipality(atlas, place))
       .filter((place) => inRegionOf(address, place));
   const attempts = [
-    [
-      'street',
-      () => (address.street && address.baseKey && atlas.byBaseKey.get(address.baseKey)) || [],
-    ],
     ['complex', () => called(address.complex, 'complex')],
     ['complex', () => called(address.estate, 'complex')],
     // Every town has a «микрорайон Северный».

@@ -1,4 +1,5 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
+import { STREET_TYPES } from './address/words.ts';
 import type { Atlas } from './atlas.ts';
 
 const MAX_WORDS = 8;
@@ -21,7 +22,8 @@ export function inRussianLayout(text: string): string | null {
 }
 
 /** How far from the typed word a word may be: as typed or longer, or with one slip. */
-export type Tolerance = 'prefix' | 'typo';
+export const TOLERANCES = ['prefix', 'typo'] as const;
+export type Tolerance = (typeof TOLERANCES)[number];
 
 export interface WordMatches {
   word: string;
@@ -45,6 +47,8 @@ export class NameSearch {
 
   /** Follows an atlas that has not loaded anything yet. */
   constructor(atlas: Atlas) {
+    // So that a slip in a type word is forgiven too. No place has this name.
+    this.index.add({ id: STREET_TYPES.join(' ') });
     atlas.onNewName = (id) => this.index.add({ id });
   }
 

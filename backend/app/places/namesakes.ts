@@ -1,11 +1,11 @@
 import type { GeoPoint } from '@kvartal/shared';
-import type { PlaceKind, SpotRow } from '../db/tables/places.ts';
+import type { BuildingRow, PlaceKind, SpotRow } from '../db/tables/places.ts';
 import { localitiesClash, sameLocality, type Locality } from './address/compare.ts';
 import type { ParsedAddress } from './address/parse.ts';
 import { knownTown } from './address/regions.ts';
 import { nameKey } from './address/words.ts';
 import type { Atlas } from './atlas.ts';
-import { byTrust, isNear, localityWithin, searchName, type Place } from './place.ts';
+import { byTrust, isNear, localityWithin, SAME_PLACE_KM, searchName, type Place } from './place.ts';
 
 const VILLAGE_REACH_KM = 4;
 const TOWN_REACH_KM = 12;
@@ -30,13 +30,23 @@ export function inRegionOf(address: ParsedAddress, place: Place): boolean {
 
 /** A garden village is imported with no municipality, which its point can supply. */
 export function withMunicipality(atlas: Atlas, place: Place): Place {
-  if (place.municipality !== null || place.region === 'moscow' || place.kind === 'station')
-    return place;
-  if (place.kind === 'district' || knownTown(nameKey(place.settlement ?? place.name))) return place;
+  const mayLackOne = place.kind === 'complex' || place.region === null;
+  if (!mayLackOne || place.kind === 'station' || place.municipality !== null) return place;
   const district = atlas.borders.districtAt(place);
-  return district
-    ? { ...place, region: place.region ?? district.region, municipality: district.municipality }
-    : place;
+  if (!district || knownTown(nameKey(place.settlement ?? place.name))?.region === district.region)
+    return place;
+  const isNewMoscow = knownTown(nameKey(district.name))?.kind === 'municipality';
+  const municipality = district.municipality ?? (isNewMoscow ? district.name : null);
+  return { ...place, region: place.region ?? district.region, municipality };
+}
+
+/** One key may be of streets in several parts of New Moscow, or of several villages. */
+export function belongsTo(building: BuildingRow, place: Place): boolean {
+  if (building.baseKey !== place.baseKey) return false;
+  return (
+    sameLocality(building, localityWithin(place)) ||
+    isNear(building, place, SAME_PLACE_KM[place.kind])
+  );
 }
 
 /**

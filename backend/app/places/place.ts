@@ -2,12 +2,20 @@ import { greatCircleKm, type GeoPoint } from '@kvartal/shared';
 import type { PlaceKind, PlaceRow, SpotRow } from '../db/tables/places.ts';
 import { localityKey, type Locality } from './address/compare.ts';
 import { parseAddress, type ParsedAddress } from './address/parse.ts';
-import { REGION_NAMES } from './address/regions.ts';
+import { municipalitySeat, municipalityTitle, REGION_NAMES } from './address/regions.ts';
 import { streetWord } from './address/street.ts';
 import { nameKey, splitWords, typeOf } from './address/words.ts';
 
 /** A street, complex, station, settlement or district. Its locality is what lies around it. */
 export type Place = Omit<PlaceRow, 'revision'>;
+
+export const PLACE_KINDS: readonly PlaceKind[] = [
+  'street',
+  'complex',
+  'station',
+  'settlement',
+  'district',
+];
 
 /** A place before its point is known. */
 export type PlaceSketch = Omit<Place, 'lat' | 'lng' | 'imported' | 'weight'>;
@@ -95,16 +103,13 @@ export function localityWithin(place: Place): Locality {
 export function labelOf(place: Place, house: string | null = null): string {
   const { kind, name, region, municipality, settlement, quarter, estate } = place;
   if (kind === 'station') return `метро ${name}`;
-  const own = kind === 'district' && region === 'moscow' ? `район ${name}` : name;
-  const names = [
-    region && REGION_NAMES[region],
-    municipality,
-    settlement,
-    quarter,
-    estate,
-    own,
-    house,
-  ];
+  const inOblast = region === 'oblast';
+  const districtTitle = inOblast
+    ? municipalityTitle(municipalitySeat(nameKey(name)) ?? name)
+    : `район ${name}`;
+  const own = kind === 'district' ? districtTitle : name;
+  const around = municipality && inOblast ? municipalityTitle(municipality) : municipality;
+  const names = [region && REGION_NAMES[region], around, settlement, quarter, estate, own, house];
   return [...new Set(names)].filter(Boolean).join(', ');
 }
 

@@ -44,7 +44,7 @@ export type PlaceInput =
 export interface SaveCounts {
   added: number;
   updated: number;
-  /** Inputs outside the region, or with no usable name. */
+  /** Inputs outside the region, with no usable name, or with a point that is not believed. */
   skipped: number;
 }
 
@@ -65,7 +65,7 @@ function supersedes(row: SpotRow, stored: SpotRow): boolean {
   if (row.imported !== stored.imported) return row.imported === 1;
   return row.imported
     ? row.weight >= stored.weight && differs(row, stored)
-    : row.weight >= stored.weight * 2;
+    : row.weight >= Math.max(1, stored.weight * 2);
 }
 
 async function writeRows<Table extends keyof PlaceTables>(
@@ -110,7 +110,8 @@ export async function saveSurvey(
   survey: Survey,
   counts: SaveCounts = { added: 0, updated: 0, skipped: 0 },
 ): Promise<void> {
-  const { buildings, places } = survey.results();
+  const { buildings, places, doubted } = survey.results();
+  counts.skipped += doubted;
   await writeRows(store, 'buildings', buildings, supersedes, counts);
   await writeRows(store, 'places', places, supersedes, counts);
 }
@@ -125,8 +126,10 @@ function namedPlace({ kind, name, within, population, lat, lng }: NamedInput): P
     const municipality = around.municipality ?? around.settlement;
     const town = knownTown(nameKey(name))?.region;
     around.region ??= town === 'moscow' || town === 'oblast' ? town : null;
-    around.municipality =
-      municipality && nameKey(municipality) !== nameKey(name) ? municipality : null;
+    const headsItsOwn =
+      nameKey(municipality ?? '') === nameKey(name) ||
+      (town === 'moscow' && around.region === 'moscow');
+    around.municipality = headsItsOwn ? null : municipality;
     around.settlement = null;
   }
   const sketch = sketchPlace(kind, name, around);

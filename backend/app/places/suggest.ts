@@ -1,7 +1,7 @@
 import { greatCircleKm, MOSCOW_CENTRE } from '@kvartal/shared';
 import type { PlaceKind } from '../db/tables/places.ts';
 import { isQualifier } from './address/street.ts';
-import { nameKey, splitWords, typeOf } from './address/words.ts';
+import { nameKey } from './address/words.ts';
 import type { Atlas } from './atlas.ts';
 import type { NameSearch, Tolerance, WordMatches } from './name-search.ts';
 import { searchWords, type Place } from './place.ts';
@@ -10,44 +10,38 @@ export interface Suggestion {
   place: Place;
   /** Lower is better. */
   cost: number;
-  /** The text leaves out an ordinal or the like, or gives another type: it may mean another street. */
+  /** The text may as well mean another place that is not known, so its house is only a guess. */
   doubtful: boolean;
 }
 
-/** What is being looked for. */
 export interface Wanted {
   name: string;
-  /** The type word that was typed, in full. */
-  type: string | undefined;
   kinds: readonly PlaceKind[];
+  /** The type words, folded and in full, of which its name should have one. */
+  types?: string[];
 }
 
 const COST = {
   prefix: 1,
   typo: 2,
   contextWord: 0.5,
-  untypedWord: 1.5,
-  untypedQualifier: 2,
+  omittedWord: 1.5,
+  omittedQualifier: 2,
   otherType: 3,
-  otherKind: 1.6,
 };
 const KIND_COST: Record<PlaceKind, number> = {
   station: 0,
   district: 0.05,
-  settlement: 0.4,
   street: 0.3,
+  settlement: 0.4,
   complex: 0.6,
 };
 
 /** Settles ties, and lets a city beat a hamlet whose name fits a little better. */
 function obscurity(place: Place): number {
-  const distance = greatCircleKm(place, MOSCOW_CENTRE);
-  return (
-    KIND_COST[place.kind] +
-    Math.min(distance, 100) / 250 -
-    Math.log10(place.weight) / 8 +
-    (place.imported ? 0 : 0.1)
-  );
+  const remoteness = Math.min(greatCircleKm(place, MOSCOW_CENTRE), 100) / 250;
+  const renown = Math.log10(place.weight) / 8 + place.imported / 10;
+  return KIND_COST[place.kind] + remoteness + place.name.length / 200 - renown;
 }
 
 function wordCost({ word, terms }: WordMatches, candidate: string): number | undefined {
@@ -56,27 +50,30 @@ function wordCost({ word, terms }: WordMatches, candidate: string): number | und
   return terms.has(candidate) ? COST.typo : undefined;
 }
 
-/** Pairs the typed words with a name's, and gives back those of each side that are left over. */
+const distinguishes = (word: string) => isQualifier(word) || /\d/.test(word);
+
+/** Pairs the typed words with a name's. `unmatched` are the typed ones that are left over. */
 function fitName(name: string, matches: WordMatches[]) {
-  const untyped = name.split(' ');
-  let cost = 0;
+  const omitted = name.split(' ');
+  const costs: number[] = [];
   const unmatched = matches.filter((match) => {
-    const exact = untyped.indexOf(match.word);
+    const exact = omitted.indexOf(match.word);
     const index =
-      exact >= 0 ? exact : untyped.findIndex((word) => wordCost(match, word) !== undefined);
-    if (index >= 0) cost += wordCost(match, untyped.splice(index, 1)[0] ?? '') ?? 0;
+      exact >= 0 ? exact : omitted.findIndex((word) => wordCost(match, word) !== undefined);
+    if (index >= 0) costs.push(wordCost(match, omitted.splice(index, 1)[0] ?? '') ?? 0);
     return index < 0;
   });
-  for (const word of untyped)
-    cost += isQualifier(word) || /\d/.test(word) ? COST.untypedQualifier : COST.untypedWord;
-  return {
-    cost,
-    unmatched,
-    lacksQualifier: untyped.some((word) => isQualifier(word) || /\d/.test(word)),
-  };
+  // «Волгина» is surely «Академика Волгина», but «Красная» need not be «Красная Пресня».
+  const omitsOnlyTitles =
+    !omitted.some(distinguishes) &&
+    !matches.some(({ word }) => /(?:[ая]я|[иы]й|[ое]е)$/.test(word));
+  const doubtful =
+    costs.includes(COST.prefix) ||
+    (omitted.length > 0 && (!omitsOnlyTitles || costs.includes(COST.typo)));
+  for (const word of omitted)
+    costs.push(distinguishes(word) ? COST.omittedQualifier : COST.omittedWord);
+  return { cost: costs.reduce((sum, cost) => sum + cost, 0), unmatched, doubtful };
 }
-
-const typesIn = (name: string) => splitWords(name).flatMap((word) => typeOf(word)?.type ?? []);
 
 /** «жуковка лесная» and «тверская ули»: the other words must be of the place's locality or type. */
 function isContext(place: Place, matches: WordMatches[]): boolean {
@@ -85,35 +82,35 @@ function isContext(place: Place, matches: WordMatches[]): boolean {
   return matches.every((match) => words.some((word) => wordCost(match, word) !== undefined));
 }
 
+function hasType(place: Place, types: string[]): boolean {
+  const words = nameKey(place.name).split(' ');
+  // A person's «пр.» may be a проспект.
+  return types.some(
+    (type) => words.includes(type) || (type === 'проезд' && words.includes('проспект')),
+  );
+}
+
 /** The places whose names fit, the best first. */
 export function suggestPlaces(
   atlas: Atlas,
   search: NameSearch,
-  { name, type, kinds }: Wanted,
+  { name, kinds, types }: Wanted,
   tolerance: Tolerance,
 ): Suggestion[] {
   const { names, matches } = search.find(searchWords(name), tolerance);
   const suggestions: Suggestion[] = [];
   for (const known of names) {
-    const { cost, unmatched, lacksQualifier } = fitName(known, matches);
+    const { cost, unmatched, doubtful } = fitName(known, matches);
     for (const place of atlas.byName.get(known) ?? []) {
-      if (unmatched.length > 0 && !isContext(place, unmatched)) continue;
-      const isWanted = kinds.includes(place.kind);
-      const types = type && place.kind !== 'settlement' ? typesIn(place.name) : [];
-      // A person's «пр.» may be a проспект.
-      const hasType =
-        type === undefined ||
-        types.includes(type) ||
-        (type === 'проезд' && types.includes('проспект'));
-      const otherType = !hasType && (kinds.includes('street') || !isWanted);
-      const penalties =
-        unmatched.length * COST.contextWord +
-        (otherType ? COST.otherType : 0) +
-        (isWanted ? 0 : COST.otherKind);
+      if (!kinds.includes(place.kind) || (unmatched.length > 0 && !isContext(place, unmatched)))
+        continue;
+      const otherType = types !== undefined && !hasType(place, types);
+      if (otherType && (cost > 0 || place.kind !== 'street')) continue;
+      const penalty = unmatched.length * COST.contextWord + (otherType ? COST.otherType : 0);
       suggestions.push({
         place,
-        cost: cost + penalties + obscurity(place),
-        doubtful: lacksQualifier || otherType,
+        cost: cost + penalty + obscurity(place),
+        doubtful: doubtful || otherType,
       });
     }
   }

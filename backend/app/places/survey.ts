@@ -2,11 +2,11 @@ import { COVERED_BOUNDS, isWithin, type GeoPoint } from '@kvartal/shared';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { localityKey } from './address/compare.ts';
 import { houseKey, isMoscowKey, parseAddress, type ParsedAddress } from './address/parse.ts';
+import { ZELENOGRAD } from './address/regions.ts';
 import type { Borders } from './borders.ts';
 import { districtName, stationName } from './locate.ts';
 import { consensus, packPin, unpackPin, type PackedPin } from './pins.ts';
 import {
-  isNear,
   NOWHERE,
   placesNamed,
   sketchPlace,
@@ -14,6 +14,7 @@ import {
   type Place,
   type PlaceSketch,
 } from './place.ts';
+import { fitsZelenograd, sharedPins, withoutStrays } from './strays.ts';
 
 const PINS_PER_HOUSE = 7;
 const PINS_PER_NAME = 63;
@@ -25,11 +26,6 @@ const SPREAD_KM: Record<PlaceKind, number> = {
   settlement: 6,
   district: 12,
 };
-/** A corner house has two addresses. A pin with more is a sales office or a portal's default. */
-const MAX_ADDRESSES_PER_PIN = 2;
-/** A lone pin this far from every other house of a well-pinned street is a slip. */
-const STRAY_KM = 2;
-const WELL_PINNED_HOUSES = 4;
 
 interface House {
   pins: PackedPin[];
@@ -53,13 +49,6 @@ function addDistinct(pins: PackedPin[], pin: PackedPin): void {
   if (pins.length < PINS_PER_NAME && !pins.includes(pin)) pins.push(pin);
 }
 
-function countUses(pinLists: Iterable<PackedPin[]>): (pin: PackedPin) => boolean {
-  const uses = new Map<PackedPin, number>();
-  for (const pins of pinLists)
-    for (const pin of new Set(pins)) uses.set(pin, (uses.get(pin) ?? 0) + 1);
-  return (pin) => (uses.get(pin) ?? 0) <= MAX_ADDRESSES_PER_PIN;
-}
-
 /**
  * Turns addresses with points into buildings and named places. The result depends on the points
  * and the borders alone, never on what was learned before, so repeating a run changes nothing.
@@ -72,7 +61,6 @@ export class Survey {
     station: new Map<string, PackedPin[]>(),
   };
 
-  /** An operator's file is believed; portals' pins are checked against each other. */
   constructor(
     private readonly borders: Borders,
     private readonly imported: 0 | 1,
@@ -87,6 +75,7 @@ export class Survey {
   ): boolean {
     const address = parseAddress(text);
     if (address.region === 'elsewhere' || !isWithin(point, COVERED_BOUNDS)) return false;
+    if (address.settlement === ZELENOGRAD && !fitsZelenograd(point)) return false;
     const pin = packPin(point);
     const districtText = district ?? address.district;
     // In the oblast a district is a part of a town or a whole municipality, and nothing says which.
@@ -109,15 +98,16 @@ export class Survey {
     return true;
   }
 
-  results(): { buildings: BuildingRow[]; places: Place[] } {
+  /** `doubted` counts the houses whose points were not believed. */
+  results(): { buildings: BuildingRow[]; places: Place[]; doubted: number } {
     const stretches = [...this.stretches.values()];
     const housePins = (stretch: Stretch) => [...stretch.houses.values()].map(({ pins }) => pins);
     const allPins = (stretch: Stretch) => [...housePins(stretch).flat(), ...stretch.loosePins];
-    const believed = () => true;
-    const marksOneHouse = this.imported ? believed : countUses(stretches.flatMap(housePins));
-    const marksOneStreet = this.imported ? believed : countUses(stretches.map(allPins));
+    const sharedByHouses = sharedPins(stretches.flatMap(housePins));
+    const sharedByStreets = sharedPins(stretches.map(allPins));
 
     const buildings = new Map<string, BuildingRow>();
+    let doubted = 0;
     const tallies = new Map<string, Tally>();
     const tally = (sketch: PlaceSketch, pins: PackedPin[]) => {
       const entry = tallies.get(sketch.id) ?? { sketch, pins: [] };
@@ -126,12 +116,14 @@ export class Survey {
     };
     for (const stretch of stretches) {
       const pins = [...new Set(allPins(stretch))].filter(
-        (pin) => marksOneStreet(pin) && this.liesInRegion(stretch.address, pin),
+        (pin) => !sharedByStreets.has(pin) && this.liesInRegion(stretch.address, pin),
       );
       for (const sketch of placesNamed(stretch.address)) tally(sketch, pins);
-      const usable = new Set(pins.filter(marksOneHouse));
-      for (const building of this.buildingsOf(stretch, usable)) {
-        if (building.weight > (buildings.get(building.id)?.weight ?? 0))
+
+      const believed = this.buildingsOf(stretch, new Set(pins), sharedByHouses);
+      doubted += stretch.houses.size - believed.length;
+      for (const building of believed) {
+        if (building.weight > (buildings.get(building.id)?.weight ?? -1))
           buildings.set(building.id, building);
       }
     }
@@ -148,7 +140,7 @@ export class Survey {
       const imported = sketch.kind === 'street' || sketch.kind === 'complex' ? this.imported : 0;
       return point ? [{ ...sketch, ...point, imported }] : [];
     });
-    return { buildings: [...buildings.values()], places };
+    return { buildings: [...buildings.values()], places, doubted };
   }
 
   private mention(kind: 'district' | 'station', text: string, pin: PackedPin): void {
@@ -171,6 +163,7 @@ export class Survey {
 
   private liesInRegion(address: ParsedAddress, pin: PackedPin): boolean {
     const { region } = surroundingsOf(address);
+    // An imported building may be truer than a simplified border.
     return (
       this.imported === 1 ||
       region === null ||
@@ -178,39 +171,42 @@ export class Survey {
     );
   }
 
-  private buildingsOf({ address, houses }: Stretch, usable: Set<PackedPin>): BuildingRow[] {
+  private buildingsOf(
+    { address, houses }: Stretch,
+    believed: Set<PackedPin>,
+    shared: Set<PackedPin>,
+  ): BuildingRow[] {
     const { baseKey, municipality, settlement, quarter } = address;
+    if (baseKey === null) return [];
     const locality = localityKey(address);
-    const rows = [...houses].flatMap(([house, { pins, district }]): BuildingRow[] => {
-      const point = consensus(
-        pins.filter((pin) => usable.has(pin)),
+    const rows: BuildingRow[] = [];
+    for (const [house, { pins, district }] of houses) {
+      const usable = pins.filter((pin) => believed.has(pin));
+      const own = consensus(
+        usable.filter((pin) => !shared.has(pin)),
         HOUSE_SPREAD_KM,
       );
-      if (!point || baseKey === null) return [];
+      // A point that several houses of the street have in common still says roughly where they are.
+      const point = own ?? consensus(usable, HOUSE_SPREAD_KM);
+      if (!point) continue;
       const key = houseKey(baseKey, house);
-      const weight = this.imported ? 1 : point.weight;
-      const { lat, lng } = point;
-      return [
-        {
-          id: `${key}|${locality}`,
-          key,
-          baseKey,
-          house,
-          municipality,
-          settlement,
-          quarter,
-          district,
-          lat,
-          lng,
-          weight,
-          imported: this.imported,
-        },
-      ];
-    });
-    if (this.imported || rows.length < WELL_PINNED_HOUSES) return rows;
-    return rows.filter(
-      (row) =>
-        row.weight > 1 || rows.some((other) => other !== row && isNear(row, other, STRAY_KM)),
-    );
+      const imported = own ? this.imported : 0;
+      const weight = imported || (own?.weight ?? 0);
+      const id = `${key}|${locality}`;
+      rows.push({
+        id,
+        key,
+        baseKey,
+        house,
+        municipality,
+        settlement,
+        quarter,
+        district,
+        ...point,
+        weight,
+        imported,
+      });
+    }
+    return address.street ? withoutStrays(rows) : rows;
   }
 }

@@ -13,7 +13,7 @@ export interface SpotRow {
   lng: number;
   /** 1 if it was imported, 0 if it was learned from pins. */
   imported: 0 | 1;
-  /** How much stands behind it: pins, buildings or inhabitants. */
+  /** How much stands behind it: pins, buildings or inhabitants. A building of 0 is only roughly placed. */
   weight: number;
 }
 

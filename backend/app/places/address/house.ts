@@ -62,3 +62,6 @@ export function readHouse(folded: string): HouseNumbers | null {
   const match = WELL_FORMED.exec(text.replace(/\s|-(?=[а-яKS])/g, '').replace(/([KS])\1/, '$1'));
   return match && { main: show(match[1]), blocks: show(match[2]), flat };
 }
+
+/** The number by which a house is ordered along its street. */
+export const houseNumberOf = (house: string) => Number(/\d+/.exec(house)?.[0] ?? 0);

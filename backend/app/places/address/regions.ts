@@ -90,6 +90,13 @@ export const knownTown = (key: string) => KNOWN_TOWNS.get(key);
 /** «Одинцовский» and «Одинцово» are one municipality, which goes by the name of its town. */
 export const municipalitySeat = (key: string) => MUNICIPALITY_SEATS.get(key);
 
+const NAMED_APART = new Map([
+  ['Видное', 'Ленинский г.о.'],
+  ['Ногинск', 'Богородский г.о.'],
+]);
+
+export const municipalityTitle = (seat: string) => NAMED_APART.get(seat) ?? `г.о. ${seat}`;
+
 const MOSCOW = /^(?:(?:г|гор|город) )?(?:новая )?(?:москва|мск|moscow)(?: (?:г|город))?$/;
 const OBLAST =
   /^(?:(?:московская|моск|мос) (?:обл|область)|(?:обл|область) московская|мо|подмосковье)$/;

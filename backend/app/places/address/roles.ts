@@ -104,6 +104,9 @@ function assignSettlement(
   } else if (role === 'town' || (inMoscow && known)) {
     roles.town = part;
   } else {
+    // «п. Сосенское, д. Столбово»: the first of two holds the second.
+    if (!roles.town && roles.village?.kind === 'settlement')
+      roles.municipality ??= roles.village.name;
     roles.village = part;
   }
 }

@@ -53,9 +53,11 @@ const TYPES = new Map(
   ),
 );
 
+export const STREET_TYPES = TYPE_WORDS.flatMap(([kind, type]) => (kind === 'street' ? type : []));
+
 /** Types of several words, rewritten as one, and words that say nothing. */
 const PHRASES = Object.entries({
-  '': String.raw`российская федерация|россия|рф|внутригородская территория|вн\.? ?тер\.? ?г|тер|территория`,
+  '': String.raw`российская федерация|россия|рф|внутригородская территория|вн\.? ?тер\.? ?г|тер|территория|в?близи?[: ].*`,
   'р-н': 'муниципальный (?:округ|район)',
   го: String.raw`городской округ|г\. ?о|гор\. округ|(?:сельское|городское) поселение`,
   ао: String.raw`административный округ|адм\. округ`,

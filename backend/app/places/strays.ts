@@ -1,0 +1,55 @@
+import type { GeoPoint } from '@kvartal/shared';
+import type { BuildingRow } from '../db/tables/places.ts';
+import { houseNumberOf } from './address/house.ts';
+import type { PackedPin } from './pins.ts';
+import { isNear } from './place.ts';
+
+/** A corner house has two addresses. A point with more is a sales office or a geocoder's default. */
+const MAX_USES_OF_A_PIN = 2;
+const NEIGHBOURS_EACH_WAY = 2;
+const MIN_NEIGHBOURS = 3;
+const MAX_NUMBER_GAP = 12;
+const STRAY_KM = 1;
+
+const ZELENOGRAD_CENTRE: GeoPoint = { lat: 55.985, lng: 37.195 };
+const ZELENOGRAD_REACH_KM = 8;
+
+/** The pins that too many of the lists have in common. */
+export function sharedPins(pinLists: Iterable<PackedPin[]>): Set<PackedPin> {
+  const uses = new Map<PackedPin, number>();
+  const shared = new Set<PackedPin>();
+  for (const pins of pinLists) {
+    for (const pin of new Set(pins)) {
+      const count = (uses.get(pin) ?? 0) + 1;
+      uses.set(pin, count);
+      if (count > MAX_USES_OF_A_PIN) shared.add(pin);
+    }
+  }
+  return shared;
+}
+
+/** Other geocoders scatter its streetless addresses all over Moscow. */
+export const fitsZelenograd = (point: GeoPoint) =>
+  isNear(point, ZELENOGRAD_CENTRE, ZELENOGRAD_REACH_KM);
+
+/** Drops a house of one street whose only point is far from the houses numbered next to it. */
+export function withoutStrays(buildings: BuildingRow[]): BuildingRow[] {
+  const numbered = buildings
+    .map((row) => ({ row, number: houseNumberOf(row.house) }))
+    .sort((a, b) => a.number - b.number);
+  const kept = numbered.filter(({ row, number }, index) => {
+    if (row.weight > 1) return true;
+    const neighbours = numbered
+      .slice(Math.max(0, index - NEIGHBOURS_EACH_WAY), index + NEIGHBOURS_EACH_WAY + 1)
+      .filter((other) => other.row !== row && Math.abs(other.number - number) <= MAX_NUMBER_GAP)
+      .map((other) => other.row);
+    if (
+      neighbours.length < MIN_NEIGHBOURS ||
+      neighbours.some((other) => isNear(row, other, STRAY_KM))
+    )
+      return true;
+    // Neighbours that disagree among themselves prove nothing.
+    return !neighbours.every((other) => isNear(other, neighbours[0] ?? other, STRAY_KM));
+  });
+  return kept.map(({ row }) => row);
+}
