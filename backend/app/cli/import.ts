@@ -2,13 +2,13 @@ import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
 import { runSource } from '../collector/runs/index.ts';
 import { feedInputs } from '../collector/sources/inputs.ts';
+import { sourceNameSchema } from '../collector/sources/source-name.ts';
 import { dataCommand, withRealStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
 import { addReadingOptions, readingOptionsOf, type ReadingFlags } from './reading-options.ts';
 import { printRunReport } from './run-report.ts';
 
 const MOSCOW_ZONE = '+03:00';
-const MAX_SOURCE_NAME_LENGTH = 100;
 
 interface ImportFlags extends DataOption, ReadingFlags {
   source: string;
@@ -31,11 +31,9 @@ function parseTime(text: string): number {
 }
 
 function parseSourceName(text: string): string {
-  const name = text.trim();
-  if (name && name.length <= MAX_SOURCE_NAME_LENGTH && !/\p{Cc}/u.test(name)) return name;
-  throw new InvalidArgumentError(
-    `It must be one line of 1 to ${MAX_SOURCE_NAME_LENGTH} characters.`,
-  );
+  const { data, error } = sourceNameSchema.safeParse(text);
+  if (error) throw new InvalidArgumentError(`It ${error.issues[0]?.message}.`);
+  return data;
 }
 
 export function addImportCommand(program: Command): void {

@@ -41,7 +41,6 @@ const STOCK_COLUMNS = [
   'id',
   'listingId',
   'externalId',
-  'fingerprint',
   'loosePoint',
   'lastSeenAt',
   'unreadableSince',
@@ -49,12 +48,41 @@ const STOCK_COLUMNS = [
 
 export type StockRow = Pick<OfferRow, (typeof STOCK_COLUMNS)[number]>;
 
-export function findLiveOffers(db: Db, source: string): Promise<StockRow[]> {
-  return db
-    .selectFrom('offers')
+const offersOf = (db: Db, source: string, active: 0 | 1) =>
+  db.selectFrom('offers').where('source', '=', source).where('active', '=', sql.lit(active));
+
+/** Ids and fingerprints of a source's live offers. One long text costs far less than many rows. */
+export async function findFingerprints(
+  db: Db,
+  source: string,
+): Promise<[id: number, fingerprint: number][]> {
+  const { pairs } = await offersOf(db, source, 1)
+    .select(
+      sql<string | null>`string_agg('[' || id || ',' || coalesce(fingerprint, -1) || ']', ',')`.as(
+        'pairs',
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  return JSON.parse(`[${pairs ?? ''}]`) as [number, number][];
+}
+
+/** The live offers that are marked as absent, or have one of these ids, external ids or loose points. */
+export function findLiveOffers(
+  db: Db,
+  source: string,
+  wanted: { ids: number[]; externalIds: string[]; loosePoints: number[] },
+): Promise<StockRow[]> {
+  return offersOf(db, source, 1)
     .select(STOCK_COLUMNS)
-    .where('source', '=', source)
-    .where(sql<boolean>`active = 1`)
+    .where((where) =>
+      where.or([
+        where('lastSeenAt', 'is not', null),
+        where('unreadableSince', 'is not', null),
+        where('id', 'in', numberList(db, wanted.ids)),
+        where('externalId', 'in', textList(db, wanted.externalIds)),
+        where('loosePoint', 'in', numberList(db, wanted.loosePoints)),
+      ]),
+    )
     .execute();
 }
 
@@ -64,11 +92,8 @@ export function findEndedOffers(
   source: string,
   externalIds: string[],
 ): Promise<StockRow[]> {
-  return db
-    .selectFrom('offers')
+  return offersOf(db, source, 0)
     .select(STOCK_COLUMNS)
-    .where('source', '=', source)
-    .where(sql<boolean>`active = 0`)
     .where('externalId', 'in', textList(db, externalIds))
     .orderBy('id')
     .execute();

@@ -1,9 +1,10 @@
 import { bandOfBlock } from '../merging/blocks.ts';
 import type { Neighbour, NeighbourHome, Placement } from '../merging/neighbourhood.ts';
+import type { Incoming } from './read-source.ts';
 import { endOffer } from './removals.ts';
 import { Revision } from './revision.ts';
 import { inBatches, type Run } from './run.ts';
-import type { Incoming, Stock } from './stock.ts';
+import type { Stock } from './stock.ts';
 import { Surroundings } from './surroundings.ts';
 import { loadVersions, toStoredOffer, type Version } from './versions.ts';
 

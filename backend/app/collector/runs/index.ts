@@ -14,10 +14,11 @@ import type { FeedInput, ReadingOptions } from '../reading/index.ts';
 import { settleArrivals } from './arrivals.ts';
 import { reviveOffers, updateLiveOffers } from './known-offers.ts';
 import { withRunLock } from './lock.ts';
+import { readSource } from './read-source.ts';
 import { endMissingOffers, markAbsences, reasonToHold } from './removals.ts';
 import type { ProgressListener, Run } from './run.ts';
 import { Spool } from './spool.ts';
-import { readStock, type Stock } from './stock.ts';
+import { takeStock, type Stock } from './stock.ts';
 
 const BATCH_SIZE = 2000;
 /** A mistyped year would otherwise shut out all of the source's later runs. */
@@ -115,7 +116,7 @@ async function perform(
   let stock: Stock;
   try {
     checkTime(run);
-    stock = await readStock(run, inputs, reading);
+    stock = await takeStock(run, await readSource(run, inputs, reading));
   } catch (error) {
     return recordFailure({ ...run, counts: noCounts() }, error);
   }

@@ -6,10 +6,11 @@ import {
   type Comparable,
 } from '../merging/compare.ts';
 import type { Traits } from '../merging/traits.ts';
+import type { Incoming } from './read-source.ts';
 import { endOffer } from './removals.ts';
 import { Revision } from './revision.ts';
 import { inBatches, type Run } from './run.ts';
-import type { Incoming, KnownIncoming, Stock } from './stock.ts';
+import type { KnownIncoming, Stock } from './stock.ts';
 import type { StoredOffer } from './stored-offer.ts';
 import { loadVersions, toStoredOffer, type Version } from './versions.ts';
 

@@ -1,24 +1,11 @@
-import { DAY_MS, pointOf } from '@kvartal/shared';
-import { lookUpKey } from '../../core/hash.ts';
-import { parseAddress, type ParsedAddress } from '../../places/index.ts';
+import { DAY_MS } from '@kvartal/shared';
 import { findLiveOffers, type StockRow } from '../../repositories/offers.ts';
-import { blocksOf } from '../merging/blocks.ts';
-import { repeatedId, type Offer, type Rejection } from '../offer.ts';
-import { readOffers, type FeedInput, type ReadingOptions } from '../reading/index.ts';
+import { repeatedId } from '../offer.ts';
+import { countRejection, type Incoming, type SourceRead } from './read-source.ts';
 import type { Run } from './run.ts';
-import type { Spooled } from './spool.ts';
 
 const UNREADABLE_GRACE_MS = 7 * DAY_MS;
 const CROWD = 3;
-
-/** An offer that is new, or whose record differs from the stored one. Its text is in the spool. */
-export interface Incoming extends Spooled {
-  externalId: string;
-  fingerprint: number | null;
-  loosePoint: number | null;
-  /** Sorts offers that may be for one home close together. */
-  block: number;
-}
 
 export interface KnownIncoming {
   known: StockRow;
@@ -38,87 +25,22 @@ export interface Stock {
   crowdedPoints: number[];
 }
 
-function loosePointOf(source: string, { lat, lng }: Offer, address: ParsedAddress): number | null {
-  return lat === null || address.house !== null ? null : lookUpKey(`${source} ${lat} ${lng}`);
+function crowded(points: (number | null)[]): number[] {
+  const counts = new Map<number, number>();
+  for (const point of points) if (point !== null) counts.set(point, (counts.get(point) ?? 0) + 1);
+  return [...counts].filter(([, count]) => count >= CROWD).map(([point]) => point);
 }
 
-function withProgress(run: Run, input: FeedInput): FeedInput {
-  return {
-    ...input,
-    async *open() {
-      let done = 0;
-      for await (const chunk of await input.open()) {
-        done += chunk.length;
-        run.onProgress(`Reading ${run.source.name}`, done, Math.max(done + 1, input.size ?? 0));
-        yield chunk;
-      }
-    },
-  };
-}
-
-/** Reads the whole source and writes nothing, so a read that fails changes nothing. */
-export async function readStock(
+export async function takeStock(
   run: Run,
-  inputs: AsyncIterable<FeedInput> | Iterable<FeedInput>,
-  reading: ReadingOptions,
+  { incoming, unseen, rejectedIds }: SourceRead,
 ): Promise<Stock> {
-  const { counts, source } = run;
-  const live = await findLiveOffers(run.store.reader, source.name);
-  const byFingerprint = new Map<number | null, StockRow>();
-  for (const row of live) byFingerprint.set(row.fingerprint, row);
-  /** Null for an offer whose record is unchanged. */
-  const accepted = new Map<string, Incoming | null>();
-  const rejectedIds = new Set<string | null>();
-
-  function reject({ id, reason }: Rejection): void {
-    counts.rejected[reason] = (counts.rejected[reason] ?? 0) + 1;
-    rejectedIds.add(id);
-  }
-
-  function spoolOffer(offer: Offer, fingerprint: number | null): Incoming {
-    run.gazetteer.observe(offer);
-    const address = parseAddress(offer.address);
-    const { addressBlock, pointBlock } = blocksOf(offer, address.key, pointOf(offer));
-    const { offset, bytes } = run.spool.add(JSON.stringify(offer));
-    const loosePoint = loosePointOf(source.name, offer, address);
-    return {
-      externalId: offer.id,
-      fingerprint,
-      loosePoint,
-      block: addressBlock ?? pointBlock ?? 0,
-      offset,
-      bytes,
-    };
-  }
-
-  const isKnown = (fingerprint: number) => byFingerprint.has(fingerprint);
-  for await (const input of inputs) {
-    for await (const batch of readOffers(withProgress(run, input), reading, isKnown)) {
-      counts.read += batch.length;
-      for (const item of batch) {
-        if ('rejection' in item) {
-          reject(item.rejection);
-          continue;
-        }
-        const id =
-          'offer' in item
-            ? item.offer.id
-            : (byFingerprint.get(item.unchanged) as StockRow).externalId;
-        if (accepted.has(id)) reject(repeatedId(id));
-        else accepted.set(id, 'offer' in item ? spoolOffer(item.offer, item.fingerprint) : null);
-      }
-    }
-  }
-  counts.accepted = accepted.size;
-  return compareStock(live, accepted, rejectedIds, run.at);
-}
-
-function compareStock(
-  live: StockRow[],
-  accepted: Map<string, Incoming | null>,
-  rejectedIds: Set<string | null>,
-  at: number,
-): Stock {
+  const { store, source, counts, at } = run;
+  const concerned = await findLiveOffers(store.reader, source.name, {
+    ids: [...unseen],
+    externalIds: [...incoming.keys()],
+    loosePoints: [...incoming.values()].flatMap(({ loosePoint }) => loosePoint ?? []),
+  });
   const stock: Stock = {
     changed: [],
     unknown: [],
@@ -127,36 +49,32 @@ function compareStock(
     recovered: [],
     crowdedPoints: [],
   };
-  const offersAtPoint = new Map<number, number>();
-  function countPoint({ loosePoint }: Incoming | StockRow): void {
-    if (loosePoint === null) return;
-    const count = (offersAtPoint.get(loosePoint) ?? 0) + 1;
-    offersAtPoint.set(loosePoint, count);
-    if (count === CROWD) stock.crowdedPoints.push(loosePoint);
-  }
-
-  for (const known of live) {
-    const incoming = accepted.get(known.externalId);
-    if (incoming === undefined) {
-      const inGrace =
-        rejectedIds.has(known.externalId) &&
-        at - (known.unreadableSince ?? at) < UNREADABLE_GRACE_MS;
-      if (inGrace) stock.unreadable.push(known);
-      else stock.missing.set(known.id, known);
-      continue;
-    }
-    countPoint(incoming ?? known);
-    if (incoming) {
-      stock.changed.push({ known, incoming });
-      accepted.set(known.externalId, null);
-    } else if (known.lastSeenAt !== null || known.unreadableSince !== null) {
-      stock.recovered.push(known);
+  const points: (number | null)[] = [];
+  for (const known of concerned) {
+    const today = incoming.get(known.externalId);
+    incoming.delete(known.externalId);
+    if (!unseen.has(known.id)) {
+      // Its unchanged record was in the read, so any other record with its id is a repeat.
+      if (today) countRejection(run, repeatedId(known.externalId));
+      if (known.lastSeenAt !== null || known.unreadableSince !== null) stock.recovered.push(known);
+      points.push(known.loosePoint);
+    } else if (today) {
+      stock.changed.push({ known, incoming: today });
+      points.push(today.loosePoint);
+    } else if (
+      rejectedIds.has(known.externalId) &&
+      at - (known.unreadableSince ?? at) < UNREADABLE_GRACE_MS
+    ) {
+      stock.unreadable.push(known);
+    } else {
+      stock.missing.set(known.id, known);
     }
   }
-  for (const incoming of accepted.values()) {
-    if (!incoming) continue;
-    countPoint(incoming);
-    stock.unknown.push(incoming);
-  }
+  stock.unknown = [...incoming.values()];
+  stock.crowdedPoints = crowded(points.concat(stock.unknown.map(({ loosePoint }) => loosePoint)));
+  counts.accepted = Object.values(counts.rejected).reduce(
+    (left, count) => left - count,
+    counts.read,
+  );
   return stock;
 }

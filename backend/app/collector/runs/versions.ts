@@ -4,8 +4,8 @@ import { linkKeyOf } from '../../repositories/offer-links.ts';
 import { blocksOf } from '../merging/blocks.ts';
 import { traitsOf, type Traits } from '../merging/traits.ts';
 import type { Offer } from '../offer.ts';
+import type { Incoming } from './read-source.ts';
 import type { Run } from './run.ts';
-import type { Incoming } from './stock.ts';
 import { StoredOffer } from './stored-offer.ts';
 
 /** Today's version of an offer, located and ready to compare or store. */
