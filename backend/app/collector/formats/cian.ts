@@ -2,10 +2,7 @@ import { isYes, propertyNamed, vocabulary } from '../reading/vocabulary.ts';
 import { listText, type XmlFormat, type XmlRecord } from './xml-record.ts';
 
 const roomsCoded = vocabulary({ studio: '9', 'open plan': '7' });
-const quarterCoded = vocabulary({ 1: 'first', 2: 'second', 3: 'third', 4: 'fourth' } as Record<
-  string,
-  string
->);
+const quarterCoded = vocabulary({ 1: 'first', 2: 'second', 3: 'third', 4: 'fourth' });
 const officeClassCoded = vocabulary({
   'A+': 'aPlus',
   A: 'a',

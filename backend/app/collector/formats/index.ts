@@ -1,8 +1,8 @@
+import { decoding, textOf } from '../reading/decoding.ts';
 import { FileFault } from '../reading/faults.ts';
-import { MAX_RECORD_CHARACTERS } from '../reading/limits.ts';
+import { MAX_RECORD_MB } from '../reading/limits.ts';
 import type { FeedFormat, ReadingOptions } from '../reading/options.ts';
 import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
-import { peek } from '../reading/text-stream.ts';
 import { findHeader } from './csv-header.ts';
 import { readCsv } from './csv.ts';
 import { readJsonLines } from './json-lines.ts';
@@ -10,22 +10,22 @@ import { readJson } from './json.ts';
 import { readXml } from './xml.ts';
 
 const WEB_PAGE = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype\s+html|html|head|body|h1|br|title)\b/i;
+/** A bracket may also open a title above a table's header. */
+const JSON_START = /^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/;
 
 /** The records of a file in any format, which its first characters tell. */
 export async function* readRecords(
-  text: AsyncGenerator<string>,
-  { format: expected, mapping }: ReadingOptions,
+  content: { head: Buffer; chunks: AsyncIterable<Buffer> },
+  { format: expected, mapping, encoding }: ReadingOptions & { encoding: string },
   fingerprints: Fingerprints,
 ): AsyncGenerator<RecordBatch> {
-  const { first: head = '', whole } = await peek(text);
   let sinceLastRecord = 0;
   const onRecord = () => void (sinceLastRecord = 0);
 
   async function* limited() {
-    for await (const chunk of whole) {
-      if (sinceLastRecord > MAX_RECORD_CHARACTERS) {
-        const limit = MAX_RECORD_CHARACTERS.toLocaleString('en');
-        throw new FileFault(`one offer, or the text between two, is over ${limit} characters long`);
+    for await (const chunk of content.chunks) {
+      if (sinceLastRecord > MAX_RECORD_MB * 1024 ** 2) {
+        throw new FileFault(`one offer, or the text between two, is over ${MAX_RECORD_MB} MB`);
       }
       sinceLastRecord += chunk.length;
       yield chunk;
@@ -36,27 +36,23 @@ export async function* readRecords(
     if (expected && expected !== found) throw new FileFault(`is ${found}, not ${expected}`);
   }
 
-  function startReading(): AsyncIterable<RecordBatch> {
+  function startReading(head: string): AsyncIterable<RecordBatch> {
     if (!head.trim()) throw new FileFault('is empty');
     if (WEB_PAGE.test(head)) throw new FileFault('is an HTML page, not a feed of offers');
-    if (/^\s*</.test(head)) return readXml(limited(), fingerprints, confirm);
-    if (!/^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/.test(head)) {
+    if (/^\s*</.test(head)) return readXml(limited(), decoding(encoding), fingerprints, confirm);
+    const texts = textOf(limited(), decoding(encoding));
+    if (!JSON_START.test(head)) {
       confirm('csv');
-      return readCsv(limited(), fingerprints, findHeader(head, mapping), onRecord);
+      return readCsv(texts, fingerprints, findHeader(head, mapping), onRecord);
     }
     const isLines = /^\s*\{/.test(head) && !mapping?.records;
     confirm(isLines ? 'jsonl' : 'json');
-    return (isLines ? readJsonLines : readJson)(limited(), fingerprints, mapping);
+    return (isLines ? readJsonLines : readJson)(texts, fingerprints, mapping);
   }
 
-  try {
-    for await (const batch of startReading()) {
-      if (batch.length === 0) continue;
-      onRecord();
-      yield batch;
-    }
-  } finally {
-    // A file refused for its head has not been iterated, which is what would close it.
-    await text.return(undefined);
+  for await (const batch of startReading(decoding(encoding)(content.head))) {
+    if (batch.length === 0) continue;
+    onRecord();
+    yield batch;
   }
 }

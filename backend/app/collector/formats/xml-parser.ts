@@ -6,6 +6,7 @@ import type { SourceRecord } from '../reading/raw-offer.ts';
 import { XmlRecord, type XmlFormat } from './xml-record.ts';
 
 const MAX_REMEMBERED_PATHS = 5000;
+const LINE_FEED = 0x0a;
 
 /** Built once per file, since joining and hashing a path for every element is slow. */
 interface ElementPath {
@@ -55,7 +56,9 @@ export class XmlFeedParser {
   }
 
   /** The offers that end within this text. Text that is one whole offer gives it the fingerprint. */
-  write(text: string, fingerprint: number | null): SourceRecord[] {
+  write(piece: string, fingerprint: number | null): SourceRecord[] {
+    // Exporters print blank lines before the declaration, which XML forbids.
+    const text = this.written === 0 ? piece.trimStart() : piece;
     this.finished = [];
     this.outerTags = 0;
     this.written += text.length;
@@ -66,9 +69,8 @@ export class XmlFeedParser {
   }
 
   /** Passes over a whole offer, keeping the line numbers of later messages right. */
-  skip(text: string): void {
-    for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1))
-      this.saxes.line += 1;
+  skip(offer: Buffer): void {
+    for (let at = 0; at < offer.length; at += 1) if (offer[at] === LINE_FEED) this.saxes.line += 1;
   }
 
   end(): void {

@@ -1,3 +1,4 @@
+import type { Decode } from '../reading/decoding.ts';
 import { FileFault, quoted } from '../reading/faults.ts';
 import type { FeedFormat } from '../reading/options.ts';
 import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
@@ -9,8 +10,9 @@ import { yrl } from './yrl.ts';
 
 const XML_FORMATS = [yrl, cian, avito];
 
-/** Text held back while looking for an offer's end tag, which a feed may spell with spaces. */
+/** An end tag that is spelled with spaces, or in UTF-16, is never found; its bytes are then parsed. */
 const MAX_HELD_BACK = 128 * 1024;
+const LOOK_AHEAD = 256;
 
 function formatOfRoot(root: string): XmlFormat {
   const format = XML_FORMATS.find((known) => known.root === root);
@@ -20,12 +22,13 @@ function formatOfRoot(root: string): XmlFormat {
 }
 
 /**
- * Most of a daily feed is yesterday's, and parsing is the main cost of a run. So the text is cut
- * at each offer's end tag, and a piece with a known fingerprint is not parsed. That is sound because
- * a piece gets a fingerprint only when the parser has found it to be exactly one whole offer.
+ * Most of a daily feed is yesterday's, and parsing is the main cost of a run. So the bytes are cut
+ * at each offer's end tag, and a piece with a known fingerprint is not even decoded. That is sound
+ * because a piece gets a fingerprint only when the parser has found it to be exactly one offer.
  */
 export async function* readXml(
-  texts: AsyncIterable<string>,
+  chunks: AsyncIterable<Buffer>,
+  decode: Decode,
   fingerprints: Fingerprints,
   onFormat: (format: FeedFormat) => void,
 ): AsyncGenerator<RecordBatch> {
@@ -34,43 +37,44 @@ export async function* readXml(
     onFormat(format.name);
     return format;
   });
-  let hasPassedHead = false;
+  /** Unknown until the first offer: the head is cut at every tag, so that offer is a piece too. */
+  let endTag: Buffer | undefined;
 
-  /** The head is cut at every tag, so that the first offer is a piece of its own too. */
-  function endOfPiece(text: string, from: number): number {
-    const item = parser.format?.item;
-    hasPassedHead ||= !!item && new RegExp(`^\\s*<${item}[\\s>]`).test(text.slice(from));
-    const endTag = hasPassedHead ? `</${item}>` : '>';
-    const at = text.indexOf(endTag, from);
-    return at < 0 ? -1 : at + endTag.length;
+  function endOfPiece(bytes: Buffer, from: number): number {
+    if (!endTag && parser.format) {
+      const nextTag = /^\s*<(\w+)[\s>]/.exec(bytes.toString('latin1', from, from + LOOK_AHEAD));
+      if (nextTag?.[1] === parser.format.item) endTag = Buffer.from(`</${nextTag[1]}>`);
+    }
+    const mark = endTag ?? '>';
+    const at = bytes.indexOf(mark, from);
+    return at < 0 ? -1 : at + mark.length;
   }
 
-  function readPiece(piece: string): RecordBatch {
-    const fingerprint = hasPassedHead && parser.isBetweenOffers ? fingerprints.of(piece) : null;
+  function readPiece(piece: Buffer): RecordBatch {
+    const fingerprint = endTag && parser.isBetweenOffers ? fingerprints.of(piece) : null;
     if (fingerprint === null || !fingerprints.isKnown(fingerprint)) {
-      return parser.write(piece, fingerprint);
+      return parser.write(decode(piece), fingerprint);
     }
     parser.skip(piece);
     return [{ unchanged: fingerprint }];
   }
 
-  let heldBack: string | undefined;
-  for await (const chunk of texts) {
-    // Exporters print blank lines before the declaration, which XML forbids.
-    const text = heldBack === undefined ? chunk.trimStart() : heldBack + chunk;
+  let heldBack: Buffer = Buffer.alloc(0);
+  for await (const chunk of chunks) {
+    const bytes = Buffer.concat([heldBack, chunk]);
     const batches: RecordBatch[] = [];
     let from = 0;
-    for (let end; (end = endOfPiece(text, from)) >= 0; from = end) {
-      batches.push(readPiece(text.slice(from, end)));
+    for (let end; (end = endOfPiece(bytes, from)) >= 0; from = end) {
+      batches.push(readPiece(bytes.subarray(from, end)));
     }
-    heldBack = text.slice(from);
-    if (heldBack.length > MAX_HELD_BACK) {
-      batches.push(parser.write(heldBack, null));
-      heldBack = '';
+    if (bytes.length - from > MAX_HELD_BACK) {
+      batches.push(parser.write(decode(bytes.subarray(from)), null));
+      from = bytes.length;
     }
+    heldBack = bytes.subarray(from);
     yield batches.flat();
   }
-  const last = parser.write(heldBack ?? '', null);
+  const last = parser.write(decode(heldBack) + decode(), null);
   parser.end();
   yield last;
 }

@@ -9,8 +9,8 @@ const HEX_DIGITS = 13;
 const RANGE = 16 ** HEX_DIGITS;
 
 /** SHA-1 for its speed: a source gains nothing by making two of its own records collide. */
-function digest(text: string): number {
-  return parseInt(hash('sha1', text).slice(0, HEX_DIGITS), 16);
+function digest(data: string | Uint8Array): number {
+  return parseInt(hash('sha1', data).slice(0, HEX_DIGITS), 16);
 }
 
 export function fingerprintsFor(
@@ -21,5 +21,5 @@ export function fingerprintsFor(
   const salt = digest(
     JSON.stringify([READER_VERSION, settings.sort(([a], [b]) => (a < b ? -1 : 1))]),
   );
-  return { of: (recordText) => (digest(recordText) + salt) % RANGE, isKnown };
+  return { of: (record) => (digest(record) + salt) % RANGE, isKnown };
 }

@@ -1,11 +1,12 @@
 import { OperatorError } from '../../core/operator-error.ts';
 import { readRecords } from '../formats/index.ts';
 import type { OfferReading, UnchangedRecord } from '../offer.ts';
+import { openContent } from './content.ts';
+import { declaredEncoding } from './decoding.ts';
 import { FileFault } from './faults.ts';
 import { fingerprintsFor } from './fingerprints.ts';
 import { normalise } from './normalise.ts';
 import type { FeedInput, ReadingOptions } from './options.ts';
-import { textOf } from './text-stream.ts';
 
 export { loadMapping, mappingSchema, type Mapping } from './mapping.ts';
 export { FEED_FORMATS, type FeedInput, type ReadingOptions } from './options.ts';
@@ -30,12 +31,16 @@ export async function* readOffers(
   options: ReadingOptions,
   isKnown: IsKnown = () => false,
 ): AsyncIterable<(OfferReading | UnchangedRecord)[]> {
-  const text = textOf(await input.open(), options.encoding);
+  let content;
   try {
-    for await (const batch of readRecords(text, options, fingerprintsFor(options, isKnown))) {
+    content = await openContent(await input.open());
+    const settings = { ...options, encoding: options.encoding ?? declaredEncoding(content.head) };
+    for await (const batch of readRecords(content, settings, fingerprintsFor(settings, isKnown))) {
       yield batch.map((record) => ('unchanged' in record ? record : normalise(record, options)));
     }
   } catch (error) {
     throw error instanceof FileFault ? new OperatorError(`${input.name}: ${error.message}`) : error;
+  } finally {
+    await content?.close();
   }
 }

@@ -1,5 +1,5 @@
-/** The most text that may pass before an offer ends. Real offers take a few thousand. */
-export const MAX_RECORD_CHARACTERS = 1_000_000;
+/** The most that may pass before an offer ends. Real offers take a few kilobytes. */
+export const MAX_RECORD_MB = 1;
 export const MAX_NESTING = 32;
 /** A longer key, or path of elements, is no field of ours. */
 export const MAX_PATH_LENGTH = 200;

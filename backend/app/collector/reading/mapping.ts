@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { OperatorError } from '../../core/operator-error.ts';
+import { readJsonFile } from '../../core/json-file.ts';
 import { OFFER_FIELDS } from './raw-offer.ts';
 
 const fieldSchema = z.enum(OFFER_FIELDS);
@@ -36,14 +35,6 @@ export const mappingSchema = z.strictObject({
 });
 export type Mapping = z.infer<typeof mappingSchema>;
 
-export async function loadMapping(path: string): Promise<Mapping> {
-  try {
-    return mappingSchema.parse(JSON.parse(new TextDecoder().decode(await readFile(path))));
-  } catch (error) {
-    const problem =
-      error instanceof z.ZodError
-        ? error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`.trim()).join('; ')
-        : (error as Error).message.replace(/\s+/g, ' ');
-    throw new OperatorError(`mapping ${path}: ${problem}`);
-  }
+export function loadMapping(path: string): Promise<Mapping> {
+  return readJsonFile(path, mappingSchema);
 }

@@ -63,6 +63,6 @@ export interface SourceRecord {
 export type RecordBatch = (SourceRecord | UnchangedRecord)[];
 
 export interface Fingerprints {
-  of(recordText: string): number;
+  of(record: string | Uint8Array): number;
   isKnown(fingerprint: number): boolean;
 }

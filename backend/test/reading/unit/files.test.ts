@@ -30,7 +30,9 @@ describe('bytes', () => {
     },
   );
 
-  test('the encoding comes from the XML declaration or the option', async () => {
+  test('the encoding comes from the BOM, the XML declaration or the option', async () => {
+    const inUtf16 = Buffer.from(`\ufeff\n${yrl().replace('UTF-8', 'UTF-16')}`, 'utf16le');
+    expect(await read(inUtf16)).toMatchObject([{ address: ADDRESS }]);
     expect(await read(inWindows1251(yrl().replace('UTF-8', 'windows-1251')))).toMatchObject([
       { address: ADDRESS },
     ]);
@@ -111,7 +113,7 @@ describe('limits', () => {
     ['{"id":"', 'a'],
   ])('an endless %j of %j is refused', async (head, filler) => {
     const input = { name: 'sample', open: () => Readable.from(endless(head, filler)) };
-    await expect(readAll(input)).rejects.toThrow('over 1,000,000 characters');
+    await expect(readAll(input)).rejects.toThrow('over 1 MB');
   });
 
   test('a gzip bomb of valid offers is refused', async () => {
@@ -120,7 +122,7 @@ describe('limits', () => {
   });
 
   test('a long offer is read, and its description is cut', async () => {
-    const [offer] = await read(yrl({ description: 'я '.repeat(400_000) }));
+    const [offer] = await read(yrl({ description: 'я '.repeat(300_000) }));
     expect(offer.description).toHaveLength(9999);
   });
 });

@@ -1,7 +1,6 @@
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import { getEncoding } from 'encoding-sniffer/sniffer';
-import { FileFault, quoted } from './faults.ts';
+import { FileFault } from './faults.ts';
 import { MAX_PACKING_RATIO, MAX_UNPACKED_BYTES, PACKING_RATIO_FROM_BYTES } from './limits.ts';
 
 /** Enough to hold a table's title rows and header. */
@@ -11,22 +10,23 @@ const PIECE_BYTES = 64 * 1024;
 type Bytes = AsyncIterable<Uint8Array>;
 
 /** The same bytes in pieces of a bounded size, the first of which holds the file's whole head. */
-async function* inPieces(chunks: Bytes): AsyncGenerator<Uint8Array> {
-  let head: Uint8Array | null = new Uint8Array();
-  for await (let chunk of chunks) {
+async function* inPieces(chunks: Bytes): AsyncGenerator<Buffer> {
+  let head: Buffer | null = Buffer.alloc(0);
+  for await (const chunk of chunks) {
+    let bytes = Buffer.from(chunk.buffer, chunk.byteOffset, chunk.length);
     if (head) {
-      chunk = head = Buffer.concat([head, chunk]);
+      bytes = head = Buffer.concat([head, bytes]);
       if (head.length < HEAD_BYTES) continue;
       head = null;
     }
-    for (let at = 0; at < chunk.length; at += PIECE_BYTES)
-      yield chunk.subarray(at, at + PIECE_BYTES);
+    for (let at = 0; at < bytes.length; at += PIECE_BYTES)
+      yield bytes.subarray(at, at + PIECE_BYTES);
   }
   if (head) yield head;
 }
 
 /** Shows a stream's first item without taking it away. */
-export async function peek<Item>(stream: AsyncGenerator<Item>) {
+async function peek<Item>(stream: AsyncGenerator<Item>) {
   const first = await stream.next();
   async function* whole() {
     try {
@@ -39,7 +39,7 @@ export async function peek<Item>(stream: AsyncGenerator<Item>) {
   return { first: first.done ? undefined : first.value, whole: whole() };
 }
 
-async function* unpacked(bytes: Bytes): AsyncGenerator<Uint8Array> {
+async function* unpacked(bytes: Bytes): AsyncGenerator<Buffer> {
   const { first, whole } = await peek(inPieces(bytes));
   if (first?.[0] !== 0x1f || first[1] !== 0x8b) return yield* whole;
 
@@ -63,32 +63,9 @@ async function* unpacked(bytes: Bytes): AsyncGenerator<Uint8Array> {
   }
 }
 
-function decoderFor(encoding: string) {
-  try {
-    return new TextDecoder(encoding, { fatal: true });
-  } catch {
-    throw new FileFault(`unknown encoding ${quoted(encoding)}; try --encoding windows-1251`);
-  }
-}
-
-/** A file's text, in the given encoding, else that of its BOM or XML declaration, else UTF-8. */
-export async function* textOf(bytes: Bytes, encoding?: string): AsyncGenerator<string> {
-  let decoder;
-  try {
-    for await (const piece of unpacked(bytes)) {
-      decoder ??= decoderFor(encoding ?? getEncoding(piece, { defaultEncoding: 'utf-8' }));
-      yield decoder.decode(piece, { stream: true });
-    }
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
-    throw new FileFault(
-      `is not ${decoder?.encoding} text; name its encoding, as in --encoding windows-1251, ` +
-        'or save a workbook as CSV',
-    );
-  }
-  try {
-    decoder?.decode();
-  } catch {
-    throw new FileFault('is cut off in the middle of a character');
-  }
+/** A file's bytes with any gzip undone, and their head. `close` lets the file go, read or not. */
+export async function openContent(bytes: Bytes) {
+  const stream = unpacked(bytes);
+  const { first: head = Buffer.alloc(0), whole: chunks } = await peek(stream);
+  return { head, chunks, close: () => stream.return(undefined) };
 }
