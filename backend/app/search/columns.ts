@@ -64,7 +64,7 @@ export async function columnsOf(listings: IndexedListing[], names: PlaceNames): 
       for (let slot = 0; slot < size; slot++) if (applies(listings[slot]!)) addSlot(bits, slot);
       return bits;
     }),
-    places: new Postings(new Uint32Array(placeNumbers), new Uint32Array(placeSlots)),
+    places: new Postings(new Uint32Array(placeNumbers), new Uint16Array(placeSlots)),
     live: fullBitset(size),
   };
 }

@@ -4,11 +4,11 @@ import { activeListingsAfter, activeListingsAmong } from '../repositories/search
 import { ListingIndex } from './listing-index.ts';
 import { giveWay } from './pacing.ts';
 
-const ROWS_PER_SCAN = 5000;
+const ROWS_PER_SCAN = 2000;
 /** Small, because SQLite answers on the event loop and requests wait meanwhile. */
 const ROWS_PER_RELOAD = 200;
 const CHANGES_PER_READ = 50;
-const IDS_PER_STEP = 20_000;
+const IDS_PER_STEP = 5000;
 
 /** An index that holds every change up to `version`, and perhaps some later ones. */
 export interface Replica {

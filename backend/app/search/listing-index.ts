@@ -16,23 +16,23 @@ import { columnsOf, type Columns } from './columns.ts';
 import { rankMatches } from './orders.ts';
 import { PlaceNames } from './place-names.ts';
 import { planOf } from './plan.ts';
-import { Segment } from './segment.ts';
+import { MAX_SEGMENT_SIZE, Segment } from './segment.ts';
 import { Shortlist } from './shortlist.ts';
 
-/** A segment is merged with the newer ones once they hold this share of its size. */
+/** A segment is merged with the smaller ones once they hold this share of its size. */
 const MERGE_SHARE = 1 / 8;
 
-/** Listings of one deal and type, from the oldest and largest segment to the newest. */
+/** The listings of one deal and type. */
 type Partition = Segment[];
 type Batches = AsyncIterable<IndexedListing[]> | Iterable<IndexedListing[]>;
 
 const emptyPartitions = () =>
   new Map<PropertyKind, Partition>(propertyKindSchema.options.map((type) => [type, []]));
 
-function append<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
+function listAt<Key, Value>(lists: Map<Key, Value[]>, key: Key): Value[] {
+  let list = lists.get(key);
+  if (!list) lists.set(key, (list = []));
+  return list;
 }
 
 /** The active listings, searchable. Its writes must come one at a time; reads may come between. */
@@ -48,31 +48,38 @@ export class ListingIndex {
 
   /** Replaces the listings with these ids by those in `batches`, in one step as readers see it. */
   async replace(ids: readonly number[], batches: Batches): Promise<void> {
-    const parts = new Map<Partition, Columns[]>();
+    const waiting = new Map<Partition, Columns[]>();
+    const packed: [Partition, Segment][] = [];
+    const pack = async (partition: Partition, parts: Columns[]) =>
+      packed.push([partition, await Segment.pack(parts.splice(0))]);
+
     for await (const batch of batches) {
       const groups = new Map<Partition, IndexedListing[]>();
       for (const listing of batch)
-        append(groups, this.partitions[listing.dealType].get(listing.propertyType)!, listing);
-      for (const [partition, listings] of groups)
-        append(parts, partition, await columnsOf(listings, this.placeNames));
+        listAt(groups, this.partitions[listing.dealType].get(listing.propertyType)!).push(listing);
+      for (const [partition, listings] of groups) {
+        const parts = listAt(waiting, partition);
+        const size = parts.reduce((sum, part) => sum + part.ids.length, listings.length);
+        if (size > MAX_SEGMENT_SIZE) await pack(partition, parts);
+        parts.push(await columnsOf(listings, this.placeNames));
+      }
     }
-    const packed = new Map<Partition, Segment>();
-    for (const [partition, columns] of parts)
-      packed.set(partition, await Segment.pack(columns.splice(0)));
+    for (const [partition, parts] of waiting) await pack(partition, parts);
 
     for (const segment of this.allPartitions.flat()) for (const id of ids) segment.remove(id);
     for (const [partition, segment] of packed) partition.push(segment);
   }
 
-  /** Merges small and half-dead segments, which keeps a handful in each partition. */
+  /** Merges small and half-dead segments, so that a partition has only a few beside its full ones. */
   async compact(): Promise<void> {
     for (const partition of this.allPartitions) {
+      partition.sort((one, other) => other.liveCount - one.liveCount);
       let first = partition.length;
-      let newer = 0;
-      for (let at = partition.length - 1; at >= 0; at--) {
+      for (let at = first - 1, smaller = 0; at >= 0; at--) {
         const { liveCount, columns } = partition[at]!;
-        if (newer >= liveCount * MERGE_SHARE || liveCount < columns.ids.length / 2) first = at;
-        newer += liveCount;
+        if (smaller + liveCount > MAX_SEGMENT_SIZE) break;
+        if (smaller >= liveCount * MERGE_SHARE || liveCount < columns.ids.length / 2) first = at;
+        smaller += liveCount;
       }
       if (first === partition.length) continue;
       const merged = await Segment.pack(partition.slice(first).map(({ columns }) => columns));
@@ -93,7 +100,7 @@ export class ListingIndex {
         if (total > 0) segments.push(segment);
       }
     }
-    return { counts, segments };
+    return { counts, segments, plan };
   }
 
   count(query: CatalogueQuery, now: number, further?: Condition[]): ResultCounts {
@@ -102,9 +109,9 @@ export class ListingIndex {
 
   /** The counts, and the first `size` matches after a cursor. */
   rank(query: CatalogueQuery, now: number, after: Rank<number> | null, size: number) {
-    const { counts, segments } = this.match(query, now);
+    const { counts, segments, plan } = this.match(query, now);
     const shortlist = new Shortlist(size, after);
-    rankMatches(segments, query, shortlist);
+    rankMatches(segments, query, plan, shortlist);
     return { counts, ranks: shortlist.ranks };
   }
 

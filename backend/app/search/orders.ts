@@ -1,55 +1,56 @@
 import { MEASURED_ORDERS, type CatalogueQuery, type GeoPoint, type Measure } from '@kvartal/shared';
 import { firstSlot, hasSlot } from './bitset.ts';
 import { chordOf, unitVector } from './patches.ts';
+import type { Plan } from './plan.ts';
 import type { Segment } from './segment.ts';
 import { Shortlist } from './shortlist.ts';
 
-/** Each round takes this many times more bins, so that sparse matches need few rounds. */
-const ROUND_GROWTH = 4;
+/** Looking up a match's value costs about this many steps along a sorted column. */
+const STEPS_PER_LOOK_UP = 3;
 
-/** Offers the matches in bins `from` up to `to`. */
-function offerBins(segment: Segment, order: Order, from: number, to: number, list: Shortlist) {
-  const { values, below } = segment.bins[order.measure];
-  const { matches, columns } = segment;
-  const lower = below[from]!;
-  const upper = below[to]!;
+type Order = (typeof MEASURED_ORDERS)[keyof typeof MEASURED_ORDERS];
+
+function offerEveryMatch({ matches, columns }: Segment, { measure, sign }: Order, list: Shortlist) {
+  const values = columns.numbers[measure];
   for (let word = 0; word < matches.length; word++) {
-    for (let bits = matches[word]! & upper[word]! & ~lower[word]!; bits !== 0; bits &= bits - 1) {
+    for (let bits = matches[word]!; bits !== 0; bits &= bits - 1) {
       const slot = firstSlot(word, bits);
-      const key = values[slot]! * order.sign;
+      const key = values[slot]! * sign;
       if (key <= list.worstKey) list.offer(key, columns.ids[slot]!);
     }
   }
 }
 
-interface Order {
-  measure: Measure;
-  sign: 1 | -1;
-}
-
-/** Walks the bins outwards from the cursor until no further bin can improve the page. */
-function offerByMeasure(segment: Segment, order: Order, list: Shortlist): void {
-  const bins = segment.bins[order.measure];
-  const rising = order.sign === 1;
-  let [low, high] = [0, bins.lows.length];
-  for (let span = 1; ; span *= ROUND_GROWTH) {
-    const { from, to } = rising
-      ? bins.overlapping(list.after.key, list.worstKey)
-      : bins.overlapping(-list.worstKey, -list.after.key);
-    [low, high] = [Math.max(low, from), Math.min(high, to)];
-    if (low >= high) return;
-    const taken = Math.min(span, high - low);
-    if (rising) offerBins(segment, order, low, (low += taken), list);
-    else offerBins(segment, order, (high -= taken), high + taken, list);
+/**
+ * Walks the sorted column from the cursor, which ends quickly when matches are common.
+ * Once the walk has cost as much as looking at every match would, it does that instead.
+ */
+function offerByMeasure(segment: Segment, order: Order, plan: Plan, list: Shortlist): void {
+  const { matches, matchCount, columns } = segment;
+  const { measure, sign } = order;
+  const column = segment.sorted[measure];
+  const { slots, values } = column;
+  const range = plan.ranges.find((other) => other.measure === measure);
+  const { from, to } = column.stretch(
+    Math.max(range?.min ?? -Infinity, sign === 1 ? list.after.key : -list.worstKey),
+    Math.min(range?.max ?? Infinity, sign === 1 ? list.worstKey : -list.after.key),
+  );
+  const steps = Math.min(to - from, matchCount * STEPS_PER_LOOK_UP + matches.length);
+  for (let step = 0, at = sign === 1 ? from : to - 1; step < steps; step++, at += sign) {
+    const slot = slots[at]!;
+    if (!hasSlot(matches, slot)) continue;
+    const key = values[slot]! * sign;
+    if (key > list.worstKey) return;
+    list.offer(key, columns.ids[slot]!);
   }
+  if (steps < to - from) offerEveryMatch(segment, order, list);
 }
 
 function offerWithoutValue(segment: Segment, measure: Measure, list: Shortlist): void {
-  const { matches, columns, bins } = segment;
-  const valued = bins[measure].below.at(-1)!;
-  for (let word = 0; word < matches.length; word++)
-    for (let bits = matches[word]! & ~valued[word]!; bits !== 0; bits &= bits - 1)
-      list.offer(Infinity, columns.ids[firstSlot(word, bits)]!);
+  const { slots, valued } = segment.sorted[measure];
+  for (let at = valued; at < slots.length; at++)
+    if (hasSlot(segment.matches, slots[at]!))
+      list.offer(Infinity, segment.columns.ids[slots[at]!]!);
 }
 
 /**
@@ -97,7 +98,12 @@ function offerWithoutPoint({ matches, patches, columns }: Segment, list: Shortli
 }
 
 /** Fills the shortlist from the segments' matches, in the query's order. */
-export function rankMatches(segments: Segment[], { sort, near }: CatalogueQuery, list: Shortlist) {
+export function rankMatches(
+  segments: Segment[],
+  { sort, near }: CatalogueQuery,
+  plan: Plan,
+  list: Shortlist,
+) {
   const hasRoom = () => list.ranks.length < list.size;
   if (sort === 'distance') {
     if (near) offerByDistance(segments, near, list);
@@ -105,6 +111,6 @@ export function rankMatches(segments: Segment[], { sort, near }: CatalogueQuery,
     return;
   }
   const order = MEASURED_ORDERS[sort];
-  for (const segment of segments) offerByMeasure(segment, order, list);
+  for (const segment of segments) offerByMeasure(segment, order, plan, list);
   if (hasRoom()) for (const segment of segments) offerWithoutValue(segment, order.measure, list);
 }

@@ -1,19 +1,19 @@
-import { countAtMost, sortedPositions } from './sorting.ts';
+import { countPassing, sortedPositions } from './sorting.ts';
 
-const NO_SLOTS = new Uint32Array(0);
+const NO_SLOTS = new Uint16Array(0);
 
 /** For each key, the slots that carry it. */
 export class Postings {
   private readonly keys: Uint32Array;
   private readonly starts: Uint32Array;
-  private readonly slots: Uint32Array;
+  private readonly slots: Uint16Array;
 
   /** Takes pairs in any order: `slots[n]` carries `keys[n]`. */
-  constructor(keys: Uint32Array, slots: Uint32Array) {
+  constructor(keys: Uint32Array, slots: Uint16Array) {
     const order = sortedPositions(keys);
     const distinct: number[] = [];
     const starts: number[] = [];
-    this.slots = new Uint32Array(order.length);
+    this.slots = new Uint16Array(order.length);
     for (let at = 0, previous = -1; at < order.length; at++) {
       const key = keys[order[at]!]!;
       if (key !== previous) {
@@ -32,7 +32,7 @@ export class Postings {
   static merge(parts: Postings[], targets: Int32Array[]): Postings {
     const most = parts.reduce((sum, part) => sum + part.slots.length, 0);
     const keys = new Uint32Array(most);
-    const slots = new Uint32Array(most);
+    const slots = new Uint16Array(most);
     let size = 0;
     for (const [part, from] of parts.entries()) {
       const target = targets[part]!;
@@ -48,9 +48,9 @@ export class Postings {
     return new Postings(keys.subarray(0, size), slots.subarray(0, size));
   }
 
-  slotsOf(key: number): Uint32Array {
-    const entry = countAtMost(this.keys, key) - 1;
-    if (entry < 0 || this.keys[entry] !== key) return NO_SLOTS;
+  slotsOf(key: number): Uint16Array {
+    const entry = countPassing(this.keys.length, (at) => this.keys[at]! < key);
+    if (this.keys[entry] !== key) return NO_SLOTS;
     return this.slots.subarray(this.starts[entry], this.starts[entry + 1]);
   }
 }

@@ -13,45 +13,52 @@ import { buildEach, mergeColumns, type Columns } from './columns.ts';
 import { giveWay } from './pacing.ts';
 import { Patches } from './patches.ts';
 import type { Plan } from './plan.ts';
-import { countAtMost, sortedPositions } from './sorting.ts';
-import { ValueBins } from './value-bins.ts';
+import { SortedColumn } from './sorted-column.ts';
+import { countPassing, sortedPositions } from './sorting.ts';
+
+/** Slots fit 16 bits, a bitset fits the processor's nearest cache, and packing is never long. */
+export const MAX_SEGMENT_SIZE = 2 ** 16;
 
 /** Listings of one deal and type, packed once. They can be removed, and nothing else changes. */
 export class Segment {
   liveCount: number;
   /** What the last `match` found. Queries are synchronous, so one bitset serves them all. */
   readonly matches: Bitset;
+  matchCount = 0;
   readonly patches: Patches;
   private readonly scratch: Bitset;
-  private readonly sortedIds: Uint32Array;
-  private readonly slotsByRisingId: Uint32Array;
+  private readonly slotsByRisingId: Uint16Array;
 
   static async pack(parts: Columns[]): Promise<Segment> {
     const columns = await mergeColumns(parts);
     await giveWay();
-    const bins = await buildEach(MEASURES, (measure) => new ValueBins(columns.numbers[measure]));
-    return new Segment(columns, bins);
+    const sorted = await buildEach(
+      MEASURES,
+      (measure) => new SortedColumn(columns.numbers[measure]),
+    );
+    return new Segment(columns, sorted);
   }
 
   private constructor(
     readonly columns: Columns,
-    readonly bins: Record<Measure, ValueBins>,
+    readonly sorted: Record<Measure, SortedColumn>,
   ) {
     const { ids, numbers } = columns;
     this.liveCount = ids.length;
     this.matches = emptyBitset(ids.length);
     this.scratch = emptyBitset(ids.length);
     this.patches = new Patches(numbers.lat, numbers.lng);
-    this.slotsByRisingId = sortedPositions(ids);
-    this.sortedIds = this.slotsByRisingId.map((slot) => ids[slot]!);
+    this.slotsByRisingId = new Uint16Array(sortedPositions(ids));
   }
 
   remove(id: number): void {
-    const at = countAtMost(this.sortedIds, id) - 1;
-    if (at < 0 || this.sortedIds[at] !== id) return;
-    const slot = this.slotsByRisingId[at]!;
-    if (hasSlot(this.columns.live, slot)) this.liveCount--;
-    dropSlot(this.columns.live, slot);
+    const { ids, live } = this.columns;
+    const slots = this.slotsByRisingId;
+    if (id < ids[slots[0]!]! || id > ids[slots[slots.length - 1]!]!) return;
+    const slot = slots[countPassing(slots.length, (at) => ids[slots[at]!]! < id)]!;
+    if (ids[slot] !== id || !hasSlot(live, slot)) return;
+    dropSlot(live, slot);
+    this.liveCount--;
   }
 
   carriesPlace(place: number): boolean {
@@ -59,9 +66,9 @@ export class Segment {
     return places.slotsOf(place).some((slot) => hasSlot(live, slot));
   }
 
-  /** Fills `matches`. Whole-word steps come first, to leave few slots for the checks by value. */
+  /** Fills `matches`. */
   match({ ranges, tagChoices, placeChoices, bounds, circle }: Plan): ResultCounts {
-    const { matches, scratch, columns, bins, patches } = this;
+    const { matches, scratch, columns, sorted, patches } = this;
     matches.set(columns.live);
     for (const tags of tagChoices) {
       scratch.set(columns.tags[tags[0]!]);
@@ -76,11 +83,11 @@ export class Segment {
       }
       intersect(matches, scratch);
     }
-    for (const { measure, min, max } of ranges) bins[measure].keepRoughly(matches, min, max);
-    for (const { measure, min, max } of ranges) bins[measure].trim(matches, min, max);
+    for (const { measure, min, max } of ranges) sorted[measure].keepRange(matches, min, max);
     const withoutPosition = countSlots(matches, patches.located);
     if (bounds) patches.keepWithin(matches, bounds);
     if (circle) patches.keepNear(matches, circle.centre, circle.km);
-    return { total: countSlots(matches), withoutPosition };
+    this.matchCount = countSlots(matches);
+    return { total: this.matchCount, withoutPosition };
   }
 }

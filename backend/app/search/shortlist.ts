@@ -16,16 +16,19 @@ export class Shortlist {
     this.after = after ?? START;
   }
 
+  /** Offering a rank again changes nothing. */
   offer(key: number, id: number): void {
     const { ranks, after, size } = this;
     if (key < after.key || (key === after.key && id <= after.id)) return;
     let at = ranks.length;
     for (; at > 0; at--) {
       const before = ranks[at - 1]!;
+      if (before.key === key && before.id === id) return;
       if (before.key < key || (before.key === key && before.id < id)) break;
-      if (at < size) ranks[at] = before;
     }
-    if (at < size) ranks[at] = { key, id };
+    if (at === size) return;
+    for (let to = Math.min(ranks.length, size - 1); to > at; to--) ranks[to] = ranks[to - 1]!;
+    ranks[at] = { key, id };
     if (ranks.length === size) this.worstKey = ranks[size - 1]!.key;
   }
 }

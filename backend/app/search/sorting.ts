@@ -1,16 +1,25 @@
+import { endianness } from 'node:os';
+
 const DIGIT_BITS = 11;
 const DIGIT_MASK = (1 << DIGIT_BITS) - 1;
+const HIGH_HALF = endianness() === 'LE' ? 1 : 0;
 
-/** The positions of `keys` from the least key to the greatest, by a stable radix sort. */
-export function sortedPositions(keys: Uint32Array): Uint32Array {
-  let order = new Uint32Array(keys.length);
-  let next = new Uint32Array(keys.length);
-  let usedBits = 0;
-  for (let at = 0; at < keys.length; at++) {
-    order[at] = at;
-    usedBits |= keys[at]!;
-  }
-  for (let shift = 0; shift < 32 - Math.clz32(usedBits); shift += DIGIT_BITS) {
+function everyPosition(length: number): Uint32Array {
+  const positions = new Uint32Array(length);
+  for (let at = 0; at < length; at++) positions[at] = at;
+  return positions;
+}
+
+/** Positions from the least key to the greatest, by a radix sort that keeps ties in `order`. */
+export function sortedPositions(
+  keys: Uint32Array,
+  order = everyPosition(keys.length),
+): Uint32Array {
+  let next: Uint32Array = new Uint32Array(keys.length);
+  let varyingBits = 0;
+  for (let at = 1; at < keys.length; at++) varyingBits |= keys[at]! ^ keys[0]!;
+  for (let shift = 0; shift < 32; shift += DIGIT_BITS) {
+    if (((varyingBits >>> shift) & DIGIT_MASK) === 0) continue;
     const starts = new Uint32Array(DIGIT_MASK + 2);
     for (let at = 0; at < keys.length; at++) starts[((keys[at]! >>> shift) & DIGIT_MASK) + 1]!++;
     for (let digit = 1; digit < starts.length; digit++) starts[digit]! += starts[digit - 1]!;
@@ -21,13 +30,27 @@ export function sortedPositions(keys: Uint32Array): Uint32Array {
   return order;
 }
 
-/** How many of the `sorted` values are at most `value`. */
-export function countAtMost(sorted: Uint32Array | Float64Array, value: number): number {
+/** The same for doubles, with NaN last: their bits sort as integers once negatives are inverted. */
+export function sortedPositionsOfDoubles(values: Float64Array): Uint32Array {
+  const halves = new Uint32Array(values.buffer, values.byteOffset, values.length * 2);
+  const highs = new Uint32Array(values.length);
+  const lows = new Uint32Array(values.length);
+  for (let at = 0; at < values.length; at++) {
+    const high = halves[2 * at + HIGH_HALF]!;
+    const inverse = high >> 31;
+    highs[at] = Number.isNaN(values[at]) ? -1 : high ^ (inverse | (1 << 31));
+    lows[at] = halves[2 * at + 1 - HIGH_HALF]! ^ inverse;
+  }
+  return sortedPositions(highs, sortedPositions(lows));
+}
+
+/** Binary search: how many of the first `length` positions pass a test that fails from some on. */
+export function countPassing(length: number, passes: (position: number) => boolean): number {
   let low = 0;
-  let high = sorted.length;
+  let high = length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (sorted[middle]! <= value) low = middle + 1;
+    if (passes(middle)) low = middle + 1;
     else high = middle;
   }
   return low;
