@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { daysAgo, flat, openWith, pinsOf, rowsOf } from './listing-fixtures.ts';
-import { kvartal } from './support/backend.ts';
+import { kvartal } from '../backend/test/support/command.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
 
 const cardOf = (page) => page.getByTestId('listing-card');
@@ -138,7 +138,7 @@ test('markup and javascript: links in a feed stay text', async ({ page, ownBacke
   const script = 'javascript:alert(1)';
   const towns = join(ownBackend.dataDir, 'towns.csv');
   writeFileSync(towns, `name,type,lat,lng,population\n${markup},город,55.7,37.6,50000\n`);
-  await kvartal(ownBackend.dataDir, 'places', 'import', towns);
+  await kvartal(ownBackend, 'places', 'import', towns);
   const texts = { district: markup, metro: [markup], sellerName: markup, complex: markup };
   const offer = flat(markup, 9_000_000, {
     ...texts,
