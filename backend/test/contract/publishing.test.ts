@@ -49,6 +49,10 @@ onBothBackends((world) => {
     [{ rooms: 21 }, 'Rooms must be from 0 to 20'],
     [{ contactPhone: '+7916' }, 'Phone must be +7 and 10 digits'],
     [{ description: 'я'.repeat(3001) }, 'Description must be at most 3000 characters'],
+    [
+      { propertyType: 'share', areaM2: 60, facts: { shareFraction: '1/4', wholeAreaM2: 60 } },
+      'A share’s area must be its fraction of the whole area',
+    ],
     [{ lat: 55.7, lng: null }, 'Send both lat and lng, or neither'],
     [{ lat: 59.93, lng: 30.31 }, 'This place is outside Moscow and its region'],
   ])('fault %# is refused in a new listing and in an edit', async (fault, message) => {
@@ -68,6 +72,12 @@ onBothBackends((world) => {
       description: 'я'.repeat(3000),
     };
     expect(await (await world.user()).publish(most)).toMatchObject(most);
+  });
+
+  test('a share is priced by its own area', async () => {
+    const facts = { shareFraction: '1/3', wholeAreaM2: 50 };
+    const share = { propertyType: 'share', price: 1_667_000, areaM2: 16.67, facts };
+    expect((await (await world.user()).draft(share)).pricePerM2).toBe(100_000);
   });
 
   test('one client id makes one listing for each account, and a late repeat changes nothing', async () => {
@@ -142,7 +152,9 @@ onBothBackends((world) => {
     const anna = await world.user();
     const { lat, lng, label, district, station } = lesnaya;
     const listing = await anna.publish({ ...NO_PIN, address: label });
-    expect(listing).toMatchObject({ lat, lng, district, region: 'Москва' });
+    const edited = await anna.changeListing(listing.id, { rooms: 3 });
+    const placed = { lat, lng, district, region: 'Москва' };
+    expect([listing, edited]).toMatchObject([placed, placed]);
     for (const place of [district, station, 'Лесная']) {
       expect(await world.found({ filters: { place } })).toContain(listing.id);
     }

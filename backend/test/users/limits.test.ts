@@ -98,3 +98,9 @@ test('markup and SQL in any field come back as the same text, in JSON that is ne
     { name: text, query: { filters: { place: text } } },
   ]);
 });
+
+test('a pin in Moscow does not publish an address in another city', async () => {
+  const anna = await (await serve()).user();
+  const publishing = anna.publish({ address: 'Санкт-Петербург, Невский проспект, 1' });
+  await expectRefusal(publishing, 'invalid', 'This place is outside Moscow and its region');
+});

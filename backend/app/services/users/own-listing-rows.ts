@@ -1,9 +1,11 @@
 import {
+  greatCircleKm,
   ownHistoryEntry,
   ownSellerBadge,
   pointOf,
   priceStanding,
   refusal,
+  type GeoPoint,
   type HistoryEntry,
   type ListingState,
   type ListingStatement,
@@ -17,19 +19,27 @@ import { listOwnedListings } from '../../repositories/users/own-listings.ts';
 import { queuePhotoSweep } from '../../repositories/users/photo-sweeps.ts';
 import { findUser } from '../../repositories/users/users.ts';
 
+const SAME_HOUSE_KM = 0.1;
+
+/** A pin on the very house that the address names takes all that is known of that house. */
+async function findPlace(gazetteer: LiveGazetteer, address: string, pin: GeoPoint | null) {
+  const named = await gazetteer.resolve(address, null);
+  const house = named.precision === 'house' ? pointOf(named) : null;
+  const agrees = !pin || (house !== null && greatCircleKm(pin, house) <= SAME_HOUSE_KM);
+  return { place: agrees ? named : await gazetteer.resolve(address, pin), point: pin ?? house };
+}
+
 /** A listing on the market needs a point: its publisher's pin, or the very house from the gazetteer. */
 export async function placeColumns(
   gazetteer: LiveGazetteer,
   listing: Pick<ListingRow, 'address' | 'lat' | 'lng'>,
   state: ListingState,
 ) {
-  const pin = pointOf(listing);
-  const place = await gazetteer.resolve(listing.address ?? '', pin);
+  const { place, point } = await findPlace(gazetteer, listing.address ?? '', pointOf(listing));
   const { region, district, settlement, street } = place;
   const columns = { region, district, settlement, street, metro: JSON.stringify(place.metro) };
   if (state !== 'active') return columns;
   if (place.outside) throw refusal('outsideRegion');
-  const point = pin ?? (place.precision === 'house' ? pointOf(place) : null);
   if (!point) throw refusal('noPoint');
   return { ...columns, ...point };
 }

@@ -1,10 +1,10 @@
 import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-export const PHOTOS_FOLDER = 'photos';
+const PHOTOS_FOLDER = 'photos';
 
 /** Where listings' photos are kept. */
-export interface PhotoFiles {
+interface PhotoFiles {
   /** Resolves once the photo would survive a power cut. */
   put(listingId: number, name: string, content: Uint8Array): Promise<void>;
   read(listingId: number, name: string): Promise<Buffer | null>;

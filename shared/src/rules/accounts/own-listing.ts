@@ -7,6 +7,8 @@ import { COVERED_BOUNDS, isWithin, pointOf } from '../geo.ts';
 import { hasTrait, PROPERTY_KIND_RULES, RENTAL_FACTS } from '../property-types.ts';
 import { refusal } from './refusals.ts';
 
+const ROUNDING_M2 = 0.5;
+
 type CheckedInput = z.output<typeof ownListingSchema>;
 
 /** All that a publisher has stated about a listing, with null for what they have not. */
@@ -31,9 +33,18 @@ function checkedPoint({ lat = null, lng = null }: CheckedInput) {
   return { lat, lng };
 }
 
+/** The area is of what the price buys. A share given its flat's area would look many times cheaper. */
+function checkedArea({ propertyType, areaM2, facts }: CheckedInput): number {
+  if (propertyType !== 'share' || !facts?.shareFraction || !facts.wholeAreaM2) return areaM2;
+  const [part = 0, whole = 1] = facts.shareFraction.split('/').map(Number);
+  const offBy = Math.abs(areaM2 - (facts.wholeAreaM2 * part) / whole);
+  if (part >= whole || offBy > ROUNDING_M2) throw refusal('shareArea');
+  return areaM2;
+}
+
 /** Drops whatever does not fit the listing's type, such as a plot's rooms. */
 export function statementOf(input: CheckedInput) {
-  const { dealType, propertyType, price, areaM2, address, contactPhone, sellerType } = input;
+  const { dealType, propertyType, price, address, contactPhone, sellerType } = input;
   const hasFloor = hasTrait(propertyType, 'floor');
   const hasLand = hasTrait(propertyType, 'land');
   const keep = (fits: boolean, value: number | null = null) => (fits ? value : null);
@@ -41,7 +52,7 @@ export function statementOf(input: CheckedInput) {
     dealType,
     propertyType,
     price,
-    areaM2,
+    areaM2: checkedArea(input),
     landM2: keep(hasLand, input.landM2),
     rooms: keep(hasTrait(propertyType, 'rooms'), input.rooms),
     floor: keep(hasFloor, input.floor),

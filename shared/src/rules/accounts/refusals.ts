@@ -28,6 +28,7 @@ const REFUSALS = {
   halfPoint: ['invalid', 'Send both lat and lng, or neither', 'lat'],
   outsideRegion: ['invalid', 'This place is outside Moscow and its region', 'address'],
   dealFixed: ['invalid', 'A published listing cannot switch between sale and rent', 'dealType'],
+  shareArea: ['invalid', 'A share’s area must be its fraction of the whole area', 'areaM2'],
   foreignPhoto: ['invalid', 'Photos must be this listing’s own uploads, each once', 'photos'],
   notAPhoto: ['invalid', 'A photo must be a JPEG or PNG picture', 'photo'],
   photoTooLarge: ['tooLarge', `A photo can be at most ${MAX_PHOTO_MB} MB`, 'photo'],
