@@ -47,6 +47,7 @@ function kmApart(a: Traits, b: Traits): number | null {
 function shareAddress(a: Traits, b: Traits, km: number | null): boolean {
   if (!a.address || !b.address) return false;
   const pinsApartKm = a.point?.isPin && b.point?.isPin ? km : null;
+  if (a.address === b.address && pinsApartKm === null) return true;
   return sameAddress(parseAddress(a.address), parseAddress(b.address), pinsApartKm);
 }
 
@@ -112,8 +113,7 @@ export function continuesPriceOf(repost: Comparable, old: Comparable): boolean {
 function hasMoved(before: Traits, now: Traits): boolean {
   const km = kmApart(before, now);
   if (before.address && now.address) {
-    if (before.address === now.address || (km !== null && km <= SAME_SPOT_KM)) return false;
-    return !shareAddress(before, now, null);
+    return (km === null || km > SAME_SPOT_KM) && !shareAddress(before, now, null);
   }
   return km !== null && km > PIN_CORRECTION_KM;
 }

@@ -78,12 +78,13 @@ async function recordFailure(run: Run, error: unknown): Promise<RunReport> {
 
 /** What matching depends on is stored before any offer, so that a repeat of the run sees the same. */
 async function prepare(run: Run, stock: Stock): Promise<Set<number>> {
-  await run.gazetteer.learn();
+  // The repeat of a run sees only the offers that are left, and would learn otherwise from them.
+  if (!run.source.unfinished) await run.gazetteer.learn();
   const crowdedPoints = await findCrowdedPoints(run.store.reader);
   const newlyCrowded = stock.crowdedPoints.filter((key) => !crowdedPoints.has(key));
   await run.store.write(async ({ db }) => {
     await insertCrowdedPoints(db, newlyCrowded);
-    await saveSource(db, { ...run.source, writtenAt: run.at });
+    await saveSource(db, { ...run.source, writtenAt: run.at, unfinished: 1 });
   });
   for (const key of newlyCrowded) crowdedPoints.add(key);
   return crowdedPoints;
@@ -103,7 +104,14 @@ async function applyStock(run: Run, stock: Stock, acceptRemovals: boolean): Prom
   const report = reportOf(run, holdReason ? 'held' : 'applied', holdReason);
   const liveOffers = holdReason ? source.liveOffers : counts.accepted + stock.unreadable.length;
   await run.store.write(async (transaction) => {
-    await saveSource(transaction.db, { name: source.name, writtenAt: at, readAt: at, liveOffers });
+    await saveSource(transaction.db, {
+      name: source.name,
+      writtenAt: at,
+      readAt: at,
+      liveOffers,
+      unfinished: 0,
+      placesEdition: 0,
+    });
     await insertRun(transaction, report);
   });
   return report;
@@ -134,7 +142,14 @@ export function runSource(store: Store, request: RunRequest): Promise<RunReport>
   const { source: name, onProgress = () => undefined, batchSize = BATCH_SIZE } = request;
   return withRunLock(store, onProgress, async () => {
     const known = (await findSources(store.reader)).find((source) => source.name === name);
-    const source = known ?? { name, writtenAt: 0, readAt: null, liveOffers: null };
+    const source = known ?? {
+      name,
+      writtenAt: 0,
+      readAt: null,
+      liveOffers: null,
+      unfinished: 0,
+      placesEdition: 0,
+    };
     const gazetteer = await openGazetteer(store);
     const at = request.at ?? Date.now();
     const spool = new Spool();

@@ -122,6 +122,8 @@ async function createRuns(db: Kysely<unknown>): Promise<void> {
     .addColumn('writtenAt', 'bigint', required)
     .addColumn('readAt', 'bigint')
     .addColumn('liveOffers', 'integer')
+    .addColumn('unfinished', 'integer', required)
+    .addColumn('placesEdition', 'bigint', required)
     .execute();
   await db.schema
     .createTable('runs')

@@ -104,6 +104,10 @@ export interface SourceRow {
   readAt: number | null;
   /** Live offers after the latest applied run; null before the first. */
   liveOffers: number | null;
+  /** A run began to write and has not finished. */
+  unfinished: 0 | 1;
+  /** Of the imported places with which its offers were located. */
+  placesEdition: number;
 }
 
 export interface RunRow {
