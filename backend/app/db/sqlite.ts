@@ -11,6 +11,17 @@ const WRITE_WAIT_MS = 60_000;
 const RETRY_MS = 2;
 const CACHED_STATEMENTS = 300;
 
+const WRITER_SETTINGS = `
+  pragma journal_mode = wal;
+  pragma synchronous = full;
+  pragma foreign_keys = on;
+  -- For runs: a many-row insert keeps a journal of its own, and batches rewrite the same pages.
+  pragma temp_store = memory;
+  pragma cache_size = -64000;
+  pragma wal_autocheckpoint = 16000;
+  pragma journal_size_limit = 134217728;
+`;
+
 function isBusy(error: unknown): boolean {
   return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
 }
@@ -50,9 +61,7 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = join(dataDir, SQLITE_FILE);
   const writing = new Sqlite(file, { timeout: 0 });
-  await whenFree(() =>
-    writing.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on'),
-  );
+  await whenFree(() => writing.exec(WRITER_SETTINGS));
   const writer = withKysely(writing);
   const reading = new Sqlite(file, { readonly: true });
   let lastWrite: Promise<unknown> = Promise.resolve();

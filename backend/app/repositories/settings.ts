@@ -3,6 +3,8 @@ import type { Db } from '../db/store.ts';
 interface Settings {
   /** Present only in a demo catalogue. */
   demo: 'building' | 'ready';
+  /** When the data was last replaced by a backup, which voids every copy held in memory. */
+  restoredAt: number;
   /** Kept so that every process can judge the collector's health, whichever one collects. */
   schedule: { pattern: string; sources: string[]; since: number };
 }

@@ -4,6 +4,7 @@ import { basename, dirname, join } from 'node:path';
 import { OperatorError } from '../core/operator-error.ts';
 import { SQLITE_FILE } from '../db/sqlite.ts';
 import { withEmbeddedStore, type Db, type Store } from '../db/store.ts';
+import { writeSetting } from '../repositories/settings.ts';
 import {
   backupPhotos,
   copyTables,
@@ -105,6 +106,7 @@ export async function restore(
       await refuseUnaskedOverwrite(db);
       const oldPhotos = await photoNamesByListing(db);
       await replaceTables(from, db, tables, onRows);
+      await writeSetting(db, 'restoredAt', Date.now());
       for await (const { listingId, name, content } of photos.all())
         await photoFiles.put(Number(listingId), basename(name), content);
       return oldPhotos;

@@ -17,7 +17,7 @@ const transfer = (move, { store, context }, file, overwrite = false) =>
 
 async function livedIn(server, shade = 0) {
   await savePlaces(server.store, [
-    { kind: 'station', name: `Станция ${shade}`, lat: 55.8, lng: 37.5 },
+    { kind: 'station', name: shade ? 'Динамо' : 'Сокол', lat: 55.8, lng: 37.5 },
   ]);
   await importOffers(server.store, 'A', flats(5), { at: Date.now() - 1000 });
   await importOffers(server.store, 'A', flats(4, 8_000_000 + shade));
@@ -36,7 +36,7 @@ async function answers(server, { token, photo }) {
     page,
     details: await Promise.all(page.items.map(({ id }) => api.listing(id))),
     own: [await api.profile(), await api.favourites(), await api.savedSearches()],
-    places: await api.geocode('Станция'),
+    places: await api.geocode('Сокол'),
     photo: (await server.app.inject(photo)).rawPayload,
   };
 }
@@ -46,7 +46,7 @@ async function backedUp(config) {
   const visitor = await livedIn(server);
   const file = join(scratchDir(), 'catalogue.backup');
   expect(await transfer(backUp, server, file)).toBe(6);
-  await expect.poll(() => server.guest.geocode('Станция'), { timeout: 30_000 }).toHaveLength(1);
+  await expect.poll(() => server.guest.geocode('Сокол'), { timeout: 30_000 }).toHaveLength(1);
   return { server, visitor, file, expected: await answers(server, visitor) };
 }
 
