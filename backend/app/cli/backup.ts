@@ -18,7 +18,7 @@ function transfer(move: typeof backUp, file: string, options: TransferOptions): 
   );
 }
 
-export function addBackupCommands(program: Command): void {
+export function addBackupCommand(program: Command): void {
   dataCommand(program, 'backup <file>')
     .description('write the whole catalogue, accounts and photos to one file')
     .option('--overwrite', 'replace the file if it exists', false)
@@ -29,7 +29,9 @@ export function addBackupCommands(program: Command): void {
         throw new OperatorError(`There is no catalogue in ${dataDir}`);
       console.log(`Backed up ${await transfer(backUp, file, options)} listings to ${file}`);
     });
+}
 
+export function addRestoreCommand(program: Command): void {
   dataCommand(program, 'restore <file>')
     .description('load a backup into an empty catalogue, on either database')
     .option('--overwrite', 'replace the catalogue that is there', false)

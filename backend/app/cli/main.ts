@@ -2,34 +2,29 @@
 import { Command } from 'commander';
 import { VERSION } from '../core/version.ts';
 import { describeOutage } from '../db/outage.ts';
-import { addBackupCommands } from './backup.ts';
-import { addCheckCommand } from './check.ts';
-import { addCollectCommand } from './collect.ts';
-import { addDemoCommand } from './demo.ts';
-import { addImportCommand } from './import.ts';
-import { addListingCommands } from './listing.ts';
-import { addPlacesCommands } from './places.ts';
-import { addRunsCommand } from './runs.ts';
-import { addServeCommand } from './serve.ts';
-import { addUserCommands } from './user.ts';
+
+const COMMANDS = {
+  serve: async () => (await import('./serve.ts')).addServeCommand,
+  demo: async () => (await import('./demo.ts')).addDemoCommand,
+  import: async () => (await import('./import.ts')).addImportCommand,
+  check: async () => (await import('./check.ts')).addCheckCommand,
+  collect: async () => (await import('./collect.ts')).addCollectCommand,
+  runs: async () => (await import('./runs.ts')).addRunsCommand,
+  places: async () => (await import('./places.ts')).addPlacesCommands,
+  user: async () => (await import('./user.ts')).addUserCommands,
+  listing: async () => (await import('./listing.ts')).addListingCommands,
+  backup: async () => (await import('./backup.ts')).addBackupCommand,
+  restore: async () => (await import('./backup.ts')).addRestoreCommand,
+};
 
 const program = new Command('kvartal')
   .version(VERSION)
   .description('One catalogue of property offers, with true price history');
-for (const addCommand of [
-  addServeCommand,
-  addDemoCommand,
-  addImportCommand,
-  addCheckCommand,
-  addCollectCommand,
-  addRunsCommand,
-  addPlacesCommands,
-  addUserCommands,
-  addListingCommands,
-  addBackupCommands,
-]) {
-  addCommand(program);
-}
+
+// Loading every command's libraries would take longer than most commands do.
+const commands = Object.entries(COMMANDS);
+const named = commands.filter(([name]) => name === process.argv[2]);
+for (const [, load] of named.length > 0 ? named : commands) (await load())(program);
 
 try {
   await program.parseAsync();

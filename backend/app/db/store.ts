@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import type { Config } from '../core/config.ts';
 import type { Db, Engine } from './engine.ts';
 import { migrate } from './migrate.ts';
-import { openPostgres } from './postgres.ts';
 import { openSqlite } from './sqlite.ts';
 
 export type { Db };
@@ -49,7 +48,9 @@ export async function openStore({
   dataDir,
   databaseUrl,
 }: Pick<Config, 'dataDir' | 'databaseUrl'>): Promise<Store> {
-  const engine = databaseUrl ? openPostgres(databaseUrl) : await openSqlite(dataDir);
+  const engine = databaseUrl
+    ? (await import('./postgres.ts')).openPostgres(databaseUrl)
+    : await openSqlite(dataDir);
   try {
     await migrate(engine);
   } catch (error) {

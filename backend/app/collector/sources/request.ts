@@ -1,5 +1,5 @@
 import { STATUS_CODES } from 'node:http';
-import { request, type Dispatcher } from 'undici';
+import type { Dispatcher } from 'undici';
 import { OperatorError } from '../../core/operator-error.ts';
 import type { FetchSettings } from './fetch-settings.ts';
 
@@ -42,6 +42,8 @@ async function followRedirects(
   settings: FetchSettings,
   conditions: Record<string, string>,
 ): Promise<Answer> {
+  // Loaded here, so that a run from files does not wait for it.
+  const { request } = await import('undici');
   const silenceMs = Math.ceil(settings.timeoutSeconds * 1000);
   let url = home;
   for (let redirects = 0; redirects <= MAX_REDIRECTS; redirects++) {
