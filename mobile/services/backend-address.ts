@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 const DEVELOPMENT_PORT = 4000;
 
 function findAddress(): string {
-  const configured = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+  const configured = process.env.EXPO_PUBLIC_API_URL;
   if (configured) return configured.replace(/\/$/, '');
   // In development the page and the bundle come from Metro, and the backend runs beside it.
   if (Platform.OS === 'web') {

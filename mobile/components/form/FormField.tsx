@@ -3,6 +3,7 @@ import {
   type Control,
   type FieldPathByValue,
   type FieldValues,
+  type Path,
 } from 'react-hook-form';
 import { Field, type TextFieldProps } from '../ui';
 import { useMessageText } from '../useErrorText';
@@ -10,17 +11,20 @@ import { useMessageText } from '../useErrorText';
 export interface BoundFieldProps<Values extends FieldValues, Checked> extends TextFieldProps {
   control: Control<Values, unknown, Checked>;
   name: FieldPathByValue<Values, string | undefined>;
+  /** A field whose error may depend on this one. */
+  deps?: Path<Values>;
 }
 
 export function FormField<Values extends FieldValues, Checked>({
   control,
   name,
+  deps,
   ...props
 }: BoundFieldProps<Values, Checked>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps } });
   const messageText = useMessageText();
   return (
     <Field

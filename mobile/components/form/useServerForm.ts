@@ -26,16 +26,17 @@ export function useServerForm<Values extends FieldValues, Checked>(
     } else setFailure(error);
   }
 
+  const clearFailure = () => setFailure(null);
   const busy = form.formState.isSubmitting;
 
   /** Makes a press handler that checks the form, then sends it. */
   function submitWith(send: (checked: Checked) => Promise<unknown>, onInvalid?: () => void) {
     return () => {
       if (busy) return;
-      setFailure(null);
+      clearFailure();
       void form.handleSubmit((checked) => send(checked).catch(showFailure), onInvalid)();
     };
   }
 
-  return { form, control: form.control, busy, failure, submitWith };
+  return { form, control: form.control, busy, failure, clearFailure, submitWith };
 }

@@ -27,7 +27,7 @@ export function SignInScreen() {
 
   const { Form, links } = MODES[mode];
   return (
-    <Screen back title={t(mode)}>
+    <Screen back title={t(`title.${mode}`)}>
       <Text color="secondary">{t(expired && mode === 'signIn' ? 'expired' : `intro.${mode}`)}</Text>
       <Form email={email} onEmail={setEmail} />
       {mode !== 'reset' && <AppleButton />}

@@ -22,7 +22,7 @@ export function FavouriteButton({ listing: { id }, ground = 'plate' }: Props) {
       icon={Heart}
       label={t(saved ? 'remove' : 'add')}
       filled={saved}
-      color={saved ? 'accent' : undefined}
+      color={saved && ground !== 'plate' ? 'link' : undefined}
       ground={ground === 'none' ? undefined : ground}
       onPress={() => whenSignedIn(toggle)}
     />

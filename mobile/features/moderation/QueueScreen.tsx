@@ -3,11 +3,11 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { RefreshedList } from '@/components/RefreshedList';
 import { Badge, Button, EmptyNotice, Screen, Text, toast } from '@/components/ui';
 import { useAction } from '@/components/useAction';
-import { space } from '@/constants';
+import { space, themedStyles } from '@/constants';
 import { SignInInvitation } from '@/features/account';
 import { ListingCard, ListingCardSkeleton } from '@/features/listing';
 import { useLanguage } from '@/locales';
@@ -37,6 +37,7 @@ const queueOptions = queryOptions({
 
 function Verdict({ listing, reports }: ReportedListing) {
   const { t } = useTranslation('moderation');
+  const styles = useStyles();
   const language = useLanguage();
   const { mutate, isPending, variables } = useAction(async (verdict: 'hide' | 'dismiss') => {
     await api.moderate(listing.id, verdict);
@@ -107,9 +108,9 @@ export function QueueScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  verdict: { gap: 12 },
+const useStyles = themedStyles((colors) => ({
+  verdict: { gap: 12, paddingTop: 12, borderTopWidth: 1, borderColor: colors.divider },
   report: { gap: space.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   button: { flexGrow: 1, flexBasis: 100 },
-});
+}));

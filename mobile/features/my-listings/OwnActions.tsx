@@ -86,15 +86,17 @@ export function OwnActions({ entry: { listing, draft }, open, onClose }: Props) 
               }
             />
           )}
-          {listing && draft && (
+          {draft?.listingId && (
             <ActionRow icon={Undo} title={t('discard')} onPress={() => ask('discard')} />
           )}
-          <ActionRow
-            destructive
-            icon={Trash}
-            title={t('common:delete')}
-            onPress={() => ask('delete')}
-          />
+          {(listing ?? !draft.listingId) && (
+            <ActionRow
+              destructive
+              icon={Trash}
+              title={t('common:delete')}
+              onPress={() => ask('delete')}
+            />
+          )}
         </View>
       </Sheet>
       <ConfirmPrompt

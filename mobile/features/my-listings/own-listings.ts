@@ -8,6 +8,7 @@ import { discardDrafts } from '@/stores/drafts';
 const ownListingsOptions = queryOptions({
   queryKey: ['own-listings'],
   queryFn: async ({ signal }) => (await api.ownListings(signal)).items,
+  meta: { offline: true },
 });
 
 export const useOwnListings = () => useQuery(ownListingsOptions);

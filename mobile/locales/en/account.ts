@@ -4,7 +4,7 @@ export default {
   serverBusy: 'The server is busy. Try again in a minute.',
   signIn: 'Sign in',
   signUp: 'Create account',
-  reset: 'Reset password',
+  title: { signIn: 'Sign in', signUp: 'Create account', reset: 'Reset password' },
   expired: 'Your session has ended. Sign in again to carry on.',
   intro: {
     signIn: 'Sign in to keep favourites, save searches and publish your own listings.',

@@ -66,7 +66,7 @@ export default {
     shareArea: 'Вся площадь',
     rooms: 'Комнат',
     roomsInFlat: 'Всего комнат',
-    notStated: 'Не указано',
+    notStated: '—',
     studio: 'Студия',
     floor: 'Этаж',
     floorsTotal: 'Этажей в доме',

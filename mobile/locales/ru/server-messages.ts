@@ -38,7 +38,9 @@ export const SERVER_MESSAGES: Record<string, string> = {
   'This listing is paused. Resume it instead.': 'Объявление приостановлено. Возобновите его.',
   'The address was not found. Place a pin on the map.':
     'Адрес не найден. Поставьте метку на карте.',
-  'The pin is outside Moscow and its region': 'Метка стоит за пределами Москвы и области',
+  'This place is outside Moscow and its region': 'Это место за пределами Москвы и области',
+  'A share’s area must be its fraction of the whole area':
+    'Площадь доли должна соответствовать её размеру и общей площади',
   'A published listing cannot switch between sale and rent':
     'У опубликованного объявления нельзя сменить тип сделки',
   'Photos must be this listing’s own uploads, each once':

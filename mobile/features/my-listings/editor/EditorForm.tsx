@@ -40,7 +40,7 @@ function DescriptionField({ control }: { control: EditorControl }) {
 
 export function EditorForm({ draft }: { draft: ListingDraft }) {
   const { t } = useTranslation('myListings');
-  const { form, control, published, failure, busy, intent, run } = useEditor(draft);
+  const { form, control, published, failure, clearFailure, busy, intent, run } = useEditor(draft);
   const button = (action: typeof intent) => ({
     disabled: busy,
     loading: busy && intent === action,
@@ -72,7 +72,7 @@ export function EditorForm({ draft }: { draft: ListingDraft }) {
           <LocationFields control={control} onPlaced={() => form.clearErrors('address')} />
         </Group>
         <Group title={t('group.photos')}>
-          <PhotoGrid draft={draft} sending={busy} />
+          <PhotoGrid draft={draft} sending={busy} onResent={clearFailure} />
         </Group>
         <Group title={t('group.contact')}>
           <ContactFields control={control} />

@@ -7,9 +7,9 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { FormFailure } from '@/components/form';
-import { Icon, IconButton, Tappable, Text } from '@/components/ui';
+import { Icon, Tappable, Text } from '@/components/ui';
 import { useAction } from '@/components/useAction';
-import { corner, space, themedStyles, useAppTheme } from '@/constants';
+import { corner, size, space, themedStyles, useAppTheme } from '@/constants';
 import { photoUrl } from '@/services/api';
 import { shelvedPhotoUri } from '@/services/photo-shelf';
 import { latestOf, useDraftStore, type DraftPhoto, type ListingDraft } from '@/stores/drafts';
@@ -20,9 +20,10 @@ interface TileProps {
   photo: DraftPhoto;
   number: number;
   sending: boolean;
+  onResent: () => void;
 }
 
-function PhotoTile({ draft, photo, number, sending }: TileProps) {
+function PhotoTile({ draft, photo, number, sending, onResent }: TileProps) {
   const { t } = useTranslation(['myListings', 'common']);
   const styles = useStyles();
   const { colors } = useAppTheme();
@@ -33,13 +34,13 @@ function PhotoTile({ draft, photo, number, sending }: TileProps) {
     queryFn: () => shelvedPhotoUri(id),
     enabled: !url,
   });
-  const retry = useAction((target: string) => sendPhoto(draft, target, id));
+  const retry = useAction((target: string) => sendPhoto(draft, target, id).then(onResent));
   const uploading = !url && (sending || retry.isPending);
   return (
     <View style={styles.tile}>
       <Image
         source={url ? photoUrl(url) : shelved.data}
-        alt={t('photos.photo', { number })}
+        accessibilityLabel={t('photos.photo', { number })}
         style={StyleSheet.absoluteFill}
       />
       {uploading && (
@@ -60,19 +61,25 @@ function PhotoTile({ draft, photo, number, sending }: TileProps) {
         </Tappable>
       )}
       {!uploading && (
-        <IconButton
-          icon={X}
-          ground="plate"
-          label={t('photos.remove', { number })}
+        <Tappable
+          aria-label={t('photos.remove', { number })}
           onPress={() => removePhoto(draft, photo)}
           style={styles.remove}
-        />
+        >
+          <View style={styles.disc}>
+            <Icon icon={X} color="onPlate" size={16} />
+          </View>
+        </Tappable>
       )}
     </View>
   );
 }
 
-export function PhotoGrid({ draft: opened, sending }: Pick<TileProps, 'draft' | 'sending'>) {
+export function PhotoGrid({
+  draft: opened,
+  sending,
+  onResent,
+}: Omit<TileProps, 'photo' | 'number'>) {
   const { t } = useTranslation('myListings');
   const styles = useStyles();
   const draft = useDraftStore(({ drafts }) => latestOf(opened, drafts));
@@ -83,7 +90,13 @@ export function PhotoGrid({ draft: opened, sending }: Pick<TileProps, 'draft' | 
       <View style={styles.grid}>
         {photos.map((photo, index) => (
           <View key={photo.id} style={styles.cell}>
-            <PhotoTile draft={draft} photo={photo} number={index + 1} sending={sending} />
+            <PhotoTile
+              draft={draft}
+              photo={photo}
+              number={index + 1}
+              sending={sending}
+              onResent={onResent}
+            />
           </View>
         ))}
         {photos.length < MAX_PHOTOS && (
@@ -141,7 +154,10 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     top: 0,
     right: 0,
-    borderRadius: 0,
-    borderBottomLeftRadius: corner.md,
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'flex-end',
+    padding: space.xs,
   },
+  disc: { padding: 6, borderRadius: corner.full, backgroundColor: colors.plate },
 }));

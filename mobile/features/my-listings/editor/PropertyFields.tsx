@@ -54,6 +54,7 @@ export function PropertyFields({ control }: { control: EditorControl }) {
           <FormField
             {...cell}
             name="floorsTotal"
+            deps="floor"
             label={t('field.floorsTotal')}
             inputMode="numeric"
           />

@@ -54,8 +54,11 @@ export function removePhoto(draft: ListingDraft, photo: DraftPhoto): void {
 }
 
 export async function sendPhoto(draft: ListingDraft, listingId: string, id: string): Promise<void> {
+  // A photo that another attempt has sent meanwhile stays sent.
   const mark = (marked: DraftPhoto) =>
-    changePhotos(draft, (photos) => photos.map((photo) => (photo.id === id ? marked : photo)));
+    changePhotos(draft, (photos) =>
+      photos.map((photo) => (photo.id === id && !photo.url ? marked : photo)),
+    );
   try {
     const { url } = await api.uploadPhoto(listingId, await readShelvedPhoto(id));
     mark({ id, url });

@@ -14,7 +14,7 @@ type Outcome = 'published' | 'changed' | 'draftSent' | 'draftKept';
 export function useEditor(draft: ListingDraft) {
   const { t } = useTranslation('myListings');
   const navigation = useNavigation();
-  const { form, control, busy, failure, submitWith } = useServerForm(
+  const { form, control, busy, failure, clearFailure, submitWith } = useServerForm(
     draftValuesSchema,
     draft.values,
   );
@@ -73,5 +73,5 @@ export function useEditor(draft: ListingDraft) {
     actions[action]();
   }
 
-  return { form, control, published, failure, busy, intent, run };
+  return { form, control, published, failure, clearFailure, busy, intent, run };
 }
