@@ -1,4 +1,4 @@
-import { FileFault } from '../reading/faults.ts';
+import { FileFault, quoted } from '../reading/faults.ts';
 import type { Mapping } from '../reading/mapping.ts';
 import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
 import { JsonRecords } from './json-record.ts';
@@ -6,12 +6,11 @@ import { JsonRecords } from './json-record.ts';
 function parseLine(line: string, position: string): unknown {
   try {
     return JSON.parse(line);
-  } catch {
+  } catch (error) {
     // The offer on a broken line has no id, so going on would end it by mistake.
-    throw new FileFault(
-      `${position} is not one whole JSON object: the file is malformed or cut off, ` +
-        'or its offers are in a list that a mapping must name under "records"',
-    );
+    const advice = line === '{' ? '; name a wrapped list under "records" in a mapping' : '';
+    const problem = quoted((error as Error).message);
+    throw new FileFault(`${position} is not one whole JSON object: ${problem}${advice}`);
   }
 }
 

@@ -5,6 +5,9 @@ import { LIST_SEPARATOR, type SourceRecord } from '../reading/raw-offer.ts';
 import { cellValue, columnKey, type Layout } from './layout.ts';
 import { closestLayout, layoutsFor, missingColumnsFault } from './layouts.ts';
 
+/** An id and a price, which do not show that a file is in our own layout. */
+const KEYS_OF_ANY_TABLE = 2;
+
 /** JSON's decimal point is certain, and a fourth decimal keeps 1.234 from looking like 1,234. */
 function numberText(value: number): string {
   const text = String(value);
@@ -53,9 +56,10 @@ export class JsonRecords {
     const cells = new Map<string, string>();
     addCells(cells, '', value, 1);
     const { layout, missing } = closestLayout(this.layouts, (key) => cells.has(key));
-    // One that lacks a key is a faulty offer. Any layout may have an id and a price, though.
+    // A record that lacks a key is only a faulty offer, as long as the file is in this layout.
     const found = layout.required.length - missing.length;
-    this.hasFitted ||= missing.length === 0 || found > (this.mapping?.columns ? 0 : 2);
+    this.hasFitted ||=
+      missing.length === 0 || found > (this.mapping?.columns ? 0 : KEYS_OF_ANY_TABLE);
     this.firstLacks ??= missing;
 
     const raw = layout.toRawOffer((key) => cellValue(cells.get(key)));

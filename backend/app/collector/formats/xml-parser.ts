@@ -70,7 +70,7 @@ export class XmlFeedParser {
 
   /** Passes over a whole offer, keeping the line numbers of later messages right. */
   skip(offer: Buffer): void {
-    for (let at = 0; at < offer.length; at += 1) if (offer[at] === LINE_FEED) this.saxes.line += 1;
+    for (let at = -1; (at = offer.indexOf(LINE_FEED, at + 1)) >= 0;) this.saxes.line += 1;
   }
 
   end(): void {

@@ -1,15 +1,14 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { scratchDir } from '../../support/store.ts';
 import { cian, read } from '../support.ts';
 
 const MAIN = join(import.meta.dirname, '../../../app/cli/main.ts');
 
 test('check prints offers that can be imported, reports the rest, and writes nothing', async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'kvartal-check-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const folder = scratchDir();
   const file = join(folder, 'feed.xml');
   const feed = cian({ TotalArea: 40 }, { ExternalId: 1 }, { BargainTerms: undefined });
   writeFileSync(file, feed);

@@ -87,6 +87,7 @@ test.each([
   ],
   ['"records"', JSON.stringify({ items: [JSON.parse(own())] })],
   ['line 2 is not one whole JSON object', `${own()}\n{"id":\n${own()}`],
+  ['"records"', JSON.stringify({ items: [] }, null, 2)],
   ['is yrl, not cian', yrl(), { format: 'cian' }],
   ['more than 32 levels', `<Ads>${'<a>'.repeat(32)}`],
   ['more than 32 levels', '['.repeat(33)],

@@ -1,8 +1,8 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { loadMapping } from '../../../app/collector/reading/index.ts';
+import { scratchDir } from '../../support/store.ts';
 import { ADDRESS, own, read } from '../support.ts';
 
 const example = (name) => loadMapping(join(import.meta.dirname, '../../../../docs/examples', name));
@@ -195,8 +195,7 @@ describe('mappings', () => {
     ['{"colums":{}}', 'colums'],
     ['{"columns":', 'JSON'],
   ])('the mapping %s is refused, naming %s', async (text, cause) => {
-    const folder = mkdtempSync(join(tmpdir(), 'kvartal-mapping-'));
-    onTestFinished(() => rmSync(folder, { recursive: true }));
+    const folder = scratchDir();
     writeFileSync(join(folder, 'mapping.json'), text);
     await expect(loadMapping(join(folder, 'mapping.json'))).rejects.toThrow(cause);
   });
