@@ -2,7 +2,7 @@ import type { Basemap } from '@kvartal/shared';
 import simplify from 'simplify-js';
 import type { Atlas } from './atlas.ts';
 import { linesOf, type Line } from './borders.ts';
-import { isNear, SAME_PLACE_KM, type Place } from './place.ts';
+import { isSamePlace, type Place } from './place.ts';
 
 /** In degrees: about 30 m, which a map without streets cannot show. */
 const FINEST_TOLERANCE = 0.0004;
@@ -39,12 +39,7 @@ function drawOutlines(atlas: Atlas): Basemap['outlines'] {
 
 /** An interchange is imported once for each of its lines. */
 function isFirstOfItsName(station: Place, index: number, stations: Place[]): boolean {
-  return (
-    index ===
-    stations.findIndex(
-      (other) => other.name === station.name && isNear(other, station, SAME_PLACE_KM.station),
-    )
-  );
+  return index === stations.findIndex((other) => isSamePlace(other, station));
 }
 
 export function drawBasemap(atlas: Atlas): Basemap {

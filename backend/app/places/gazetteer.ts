@@ -1,12 +1,15 @@
 import { pointOf } from '@kvartal/shared';
 import type { Store } from '../db/store.ts';
+import { readPlaceEdition } from '../repositories/places.ts';
 import { openAtlas } from './atlas.ts';
 import { locateOffers, type Locatable, type Located } from './locate.ts';
-import { saveSurvey } from './save.ts';
 import { Survey } from './survey.ts';
+import { saveSurvey } from './write-rows.ts';
 
 /** The gazetteer as one collector run uses it. */
 export interface Gazetteer {
+  /** Changes with each import of places, after which known offers are worth locating again. */
+  edition: number;
   /** Notes an offer's own pin. Give it every offer of the run, and never a derived point. */
   observe(offer: Locatable): void;
   /**
@@ -18,9 +21,12 @@ export interface Gazetteer {
 }
 
 export async function openGazetteer(store: Store): Promise<Gazetteer> {
+  // Read first, so that an import which ends meanwhile counts as unseen.
+  const edition = await readPlaceEdition(store.reader);
   const atlas = await openAtlas(store);
   let survey = new Survey(atlas.borders, 0);
   return {
+    edition,
     observe(offer) {
       const pin = pointOf(offer);
       if (pin) survey.add(offer.address, pin, offer.district, offer.metro);

@@ -5,14 +5,14 @@ import { findBuildings } from '../repositories/places.ts';
 
 import { parseAddress } from './address/parse.ts';
 import { REGION_NAMES } from './address/regions.ts';
-import { nameKey } from './address/words.ts';
+
 import type { Atlas } from './atlas.ts';
 import { Candidates } from './candidates.ts';
 import { guessPoint } from './guess.ts';
 import { inRussianLayout, NameSearch, TOLERANCES } from './name-search.ts';
 import { belongsTo } from './namesakes.ts';
 
-import { byTrust, isNear, labelOf, SAME_PLACE_KM, type Place } from './place.ts';
+import { byTrust, isSamePlace, labelOf, type Place } from './place.ts';
 import { suggestPlaces, type Suggestion } from './suggest.ts';
 
 const MAX_MATCHES = 10;
@@ -27,11 +27,8 @@ interface Answer {
 
 /** True for one place that was imported and learned, or learned under two localities. */
 function repeats({ place, match }: Answer, earlier: Answer): boolean {
-  if (place.kind !== earlier.place.kind || nameKey(place.name) !== nameKey(earlier.place.name))
-    return false;
   return (
-    isNear(place, earlier.place, SAME_PLACE_KM[place.kind]) ||
-    (match.label === earlier.match.label && !place.imported)
+    isSamePlace(place, earlier.place) || (match.label === earlier.match.label && !place.imported)
   );
 }
 

@@ -34,24 +34,20 @@ export function guessPoint(house: string, neighbours: BuildingRow[]): GeoPoint |
     const difference = Math.abs(houseNumberOf(other) - number);
     return difference + (difference % 2) * OTHER_SIDE_GAP;
   };
+  const sameBlock = (other: string) => Math.abs(blockNumberOf(other) - blockNumberOf(house));
+  const likeliest = (rows: BuildingRow[]) => middlePoint(closest(rows, sameBlock));
   const nearest = closest(neighbours, gap);
-  if (nearest.every((row) => gap(row.house) === 0)) {
-    return middlePoint(
-      closest(nearest, (other) => Math.abs(blockNumberOf(other) - blockNumberOf(house))),
-    );
-  }
-
   const side = neighbours.filter((row) => (houseNumberOf(row.house) - number) % 2 === 0);
   const below = closest(
-    side.filter((row) => houseNumberOf(row.house) < number),
+    side.filter((row) => houseNumberOf(row.house) <= number),
     gap,
   );
   const above = closest(
     side.filter((row) => houseNumberOf(row.house) > number),
     gap,
   );
-  if (!below[0] || !above[0]) return middlePoint(nearest);
-  const [from, to] = [middlePoint(below), middlePoint(above)];
+  if (!below[0] || !above[0]) return likeliest(nearest);
+  const [from, to] = [likeliest(below), likeliest(above)];
   const share = gap(below[0].house) / (gap(below[0].house) + gap(above[0].house));
-  return isNear(from, to, MAX_SPAN_KM) ? between(from, to, share) : middlePoint(nearest);
+  return isNear(from, to, MAX_SPAN_KM) ? between(from, to, share) : likeliest(nearest);
 }

@@ -10,6 +10,7 @@ import {
 } from '@kvartal/shared';
 import type { Logger } from 'pino';
 import type { Store } from '../db/store.ts';
+import { readSetting } from '../repositories/settings.ts';
 import { parseAddress } from './address/parse.ts';
 import { Atlas } from './atlas.ts';
 import { drawBasemap } from './basemap.ts';
@@ -29,18 +30,34 @@ export interface LiveGazetteer {
   close(): Promise<void>;
 }
 
+interface View {
+  restoredAt: number | null;
+  atlas: Atlas;
+  geocoder: Geocoder;
+  drawn?: { version: string; basemap: Basemap; digest: string };
+}
+
+/** Brings a view up to date. After a restore, revisions have gone back, so it starts afresh. */
+async function loadView(store: Store, earlier?: View): Promise<View> {
+  const restoredAt = await readSetting(store.reader, 'restoredAt');
+  let view = earlier;
+  if (!view || view.restoredAt !== restoredAt) {
+    const atlas = new Atlas(store);
+    view = { restoredAt, atlas, geocoder: new Geocoder(store.reader, atlas) };
+  }
+  await view.atlas.refresh();
+  return view;
+}
+
 export async function openLiveGazetteer(store: Store, log: Logger): Promise<LiveGazetteer> {
-  const atlas = new Atlas(store);
-  const geocoder = new Geocoder(store.reader, atlas);
-  await atlas.refresh();
-  let drawn: { version: string; basemap: Basemap; digest: string } | undefined;
+  let view = await loadView(store);
 
   const closing = new AbortController();
   async function follow(): Promise<void> {
     let failing = false;
     while (await sleep(POLL_MS, true, { signal: closing.signal, ref: false }).catch(() => false)) {
       try {
-        await atlas.refresh();
+        view = await loadView(store, view);
         failing = false;
       } catch (error) {
         if (!failing) log.warn({ err: error }, 'places could not be refreshed');
@@ -52,21 +69,19 @@ export async function openLiveGazetteer(store: Store, log: Logger): Promise<Live
 
   return {
     geocode: (text) =>
-      geocoder.geocode(text).catch((error: unknown) => {
+      view.geocoder.geocode(text).catch((error: unknown) => {
         log.warn({ err: error }, 'geocoding failed');
         return [];
       }),
-    placeNames: (text) => geocoder.placeNames(text),
+    placeNames: (text) => view.geocoder.placeNames(text),
     basemap() {
-      if (drawn?.version !== atlas.version) {
-        const basemap = drawBasemap(atlas);
-        drawn = {
-          version: atlas.version,
-          basemap,
-          digest: createHash('sha256').update(JSON.stringify(basemap)).digest('base64url'),
-        };
+      const { version } = view.atlas;
+      if (view.drawn?.version !== version) {
+        const basemap = drawBasemap(view.atlas);
+        const digest = createHash('sha256').update(JSON.stringify(basemap)).digest('base64url');
+        view.drawn = { version, basemap, digest };
       }
-      return drawn;
+      return view.drawn;
     },
     async resolve(address, pin) {
       const offer = {
@@ -76,7 +91,7 @@ export async function openLiveGazetteer(store: Store, log: Logger): Promise<Live
         district: null,
         metro: [],
       };
-      const [located] = await locateOffers(store.reader, atlas, [offer]);
+      const [located] = await locateOffers(store.reader, view.atlas, [offer]);
       const outside =
         parseAddress(address).region === 'elsewhere' ||
         (pin !== null && !isWithin(pin, COVERED_BOUNDS));

@@ -6,6 +6,7 @@ import { sameLocality } from './address/compare.ts';
 import { parseAddress, type ParsedAddress } from './address/parse.ts';
 import { addressParts } from './address/parts.ts';
 import { REGION_NAMES } from './address/regions.ts';
+import { capitalise, nameKey } from './address/words.ts';
 import type { Atlas } from './atlas.ts';
 import { belongsTo, inRegionOf, placesCalled, theOne, withMunicipality } from './namesakes.ts';
 import { SAME_PLACE_KM, surroundingsOf } from './place.ts';
@@ -50,9 +51,7 @@ export function districtName(text: string | null): string | null {
     : undefined;
   if (!part || !('name' in part)) return null;
   // «Проспект Вернадского» is a district too.
-  return part.kind === 'street'
-    ? part.street.name.replace(/^./, (first) => first.toUpperCase())
-    : part.name;
+  return part.kind === 'street' ? capitalise(part.street.name) : part.name;
 }
 
 export const stationName = (text: string) => text.replace(/^(?:м\.|метро )\s*/i, '');
@@ -105,11 +104,12 @@ function derivePosition(
 }
 
 function nearestStations(atlas: Atlas, point: GeoPoint): string[] {
-  const names = new Set<string>();
+  const names = new Map<string, string>();
   for (const { name } of atlas.importedNear('station')(point, STATION_WALK_KM)) {
-    if (names.size < NEAREST_STATIONS) names.add(name);
+    // An interchange comes once for each line, and not always spelled alike.
+    if (names.size < NEAREST_STATIONS && !names.has(nameKey(name))) names.set(nameKey(name), name);
   }
-  return [...names];
+  return [...names.values()];
 }
 
 function describe(

@@ -9,16 +9,10 @@ import { byTrust, isNear, localityWithin, SAME_PLACE_KM, searchName, type Place 
 
 const VILLAGE_REACH_KM = 4;
 const TOWN_REACH_KM = 12;
-const MAX_REMEMBERED_NAMES = 20_000;
-
-const searchNames = new Map<string, string>();
 
 /** Every place of one of these kinds that has this very name. */
 export function placesCalled(atlas: Atlas, name: string, ...kinds: PlaceKind[]): Place[] {
-  if (searchNames.size > MAX_REMEMBERED_NAMES) searchNames.clear();
-  let key = searchNames.get(name);
-  if (key === undefined) searchNames.set(name, (key = searchName(name)));
-  return atlas.byName.get(key)?.filter(({ kind }) => kinds.includes(kind)) ?? [];
+  return atlas.byName.get(searchName(name))?.filter(({ kind }) => kinds.includes(kind)) ?? [];
 }
 
 export const reachOf = (place: Place) =>

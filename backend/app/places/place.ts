@@ -1,6 +1,7 @@
 import { greatCircleKm, type GeoPoint } from '@kvartal/shared';
 import type { PlaceKind, PlaceRow, SpotRow } from '../db/tables/places.ts';
 import { localityKey, type Locality } from './address/compare.ts';
+import { remembering } from './address/memo.ts';
 import { parseAddress, type ParsedAddress } from './address/parse.ts';
 import { municipalitySeat, municipalityTitle, REGION_NAMES } from './address/regions.ts';
 import { streetWord } from './address/street.ts';
@@ -122,11 +123,17 @@ export function searchWords(name: string): string[] {
     .filter(Boolean);
 }
 
-export const searchName = (name: string) => searchWords(name).sort().join(' ');
+export const searchName = remembering((name) => searchWords(name).sort().join(' '));
 
 /** Imported before learned, then the better attested. The id makes the order the same everywhere. */
 export function byTrust(a: SpotRow, b: SpotRow): number {
   return b.imported - a.imported || b.weight - a.weight || (a.id < b.id ? -1 : 1);
+}
+
+export function isSamePlace(a: Place, b: Place): boolean {
+  return (
+    a.kind === b.kind && nameKey(a.name) === nameKey(b.name) && isNear(a, b, SAME_PLACE_KM[a.kind])
+  );
 }
 
 export const isNear = (a: GeoPoint, b: GeoPoint, km: number) => greatCircleKm(a, b) <= km;

@@ -29,6 +29,7 @@ const COST = {
   omittedQualifier: 2,
   otherType: 3,
 };
+const MAX_CONTEXT_WORDS = 3;
 const KIND_COST: Record<PlaceKind, number> = {
   station: 0,
   district: 0.05,
@@ -78,7 +79,9 @@ function fitName(name: string, matches: WordMatches[]) {
 /** «жуковка лесная» and «тверская ули»: the other words must be of the place's locality or type. */
 function isContext(place: Place, matches: WordMatches[]): boolean {
   const { municipality, settlement, quarter, estate, name } = place;
-  const words = nameKey([municipality, settlement, quarter, estate, name].join(' ')).split(' ');
+  const words = [municipality, settlement, quarter, estate, name].flatMap((each) =>
+    each ? nameKey(each).split(' ') : [],
+  );
   return matches.every((match) => words.some((word) => wordCost(match, word) !== undefined));
 }
 
@@ -101,6 +104,7 @@ export function suggestPlaces(
   const suggestions: Suggestion[] = [];
   for (const known of names) {
     const { cost, unmatched, doubtful } = fitName(known, matches);
+    if (unmatched.length > MAX_CONTEXT_WORDS) continue;
     for (const place of atlas.byName.get(known) ?? []) {
       if (!kinds.includes(place.kind) || (unmatched.length > 0 && !isContext(place, unmatched)))
         continue;

@@ -1,6 +1,7 @@
 import { COVERED_BOUNDS, isWithin, type GeoPoint } from '@kvartal/shared';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { localityKey } from './address/compare.ts';
+import { detached } from './address/memo.ts';
 import { houseKey, isMoscowKey, parseAddress, type ParsedAddress } from './address/parse.ts';
 import { ZELENOGRAD } from './address/regions.ts';
 import type { Borders } from './borders.ts';
@@ -146,8 +147,7 @@ export class Survey {
   private mention(kind: 'district' | 'station', text: string, pin: PackedPin): void {
     const pins = this.mentions[kind].get(text);
     if (pins) addDistinct(pins, pin);
-    // A copy, so that the feed chunk behind the text can be freed.
-    else this.mentions[kind].set(Buffer.from(text).toString(), [pin]);
+    else this.mentions[kind].set(detached(text), [pin]);
   }
 
   /** An address with no town is keyed as Moscow's, which only its point can confirm. */

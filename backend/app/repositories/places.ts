@@ -38,3 +38,15 @@ export function outlinesAfter(db: Db, revision: number): Promise<OutlineRow[]> {
     .orderBy('revision')
     .execute();
 }
+
+/** Counts the writes of imported places. */
+export const PLACE_EDITIONS = 'placeEditions';
+
+export async function readPlaceEdition(db: Db): Promise<number> {
+  const row = await db
+    .selectFrom('counters')
+    .select('value')
+    .where('name', '=', PLACE_EDITIONS)
+    .executeTakeFirst();
+  return row?.value ?? 0;
+}

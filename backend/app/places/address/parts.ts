@@ -1,5 +1,6 @@
 import { foldText } from '@kvartal/shared';
 import { readHouse, type HouseNumbers } from './house.ts';
+import { remembering } from './memo.ts';
 import { knownTown, regionNamed, type KnownTown, type RegionVerdict } from './regions.ts';
 import { isQualifier, nameStreet, type Street } from './street.ts';
 import { capitalise, nameKey, splitWords, typeOf, type NameKind } from './words.ts';
@@ -26,7 +27,8 @@ const MAX_ADDRESS_LENGTH = 500;
 const MAX_SEGMENT_LENGTH = 200;
 const MAX_HOUSE_WORDS = 10;
 const MAX_TOWN_WORDS = 4;
-const MEMO_SIZE = 20_000;
+
+const POSTCODE = /^\s*\d{6}(?!\S)/;
 
 const OKRUG = /^(?:ц|с|св|в|юв|ю|юз|з|сз|зел|н|т|тин)ао$|^(?:новомосковский|троицкий)$/;
 const TOWN_KINDS = new Set<NameKind | undefined>(['town', 'settlement', 'municipality']);
@@ -73,7 +75,11 @@ function readName(words: string[]): Part[] {
   if (OKRUG.test(key)) return [named('okrug', words)];
   const position = typePosition(words);
   const type = typeOf(words[position]);
-  return [type ? named(type.kind, words.toSpliced(position, 1), type.type) : named('bare', words)];
+  const part = type
+    ? named(type.kind, words.toSpliced(position, 1), type.type)
+    : named('bare', words);
+  // A lone «м.» still says that the bare names after it are stations.
+  return part.key || part.kind === 'station' ? [part] : [];
 }
 
 /** Where a region or settlement ends and the next name starts, in text with no commas; else 0. */
@@ -129,21 +135,8 @@ function readWords(words: string[]): Part[] {
   return readNames(words);
 }
 
-// Streets and house numbers recur far more often than whole addresses do.
-const memo = new Map<string, Part[]>();
-
 /** Reads the text between two commas, which may be a whole address typed without any. */
-function readSegment(segment: string): Part[] {
-  let parts = memo.get(segment);
-  if (!parts) {
-    if (memo.size >= MEMO_SIZE) memo.clear();
-    // The copy lets go of the feed chunk that V8 would keep alive behind a substring.
-    const own = Buffer.from(segment).toString();
-    parts = readWords(splitWords(own.replace(/^\s*\d{6}(?!\S)/, '')));
-    memo.set(own, parts);
-  }
-  return parts;
-}
+const readSegment = remembering((segment) => readWords(splitWords(segment.replace(POSTCODE, ''))));
 
 /** Cuts an address into its parts, in order. Text too long to be an address has none. */
 export function addressParts(text: string): Part[] {

@@ -128,7 +128,7 @@ function assign(roles: Roles, part: NamedPart, role: Role): void {
   else if (isMunicipalDistrict) assignSettlement(roles, part, 'municipality');
   else if (role === 'station') roles.stations.push(part.name);
   // What is not understood («блок 3») may be just what tells two buildings apart.
-  else if (role === 'unreadable') roles.blocks += part.key && `, ${part.name}`;
+  else if (role === 'unreadable') roles.blocks += `, ${part.name}`;
   else if (role !== 'street' || !roles.main) roles[role] = part;
 }
 

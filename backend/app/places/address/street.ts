@@ -1,5 +1,5 @@
 import { foldText } from '@kvartal/shared';
-import { capitalise, nameKey } from './words.ts';
+import { capitalise, nameKey, typeOf } from './words.ts';
 
 export interface Street {
   /** As people search for it: «2-я Владимирская улица», «проспект Мира». */
@@ -58,7 +58,9 @@ function genderOf(type: string): 0 | 1 | 2 {
 /** One form for a word of a street's name, however it is inflected or cut short. */
 export function streetWord(word: string): string {
   const folded = foldText(word);
-  const full = MODIFIER_FORMS.get(folded)?.[0] ?? TITLES.get(folded);
+  const type = typeOf(folded);
+  const full =
+    MODIFIER_FORMS.get(folded)?.[0] ?? (type?.kind === 'street' ? type.type : TITLES.get(folded));
   return ordinalOf(folded) ?? COUNT.exec(folded)?.[1] ?? nameKey(full ?? word);
 }
 
