@@ -26,6 +26,11 @@ const commands = Object.entries(COMMANDS);
 const named = commands.filter(([name]) => name === process.argv[2]);
 for (const [, load] of named.length > 0 ? named : commands) (await load())(program);
 
+// A reader such as `head` may leave early, which must not stop a command that is writing data.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 try {
   await program.parseAsync();
 } catch (error) {

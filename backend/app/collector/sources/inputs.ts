@@ -8,6 +8,7 @@ import { download, nameOfLink } from './download.ts';
 import { fetchSettingsSchema, type FetchSettings } from './fetch-settings.ts';
 import { nextPage } from './paging.ts';
 
+const CHUNK_BYTES = 1 << 20;
 const MAX_PAGES = 100_000;
 
 export const isLink = (location: string) => /^https?:\/\//i.test(location);
@@ -17,7 +18,11 @@ async function fileInput(path: string, name = path): Promise<FeedInput & { size:
     throw new OperatorError(code === 'ENOENT' ? `${name}: no such file` : message);
   });
   if (file.isDirectory()) throw new OperatorError(`${name} is a folder. Name the files in it.`);
-  return { name, size: file.size, open: () => createReadStream(path) };
+  return {
+    name,
+    size: file.size,
+    open: () => createReadStream(path, { highWaterMark: CHUNK_BYTES }),
+  };
 }
 
 async function* pageInputs(
