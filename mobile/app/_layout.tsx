@@ -5,7 +5,7 @@ import { AppFrame } from '@/components/ui/AppFrame';
 import { AccountSync } from '@/features/account';
 import { FavouritesSync } from '@/features/favourites';
 
-export { ErrorBoundary } from 'expo-router';
+export { CrashNotice as ErrorBoundary } from '@/components/ui';
 
 // A screen opened by a link has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };

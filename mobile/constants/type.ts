@@ -1,10 +1,13 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
+
+/** A browser draws in the fallback until the font arrives. Phones take a single name. */
+const family = (name: string) => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
 
 /** Each weight is its own family: Android cannot pick a weight out of a loaded font. */
 export const typeface = {
-  regular: 'SourceSans3_400Regular',
-  semibold: 'SourceSans3_600SemiBold',
-  bold: 'SourceSans3_700Bold',
+  regular: family('SourceSans3_400Regular'),
+  semibold: family('SourceSans3_600SemiBold'),
+  bold: family('SourceSans3_700Bold'),
 } as const;
 
 export const typeScale = {

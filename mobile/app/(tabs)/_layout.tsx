@@ -18,6 +18,8 @@ const TABS = [
 ] as const;
 
 const BAR_HEIGHT = 58;
+/** «Избранное» fits a 320-point screen only with its tab's padding. */
+const PAST_PADDING = { marginHorizontal: -5, maxWidth: 120 };
 
 export default function TabsLayout() {
   const { t } = useTranslation();
@@ -34,7 +36,12 @@ export default function TabsLayout() {
         tabBarAllowFontScaling: false,
         tabBarHideOnKeyboard: true,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
-        tabBarLabelStyle: { fontFamily: typeface.semibold, fontSize: 11, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontFamily: typeface.semibold,
+          fontSize: 11,
+          lineHeight: 16,
+          ...PAST_PADDING,
+        },
       }}
     >
       {TABS.map(({ route, name, icon }) => (

@@ -1,6 +1,7 @@
 import type { GeocodeMatch } from '@kvartal/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
 import { api } from '@/services/api';
@@ -18,6 +19,7 @@ const geocode = (text: string, signal: AbortSignal) => api.geocode(text, signal)
 
 /** An address with the geocoder's suggestions below it. Enter takes the first of them. */
 export function AddressField({ onPick, onChangeText, ...field }: Props) {
+  const { t } = useTranslation();
   const [typing, setTyping] = useState(false);
   const suggested = useSuggestions('geocode', typing ? field.value : '', geocode);
 
@@ -44,6 +46,7 @@ export function AddressField({ onPick, onChangeText, ...field }: Props) {
       <Suggestions
         suggested={suggested}
         describe={({ label, precision }) => ({ name: label, kind: precision })}
+        noMatch={t('places.noMatch')}
         onPick={pick}
       />
     </View>

@@ -25,11 +25,12 @@ const ICONS = {
 interface Props<Match> {
   suggested: Suggested<Match>;
   describe: (match: Match) => { name: string; kind: GeocodeMatch['precision'] };
+  noMatch: string;
   onPick: (match: Match) => void;
 }
 
 /** The rows under a place field, or the reason why there are none. */
-export function Suggestions<Match>({ suggested, describe, onPick }: Props<Match>) {
+export function Suggestions<Match>({ suggested, describe, noMatch, onPick }: Props<Match>) {
   const { t } = useTranslation();
   const { wanted, matches, pending, error, retry } = suggested;
   if (!wanted) return null;
@@ -40,7 +41,7 @@ export function Suggestions<Match>({ suggested, describe, onPick }: Props<Match>
   if (matches.length === 0) {
     return (
       <Text role="status" variant="caption">
-        {t(pending ? 'places.searching' : 'places.noMatch')}
+        {pending ? t('places.searching') : noMatch}
       </Text>
     );
   }

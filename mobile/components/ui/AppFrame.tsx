@@ -23,7 +23,9 @@ void SplashScreen.preventAutoHideAsync();
 export function AppFrame({ children }: { children: ReactNode }) {
   const { colors, scheme } = useAppTheme();
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const ready = useQueryRestored() && (fontsLoaded || fontError !== null);
+  // A browser redraws text when its font arrives, so there the first search need not wait.
+  const canDraw = fontsLoaded || fontError !== null || Platform.OS === 'web';
+  const ready = useQueryRestored() && canDraw;
   useDeviceLanguage();
 
   useEffect(() => {

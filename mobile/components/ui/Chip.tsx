@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { corner, size, space, themedStyles } from '@/constants';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -54,6 +54,31 @@ export function ChipGroup({ label, children }: { label?: string; children: React
   );
 }
 
+interface RowProps {
+  label: string;
+  onScroll?: (offset: number) => void;
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** Chips on one line that scrolls from edge to edge of the screen. */
+export function ChipRow({ label, onScroll, ...rest }: RowProps) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      {...rest}
+      horizontal
+      role="group"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.x)}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    />
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
   pill: {
@@ -72,5 +97,7 @@ const useStyles = themedStyles((colors) => ({
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   removable: { backgroundColor: colors.accentTint, borderColor: colors.cardBorder },
   label: { flexShrink: 1 },
+  row: { flexGrow: 0, flexShrink: 0 },
+  rowContent: { gap: space.sm, paddingHorizontal: space.md },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 }));

@@ -31,7 +31,14 @@ export function Field(props: TextFieldProps) {
   const wrong = invalid || Boolean(error);
   return (
     <Labelled label={labelHidden ? undefined : label} error={error} hint={hint} style={style}>
-      <View style={[styles.box, focused && styles.focused, wrong && styles.wrong]}>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          wrong && styles.wrong,
+          wrong && focused && styles.wrongFocused,
+        ]}
+      >
         {icon && <Icon icon={icon} size={18} />}
         <TextInput
           aria-label={label}
@@ -70,6 +77,7 @@ const useStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   wrong: { borderColor: colors.bad },
+  wrongFocused: { boxShadow: `0 0 0 1px ${colors.bad}` },
   input: {
     flex: 1,
     minWidth: 0,

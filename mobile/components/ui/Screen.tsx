@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '@/constants';
 import { IconButton } from './IconButton';
@@ -56,6 +56,8 @@ export function Screen(props: Props) {
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          // A keyboard can then scroll a page that has nothing else to focus.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content, !footer && foot]}
         >

@@ -119,7 +119,7 @@ function Panel({ open, onClose, onClosed, title, action, footer, tall, children 
       }}
       HeaderComponent={
         <View style={styles.header}>
-          <Text role="heading" variant="title" style={styles.fill}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.fill}>
             {title}
           </Text>
           {action && <Button {...action} small variant="ghost" />}

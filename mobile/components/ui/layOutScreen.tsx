@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 const onWeb = Platform.OS === 'web';
 
@@ -22,5 +22,5 @@ function InvisibleBehind({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  invisible: { visibility: 'hidden' } as ViewStyle,
+  invisible: { visibility: 'hidden' },
 });

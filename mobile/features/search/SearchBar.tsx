@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Segmented, Tappable, Text } from '@/components/ui';
 import { corner, size, space, themedStyles } from '@/constants';
 import { useLanguage } from '@/locales';
@@ -12,6 +12,8 @@ import { FiltersSheet } from './filters/FiltersSheet';
 import { constraintsOf } from './query/constraints';
 import { placesOf, withDeal } from './query/edits';
 
+const LEAST_WIDTH_FOR_TEXT = 340;
+
 /** The deal toggle, and the two ways into the filters. */
 export function SearchBar() {
   const styles = useStyles();
@@ -19,6 +21,8 @@ export function SearchBar() {
   const query = useCatalogueQuery();
   const count = constraintsOf(query, useLanguage()).length;
   const places = placesOf(query.filters).join(', ');
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= LEAST_WIDTH_FOR_TEXT;
   const [scope, setScope] = useState<'all' | 'place'>();
   return (
     <View style={styles.bar}>
@@ -32,16 +36,22 @@ export function SearchBar() {
         onChange={(deal) => changeQuery(withDeal(query, deal))}
       />
       <View style={styles.ways}>
-        <Tappable onPress={() => setScope('place')} style={[styles.pill, styles.place]}>
+        <Tappable
+          aria-label={places ? `${t('where')}: ${places}` : t('where')}
+          onPress={() => setScope('place')}
+          style={[styles.pill, styles.place]}
+        >
           <Icon icon={Search} size={18} />
-          <Text
-            variant="small"
-            color={places ? 'heading' : 'secondary'}
-            numberOfLines={1}
-            style={styles.placeText}
-          >
-            {places || t('where')}
-          </Text>
+          {roomy && (
+            <Text
+              variant="small"
+              color={places ? 'heading' : 'secondary'}
+              numberOfLines={1}
+              style={styles.placeText}
+            >
+              {places || t('where')}
+            </Text>
+          )}
         </Tappable>
         <Tappable
           aria-label={count ? t('filters.titleWithCount', { count }) : t('filters.title')}
@@ -71,10 +81,11 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: space.xs,
   },
   // With large text this no longer fits beside the toggle, and takes a row of its own.
-  ways: { flexDirection: 'row', flexGrow: 1, flexBasis: 132, gap: space.sm },
+  ways: { flexDirection: 'row', flexGrow: 1, flexBasis: 120, gap: space.sm },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     minHeight: size.touch,
     paddingHorizontal: 12,

@@ -21,7 +21,7 @@ export default {
     biggestCut: 'Biggest price cut',
   },
   results: {
-    label: 'Results',
+    stale: 'These results could not be refreshed',
     unplaced_one: '{{count, grouped}} listing without map position',
     unplaced_other: '{{count, grouped}} listings without map position',
     end: 'No more listings',
@@ -82,6 +82,7 @@ export default {
     placeholder: 'Station, district, town or street',
     another: 'Add another place',
     hint: 'Or paste a link to an advert, to open that home’s price history.',
+    asTyped: 'No suggestions. The text will be searched as typed.',
     chosen: 'Chosen places',
     lookingUp: 'Looking for this advert…',
     unknownLink: 'This advert is not in the catalogue',

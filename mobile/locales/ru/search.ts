@@ -4,7 +4,7 @@ import type { RussianOf } from '../translation';
 export default {
   deal: 'Купить или снять',
   types: 'Типы недвижимости',
-  where: 'Место или ссылка',
+  where: 'Где искать',
   found_one: '{{count, grouped}} объявление',
   found_few: '{{count, grouped}} объявления',
   found_many: '{{count, grouped}} объявлений',
@@ -26,7 +26,7 @@ export default {
     biggestCut: 'По снижению цены',
   },
   results: {
-    label: 'Результаты',
+    stale: 'Не удалось обновить результаты',
     unplaced_one: '{{count, grouped}} объявление без точки на карте',
     unplaced_few: '{{count, grouped}} объявления без точки на карте',
     unplaced_many: '{{count, grouped}} объявлений без точки на карте',
@@ -93,6 +93,7 @@ export default {
     placeholder: 'Станция, район, город или улица',
     another: 'Добавить ещё место',
     hint: 'Или вставьте ссылку на объявление, чтобы открыть историю его цены.',
+    asTyped: 'Подсказок нет. Будем искать по введённому тексту.',
     chosen: 'Выбранные места',
     lookingUp: 'Ищем это объявление…',
     unknownLink: 'Этого объявления нет в каталоге',

@@ -4,10 +4,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet, useSettled } from '@/components/ui';
-import { useLanguage } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import { totalOptions } from '../query/requests';
-import { draftOf, emptyDraft, readDraft } from './draft';
+import { emptyDraft, readDraft, type FilterDraft } from './draft';
 import { FilterFields } from './FilterFields';
 import type { FilterForm } from './form';
 import { PlaceField } from './PlaceField';
@@ -21,9 +20,8 @@ interface Props {
 /** Opens when mounted. Nothing changes the search until Apply. */
 export function FiltersSheet({ scope, onClosed }: Props) {
   const { t } = useTranslation('search');
-  const language = useLanguage();
   const current = useCatalogueQuery();
-  const [draft, setDraft] = useState(() => draftOf(current, language));
+  const [draft, setDraft] = useState<FilterDraft>({ picked: current.filters, typed: {} });
   const [dismissed, setDismissed] = useState(false);
   const [linkedId, setLinkedId] = useState<string>();
   const { query, problems } = readDraft(draft, current);

@@ -67,6 +67,7 @@ export function PlaceField({ form, alone, onListingFound }: Props) {
       <Suggestions
         suggested={suggested}
         describe={(place) => place}
+        noMatch={t('place.asTyped')}
         onPick={({ name }) => add(text.slice(0, lastComma + 1), name)}
       />
       {alone && !text && <Text variant="caption">{t('place.hint')}</Text>}

@@ -2,7 +2,7 @@ import { numberText, parseTypedAmount, shortAmountText } from '@kvartal/shared';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup, Field } from '@/components/ui';
 import { useLanguage } from '@/locales';
-import { unitOf, type TypedField, type TypedRange } from './draft';
+import { fieldText, unitOf, type TypedField, type TypedRange } from './draft';
 import type { FilterForm } from './form';
 import { RangeRow } from './RangeRow';
 
@@ -35,7 +35,7 @@ export function TypedRangeRow({ range, form }: { range: TypedRange; form: Filter
           autoComplete="off"
           maxLength={24}
           invalid={invalid}
-          value={typed[`${range}${end}`] ?? ''}
+          value={fieldText(form, { range, field: `${range}${end}` }, query.types, language)}
           onChangeText={(text) => type({ [`${range}${end}`]: text })}
           onBlur={() => spellOut(`${range}${end}`)}
         />

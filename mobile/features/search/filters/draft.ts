@@ -1,5 +1,4 @@
 import {
-  filterFits,
   FILTERS,
   M2_PER_SOTKA,
   numberText,
@@ -43,17 +42,18 @@ const DECIMAL_MARK = { en: '.', ru: ',' };
 /** Drops the binary dust of a change of unit: 8.2 × 100 is 819.9999999999999. */
 const tidy = (value: number) => Number(value.toPrecision(14));
 
-export function draftOf({ filters, types }: CatalogueQuery, language: Language): FilterDraft {
-  const typed: FilterDraft['typed'] = {};
-  for (const { range, field } of TYPED_FIELDS) {
-    const value = filters[field];
-    if (value === undefined) continue;
-    typed[field] =
-      range === 'price'
-        ? numberText(value, language)
-        : String(tidy(value / m2PerUnit(range, types))).replace('.', DECIMAL_MARK[language]);
-  }
-  return { picked: filters, typed };
+/** What a field shows: the typed text, or until there is one, the query's value. */
+export function fieldText(
+  { picked, typed }: FilterDraft,
+  { range, field }: (typeof TYPED_FIELDS)[number],
+  types: readonly PropertyKind[],
+  language: Language,
+): string {
+  const value = picked[field];
+  if (typed[field] !== undefined || value === undefined) return typed[field] ?? '';
+  if (range === 'price') return numberText(value, language);
+  // Not grouped: an edited "1,200" could be read in two ways.
+  return String(tidy(value / m2PerUnit(range, types))).replace('.', DECIMAL_MARK[language]);
 }
 
 /** Reset clears what the sheet shows, and the radius is not in the sheet. */
@@ -80,8 +80,8 @@ export function readDraft({ picked, typed }: FilterDraft, query: CatalogueQuery)
   if (!FILTERS.place.schema.safeParse(filters.place).success) problems.place = 'places';
 
   for (const { range, field } of TYPED_FIELDS) {
-    if (!filterFits(field, query.types)) continue;
     const text = typed[field]?.trim();
+    if (text === undefined) continue;
     filters[field] = text
       ? FILTERS[field].schema.safeParse(readTyped(range, text, query.types)).data
       : undefined;

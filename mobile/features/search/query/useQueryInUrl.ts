@@ -23,21 +23,26 @@ export function useQueryInUrl() {
   const focused = useIsFocused();
   const routeParams = ours(useLocalSearchParams());
   const queryParams = ours(toQueryParams(useSentQuery()));
-  const known = useRef(NOTHING);
+  const seen = useRef(NOTHING);
+  const written = useRef(NOTHING);
 
   useEffect(() => {
     const inRoute = JSON.stringify(routeParams);
-    const arrived = inRoute !== known.current && inRoute !== NOTHING;
-    known.current = inRoute;
-    if (inRoute === JSON.stringify(queryParams)) return;
+    const arrived = ![seen.current, written.current, NOTHING].includes(inRoute);
+    seen.current = inRoute;
+    const inQuery = JSON.stringify(queryParams);
+    if (inRoute === inQuery) return;
     if (arrived) {
       try {
+        written.current = NOTHING;
         changeQuery(parseQueryString(routeParams));
         return;
       } catch {
         toast(t('badLink'));
       }
     }
-    if (focused) router.setParams(queryParams);
+    if (!focused) return;
+    written.current = inQuery;
+    router.setParams(queryParams);
   });
 }

@@ -15,9 +15,11 @@ import { useSentQuery } from '../query/useSentQuery';
 import { ResultsFooter } from './ResultsFooter';
 import { ResultsHeader } from './ResultsHeader';
 import type { ResultRow } from './rows';
+import { useReadingOrder } from './useReadingOrder';
 import { useResults } from './useResults';
 
 const LEAST_CARD_WIDTH = 340;
+const CELL_ID = 'result-cell';
 
 export function ResultList({ choice }: { choice: PointChoice }) {
   const styles = useStyles();
@@ -30,6 +32,7 @@ export function ResultList({ choice }: { choice: PointChoice }) {
   const showPlotM2 = areaUnitOf(sent.types) === 'm2';
   const searchKey = toQueryString(sent);
 
+  const sortForReading = useReadingOrder(CELL_ID);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
@@ -50,6 +53,7 @@ export function ResultList({ choice }: { choice: PointChoice }) {
       contentContainerStyle={{ paddingHorizontal: (width - gridWidth) / 2 + space.sm }}
       ListHeaderComponent={<ResultsHeader results={results} choice={choice} />}
       ListFooterComponent={<ResultsFooter key={searchKey} results={results} columns={columns} />}
+      onCommitLayoutEffect={sortForReading}
       onEndReached={results.loadMore}
       onEndReachedThreshold={2}
       refreshing={results.refreshing}
@@ -74,7 +78,7 @@ const Row = memo(function Row({ row, showPlotM2 }: { row: ResultRow; showPlotM2:
     );
   }
   return (
-    <View style={styles.cell}>
+    <View testID={CELL_ID} style={styles.cell}>
       <ListingCard
         listing={row.listing}
         showPlotM2={showPlotM2}

@@ -3,8 +3,9 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { Badge, Select, Skeleton, Text } from '@/components/ui';
+import { Banner, Select, Skeleton, Text } from '@/components/ui';
 import { space } from '@/constants';
+import { useIsOnline } from '@/services/connectivity';
 import { useServerInfo } from '@/services/server-info';
 import { useCatalogueQuery } from '@/stores/query';
 import { PointRow } from '../point/PointRow';
@@ -14,9 +15,10 @@ import type { Results } from './useResults';
 
 /** The controls that scroll away with the cards. */
 export function ResultsHeader({ results, choice }: { results: Results; choice: PointChoice }) {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'common']);
   const { sort } = useCatalogueQuery();
   const { total, request } = results;
+  const online = useIsOnline();
   const demo = useServerInfo()?.demo;
   return (
     <View style={styles.header}>
@@ -24,11 +26,17 @@ export function ResultsHeader({ results, choice }: { results: Results; choice: P
       <View style={styles.inset}>
         <View style={styles.summary}>
           <View style={styles.count}>
-            <Text role="heading" aria-live="polite" variant="subheading" tabular>
-              {total === undefined ? null : t('found', { count: total })}
-            </Text>
-            {request.isLoading && <Skeleton width={112} height={16} />}
-            {demo && <Badge tone="warning" label={t('demo')} />}
+            {request.isLoading && <Skeleton width={112} height={22} />}
+            {total !== undefined && (
+              <Text role="heading" aria-live="polite" variant="subheading" tabular>
+                {t('found', { count: total })}
+              </Text>
+            )}
+            {demo && (
+              <Text variant="label" color="warning">
+                {t('demo')}
+              </Text>
+            )}
           </View>
           <Select
             inline
@@ -43,7 +51,14 @@ export function ResultsHeader({ results, choice }: { results: Results; choice: P
           />
         </View>
         <PointRow choice={choice} />
-        <OfflineBanner />
+        {total !== undefined && <OfflineBanner />}
+        {online && request.isRefetchError && (
+          <Banner
+            tone="warning"
+            title={t('results.stale')}
+            action={{ title: t('common:retry'), onPress: results.refresh }}
+          />
+        )}
       </View>
     </View>
   );
@@ -60,11 +75,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  count: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    flexShrink: 1,
-  },
+  count: { flexShrink: 1, paddingVertical: 2 },
 });

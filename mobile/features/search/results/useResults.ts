@@ -1,6 +1,6 @@
 import type { CatalogueQuery } from '@kvartal/shared';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { RESULTS_KEY, resultsOptions } from '../query/requests';
 import { rowsOf } from './rows';
 
@@ -9,7 +9,8 @@ export function useResults(sent: CatalogueQuery) {
   const options = resultsOptions(sent);
   const { queryKey } = options;
   const request = useInfiniteQuery(options);
-  const { data, hasNextPage, isFetching, isFetchNextPageError } = request;
+  const { data, hasNextPage, isFetching, isRefetching, isFetchNextPageError, fetchNextPage } =
+    request;
   const rows = useMemo(() => rowsOf(data?.pages ?? [], sent), [data, sent]);
   const [refreshing, setRefreshing] = useState(false);
 
@@ -17,6 +18,16 @@ export function useResults(sent: CatalogueQuery) {
   useEffect(() => {
     if (data) client.removeQueries({ queryKey: RESULTS_KEY, type: 'inactive' });
   }, [client, data]);
+
+  // The list says only once that its end is near. During a refresh, the next page waits its turn.
+  const waiting = useRef(false);
+  const loadMore = () => {
+    waiting.current = isRefetching;
+    if (hasNextPage && !isFetching && !isFetchNextPageError) void fetchNextPage();
+  };
+  useEffect(() => {
+    if (waiting.current) loadMore();
+  });
 
   const refresh = async () => {
     setRefreshing(true);
@@ -34,10 +45,7 @@ export function useResults(sent: CatalogueQuery) {
     total: data?.pages[0]?.total,
     refreshing,
     refresh: () => void refresh(),
-    /** A page that failed waits for Retry. */
-    loadMore: () => {
-      if (hasNextPage && !isFetching && !isFetchNextPageError) void request.fetchNextPage();
-    },
+    loadMore,
   };
 }
 
