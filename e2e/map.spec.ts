@@ -63,6 +63,14 @@ test('a cluster spreads out, and a pin with several homes lists them', async ({
   await expect(page.getByTestId('headline-price')).toHaveText('9,000,000 ₽');
 });
 
+test('an empty area leads to the listings, wherever they are', async ({ page }) => {
+  await page.goto('/?types=plot&bounds=39.5,56.7,39.6,56.8');
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(page.getByText('No listings in this area')).toBeVisible();
+  await page.getByRole('button', { name: 'Show all' }).click();
+  await expect(pinsOf(page).first()).toBeInViewport();
+});
+
 test('the map follows the filters, and offers Retry while the server is out of reach', async ({
   page,
 }) => {

@@ -1,6 +1,6 @@
-import { labelsInView } from '@/components/map/leaflet/place-labels';
-import { boundsAround, CITY_BOUNDS } from '@/components/map/viewport';
-import { frameOf, isOnePlace, withoutOverlaps } from '@/features/map/pins';
+import { labelsInView } from '../components/map/leaflet/place-labels';
+import { boundsAround, CITY_BOUNDS } from '../components/map/viewport';
+import { frameOf, isOnePlace, withoutOverlaps } from '../features/map/pins';
 
 const cluster = (lng, count, minPrice, width = 0) => {
   const point = { lat: 55.75, lng };

@@ -1,19 +1,21 @@
 import { DAY_MS, describeHistory } from '@kvartal/shared';
 import {
   chartGeometry,
+  knownUntil,
   labelCentre,
+  RUN_OUT,
   stepIndexAt,
   stepPath,
-} from '@/features/listing/history/chart-geometry';
-import { priceScaleOf } from '@/features/listing/history/chart-scale';
-import { causeText, historySentence, withChanges } from '@/features/listing/history/history-texts';
-import { timelineEntries } from '@/features/listing/history/timeline-entries';
-import { i18n } from '@/locales';
+} from '../features/listing/history/chart-geometry';
+import { priceScaleOf } from '../features/listing/history/chart-scale';
+import { causeText, historySentence, withChanges } from '../features/listing/history/history-texts';
+import { timelineEntries } from '../features/listing/history/timeline-entries';
+import { i18n } from '../locales';
 
 const START = Date.parse('2026-02-03T09:00:00Z');
 const NOW = START + 100 * DAY_MS;
 /** One point across is one day. */
-const PLOT = { left: 0, right: 100, top: 0, bottom: 150 };
+const PLOT = { left: 0, right: 100 + RUN_OUT, top: 0, bottom: 150 };
 const KINDS = { '+': 'published', '=': 'priceChanged', '-': 'removed', '^': 'republished' };
 
 /** "0 A+9" is: on day 0, site A published at 9 million. A digit after the site is another seller. */
@@ -38,7 +40,7 @@ beforeAll(() => jest.useFakeTimers({ now: NOW }));
 describe('the chart', () => {
   it('places steps by true time and holds the last price until now', () => {
     const { lowest, low, high, sites } = chart('0 A+10, 10 A=9, 75 A=8');
-    expect(stepPath(lowest)).toMatch(/^M0 25\S*H10V75H75V125\S*H100$/);
+    expect(stepPath(lowest)).toMatch(/^M0 25\S*H10V75H75V125\S*H112$/);
     expect([low.step.price, high.step.price, sites]).toEqual([8e6, 10e6, []]);
   });
 
@@ -50,7 +52,7 @@ describe('the chart', () => {
 
   it('breaks the line off the market, and draws each site', () => {
     const { lowest, sites } = chart('0 A+9, 20 A-9, 50 B+8');
-    expect(stepPath(lowest)).toMatch(/^M0 [\d.]+H20M50 [\d.]+H100$/);
+    expect(stepPath(lowest)).toMatch(/^M0 [\d.]+H20M50 [\d.]+H112$/);
     expect(sites.map(({ name }) => name)).toEqual(['A', 'B']);
   });
 
@@ -61,12 +63,21 @@ describe('the chart', () => {
     expect(stepPath(lowest)).toContain('H10M20');
   });
 
+  it('claims no price past the last check of a live offer', () => {
+    const seen = (day, active) => ({
+      active,
+      lastSeenAt: new Date(START + day * DAY_MS).toISOString(),
+    });
+    expect(knownUntil({ sources: [seen(4, true), seen(9, false)] }, NOW)).toBe(START + 4 * DAY_MS);
+    expect(knownUntil({ sources: [] }, NOW)).toBe(NOW);
+  });
+
   it('stops soon after a removal', () => {
     expect(chart('0 A+9, 10 A-9').lowest[0].to).toBeGreaterThan(85);
   });
 
   it.each([START, START - DAY_MS])('draws a home first seen just now, by any clock', (now) => {
-    expect(stepPath(chart('0 A+9', now).lowest)).toBe('M0 75H100');
+    expect(stepPath(chart('0 A+9', now).lowest)).toBe('M0 75H112');
   });
 
   it.each([
@@ -80,7 +91,7 @@ describe('the chart', () => {
 
   it('keeps labels inside the plot', () => {
     const { lowest } = chart('0 A+9, 2 A=8, 98 A=7');
-    expect(lowest.map((stretch) => labelCentre(stretch, 40, PLOT))).toEqual([20, 50, 80]);
+    expect(lowest.map((stretch) => labelCentre(stretch, 40, PLOT))).toEqual([20, 50, 92]);
   });
 
   it('labels two to five round prices, at every size of price and change', () => {
@@ -104,6 +115,8 @@ describe('the history in words', () => {
       '0 A+9, 1 A=10, 2 A=9.5, 3 A=9',
       'First asked 9.0 m on 3 Feb; now 9.0 m after 2 cuts and one rise',
     ],
+    ['0 A+9, 0 B+9, 5 A=9.5, 5 B=9.5', 'First asked 9.0 m on 3 Feb; now 9.5 m after one rise'],
+    ['0 A+0.9, 1 A=9, 5 A=8.8', 'Asked 9.0 m on 4 Feb; now 8.8 m after one cut'],
     ['0 A+9, 5 B+8.6', 'First asked 9.0 m on 3 Feb; now 8.6 m on B'],
     ['0 A+9, 5 A-9, 9 A^8', 'First asked 9.0 m on 3 Feb; now 8.0 m after one cut'],
     ['0 A+9, 5 A-9, 9 A2+8', 'First asked 9.0 m on 3 Feb; now 8.0 m'],

@@ -1,34 +1,42 @@
-import type { GeoPoint } from '@kvartal/shared';
-import { useState } from 'react';
+import { isWithin, type GeoPoint } from '@kvartal/shared';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui';
 import { corner, themedStyles } from '@/constants';
+import type { CanvasHandle } from './canvas-props';
 import { MapCanvas } from './MapCanvas';
 import { boundsAround, centreOf, CITY_BOUNDS } from './viewport';
 
 interface Props {
   value: GeoPoint | null;
   onChange: (point: GeoPoint) => void;
-  /** Where to open when there is no pin yet. */
-  centre?: GeoPoint | null;
 }
 
-const NEIGHBOURHOOD_DEGREES = 0.02;
+const neighbourhoodOf = (point: GeoPoint) => boundsAround(point, 0.02, 0.02);
 
 /** A small map on which a tap places the pin. The button does it without a pointer. */
-export function PinPicker({ value, onChange, centre }: Props) {
+export function PinPicker({ value, onChange }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('map');
-  const start = value ?? centre;
-  const [bounds, setBounds] = useState(
-    start ? boundsAround(start, NEIGHBOURHOOD_DEGREES, NEIGHBOURHOOD_DEGREES) : CITY_BOUNDS,
-  );
+  const canvas = useRef<CanvasHandle>(null);
+  const [bounds, setBounds] = useState(value ? neighbourhoodOf(value) : CITY_BOUNDS);
+
+  // Choosing another address moves the pin from outside, perhaps out of view.
+  const bringIntoView = useEffectEvent((point: GeoPoint) => {
+    if (!isWithin(point, bounds)) canvas.current?.show(neighbourhoodOf(point));
+  });
+  const { lat, lng } = value ?? {};
+  useEffect(() => {
+    if (lat !== undefined && lng !== undefined) bringIntoView({ lat, lng });
+  }, [lat, lng]);
+
   const pin = { key: 'placed', label: t('placedPin'), face: <View style={styles.pin} /> };
   return (
     <View>
       <View style={styles.frame}>
         <MapCanvas
+          ref={canvas}
           initialBounds={bounds}
           pins={value ? [{ ...pin, lat: value.lat, lng: value.lng }] : []}
           onSettle={(viewport) => setBounds(viewport.bounds)}

@@ -12,11 +12,11 @@ import { useIsOnline } from '@/services/connectivity';
 interface Props {
   request: UseQueryResult<ClusterPage>;
   onRetry: () => void;
-  onWholeRegion: () => void;
+  onShowAll: () => void;
 }
 
 /** What the pins cannot say: that they are slow, failed, absent or incomplete. */
-export function MapNotices({ request, onRetry, onWholeRegion }: Props) {
+export function MapNotices({ request, onRetry, onShowAll }: Props) {
   const styles = useStyles();
   const { t } = useTranslation(['map', 'common']);
   const errorText = useErrorText();
@@ -54,7 +54,7 @@ export function MapNotices({ request, onRetry, onWholeRegion }: Props) {
       {data?.total === 0 && !isFetching && (
         <Banner
           title={t('nothingHere')}
-          action={{ title: t('wholeRegion'), onPress: onWholeRegion }}
+          action={{ title: t('showAll'), onPress: onShowAll }}
           style={styles.banner}
         />
       )}

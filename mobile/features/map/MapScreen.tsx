@@ -1,4 +1,4 @@
-import { COVERED_BOUNDS, priceText, type MapCluster } from '@kvartal/shared';
+import { priceText, WHOLE_WORLD, type MapCluster } from '@kvartal/shared';
 import { router } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -8,16 +8,17 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas, type CanvasHandle, type CanvasPin } from '@/components/map';
 import { CITY_BOUNDS, type Viewport } from '@/components/map/viewport';
-import { Button, PageTitle } from '@/components/ui';
+import { Button, PageTitle, toast } from '@/components/ui';
 import { size, space, themedStyles } from '@/constants';
 import { QueryBar } from '@/features/search';
 import { useLanguage } from '@/locales';
+import { api } from '@/services/api';
 import { changeQuery, useCatalogueQuery, useQueryRestored } from '@/stores/query';
 import { MapNotices } from './MapNotices';
 import { PinFace } from './PinFace';
 import { frameOf, isOnePlace } from './pins';
 import { PinSheet, type TappedPin } from './PinSheet';
-import { useMapSearch } from './useMapSearch';
+import { useClusterPins } from './useClusterPins';
 
 export function MapScreen() {
   const styles = useStyles();
@@ -40,7 +41,7 @@ function ListingsMap() {
   const { t } = useTranslation('map');
   const language = useLanguage();
   const area = useCatalogueQuery().bounds;
-  const { filters, request, retry, view, moved, followView, searchView } = useMapSearch();
+  const { filters, request, retry, view, moved, followView, searchView } = useClusterPins();
   const [tapped, setTapped] = useState<TappedPin>();
   const canvas = useRef<CanvasHandle>(null);
   /** Handles the end of a move that the app began. */
@@ -63,6 +64,14 @@ function ListingsMap() {
     shownArea.current = viewport.bounds;
     searchView(viewport);
     changeQuery({ bounds: viewport.bounds });
+  };
+  const showAll = async () => {
+    // At zoom 0 the whole region is one cluster.
+    const [everything] = (await api.clusters(filters, 0)).clusters;
+    if (!everything) return toast(t('nothingAnywhere'));
+    changeQuery({ bounds: null });
+    onArrival.current = searchView;
+    canvas.current?.show(frameOf(everything, WHOLE_WORLD));
   };
   const pinOf = (cluster: MapCluster): CanvasPin => {
     const { lat, lng, count, minPrice, bounds } = cluster;
@@ -92,7 +101,7 @@ function ListingsMap() {
         <MapNotices
           request={request}
           onRetry={retry}
-          onWholeRegion={() => canvas.current?.show(COVERED_BOUNDS)}
+          onShowAll={() => void showAll().catch(() => toast(t('failed')))}
         />
         {view && moved && (
           <Button

@@ -5,6 +5,7 @@ import { areWithinRoom, boundsAround, centreOf, MAX_ZOOM } from '@/components/ma
 const PIN_ROOM = { x: 72, y: 54 };
 /** A framed cluster gets this much more than its own box, so that no pin sits on the edge. */
 const FRAME_MARGIN = 1.4;
+const MIN_FRAME_DEGREES = 0.002;
 
 function absorb(host: MapCluster, guest: MapCluster): MapCluster {
   return {
@@ -46,6 +47,9 @@ export function isOnePlace({ bounds: { west, south, east, north } }: MapCluster)
 /** The view that spreads a cluster out: at least one zoom closer, so that every tap gets on. */
 export function frameOf({ bounds }: MapCluster, view: GeoBounds): GeoBounds {
   const side = (from: keyof GeoBounds, to: keyof GeoBounds) =>
-    Math.min((bounds[to] - bounds[from]) * FRAME_MARGIN, (view[to] - view[from]) / 2);
+    Math.min(
+      Math.max((bounds[to] - bounds[from]) * FRAME_MARGIN, MIN_FRAME_DEGREES),
+      (view[to] - view[from]) / 2,
+    );
   return boundsAround(centreOf(bounds), side('south', 'north'), side('west', 'east'));
 }

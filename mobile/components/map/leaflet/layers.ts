@@ -17,10 +17,11 @@ type Outline = Basemap['outlines'][number];
 /** From the bottom up. */
 function outlineLooks(colors: Palette): [Outline['kind'], PathOptions][] {
   return [
+    ['ring', { stroke: false, fillColor: colors.card, fillOpacity: 1 }],
     ['district', { color: colors.divider, weight: 1, fillColor: colors.card, fillOpacity: 1 }],
     ['river', { color: colors.accent, weight: 3.5, opacity: 0.4 }],
     ['road', { color: colors.inputBorder, weight: 1.5, opacity: 0.7 }],
-    ['ring', { color: colors.label, weight: 2, opacity: 0.7, fillOpacity: 0.09 }],
+    ['ring', { color: colors.label, weight: 2, opacity: 0.7 }],
   ];
 }
 

@@ -21,8 +21,14 @@ export function Discount({ pct }: { pct: number | null }) {
   );
 }
 
+interface Props {
+  listing: ListingSummary;
+  /** Adds the whole discount, where the last move is not all of it. */
+  withDiscount?: boolean;
+}
+
 /** What the history and the other sites reveal: the last move, a saving, the owner's own offer. */
-export function Findings({ listing }: { listing: ListingSummary }) {
+export function Findings({ listing, withDiscount }: Props) {
   const words = useListingWords();
   const { t, language } = words;
   const { lastMove, priceDropped, priceChangePct, saving, ownerAlsoAdvertises } = listing;
@@ -41,9 +47,9 @@ export function Findings({ listing }: { listing: ListingSummary }) {
           </IconLine>
         </View>
       )}
-      {priceChangePct !== lastMove?.pct && <Discount pct={priceChangePct} />}
+      {withDiscount && priceChangePct !== lastMove?.pct && <Discount pct={priceChangePct} />}
       {saving && (
-        <IconLine icon={Tag} color="good">
+        <IconLine icon={Tag} color="link">
           {t('saving', { amount: moneyText(saving.amount, language), site: saving.dearestSite })}
         </IconLine>
       )}

@@ -68,7 +68,7 @@ export const ListingCard = memo(function ListingCard(props: Props) {
         <View style={styles.body}>
           {!compact && heading}
           <Whereabouts listing={listing} />
-          <Findings listing={listing} />
+          <Findings listing={listing} withDiscount />
           <MarketBadges listing={listing} />
         </View>
       </Tappable>

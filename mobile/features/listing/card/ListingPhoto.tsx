@@ -39,7 +39,11 @@ export function ListingPhoto({ path, label = '', thumbnail }: Props) {
   return (
     <View style={[styles.fill, styles.notice]}>
       <Icon icon={path ? ImageOff : CameraOff} color="label" size={24} />
-      {!thumbnail && <Text variant="caption">{t(path ? 'brokenPhoto' : 'noPhoto')}</Text>}
+      {!thumbnail && (
+        <Text variant="caption" maxFontSizeMultiplier={1.2}>
+          {t(path ? 'brokenPhoto' : 'noPhoto')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -62,7 +62,7 @@ export function ListingScreen({ id, actions }: Props) {
       <Loadable request={request} skeleton={<DetailSkeleton withPhoto={!listing} />}>
         {(detail) => (
           <>
-            <HistoryCard listing={detail} knownAt={request.dataUpdatedAt} />
+            <HistoryCard listing={detail} fetchedAt={request.dataUpdatedAt} />
             <SourcesCard listing={detail} />
             <FactsCard listing={detail} />
             <DescriptionCard text={detail.description} />

@@ -1,4 +1,5 @@
 import { dayText, moscowDay, roundedAmountText, shortAmountText } from '@kvartal/shared';
+import { useState } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { typeface, useAppTheme } from '@/constants';
 import { useListingWords } from '../useListingWords';
@@ -20,11 +21,10 @@ interface Props {
   geometry: ChartGeometry;
   width: number;
   height: number;
-  now: number;
   selected: Stretch;
 }
 
-export function ChartDrawing({ geometry, width, height, now, selected }: Props) {
+export function ChartDrawing({ geometry, width, height, selected }: Props) {
   const { colors } = useAppTheme();
   const looks = useLineLooks();
   const { plot, lowest, sites } = geometry;
@@ -44,8 +44,11 @@ export function ChartDrawing({ geometry, width, height, now, selected }: Props) 
           />
         ),
       )}
-      <Axes geometry={geometry} now={now} />
+      <Axes geometry={geometry} />
       <Path d={areaPath(lowest, plot.bottom)} fill={colors.accent} fillOpacity={0.1} />
+      {sites.map(({ name, stretches }, index) => (
+        <Path key={name} d={stepPath(stretches)} {...looks.site(index)} testID="chart-site" />
+      ))}
       <Line
         x1={selected.from}
         x2={selected.from}
@@ -54,10 +57,6 @@ export function ChartDrawing({ geometry, width, height, now, selected }: Props) 
         stroke={colors.inputBorder}
       />
       <Path d={stepPath(lowest)} {...looks.lowest} strokeLinejoin="round" />
-      {/* Over the bold line, to show which site holds the lowest price. */}
-      {sites.map(({ name, stretches }, index) => (
-        <Path key={name} d={stepPath(stretches)} {...looks.site(index)} testID="chart-site" />
-      ))}
       {lowest.map((stretch, index) => {
         const { from, to, y, step } = stretch;
         if (y === null) return null;
@@ -82,7 +81,8 @@ export function ChartDrawing({ geometry, width, height, now, selected }: Props) 
   );
 }
 
-function Axes({ geometry, now }: Pick<Props, 'geometry' | 'now'>) {
+function Axes({ geometry }: Pick<Props, 'geometry'>) {
+  const [now] = useState(Date.now);
   const { colors } = useAppTheme();
   const { t, language } = useListingWords();
   const { plot, priceTicks, timeTicks } = geometry;

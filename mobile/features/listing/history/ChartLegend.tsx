@@ -12,7 +12,7 @@ const SITE_DASHES = [undefined, '5 3', '2 2', '9 3 2 3'];
 export function useLineLooks() {
   const { colors } = useAppTheme();
   return {
-    lowest: { fill: 'none', stroke: colors.accent, strokeWidth: 4 },
+    lowest: { fill: 'none', stroke: colors.accent, strokeWidth: 3 },
     typo: { fill: 'none', stroke: colors.bad, strokeWidth: 2, strokeDasharray: '3 3' },
     gap: { stroke: colors.skeleton, strokeWidth: 12 },
     site: (index: number) => ({

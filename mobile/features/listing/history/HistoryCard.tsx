@@ -8,11 +8,10 @@ import { PriceTable } from './PriceTable';
 
 interface Props {
   listing: ListingDetail;
-  /** When the listing was fetched: the line is known to hold until then. */
-  knownAt: number;
+  fetchedAt: number;
 }
 
-export function HistoryCard({ listing, knownAt }: Props) {
+export function HistoryCard({ listing, fetchedAt }: Props) {
   const words = useListingWords();
   const { priceSeries, priceChangePct } = listing;
   if (priceSeries.length === 0) return null;
@@ -23,7 +22,7 @@ export function HistoryCard({ listing, knownAt }: Props) {
           {historySentence(listing, words)}
         </Text>
         <Discount pct={priceChangePct} />
-        <PriceChart listing={listing} now={knownAt} />
+        <PriceChart listing={listing} fetchedAt={fetchedAt} />
         <PriceTable steps={priceSeries} />
       </Section>
     </Card>

@@ -4,7 +4,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { Text } from '@/components/ui';
 import { corner, space, themedStyles } from '@/constants';
 import { useListingWords } from '../useListingWords';
-import { chartGeometry, scaleOfLines, stepIndexAt } from './chart-geometry';
+import { chartGeometry, knownUntil, scaleOfLines, stepIndexAt } from './chart-geometry';
 import { ChartDrawing, LETTER_WIDTH } from './ChartDrawing';
 import { ChartLegend } from './ChartLegend';
 import { causeText } from './history-texts';
@@ -15,7 +15,7 @@ const FLAT_HEIGHT = 130;
 /** Stands until the chart is measured: what a common phone leaves it. */
 const ASSUMED_WIDTH = 324;
 
-export function PriceChart({ listing, now }: { listing: ListingDetail; now: number }) {
+export function PriceChart({ listing, fetchedAt }: { listing: ListingDetail; fetchedAt: number }) {
   const styles = useStyles();
   const words = useListingWords();
   const { t, language } = words;
@@ -28,7 +28,7 @@ export function PriceChart({ listing, now }: { listing: ListingDetail; now: numb
   );
   const left = Math.max(0, ...letters) * LETTER_WIDTH + 10;
   const plot = { left, right: width - 7, top: 8, bottom: height - 24 };
-  const geometry = chartGeometry(listing, plot, now);
+  const geometry = chartGeometry(listing, plot, knownUntil(listing, fetchedAt));
   const index = Math.min(touched, geometry.lowest.length - 1);
   const selected = geometry.lowest[index];
   if (!selected) return null;
@@ -66,7 +66,7 @@ export function PriceChart({ listing, now }: { listing: ListingDetail; now: numb
         onPointerMove={({ nativeEvent }) => point(nativeEvent.offsetX)}
       >
         <View style={styles.drawing}>
-          <ChartDrawing {...{ geometry, width, height, now, selected }} />
+          <ChartDrawing {...{ geometry, width, height, selected }} />
         </View>
       </View>
       <ChartLegend geometry={geometry} />

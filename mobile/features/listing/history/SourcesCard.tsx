@@ -29,7 +29,7 @@ function inTableOrder(sources: readonly SourceOffer[]): SourceOffer[] {
 export function SourcesCard({ listing: { sources, price } }: { listing: ListingDetail }) {
   const { t } = useListingWords();
   if (sources.length === 0) return null;
-  const compared = sources.filter(({ active }) => active).length > 1;
+  const compared = sources.some((offer) => offer.active && offer.price !== price);
   return (
     <Card style={styles.card}>
       <Section title={t('sources.title')}>
@@ -54,7 +54,7 @@ export function SourcesCard({ listing: { sources, price } }: { listing: ListingD
 
 interface RowProps {
   offer: SourceOffer;
-  /** Its price less the headline; null when there is no other live offer. */
+  /** Its price less the headline; null when all live offers agree. */
   excess: number | null;
   ruled: boolean;
 }

@@ -32,7 +32,10 @@ export interface ChartGeometry {
 /** After a removal the axis runs on by this share, to show the gap without drowning in it. */
 const TAIL_AFTER_REMOVAL = 0.12;
 const TIME_TICK_SPACING = 105;
+const PRICE_TICK_SPACING = 26;
 const SNAP_DISTANCE = 14;
+/** Lines run on past the time axis by this many points, so that the newest price has a length. */
+export const RUN_OUT = 12;
 
 const timeOf = (step: PriceStep) => Date.parse(step.at);
 
@@ -53,20 +56,28 @@ export function scaleOfLines(lines: PriceLines): PriceScale {
   return priceScaleOf(allSteps(lines).flatMap((step) => trustedPrice(step) ?? []));
 }
 
-function timeSpanOf(lines: PriceLines, now: number) {
+/** A portal's price is known only up to its last check. Anything else is known as fetched. */
+export function knownUntil({ sources }: Pick<ListingDetail, 'sources'>, fetchedAt: number): number {
+  const checks = sources
+    .filter(({ active }) => active)
+    .map(({ lastSeenAt }) => Date.parse(lastSeenAt));
+  return checks.length > 0 ? Math.max(...checks) : fetchedAt;
+}
+
+function timeSpanOf(lines: PriceLines, until: number) {
   const times = allSteps(lines).map(timeOf);
   const start = Math.min(...times);
   const latest = Math.max(...times);
   const ended = lines.priceSeries.at(-1)?.price === null;
-  const end = ended ? Math.min(now, latest + (latest - start) * TAIL_AFTER_REMOVAL) : now;
+  const end = ended ? Math.min(until, latest + (latest - start) * TAIL_AFTER_REMOVAL) : until;
   // The phone's clock may be behind the server's.
   return { start, end: Math.max(end, latest, start + 1) };
 }
 
-export function chartGeometry(lines: PriceLines, plot: Plot, now: number): ChartGeometry {
+export function chartGeometry(lines: PriceLines, plot: Plot, until: number): ChartGeometry {
   const { min, max, ticks } = scaleOfLines(lines);
-  const { start, end } = timeSpanOf(lines, now);
-  const width = plot.right - plot.left;
+  const { start, end } = timeSpanOf(lines, until);
+  const width = plot.right - plot.left - RUN_OUT;
   const xOf = (at: number) => plot.left + ((at - start) / (end - start)) * width;
   const yOf = (price: number) => {
     const share = Math.min(1, Math.max(0, (price - min) / (max - min)));
@@ -83,6 +94,7 @@ export function chartGeometry(lines: PriceLines, plot: Plot, now: number): Chart
   const byPrice = lowest
     .filter(({ step }) => trustedPrice(step) !== null)
     .sort((a, b) => (a.step.price ?? 0) - (b.step.price ?? 0));
+  const crowded = (plot.bottom - plot.top) / ticks.length < PRICE_TICK_SPACING;
   const wholeDays = Math.floor((end - start) / DAY_MS);
   const intervals = Math.max(1, Math.min(wholeDays, Math.floor(width / TIME_TICK_SPACING)));
   return {
@@ -92,7 +104,9 @@ export function chartGeometry(lines: PriceLines, plot: Plot, now: number): Chart
       name: sourceSite,
       stretches: stretchesOf(steps),
     })),
-    priceTicks: ticks.map((price) => ({ price, y: yOf(price) })),
+    priceTicks: ticks
+      .filter((_, index) => !crowded || index % 2 === 0)
+      .map((price) => ({ price, y: yOf(price) })),
     timeTicks: Array.from({ length: intervals + 1 }, (_, index) => {
       const at = start + ((end - start) * index) / intervals;
       return { at, x: xOf(at) };

@@ -9,7 +9,10 @@ import { marketTimeText } from '../card/card-texts';
 import { dotted, type ListingWords } from '../useListingWords';
 import { trustedPrice } from './chart-geometry';
 
-type History = Pick<ListingDetail, 'priceSeries' | 'priceEvents' | 'firstSeenAt' | 'daysOnMarket'>;
+type History = Pick<
+  ListingDetail,
+  'priceSeries' | 'siteSeries' | 'priceEvents' | 'firstSeenAt' | 'daysOnMarket'
+>;
 
 /** Each step with its change from the last price that was not a typo, across any gap. */
 export function withChanges(steps: readonly PriceStep[]) {
@@ -57,7 +60,7 @@ function movesText({ priceSeries, priceEvents }: History, { t }: ListingWords): 
 /** "First asked 9.0 m on 3 Feb; now 8.5 m after one cut; 64 days on the market". */
 export function historySentence(history: History, words: ListingWords): string {
   const { t, language } = words;
-  const { priceSeries, firstSeenAt, daysOnMarket } = history;
+  const { priceSeries, siteSeries, firstSeenAt, daysOnMarket } = history;
   const priced = priceSeries.filter(({ price }) => price !== null);
   const first = priced.find(({ likelyTypo }) => !likelyTypo);
   const last = priced.at(-1);
@@ -71,8 +74,12 @@ export function historySentence(history: History, words: ListingWords): string {
   }
 
   // A site may have carried the home, at prices unknown to us, before we first read it.
-  const seenLate = Date.parse(first.at) - Date.parse(firstSeenAt) > DAY_MS;
-  const movedSite = last.cause !== 'cheapestEnded' && last.sourceSite !== first.sourceSite;
+  const seenLate = Date.parse(first.at) - Date.parse(firstSeenAt) >= DAY_MS;
+  const firstSite = siteSeries.find(({ sourceSite }) => sourceSite === first.sourceSite);
+  const movedSite =
+    last.cause !== 'cheapestEnded' &&
+    last.sourceSite !== first.sourceSite &&
+    firstSite?.steps.at(-1)?.price !== last.price;
   const latest = [
     t(ended ? 'history.last' : 'history.now', { price: amount(last) }),
     last.likelyTypo && t('history.typoAside'),

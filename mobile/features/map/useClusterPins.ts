@@ -28,7 +28,7 @@ function useFilters(): CatalogueQuery {
   return { ...useSentQuery(), bounds: null, sort: 'newest' };
 }
 
-export function useMapSearch() {
+export function useClusterPins() {
   const filters = useFilters();
   const [views, setViews] = useState<Views>();
   const filtersKey = toQueryString(filters);
