@@ -128,7 +128,7 @@ test.each(ROUTES)(
     const answers = [];
     for (const role of ROLES) {
       const content = body?.(owner);
-      const isJson = content && !(content instanceof FormData);
+      const isJson = !(content instanceof FormData);
       const response = await fetch(
         `${world.origin}${await pathFor(pattern, state, people)}?${query}`,
         {

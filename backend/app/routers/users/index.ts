@@ -10,6 +10,12 @@ import { savedSearchesRouter } from './saved-searches.ts';
 
 /** Each router is a scope of its own, so its guard reaches no other. */
 export const usersRouter: Router = async (app, { context }) => {
+  // Many clients label every request as JSON, and Fastify would refuse those that have no body.
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    const hasBody = headers['transfer-encoding'] ?? Number(headers['content-length']);
+    if (!hasBody) delete headers['content-type'];
+    done();
+  });
   for (const router of [
     authRouter,
     meRouter,
