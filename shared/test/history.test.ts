@@ -95,6 +95,7 @@ describe('the card', () => {
       -110,
       -11,
     ],
+    ['a cut made during a pause', '0 A+1000, 1 A-1000, 2 A=900, 3 A^900', 900, -100, -10],
     ['a seller’s cheaper repost is a cut', '0 A+1000, 1 A-1000, 2 A^900', 900, -100, -10],
     ['another seller’s cheaper repost is not', '0 A+1000, 1 A-1000, 2 A2+900', 900, undefined, 0],
     ['a removed listing keeps its last price', '0 A+1000, 1 A=900, 2 A-900', 900, -100, -10],

@@ -1,5 +1,6 @@
 import { listingDetailSchema } from '@kvartal/shared';
 import { describe, expect, it } from 'vitest';
+import { savePlaces } from '../../app/places/index.ts';
 import { listingIdsByLink } from '../../app/repositories/offer-links.ts';
 import { emptyCatalogue, flat, flats, iso, timeline } from './support.ts';
 
@@ -116,6 +117,15 @@ describe('a merged listing', () => {
     await run('A', 1, [plot('a1', 600, 1e6), plot('a2', 800, 2e6), plot('a3', 1000, 3e6)]);
     await run('B', 1, [plot('b1', 600, 1e6), plot('b2', 800, 2.1e6)]);
     expect(await groups()).toEqual(['a1 b1', 'a2', 'a3', 'b2']);
+  });
+
+  it('gains a point at the first run after its building is imported', async () => {
+    const { store, run, listings } = await emptyCatalogue();
+    const point = { lat: 55.78, lng: 37.59 };
+    await run('A', 0, [flat('a')]);
+    await savePlaces(store, [{ kind: 'building', address: flat().address, ...point }]);
+    await run('A', 1, [flat('a')]);
+    expect(await listings()).toMatchObject([{ ...point, publicationEvents: [{}] }]);
   });
 
   it('is found by a link to any of its offers', async () => {

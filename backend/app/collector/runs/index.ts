@@ -110,7 +110,7 @@ async function applyStock(run: Run, stock: Stock, acceptRemovals: boolean): Prom
       readAt: at,
       liveOffers,
       unfinished: 0,
-      placesEdition: 0,
+      placesEdition: run.gazetteer.edition,
     });
     await insertRun(transaction, report);
   });

@@ -72,7 +72,9 @@ export async function readSource(
     idByFingerprint.set(fingerprint, id);
     read.unseen.add(id);
   }
-  const isKnown = (fingerprint: number) => idByFingerprint.has(fingerprint);
+  // Newly imported places may locate any offer better, so after them every record is read again.
+  const samePlaces = run.source.placesEdition === run.gazetteer.edition;
+  const isKnown = (fingerprint: number) => samePlaces && idByFingerprint.has(fingerprint);
 
   for await (const input of inputs) {
     for await (const batch of readOffers(withProgress(run, input), reading, isKnown)) {

@@ -1,7 +1,7 @@
 import type { PriceMove } from '../../schemas/history.ts';
 import { moscowDay, toIsoTime } from '../time.ts';
 import { isLikelyTypo, type HistoryEntry } from './entries.ts';
-import { headlineMoves, replayHistory, type Turn } from './replay.ts';
+import { headlineMoves, replayHistory, type PriceLine, type Turn } from './replay.ts';
 
 /** Where a listing's history has brought it: what its card shows. */
 export interface PriceStanding {
@@ -13,9 +13,9 @@ export interface PriceStanding {
   priceChangePct: number | null;
 }
 
-/** Significant digits, not decimals, so that the smallest cut stays below zero. */
-function percentChange(from: number, to: number): number {
-  return Number((((to - from) / from) * 100).toPrecision(4));
+interface Asking {
+  price: number;
+  line: PriceLine;
 }
 
 interface SellersMove {
@@ -24,16 +24,24 @@ interface SellersMove {
   entry: HistoryEntry;
 }
 
+/** Significant digits, not decimals, so that the smallest cut stays below zero. */
+function percentChange(from: number, to: number): number {
+  return Number((((to - from) / from) * 100).toPrecision(4));
+}
+
+/** The headline's move from `asked` to `to`, if a seller made it by changing their own price. */
 function sellersMove(
   turn: Turn,
-  from: number,
+  asked: Asking,
   to: number,
   last: SellersMove | null,
 ): SellersMove | null {
-  const { entry, oldPrice } = turn;
-  if (oldPrice === null || isLikelyTypo(oldPrice, entry.price) || isLikelyTypo(from, to))
+  const { entry } = turn;
+  // An owner can edit the price during a pause; the market sees that change on the return.
+  const oldPrice = turn.before === null && turn.leader === asked.line ? asked.price : turn.oldPrice;
+  if (oldPrice === null || isLikelyTypo(oldPrice, entry.price) || isLikelyTypo(asked.price, to))
     return null;
-  const direction = Math.sign(to - from);
+  const direction = Math.sign(to - asked.price);
   if (Math.sign(entry.price - oldPrice) !== direction) return null;
   // A day's cut that reaches us from one site after another is one cut.
   const continues =
@@ -41,26 +49,26 @@ function sellersMove(
     last.entry.line !== entry.line &&
     moscowDay(last.entry.at) === moscowDay(entry.at) &&
     Math.sign(last.to - last.from) === direction;
-  return { from: continues ? last.from : from, to, entry };
+  return { from: continues ? last.from : asked.price, to, entry };
 }
 
 /** Null for a listing with no history yet, such as a draft. */
 export function priceStanding(entries: readonly HistoryEntry[]): PriceStanding | null {
   const turns = replayHistory(entries);
-  let price: number | null = null;
+  let asked: Asking | null = null;
   let endedAt: number | null = null;
   let move: SellersMove | null = null;
-  let leader = turns[turns.length - 1]?.leader;
-  let lastAsker = leader;
   for (const turn of headlineMoves(turns)) {
     endedAt = turn.after === null ? turn.entry.at : null;
     if (turn.after === null) continue;
-    if (price !== null && turn.after !== price) move = sellersMove(turn, price, turn.after, move);
-    price = turn.after;
-    lastAsker = turn.leader;
+    if (asked && turn.after !== asked.price) move = sellersMove(turn, asked, turn.after, move);
+    asked = { price: turn.after, line: turn.leader };
   }
-  if (endedAt !== null) leader = lastAsker;
-  if (price === null || !leader) return null;
+  if (!asked) return null;
+  const { price } = asked;
+  // The lead can pass between equal prices with no move.
+  const { trustedPrice, firstPrice } =
+    (endedAt === null && turns[turns.length - 1]?.leader) || asked.line;
   return {
     price,
     endedAt,
@@ -69,8 +77,6 @@ export function priceStanding(entries: readonly HistoryEntry[]): PriceStanding |
       pct: percentChange(move.from, move.to),
       at: toIsoTime(move.entry.at),
     },
-    priceChangePct: isLikelyTypo(leader.trustedPrice, price)
-      ? null
-      : percentChange(leader.firstPrice, price),
+    priceChangePct: isLikelyTypo(trustedPrice, price) ? null : percentChange(firstPrice, price),
   };
 }
