@@ -50,16 +50,14 @@ function keysForTerm(term: string, vocabulary: PlaceVocabulary): string[] {
   if (vocabulary.has(term)) return [term];
   const words = term.split(' ');
   const longest = words.reduce((one, other) => (other.length > one.length ? other : one));
-  const hasEvery = (key: string, ending: string) =>
-    words.every((word) => ` ${key} `.includes(` ${word}${ending}`));
-  const begun = [...vocabulary.candidates(longest)].filter((key) => hasEvery(key, ''));
-  const whole = begun.filter((key) => hasEvery(key, ' '));
-  return whole.length > 0 ? whole : begun;
+  return [...vocabulary.candidates(longest)].filter((key) =>
+    words.every((word) => ` ${key}`.includes(` ${word}`)),
+  );
 }
 
 /**
  * The names that place text means. Each comma-separated term takes the name that it spells whole;
- * failing that, names that hold its words; failing that, names with words that start with them.
+ * failing that, the names with words that start with its words.
  */
 export function placeKeysMeant(text: string, vocabulary: PlaceVocabulary): Set<string> {
   const terms = new Set(text.split(',').map(placeNameKey).filter(Boolean));
