@@ -8,7 +8,7 @@ const filterShape = Object.fromEntries(
   FILTER_NAMES.map((name) => [name, FILTERS[name].schema]),
 ) as { [Name in FilterName]: (typeof FILTERS)[Name]['schema'] };
 
-export const searchFiltersSchema = z.strictObject(filterShape).partial();
+const searchFiltersSchema = z.strictObject(filterShape).partial();
 export type ListingFilters = z.infer<typeof searchFiltersSchema>;
 
 export const pointLabelSchema = z.string().max(300);
