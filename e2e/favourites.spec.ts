@@ -130,8 +130,13 @@ for (const [who, replayed] of [
     const account = await newAccount(request);
     const listing = await publishListing(account);
     await signInAt(page, '/profile', account);
-    await page.goto(searchFor(listing.price), { waitUntil: 'networkidle' });
-    await expireSessions(account);
+    await page.goto(searchFor(listing.price));
+    // Any sooner, and a background refresh might be the call that meets the 401.
+    await page.route(
+      '**/me/favourites/*',
+      (route) => expireSessions(account).then(() => route.fallback()),
+      { times: 1 },
+    );
 
     await button(page, 'Favourite').click();
     await expect(page.getByText('Your session has ended')).toBeVisible();

@@ -51,7 +51,7 @@ test('acceptance 7: a published listing is active in My listings and found in Se
 }) => {
   const price = rarePrice();
   const { items } = await (await request.get('/listings?types=flat&limit=100')).json();
-  const { address } = items.find(({ lat, address }) => lat !== null && /\d/.test(address));
+  const { address } = items.find(({ origin, lat }) => origin === 'aggregated' && lat !== null);
   const account = await startListing(page, request);
   await fill(page, {
     Price: price,

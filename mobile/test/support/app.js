@@ -102,7 +102,8 @@ export async function tap(element) {
 export const press = async (name, role = 'button') =>
   tap((await screen.findAllByRole(role, { name })).at(-1));
 
-export const openTab = (name) => tap(screen.getByLabelText(new RegExp(`^${name}, tab`)));
+export const openTab = (name) =>
+  Platform.OS === 'ios' ? press(new RegExp(`^${name}, tab`)) : press(name, 'tab');
 
 export async function fill(values) {
   for (const [label, text] of Object.entries(values)) {
