@@ -1,6 +1,6 @@
 import type { PlaceKind } from '../db/tables/places.ts';
 import { localitiesClash, sameLocality } from './address/compare.ts';
-import type { ParsedAddress } from './address/parse.ts';
+import type { AddressReading } from './address/parse.ts';
 import { addressParts } from './address/parts.ts';
 import { nameKey, splitWords, typeOf } from './address/words.ts';
 import type { Atlas } from './atlas.ts';
@@ -15,7 +15,7 @@ const MAX_COST_GAP = 3.5;
 const SAME_KEY_COST = -1;
 const OTHER_LOCALITY_COST = 1.5;
 
-function wantedStreet(text: string, { street, house }: ParsedAddress): Wanted | null {
+function wantedStreet(text: string, { street, house }: AddressReading): Wanted | null {
   if (!street) return null;
   // With no type word, «Сокол» may be anything, but «Сокол, 5» is a house.
   if (!addressParts(text).some(({ kind }) => kind === 'street' || kind === 'kilometre')) {
@@ -30,7 +30,7 @@ export class Candidates {
   constructor(
     private readonly atlas: Atlas,
     private readonly search: NameSearch,
-    private readonly address: ParsedAddress,
+    private readonly address: AddressReading,
   ) {}
 
   /** Tries the address's names from the narrowest outwards. Only the narrowest holds the house. */

@@ -1,7 +1,7 @@
 export { sameAddress } from './address/compare.ts';
-export { parseAddress, type ParsedAddress } from './address/parse.ts';
+export { parseAddress, type AddressReading } from './address/parse.ts';
 export { importPlaceFiles } from './files/import.ts';
 export { openGazetteer, type Gazetteer } from './gazetteer.ts';
 export { openLiveGazetteer, type LiveGazetteer } from './live.ts';
-export type { Locatable, Located } from './locate.ts';
+export type { Located } from './locate.ts';
 export { savePlaces, type PlaceInput } from './save.ts';

@@ -3,7 +3,7 @@ import type { Db } from '../db/store.ts';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { findBuildings } from '../repositories/places.ts';
 import { sameLocality } from './address/compare.ts';
-import { parseAddress, type ParsedAddress } from './address/parse.ts';
+import { parseAddress, type AddressReading } from './address/parse.ts';
 import { addressParts } from './address/parts.ts';
 import { REGION_NAMES } from './address/regions.ts';
 import { capitalise, nameKey } from './address/words.ts';
@@ -58,7 +58,7 @@ export const stationName = (text: string) => text.replace(/^(?:м\.|метро )
 
 function derivePosition(
   atlas: Atlas,
-  address: ParsedAddress,
+  address: AddressReading,
   buildings: BuildingRow[],
 ): Position | null {
   if (address.region === 'elsewhere') return null;
@@ -115,7 +115,7 @@ function nearestStations(atlas: Atlas, point: GeoPoint): string[] {
 function describe(
   atlas: Atlas,
   offer: Locatable,
-  address: ParsedAddress,
+  address: AddressReading,
   position: Position | null,
 ): Located {
   // The middle of a street or a town may be districts away from the offer.

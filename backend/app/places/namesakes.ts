@@ -1,7 +1,7 @@
 import type { GeoPoint } from '@kvartal/shared';
 import type { BuildingRow, PlaceKind, SpotRow } from '../db/tables/places.ts';
 import { localitiesClash, sameLocality, type Locality } from './address/compare.ts';
-import type { ParsedAddress } from './address/parse.ts';
+import type { AddressReading } from './address/parse.ts';
 import { knownTown } from './address/regions.ts';
 import { nameKey } from './address/words.ts';
 import type { Atlas } from './atlas.ts';
@@ -18,7 +18,7 @@ export function placesCalled(atlas: Atlas, name: string, ...kinds: PlaceKind[]):
 export const reachOf = (place: Place) =>
   place.kind === 'district' || knownTown(nameKey(place.name)) ? TOWN_REACH_KM : VILLAGE_REACH_KM;
 
-export function inRegionOf(address: ParsedAddress, place: Place): boolean {
+export function inRegionOf(address: AddressReading, place: Place): boolean {
   return address.region === 'unknown' || place.region === null || place.region === address.region;
 }
 
@@ -47,7 +47,7 @@ export function belongsTo(building: BuildingRow, place: Place): boolean {
  * Within Moscow the key leaves the locality out, so a building that is stored without one must at
  * least lie near the narrowest place that the address names.
  */
-function nearNamedLocality(atlas: Atlas, address: ParsedAddress): (point: GeoPoint) => boolean {
+function nearNamedLocality(atlas: Atlas, address: AddressReading): (point: GeoPoint) => boolean {
   const names =
     address.region === 'moscow' ? [address.settlement, address.municipality, address.district] : [];
   for (const name of names) {
@@ -68,7 +68,7 @@ const localityOf = (spot: SpotRow | Place): Locality =>
 /** Of spots with one name or key, those that the address may mean, the likeliest first. */
 export function fitting<Spot extends SpotRow>(
   atlas: Atlas,
-  address: ParsedAddress,
+  address: AddressReading,
   spots: Spot[],
 ): Spot[] {
   if (spots.length === 0) return spots;
@@ -87,7 +87,7 @@ export function fitting<Spot extends SpotRow>(
 /** The spot that the address means, unless it may as well mean another one, over `km` away. */
 export function theOne<Spot extends SpotRow>(
   atlas: Atlas,
-  address: ParsedAddress,
+  address: AddressReading,
   spots: Spot[],
   km: number,
 ): Spot | undefined {

@@ -2,13 +2,16 @@ import { greatCircleKm, type GeoPoint } from '@kvartal/shared';
 import type { PlaceKind, PlaceRow, SpotRow } from '../db/tables/places.ts';
 import { localityKey, type Locality } from './address/compare.ts';
 import { remembering } from './address/memo.ts';
-import { parseAddress, type ParsedAddress } from './address/parse.ts';
+import { parseAddress, type AddressReading } from './address/parse.ts';
 import { municipalitySeat, municipalityTitle, REGION_NAMES } from './address/regions.ts';
 import { streetWord } from './address/street.ts';
 import { nameKey, splitWords, typeOf } from './address/words.ts';
 
 /** A street, complex, station, settlement or district. Its locality is what lies around it. */
 export type Place = Omit<PlaceRow, 'revision'>;
+
+/** Ids are made of names, and PostgreSQL cannot index one of over 2,700 bytes. */
+export const MAX_NAME_LENGTH = 250;
 
 export const PLACE_KINDS: readonly PlaceKind[] = [
   'street',
@@ -46,7 +49,7 @@ export function surroundingsOf({
   settlement,
   quarter,
   estate,
-}: ParsedAddress): Surroundings {
+}: AddressReading): Surroundings {
   return {
     region: region === 'moscow' || region === 'oblast' ? region : null,
     municipality,
@@ -82,7 +85,7 @@ export function sketchPlace(
 }
 
 /** The places that an address names, from the narrowest outwards. */
-export function placesNamed(address: ParsedAddress): PlaceSketch[] {
+export function placesNamed(address: AddressReading): PlaceSketch[] {
   const { street, complex, quarter, estate, settlement, baseKey } = address;
   const around = surroundingsOf(address);
   const inTown = { ...around, quarter: null, estate: null };

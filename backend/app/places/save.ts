@@ -7,7 +7,14 @@ import { knownTown, municipalitySeat } from './address/regions.ts';
 import { nameKey } from './address/words.ts';
 import { openAtlas } from './atlas.ts';
 import type { Line } from './borders.ts';
-import { isNear, NOWHERE, sketchPlace, surroundingsOf, type Place } from './place.ts';
+import {
+  isNear,
+  MAX_NAME_LENGTH,
+  NOWHERE,
+  sketchPlace,
+  surroundingsOf,
+  type Place,
+} from './place.ts';
 import { Survey } from './survey.ts';
 import {
   differs,
@@ -47,6 +54,7 @@ function namedPlace({ kind, name, within, population, lat, lng }: NamedInput): P
   const address = parseAddress(within ?? null);
   if (address.region === 'elsewhere' || !nameKey(name) || !isWithin({ lat, lng }, COVERED_BOUNDS))
     return null;
+  if (name.length + (within?.length ?? 0) > MAX_NAME_LENGTH || /\p{Cc}/u.test(name)) return null;
   const around = surroundingsOf(address);
   if (kind === 'settlement') {
     // «Московская область, Истра» around a village is its municipality.

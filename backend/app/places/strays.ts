@@ -14,18 +14,22 @@ const STRAY_KM = 1;
 const ZELENOGRAD_CENTRE: GeoPoint = { lat: 55.985, lng: 37.195 };
 const ZELENOGRAD_REACH_KM = 8;
 
-/** The pins that too many of the lists have in common. */
-export function sharedPins(pinLists: Iterable<PackedPin[]>): Set<PackedPin> {
-  const uses = new Map<PackedPin, number>();
-  const shared = new Set<PackedPin>();
-  for (const pins of pinLists) {
-    for (const pin of new Set(pins)) {
-      const count = (uses.get(pin) ?? 0) + 1;
-      uses.set(pin, count);
-      if (count > MAX_USES_OF_A_PIN) shared.add(pin);
+/** Finds the pins that too many houses, or too many streets, have in common. */
+export class SharedPins {
+  private readonly users = new Map<PackedPin, string[]>();
+
+  /** One user may come several times, as one street does under each of its localities. */
+  note(user: string, pins: PackedPin[]): void {
+    for (const pin of pins) {
+      const users = this.users.get(pin) ?? [];
+      if (users.length <= MAX_USES_OF_A_PIN && !users.includes(user))
+        this.users.set(pin, users.concat(user));
     }
   }
-  return shared;
+
+  has(pin: PackedPin): boolean {
+    return (this.users.get(pin)?.length ?? 0) > MAX_USES_OF_A_PIN;
+  }
 }
 
 /** Other geocoders scatter its streetless addresses all over Moscow. */

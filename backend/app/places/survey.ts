@@ -2,12 +2,13 @@ import { COVERED_BOUNDS, isWithin, type GeoPoint } from '@kvartal/shared';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { localityKey } from './address/compare.ts';
 import { detached } from './address/memo.ts';
-import { houseKey, isMoscowKey, parseAddress, type ParsedAddress } from './address/parse.ts';
+import { houseKey, isMoscowKey, parseAddress, type AddressReading } from './address/parse.ts';
 import { ZELENOGRAD } from './address/regions.ts';
 import type { Borders } from './borders.ts';
 import { districtName, stationName } from './locate.ts';
 import { consensus, packPin, unpackPin, type PackedPin } from './pins.ts';
 import {
+  MAX_NAME_LENGTH,
   NOWHERE,
   placesNamed,
   sketchPlace,
@@ -15,7 +16,7 @@ import {
   type Place,
   type PlaceSketch,
 } from './place.ts';
-import { fitsZelenograd, sharedPins, withoutStrays } from './strays.ts';
+import { fitsZelenograd, SharedPins, withoutStrays } from './strays.ts';
 
 const PINS_PER_HOUSE = 7;
 const PINS_PER_NAME = 63;
@@ -35,7 +36,7 @@ interface House {
 
 /** All that was seen on one street, or in one village or complex. */
 interface Stretch {
-  address: ParsedAddress;
+  address: AddressReading;
   houses: Map<string, House>;
   /** Distinct pins that came with no house number. */
   loosePins: PackedPin[];
@@ -45,6 +46,9 @@ interface Tally {
   sketch: PlaceSketch;
   pins: PackedPin[];
 }
+
+const allPins = ({ houses, loosePins }: Stretch) =>
+  [...houses.values()].flatMap(({ pins }) => pins).concat(loosePins);
 
 function addDistinct(pins: PackedPin[], pin: PackedPin): void {
   if (pins.length < PINS_PER_NAME && !pins.includes(pin)) pins.push(pin);
@@ -87,6 +91,7 @@ export class Survey {
 
     const { baseKey, municipality, settlement, quarter, complex, house } = address;
     const id = [baseKey, municipality, settlement, quarter, complex].join('|');
+    if (id.length > MAX_NAME_LENGTH) return false;
     let stretch = this.stretches.get(id);
     if (!stretch) this.stretches.set(id, (stretch = { address, houses: new Map(), loosePins: [] }));
     if (baseKey === null || house === null) {
@@ -102,10 +107,14 @@ export class Survey {
   /** `doubted` counts the houses whose points were not believed. */
   results(): { buildings: BuildingRow[]; places: Place[]; doubted: number } {
     const stretches = [...this.stretches.values()];
-    const housePins = (stretch: Stretch) => [...stretch.houses.values()].map(({ pins }) => pins);
-    const allPins = (stretch: Stretch) => [...housePins(stretch).flat(), ...stretch.loosePins];
-    const sharedByHouses = sharedPins(stretches.flatMap(housePins));
-    const sharedByStreets = sharedPins(stretches.map(allPins));
+    const sharedByHouses = new SharedPins();
+    const sharedByStreets = new SharedPins();
+    for (const stretch of stretches) {
+      const street = stretch.address.baseKey ?? stretch.address.settlement ?? '';
+      sharedByStreets.note(street, allPins(stretch));
+      for (const [house, { pins }] of stretch.houses)
+        sharedByHouses.note(houseKey(street, house), pins);
+    }
 
     const buildings = new Map<string, BuildingRow>();
     let doubted = 0;
@@ -145,13 +154,14 @@ export class Survey {
   }
 
   private mention(kind: 'district' | 'station', text: string, pin: PackedPin): void {
+    if (text.length > MAX_NAME_LENGTH) return;
     const pins = this.mentions[kind].get(text);
     if (pins) addDistinct(pins, pin);
     else this.mentions[kind].set(detached(text), [pin]);
   }
 
   /** An address with no town is keyed as Moscow's, which only its point can confirm. */
-  private isAttributable(address: ParsedAddress, point: GeoPoint): boolean {
+  private isAttributable(address: AddressReading, point: GeoPoint): boolean {
     if (address.region !== 'unknown' || address.settlement !== null)
       return (address.baseKey ?? address.settlement ?? address.estate) !== null;
     return (
@@ -161,7 +171,7 @@ export class Survey {
     );
   }
 
-  private liesInRegion(address: ParsedAddress, pin: PackedPin): boolean {
+  private liesInRegion(address: AddressReading, pin: PackedPin): boolean {
     const { region } = surroundingsOf(address);
     // An imported building may be truer than a simplified border.
     return (
@@ -174,7 +184,7 @@ export class Survey {
   private buildingsOf(
     { address, houses }: Stretch,
     believed: Set<PackedPin>,
-    shared: Set<PackedPin>,
+    shared: SharedPins,
   ): BuildingRow[] {
     const { baseKey, municipality, settlement, quarter } = address;
     if (baseKey === null) return [];

@@ -85,6 +85,24 @@ describe('learning from pins', () => {
       [lesnaya(5, 55.6), lesnaya(5, 55.78), lesnaya(5, 55.78)],
       { lat: 55.78, precision: 'house' },
     ],
+    [
+      'one pin under three spellings',
+      ['Сосенское', 'Коммунарка', 'ЖК Дом'].map((name) =>
+        offerAt(`Москва, ${name}, Лесная ул., 5`, 55.57, 37.48),
+      ),
+      { lat: 55.57, precision: 'house' },
+    ],
+    [
+      'a name too long to store',
+      [
+        offerAt(
+          `Москва, ЖК ${'Я'.repeat(190)}, пос. ${'Я'.repeat(190)}, Лесная ул., 5`,
+          55.78,
+          37.59,
+        ),
+      ],
+      { precision: null },
+    ],
     ['two pins that disagree', [lesnaya(5, 55.6), lesnaya(5, 55.78)], { precision: null }],
     [
       'a lone pin far from its neighbours',

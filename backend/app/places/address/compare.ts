@@ -1,11 +1,11 @@
-import type { ParsedAddress } from './parse.ts';
+import type { AddressReading } from './parse.ts';
 import { knownTown } from './regions.ts';
 import { nameKey } from './words.ts';
 
 const SAME_NEIGHBOURHOOD_KM = 1;
 
 /** The names around a street that its key may leave out, since portals do not agree on them. */
-export type Locality = Pick<ParsedAddress, 'municipality' | 'settlement' | 'quarter'>;
+export type Locality = Pick<AddressReading, 'municipality' | 'settlement' | 'quarter'>;
 
 const LEVELS = ['municipality', 'settlement', 'quarter'] as const;
 
@@ -26,15 +26,15 @@ export const localityKey = (locality: Locality) =>
   LEVELS.map((level) => nameKey(locality[level] ?? '')).join('/');
 
 /** Moscow and the towns are one of a kind. Villages, and the streets in them, have namesakes. */
-function mayHaveNamesake({ region, settlement, municipality, estate }: ParsedAddress): boolean {
+function mayHaveNamesake({ region, settlement, municipality, estate }: AddressReading): boolean {
   if (region === 'unknown' || estate !== null) return true;
   return settlement === null ? municipality !== null : !knownTown(nameKey(settlement));
 }
 
 /** `pinsApartKm` is the distance between the two offers' own pins, if both have one. */
 export function sameAddress(
-  a: ParsedAddress,
-  b: ParsedAddress,
+  a: AddressReading,
+  b: AddressReading,
   pinsApartKm: number | null = null,
 ): boolean {
   if (a.key === null || a.key !== b.key) return false;

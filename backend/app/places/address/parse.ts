@@ -3,7 +3,7 @@ import { ZELENOGRAD, type RegionVerdict } from './regions.ts';
 import { assignRoles, type Roles } from './roles.ts';
 import { nameKey } from './words.ts';
 
-export interface ParsedAddress {
+export interface AddressReading {
   region: RegionVerdict;
   /** Equal for all spellings of one building. Null without a house number. */
   key: string | null;
@@ -102,7 +102,7 @@ function streetName({ street, kilometre }: Roles): string | null {
   return names.filter(Boolean).join(' ') || null;
 }
 
-export function parseAddress(text: string | null): ParsedAddress {
+export function parseAddress(text: string | null): AddressReading {
   const roles = assignRoles(addressParts(text ?? ''));
   const { town, village, estate, main } = roles;
   const block = zelenogradBlock(roles);

@@ -93,5 +93,16 @@ export function readGeoJson(text: string): PlaceFile {
       `not a GeoJSON FeatureCollection in degrees: at ${issue?.path.join('.')}: ${issue?.message}`,
     );
   }
-  return { content: 'outlines', inputs: data.features.map(readFeature) };
+  const inputs = data.features.map(readFeature);
+  // An exclave may come as a feature of its own.
+  const districts = new Map<string, Line[]>();
+  for (const input of inputs) {
+    if (input?.kind !== 'outline' || input.outline !== 'district') continue;
+    const key = `${input.region}|${input.name}`;
+    const rings = districts.get(key) ?? [];
+    for (const ring of input.lines) rings.push(ring);
+    districts.set(key, rings);
+    input.lines = rings;
+  }
+  return { content: 'outlines', inputs };
 }

@@ -14,7 +14,7 @@ const HEAD_BYTES = 64;
 /** Outlines go first, since they tell the region of what follows. */
 const FORMATS = ['geojson', 'table', 'osm'] as const;
 
-export type PlaceFileOutcome = { path: string } & (
+type PlaceFileOutcome = { path: string } & (
   { refusal: string } | ({ content: string; read: number } & SaveCounts)
 );
 

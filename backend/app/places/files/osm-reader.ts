@@ -10,7 +10,7 @@ const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
 
 export type OsmTags = Partial<Record<string, string>>;
 
-export type OsmElement = { id: number; tags?: OsmTags } & (
+type OsmElement = { id: number; tags?: OsmTags } & (
   | { type: 'node'; lat: number; lon: number }
   | { type: 'way'; refs: number[] }
   | { type: 'relation'; members: { type: string; ref: number; role: string }[] }

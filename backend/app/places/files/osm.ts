@@ -88,7 +88,7 @@ export async function readOsm(path: string, borders: Borders): Promise<PlaceFile
 
   const inputs = features.map((feature): PlaceInput | null => {
     const { tags, lat, lng } = feature;
-    const name = tags.name?.replace(/\p{Cc}/gu, '').slice(0, 200) ?? '';
+    const name = tags.name ?? '';
     const region = borders.regionAt(feature);
     const municipality = borders.districtAt(feature)?.municipality;
     const within = [region && REGION_NAMES[region], municipality && `поселение ${municipality}`]

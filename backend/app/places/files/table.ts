@@ -1,3 +1,4 @@
+import type { GeoPoint } from '@kvartal/shared';
 import { parse } from 'csv-parse/sync';
 import { OperatorError } from '../../core/operator-error.ts';
 import { capitalise, splitWords, typeOf } from '../address/words.ts';
@@ -14,28 +15,27 @@ export interface PlaceFile {
 interface TableKind {
   content: string;
   fits(has: (column: string) => boolean): boolean;
-  read(row: Row, point: { lat: number; lng: number }): PlaceInput | null;
+  read(row: Row, point: GeoPoint): PlaceInput | null;
 }
 
 const join = (...parts: (string | undefined)[]) => parts.filter(Boolean).join(', ');
 
-/** «деревня» makes a settlement; «СНТ», «КП», «ЖК» or nothing makes a complex. */
-function readVillage(
-  { name = '', type = '', address, municipality, region, population }: Row,
-  point: { lat: number; lng: number },
-): PlaceInput {
-  const isComplex =
-    type === type.toUpperCase() && population === undefined && municipality === undefined;
+/** The type under which a garden village or complex is shown. Nothing for a town or village. */
+function complexType({ type, municipality, population }: Row): string | undefined {
+  if (type === undefined) return undefined;
   const word = typeOf(splitWords(type)[0]);
-  if (isComplex || word?.kind === 'complex' || word?.kind === 'estate') {
-    const shown =
-      word?.kind === 'complex' || word?.kind === 'estate'
-        ? word.type
-        : /^(?:ДП)?$/.test(type)
-          ? 'КП'
-          : 'СНТ';
-    return { kind: 'complex', name: `${shown} ${name}`, within: address, ...point };
-  }
+  if (word?.kind === 'complex' || word?.kind === 'estate') return word.type;
+  // Lists of garden villages give their legal forms as rare abbreviations, or not at all.
+  if (type !== type.toUpperCase() || municipality !== undefined || population !== undefined)
+    return undefined;
+  return type === '' || type === 'ДП' ? 'КП' : 'СНТ';
+}
+
+function readVillage(row: Row, point: GeoPoint): PlaceInput | null {
+  const { name, address, municipality, region, population } = row;
+  if (!name) return null;
+  const type = complexType(row);
+  if (type) return { kind: 'complex', name: `${type} ${name}`, within: address, ...point };
   const within = join(
     region,
     municipality !== region && municipality ? `поселение ${municipality}` : '',
