@@ -2,7 +2,7 @@ import { areRivalAgents, continuesPriceOf, looksLikeOneHome, type Comparable } f
 import { currentOffers } from './presentation.ts';
 
 /** Far above any real home's; it bounds the comparisons that one arrival can need. */
-export const MAX_LIVE_OFFERS = 50;
+const MAX_LIVE_OFFERS = 50;
 
 export interface Member extends Comparable {
   /** False from the start of the run in which it is missing. */
@@ -28,6 +28,7 @@ export interface Match<Offer extends Member, Listing> {
   continues: boolean;
 }
 
+/** Of each of the source's ended lines, its latest offer is a candidate. The same seller's comes first. */
 function formerOffer<Offer extends Member>(arrival: Comparable, offers: Offer[]): Offer | null {
   const linesSeen = new Set(offers.filter(({ live }) => live).map(({ line }) => line));
   let fallback: Offer | null = null;

@@ -1,5 +1,5 @@
 import { foldText, hasTrait, type DealKind, type PropertyKind } from '@kvartal/shared';
-import type { Located, ParsedAddress } from '../../places/index.ts';
+import type { Located, AddressReading } from '../../places/index.ts';
 import type { Offer } from '../offer.ts';
 
 /** What merging compares, each in the form in which it is compared. Unknown values are left out. */
@@ -20,6 +20,9 @@ export interface Traits {
   sellerName?: string;
 }
 
+/** CIAN's format writes 6 for any greater number too. */
+const MANY_ROOMS = 6;
+
 /** What portals print when a seller gave no name. */
 const NO_NAME = new Set(['', 'пользователь', 'частное лицо', 'собственник', 'агентство', 'агент']);
 
@@ -30,10 +33,11 @@ function shareOf(fraction: string): number {
 
 export function traitsOf(
   offer: Offer,
-  address: ParsedAddress,
+  address: AddressReading,
   { lat, lng, precision }: Located,
 ): Traits {
   const { dealType, propertyType, facts } = offer;
+  const rooms = hasTrait(propertyType, 'rooms') ? offer.rooms : null;
   const floor = hasTrait(propertyType, 'floor') ? offer.floor : null;
   const exact = lat !== null && lng !== null && (precision === 'pin' || precision === 'house');
   const unitNumber = offer.unitNumber ?? address.plotNumber;
@@ -43,7 +47,7 @@ export function traitsOf(
     propertyType,
     areaM2: offer.areaM2 || undefined,
     landM2: (hasTrait(propertyType, 'land') && offer.landM2) || undefined,
-    rooms: (hasTrait(propertyType, 'rooms') ? offer.rooms : null) ?? undefined,
+    rooms: rooms === null ? undefined : Math.min(rooms, MANY_ROOMS),
     // Sites write a semi-basement as 0 or as −1.
     floor: floor === -1 ? 0 : (floor ?? undefined),
     address: (address.key && offer.address) ?? undefined,

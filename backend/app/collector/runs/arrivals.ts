@@ -71,7 +71,6 @@ function saveArrivals(run: Run, stock: Stock, settled: Settled[]): Promise<void>
       addOffer(run, stock, revision, arrival);
     }
     await revision.save();
-    for (const home of homes) home.offers.sort((a, b) => a.id - b.id);
   });
 }
 
@@ -84,14 +83,18 @@ export async function settleArrivals(
 ): Promise<void> {
   arrivals.sort((a, b) => a.block - b.block || (a.externalId < b.externalId ? -1 : 1));
   let surroundings: Surroundings | undefined;
-  let lastBlock = NaN;
+  let previousFirstBlock = NaN;
   await inBatches(run, 'Merging new offers', arrivals, async (batch) => {
     // What a batch loaded is kept only while the next goes on in the same band of area.
     const firstBlock = batch[0]?.block ?? 0;
-    if (!surroundings || firstBlock === 0 || bandOfBlock(firstBlock) !== bandOfBlock(lastBlock)) {
+    if (
+      !surroundings ||
+      firstBlock === 0 ||
+      bandOfBlock(firstBlock) !== bandOfBlock(previousFirstBlock)
+    ) {
       surroundings = new Surroundings(stock.missing, crowdedPoints);
     }
-    lastBlock = firstBlock;
+    previousFirstBlock = firstBlock;
 
     const versions = await loadVersions(run, batch);
     const welcomed = await surroundings.welcome(run.store.reader, run.source.name, versions);
@@ -103,11 +106,8 @@ export async function settleArrivals(
       placement: placements.get(offer),
     }));
     // Ids break ties in "newest", which should follow the feed and not group by type and area.
-    await saveArrivals(
-      run,
-      stock,
-      settled.sort((a, b) => a.version.incoming.offset - b.version.incoming.offset),
-    );
-    for (const { home } of settled) surroundings.remember(home);
+    settled.sort((a, b) => a.version.incoming.offset - b.version.incoming.offset);
+    await saveArrivals(run, stock, settled);
+    for (const home of new Set(settled.map(({ home }) => home))) surroundings.remember(home);
   });
 }

@@ -71,7 +71,9 @@ function reportOf(
 }
 
 async function recordFailure(run: Run, error: unknown): Promise<RunReport> {
-  const report = reportOf(run, 'failed', error instanceof Error ? error.message : String(error));
+  const message = error instanceof Error ? error.message : String(error);
+  // It may quote a feed, and it goes to the database and the terminal.
+  const report = reportOf(run, 'failed', message.replace(/\p{Cc}+/gu, ' '));
   await run.store.write((transaction) => insertRun(transaction, report));
   return report;
 }

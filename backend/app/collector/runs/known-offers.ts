@@ -104,44 +104,33 @@ function placeIsTaken(
   });
 }
 
-/** Brings back ended offers whose id has returned, and gives those of `offers` that are left. */
+/** Brings back ended offers whose id has returned, and gives the candidates that are left. */
 export async function reviveOffers(
   run: Run,
   stock: Stock,
-  offers: Incoming[],
+  candidates: Incoming[],
 ): Promise<Incoming[]> {
-  const ended = await findEndedOffers(
-    run.store.reader,
-    run.source.name,
-    offers.map(({ externalId }) => externalId),
-  );
+  const externalIds = candidates.map(({ externalId }) => externalId);
+  const ended = await findEndedOffers(run.store.reader, run.source.name, externalIds);
   const latest = new Map(ended.map((row) => [row.externalId, row]));
   const returning: KnownIncoming[] = [];
   const unseen: Incoming[] = [];
-  for (const incoming of offers) {
+  for (const incoming of candidates) {
     const known = latest.get(incoming.externalId);
     if (known) returning.push({ known, incoming });
     else unseen.push(incoming);
   }
-  const refused = await updateAll(
-    run,
-    'Bringing offers back',
-    returning,
-    (revision, old, version) => {
-      const next = toStoredOffer(run, version, old.row);
-      const { offers, events } = revision.dossier(old.row.listingId);
-      if (
-        isAnotherProperty(comparable(old).traits, version.traits) ||
-        placeIsTaken(stock, old, next, offers)
-      )
-        return false;
-      if (events.findLast(({ line }) => line === old.row.line)?.price !== next.row.price)
-        run.counts.repriced++;
-      revision.put(next);
-      revision.record(next, 'republished', run.at);
-      run.counts.republished++;
-      return true;
-    },
-  );
-  return unseen.concat(refused);
+  const revive: Update = (revision, old, version) => {
+    const next = toStoredOffer(run, version, old.row);
+    const { offers, events } = revision.dossier(old.row.listingId);
+    if (isAnotherProperty(comparable(old).traits, version.traits)) return false;
+    if (placeIsTaken(stock, old, next, offers)) return false;
+    const lastAsked = events.findLast(({ line }) => line === old.row.line)?.price;
+    if (lastAsked !== next.row.price) run.counts.repriced++;
+    run.counts.republished++;
+    revision.put(next);
+    revision.record(next, 'republished', run.at);
+    return true;
+  };
+  return unseen.concat(await updateAll(run, 'Bringing offers back', returning, revive));
 }

@@ -54,7 +54,7 @@ export class Surroundings extends Neighbourhood {
       if (home?.id !== row.listingId) {
         if (this.loadedHomes.has(row.listingId)) continue;
         home = { id: row.listingId, offers: [] };
-        this.remember(home);
+        this.loadedHomes.add(home.id);
       }
       const offer = this.toNeighbour(row, JSON.parse(row.traits) as Traits, home);
       home.offers.push(offer);
@@ -63,8 +63,9 @@ export class Surroundings extends Neighbourhood {
     return arrivals;
   }
 
-  /** Keeps a stored home from being loaded a second time. */
+  /** Keeps a home that has just been stored as it would be if loaded, and never loads it again. */
   remember(home: NeighbourHome): void {
+    home.offers.sort((a, b) => a.id - b.id);
     this.loadedHomes.add(home.id);
   }
 
