@@ -10,7 +10,7 @@ import { saveSurvey } from './write-rows.ts';
 export interface Gazetteer {
   /** Changes with each import of places, after which known offers are worth locating again. */
   edition: number;
-  /** Notes an offer's own pin. Give it every offer of the run, and never a derived point. */
+  /** Notes an offer's own pin. Never give it a derived point. */
   observe(offer: Locatable): void;
   /**
    * Stores what the pins teach. Doing so again changes nothing, so a run that calls it before its
