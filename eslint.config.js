@@ -64,6 +64,7 @@ export default defineConfig(
     settings: {
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import/extensions': ['.ts', '.tsx'],
+      'import/ignore': ['node_modules'],
       'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
     },
     rules: {

@@ -1,4 +1,5 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { Db, Engine } from './engine.ts';
@@ -24,17 +25,20 @@ export function openPostgres(connectionString: string): Engine {
     return new Kysely({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
   };
   const reader = connect(10);
-  // A pool of their own, so that writers queuing for their turn never starve readers.
-  const writer = connect(2);
+  // Writers queue here, where they neither starve readers nor meet the pool's time-out.
+  const writer = connect(1);
+  const inTurn = pLimit(1);
 
   return {
     kind: 'postgres',
     reader,
     transact: (work) =>
-      writer.transaction().execute(async (db) => {
-        await sql`select pg_advisory_xact_lock(hashtext('kvartal:write'))`.execute(db);
-        return work(db);
-      }),
+      inTurn(() =>
+        writer.transaction().execute(async (db) => {
+          await sql`select pg_advisory_xact_lock(hashtext('kvartal:write'))`.execute(db);
+          return work(db);
+        }),
+      ),
     snapshot: (work) =>
       reader
         .transaction()
@@ -53,7 +57,7 @@ export function openPostgres(connectionString: string): Engine {
       return null;
     },
     async close() {
-      await Promise.all([reader.destroy(), writer.destroy()]);
+      await Promise.all([reader.destroy(), inTurn(() => writer.destroy())]);
     },
   };
 }

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
+import pLimit from 'p-limit';
 import type { Db, Engine } from './engine.ts';
 
 export const SQLITE_FILE = 'kvartal.sqlite';
@@ -64,7 +65,7 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
   await whenFree(() => writing.exec(WRITER_SETTINGS));
   const writer = withKysely(writing);
   const reading = new Sqlite(file, { readonly: true });
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function transactNow<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
     await whenFree(() => writing.exec('begin immediate'));
@@ -80,11 +81,7 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
   return {
     kind: 'sqlite',
     reader: withKysely(reading),
-    transact(work) {
-      const result = lastWrite.then(() => transactNow(work));
-      lastWrite = result.catch(() => undefined);
-      return result;
-    },
+    transact: (work) => inTurn(() => transactNow(work)),
     async snapshot(work) {
       const connection = new Sqlite(file, { readonly: true });
       try {
@@ -106,9 +103,8 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
       }
     },
     async close() {
-      await lastWrite;
       reading.close();
-      writing.close();
+      await inTurn(() => writing.close());
     },
   };
 }

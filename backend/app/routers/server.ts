@@ -1,11 +1,11 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { refuseInvalid } from '@kvartal/shared';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { z } from 'zod';
 import { VERSION } from '../core/version.ts';
 import type { Context } from '../services/context.ts';
@@ -21,7 +21,8 @@ const BODY_LIMIT_BYTES = 64 * 1024;
 /** Long enough for a photo over a poor mobile link. */
 const REQUEST_TIMEOUT_MS = 300_000;
 
-const SECURITY_HEADERS = {
+// Fastify's own plugin would build this anew for each request.
+const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -35,8 +36,8 @@ const SECURITY_HEADERS = {
     },
   },
   strictTransportSecurity: { includeSubDomains: false },
-  crossOriginResourcePolicy: { policy: 'same-site' as const },
-};
+  crossOriginResourcePolicy: { policy: 'same-site' },
+});
 
 /** Builds the server without listening, so that tests can inject requests into the real thing. */
 export function buildServer(context: Context): FastifyInstance {
@@ -58,7 +59,9 @@ export function buildServer(context: Context): FastifyInstance {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
 
-  app.register(helmet, SECURITY_HEADERS);
+  app.addHook('onRequest', ({ raw }, reply, done) =>
+    setSecurityHeaders(raw, reply.raw, () => done()),
+  );
   if (config.corsOrigins.length > 0) {
     app.register(cors, {
       origin: config.corsOrigins,
