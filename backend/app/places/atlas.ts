@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import type { Store } from '../db/store.ts';
 import type { OutlineRow, PlaceKind } from '../db/tables/places.ts';
 import { outlinesAfter, placesAfter } from '../repositories/places.ts';
@@ -30,7 +31,7 @@ export class Atlas {
   private outlinesRevision = 0;
   private readonly texts = new Map<string, string>();
   private readonly nearby = new Map<PlaceKind, NearbySearch<Place>>();
-  private loading: Promise<void> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   constructor(private readonly store: Store) {}
 
@@ -41,9 +42,7 @@ export class Atlas {
 
   /** Loads what has been written since the last call. */
   refresh(): Promise<void> {
-    const load = () => this.loadChanges();
-    this.loading = this.loading.then(load, load);
-    return this.loading;
+    return this.inTurn(() => this.loadChanges());
   }
 
   /** Learned points are only the middle of some offers, too rough to be called the nearest. */

@@ -1,4 +1,5 @@
 import { ensurePhoto, MAX_PHOTO_BYTES, Refusal, refusal, refuseInvalid } from '@kvartal/shared';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 /** Above a 50-megapixel phone camera. A few kilobytes of PNG can claim far more. */
@@ -10,7 +11,8 @@ const MAX_WAITING_BYTES = 20 * MAX_PHOTO_BYTES;
 // Each picture is read once, so a cache would only hold memory.
 sharp.cache(false);
 
-let lastConversion: Promise<unknown> = Promise.resolve();
+/** One at a time: a large picture takes hundreds of megabytes to decode. */
+const inTurn = pLimit(1);
 let waitingBytes = 0;
 
 async function convert(upload: Buffer): Promise<Buffer> {
@@ -37,12 +39,11 @@ export async function preparePhoto(upload: Buffer): Promise<Buffer> {
     throw new Refusal('rateLimited', 'The server is busy with other photos. Try again shortly.');
   }
   waitingBytes += upload.length;
-  // One at a time: a large picture takes hundreds of megabytes to decode.
-  const conversion = lastConversion
-    .then(() => convert(upload))
-    .finally(() => (waitingBytes -= upload.length));
-  lastConversion = conversion.catch(() => undefined);
-  return conversion.catch((error: unknown) => {
+  try {
+    return await inTurn(convert, upload);
+  } catch (error) {
     throw error instanceof Refusal ? error : refusal('notAPhoto');
-  });
+  } finally {
+    waitingBytes -= upload.length;
+  }
 }
