@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,15 +13,12 @@ interface Props {
   title: string;
   /** A screen above the tabs: it gets a Back button, and keeps clear of the home bar. */
   back?: boolean;
-  /** Replaces going back, for a screen that asks first. */
-  onBack?: () => void;
   /** Buttons at the end of the title's row. */
   actions?: ReactNode;
   /** Stays in view below the content, above the keyboard. */
   footer?: ReactNode;
   /** Turn it off for content that scrolls by itself. It then gets no padding. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -33,7 +30,7 @@ export function leaveScreen() {
 
 /** A screen's frame: its title, safe areas, room for the keyboard and a readable width. */
 export function Screen(props: Props) {
-  const { title, back, onBack, actions, footer, scroll = true, scrollRef, children } = props;
+  const { title, back, actions, footer, scroll = true, children } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -42,7 +39,7 @@ export function Screen(props: Props) {
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       <PageTitle title={title} />
       <View style={[styles.column, styles.header, back && styles.headerWithBack]}>
-        {back && <IconButton icon={ArrowLeft} label={t('back')} onPress={onBack ?? leaveScreen} />}
+        {back && <IconButton icon={ArrowLeft} label={t('back')} onPress={leaveScreen} />}
         <Text
           role="heading"
           variant={back ? 'heading' : 'display'}
@@ -55,7 +52,6 @@ export function Screen(props: Props) {
       </View>
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
           // A keyboard can then scroll a page that has nothing else to focus.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"

@@ -1,3 +1,3 @@
 export { useSentQuery } from './query/useSentQuery';
 export { QueryBar } from './QueryBar';
-export { SearchScreen } from './SearchScreen';
+export { CatalogueScreen } from './CatalogueScreen';

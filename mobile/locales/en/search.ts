@@ -30,7 +30,7 @@ export default {
     title: 'Nothing found',
     loosen: 'Drop one filter to see more:',
     tooNarrow: 'No listing matches all of these filters.',
-    noListings: 'The catalogue has no such listings yet.',
+    noListings: 'The catalogue has no such listings yet. Try another type or deal.',
     drop: 'Drop “{{name}}”',
     clear: 'Clear all filters',
   },

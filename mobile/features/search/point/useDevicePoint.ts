@@ -6,7 +6,7 @@ import {
 } from 'expo-location';
 import { useEffect, useRef, useState } from 'react';
 
-export type LocatingTrouble = 'denied' | 'slow' | 'failed';
+type LocatingTrouble = 'denied' | 'slow' | 'failed';
 
 const SLOW_AFTER_MS = 5000;
 // `maximumAge` is read on the web alone, where the default accepts a position of any age.
@@ -64,5 +64,3 @@ export function useDevicePoint({ onPoint, onTrouble }: Outcomes) {
 
   return { status, locate: () => void locate(), cancel, forget: () => setStatus(undefined) };
 }
-
-export type DevicePoint = ReturnType<typeof useDevicePoint>;

@@ -13,7 +13,7 @@ import { i18n } from '@/locales';
 import { areaUnitOf, placesOf, sentQuery, withoutFilters } from './edits';
 
 /** One thing that narrows a search, in words, with the query that is left when it is dropped. */
-export interface Constraint {
+interface Constraint {
   id: string;
   label: string;
   without: CatalogueQuery;

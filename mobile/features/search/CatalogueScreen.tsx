@@ -15,7 +15,7 @@ import { useSentQuery } from './query/useSentQuery';
 import { ResultList } from './results/ResultList';
 import { SearchBar } from './SearchBar';
 
-export function SearchScreen() {
+export function CatalogueScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
   const language = useLanguage();
