@@ -46,9 +46,11 @@ export const searchRouter: Router = (app, { context: { index } }) => {
   app.get(
     '/listings',
     route('One page of a search, with exact totals', PAGE_PARAMETERS, resultPageSchema),
-    (request) => {
+    async (request, reply) => {
       const { query, page } = parsePageParams(request.query as QueryParams);
-      return index.search(query, page);
+      const answer = JSON.stringify(await index.search(query, page));
+      // As text, it would be walked once for its length, copied, and walked again to be sent.
+      return reply.type('application/json; charset=utf-8').send(Buffer.from(answer));
     },
   );
 

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { Store } from '../db/store.ts';
 import { pruneChanges } from '../repositories/changes.ts';
@@ -13,8 +14,7 @@ export class IndexKeeper {
   private replica: Replica | null = null;
   private failing = false;
   private closed = false;
-  /** The end of the queue of jobs that change the index. It never rejects. */
-  private lastJob: Promise<unknown> = Promise.resolve();
+  private readonly oneAtATime = pLimit(1);
   private queuedCatchUp: Promise<Replica> | null = null;
   private pruning: Promise<void> = Promise.resolve();
   private readonly timers: NodeJS.Timeout[];
@@ -48,24 +48,23 @@ export class IndexKeeper {
   catchUp(): Promise<Replica> {
     // A job that has not begun yet will see this caller's commit too, so callers share it.
     if (this.queuedCatchUp) return this.queuedCatchUp;
-    const job = this.lastJob.then(() => {
+    const job = this.oneAtATime(() => {
       this.queuedCatchUp = null;
       return this.refresh();
     });
     this.queuedCatchUp = job;
-    this.lastJob = job
-      .then(({ index }) => index.compact())
-      .catch((error: unknown) => {
-        if (!this.failing && !this.closed) this.warn(error, 'the search index fell behind');
-        this.failing = true;
-      });
+    // A job of its own, so that a writer does not wait for it.
+    this.oneAtATime(async () => (await job).index.compact()).catch((error: unknown) => {
+      if (!this.failing && !this.closed) this.warn(error, 'the search index fell behind');
+      this.failing = true;
+    });
     return job;
   }
 
   async close(): Promise<void> {
     this.closed = true;
     for (const timer of this.timers) clearInterval(timer);
-    await Promise.all([this.lastJob, this.pruning]);
+    await Promise.all([this.oneAtATime(() => undefined), this.pruning]);
   }
 
   private async refresh(): Promise<Replica> {
