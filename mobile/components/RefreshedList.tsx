@@ -2,9 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
-import { useIsOnline } from '@/services/connectivity';
+import { useBackendReachable } from '@/services/connectivity';
 import { FormFailure } from './form';
-import { OfflineBanner } from './OfflineBanner';
+import { ConnectionBanner } from './ConnectionBanner';
 import { Loadable } from './ui';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
@@ -27,7 +27,7 @@ export function RefreshedList<Row>({
   empty,
 }: Props<Row>) {
   const [pulled, setPulled] = useState(false);
-  const online = useIsOnline();
+  const online = useBackendReachable();
   useRefreshOnFocus(request.refetch);
 
   const refresh = () => {
@@ -37,7 +37,7 @@ export function RefreshedList<Row>({
   const hasRows = rows.length > 0;
   return (
     <>
-      <OfflineBanner style={styles.notice} />
+      <ConnectionBanner style={styles.notice} />
       {online && hasRows && request.error && (
         <View style={styles.notice}>
           <FormFailure error={request.error} onRetry={refresh} />

@@ -32,6 +32,8 @@ export function noteReachable(reachable: boolean): void {
 
 const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
 
-export function useIsOnline(): boolean {
+export function useBackendReachable(): boolean {
   return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
 }
+
+export { useBackendReachable as useIsOnline };

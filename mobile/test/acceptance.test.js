@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { BUILDINGS } from '@/services/stand-in';
+import { BUILDINGS } from '../services/stand-in';
 import {
   choose,
   choosePhoto,

@@ -12,9 +12,9 @@ import * as SecureStore from 'expo-secure-store';
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
 import { Platform } from 'react-native';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
-import { replaceTransport } from '@/services/api';
-import { createHttpClient } from '@/services/http-client';
-import { readShelvedPhoto, shelvePhoto } from '@/services/photo-shelf';
+import { replaceTransport } from '../services/api';
+import { createHttpClient } from '../services/http-client';
+import { readShelvedPhoto, shelvePhoto } from '../services/photo-shelf';
 import {
   closeApp,
   newAccount,

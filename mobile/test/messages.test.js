@@ -6,7 +6,7 @@ import {
   signInSchema,
 } from '@kvartal/shared';
 import { readFileSync } from 'node:fs';
-import { knownMessage } from '@/locales/messages';
+import { knownMessage } from '../locales/messages';
 
 const messagesOf = (schema, input) =>
   schema.safeParse(input).error.issues.map(({ message }) => message);

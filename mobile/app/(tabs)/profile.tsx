@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/features/account';
+export { OwnProfileScreen as default } from '@/features/account';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Refusal } from '@kvartal/shared';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -26,7 +26,7 @@ export function useServerForm<Values extends FieldValues, Checked>(
     } else setFailure(error);
   }
 
-  const clearFailure = () => setFailure(null);
+  const clearFailure = useCallback(() => setFailure(null), []);
   const busy = form.formState.isSubmitting;
 
   /** Makes a press handler that checks the form, then sends it. */

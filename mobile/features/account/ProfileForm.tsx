@@ -6,8 +6,9 @@ import {
 } from '@kvartal/shared';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormFailure, FormField, PhoneField, useServerForm } from '@/components/form';
+import { FormFailure, PhoneField, useServerForm } from '@/components/form';
 import { Button, toast } from '@/components/ui';
+import { NameField } from './NameField';
 import { saveProfile } from './profile';
 
 const typedProfileSchema = z
@@ -36,13 +37,7 @@ export function ProfileForm({ user }: { user: UserProfile }) {
   });
   return (
     <>
-      <FormField
-        control={control}
-        name="displayName"
-        label={t('name')}
-        hint={t('nameHint')}
-        autoComplete="name"
-      />
+      <NameField control={control} name="displayName" />
       <PhoneField
         control={control}
         name="phone"

@@ -4,18 +4,11 @@ import { View } from 'react-native';
 import { Button, leaveScreen, Screen, Text } from '@/components/ui';
 import { noteSignInClosed, useSessionStore, useSignedInUser } from '@/stores/session';
 import { AppleButton } from './AppleButton';
-import { ResetForm, SignInForm, SignUpForm } from './CredentialForms';
-
-const MODES = {
-  signIn: { Form: SignInForm, links: ['signUp', 'reset'] },
-  signUp: { Form: SignUpForm, links: ['signIn'] },
-  reset: { Form: ResetForm, links: ['signIn'] },
-} as const;
+import { CredentialsForm, type SignInMode } from './CredentialsForm';
 
 export function SignInScreen() {
   const { t } = useTranslation('account');
-  const [mode, setMode] = useState<keyof typeof MODES>('signIn');
-  const [email, setEmail] = useState('');
+  const [mode, setMode] = useState<SignInMode>('signIn');
   const [expired] = useState(() => useSessionStore.getState().accountId !== null);
   const signedIn = useSignedInUser() !== null;
 
@@ -25,11 +18,11 @@ export function SignInScreen() {
   // The waiting action runs once this screen is gone, so it is free to navigate or open a sheet.
   useEffect(() => noteSignInClosed, []);
 
-  const { Form, links } = MODES[mode];
+  const links: SignInMode[] = mode === 'signIn' ? ['signUp', 'reset'] : ['signIn'];
   return (
     <Screen back title={t(`title.${mode}`)}>
       <Text color="secondary">{t(expired && mode === 'signIn' ? 'expired' : `intro.${mode}`)}</Text>
-      <Form email={email} onEmail={setEmail} />
+      <CredentialsForm mode={mode} />
       {mode !== 'reset' && <AppleButton />}
       <View>
         {links.map((link) => (

@@ -1,6 +1,6 @@
 export { AccountSync } from './AccountSync';
 export { useGatedDialog, whenSignedIn } from './gate';
 export { turnOnAlerts } from './profile';
-export { ProfileScreen } from './ProfileScreen';
+export { OwnProfileScreen } from './OwnProfileScreen';
 export { SignInInvitation } from './SignInInvitation';
 export { SignInScreen } from './SignInScreen';

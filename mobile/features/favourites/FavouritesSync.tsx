@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { listingDetailOptions } from '@/features/listing';
 import { i18n } from '@/locales';
-import { useIsOnline } from '@/services/connectivity';
+import { useBackendReachable } from '@/services/connectivity';
 import { onAlertOpened, raiseAlert } from '@/services/device-alerts';
 import { pinToDisk, queryClient } from '@/services/query-cache';
 import { useSignedInUser } from '@/stores/session';
@@ -25,7 +25,7 @@ async function cacheDetail({ listing }: Favourite): Promise<void> {
 
 function useOfflineDetails(): void {
   const { data: favourites } = useFavourites();
-  const online = useIsOnline();
+  const online = useBackendReachable();
   useEffect(() => {
     const kept = favourites?.slice(0, DETAILS_KEPT) ?? [];
     pinToDisk(kept.map(({ listingId }) => listingDetailOptions(listingId).queryKey));

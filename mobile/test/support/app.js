@@ -7,12 +7,12 @@ import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
-import { replaceTransport } from '@/services/api';
-import { queryClient } from '@/services/query-cache';
-import { BUILDINGS, createStandIn } from '@/services/stand-in';
-import { useDraftStore } from '@/stores/drafts';
-import { changeQuery } from '@/stores/query';
-import { beginSession, endSession } from '@/stores/session';
+import { replaceTransport } from '../../services/api';
+import { queryClient } from '../../services/query-cache';
+import { BUILDINGS, createStandIn } from '../../services/stand-in';
+import { useDraftStore } from '../../stores/drafts';
+import { changeQuery } from '../../stores/query';
+import { beginSession, endSession } from '../../stores/session';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -23,13 +23,13 @@ export const VALID_FLAT = {
   'Contact phone': '8 (916) 123-45-67',
 };
 
-// Timers are fake, so this is the app's time, not the test's.
+// One clock for the whole file: the cache's writer stalls if time goes back.
+jest.useFakeTimers();
 configure({ asyncUtilTimeout: 3000 });
 
 export let standIn;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   standIn = createStandIn();
   replaceTransport(standIn.connect);
 });
@@ -56,9 +56,10 @@ export async function openApp(initialUrl = '/') {
 
 /** Leaves only what is on the device's storage. */
 export async function closeApp() {
-  await wait(1000);
   app?.unmount();
   app = undefined;
+  // Lets the last write reach storage. Rendering again would drop its timer.
+  await wait(1000);
   queryClient.clear();
   const drafts = await AsyncStorage.getItem('kvartal.drafts');
   useDraftStore.setState({ drafts: [] });

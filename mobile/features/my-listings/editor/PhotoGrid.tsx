@@ -5,7 +5,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormFailure } from '@/components/form';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { useAction } from '@/components/useAction';
@@ -14,6 +14,9 @@ import { photoUrl } from '@/services/api';
 import { shelvedPhotoUri } from '@/services/photo-shelf';
 import { latestOf, useDraftStore, type DraftPhoto, type ListingDraft } from '@/stores/drafts';
 import { pickPhotos, removePhoto, sendPhoto } from './draft-photos';
+
+/** On a narrower screen, a tap on the middle of a third-width tile would land on Remove. */
+const THREE_ACROSS_FROM = 375;
 
 interface TileProps {
   draft: ListingDraft;
@@ -85,11 +88,12 @@ export function PhotoGrid({
   const draft = useDraftStore(({ drafts }) => latestOf(opened, drafts));
   const picking = useMutation({ mutationFn: () => pickPhotos(draft) });
   const { photos } = draft;
+  const cell = [styles.cell, useWindowDimensions().width < THREE_ACROSS_FROM && styles.wideCell];
   return (
     <>
       <View style={styles.grid}>
         {photos.map((photo, index) => (
-          <View key={photo.id} style={styles.cell}>
+          <View key={photo.id} style={cell}>
             <PhotoTile
               draft={draft}
               photo={photo}
@@ -100,7 +104,7 @@ export function PhotoGrid({
           </View>
         ))}
         {photos.length < MAX_PHOTOS && (
-          <View style={styles.cell}>
+          <View style={cell}>
             <Tappable onPress={() => picking.mutate()} style={[styles.tile, styles.add]}>
               <Icon icon={ImagePlus} color="link" size={24} />
               <Text variant="caption" weight="semibold" color="link" centered>
@@ -126,6 +130,7 @@ export function PhotoGrid({
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', padding: space.xs },
+  wideCell: { width: '50%' },
   tile: {
     aspectRatio: 1,
     borderRadius: corner.md,

@@ -14,7 +14,7 @@ import { useAction } from '@/components/useAction';
 import { useRefreshOnFocus } from '@/components/useRefreshOnFocus';
 import { space } from '@/constants';
 import { useSignedInUser } from '@/stores/session';
-import { PasswordChange } from './PasswordChange';
+import { NewPasswordPrompt } from './NewPasswordPrompt';
 import { eraseAccount, saveProfile, signOut, turnOnAlerts, useProfileRefresh } from './profile';
 import { ProfileForm } from './ProfileForm';
 import { SignInInvitation } from './SignInInvitation';
@@ -67,7 +67,7 @@ function AccountActions({ user }: { user: UserProfile }) {
         title={t('deleteAccount')}
         onPress={() => setDialog('deletion')}
       />
-      {dialog === 'password' && <PasswordChange onClose={close} />}
+      {dialog === 'password' && <NewPasswordPrompt onClose={close} />}
       <ConfirmPrompt
         destructive
         open={dialog === 'deletion'}
@@ -103,7 +103,7 @@ function OwnProfile({ user }: { user: UserProfile }) {
   );
 }
 
-export function ProfileScreen() {
+export function OwnProfileScreen() {
   const { t } = useTranslation(['account', 'common']);
   const user = useSignedInUser();
   return (

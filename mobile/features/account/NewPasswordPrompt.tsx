@@ -5,7 +5,7 @@ import { ConfirmPrompt, toast } from '@/components/ui';
 import { api } from '@/services/api';
 import { PasswordField } from './PasswordField';
 
-export function PasswordChange({ onClose }: { onClose: () => void }) {
+export function NewPasswordPrompt({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['account', 'common']);
   const { control, busy, failure, submitWith } = useServerForm(passwordChangeSchema, {
     currentPassword: '',
