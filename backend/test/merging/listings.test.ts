@@ -72,6 +72,13 @@ describe('a merged listing', () => {
     ]);
   });
 
+  it('names each station once, however the sites spell it', async () => {
+    const { run, listings } = await emptyCatalogue();
+    await run('A', 0, [flat('a', { metro: ['Парк культуры'] })]);
+    await run('B', 0, [flat('b', { metro: ['Парк Культуры', 'Фрунзенская'] })]);
+    expect(await listings()).toMatchObject([{ metro: ['Парк культуры', 'Фрунзенская'] }]);
+  });
+
   it('counts sites, not offers, and takes a typo for no saving', async () => {
     const { run, listings } = await emptyCatalogue();
     await run('A', 0, [flat(1, { phone: ANNA }), flat(2, { phone: BORIS, price: 9_100_000 })]);

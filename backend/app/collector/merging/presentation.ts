@@ -1,4 +1,4 @@
-import { isLikelyTypo, type ListingSummary, type SellerKind } from '@kvartal/shared';
+import { foldText, isLikelyTypo, type ListingSummary, type SellerKind } from '@kvartal/shared';
 import type { Located } from '../../places/index.ts';
 import type { Offer } from '../offer.ts';
 
@@ -33,6 +33,13 @@ export function descriptionOf(offers: readonly ListedOffer[]): string {
   return fullestFirst(offers).find(({ offer }) => offer.description)?.offer.description ?? '';
 }
 
+/** Each name once, in its first spelling. */
+function distinctNames(names: string[]): string[] {
+  if (names.length < 2) return names;
+  const folded = names.map(foldText);
+  return names.filter((name, index) => folded.indexOf(folded[index] ?? name) === index);
+}
+
 /** The home as its fullest offer describes it, with the gaps filled from the others. */
 export function describeHome(offers: readonly ListedOffer[]) {
   const ranked = fullestFirst(offers);
@@ -63,7 +70,7 @@ export function describeHome(offers: readonly ListedOffer[]) {
     district: known(({ place }) => place.district),
     settlement: known(({ place }) => place.settlement),
     street: known(({ place }) => place.street),
-    metro: [...new Set(ranked.flatMap(({ place }) => place.metro))],
+    metro: distinctNames(ranked.flatMap(({ place }) => place.metro)),
     lat: place.lat,
     lng: place.lng,
     photos: ranked.find(({ offer }) => offer.photos.length > 0)?.offer.photos ?? [],
