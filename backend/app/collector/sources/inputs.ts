@@ -11,7 +11,7 @@ import { nextPage } from './paging.ts';
 const CHUNK_BYTES = 1 << 20;
 const MAX_PAGES = 100_000;
 
-export const isLink = (location: string) => /^https?:\/\//i.test(location);
+const isLink = (location: string) => /^https?:\/\//i.test(location);
 
 async function fileInput(path: string, name = path): Promise<FeedInput & { size: number }> {
   const file = await stat(path).catch(({ code, message }: NodeJS.ErrnoException) => {
