@@ -35,5 +35,3 @@ const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
 export function useBackendReachable(): boolean {
   return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
 }
-
-export { useBackendReachable as useIsOnline };

@@ -1,1 +1,0 @@
-export { ConnectionBanner as OfflineBanner } from './ConnectionBanner';
