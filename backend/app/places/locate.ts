@@ -54,8 +54,6 @@ export function districtName(text: string | null): string | null {
   return part.kind === 'street' ? capitalise(part.street.name) : part.name;
 }
 
-export const stationName = (text: string) => text.replace(/^(?:м\.|метро )\s*/i, '');
-
 function derivePosition(
   atlas: Atlas,
   address: AddressReading,
@@ -124,7 +122,7 @@ function describe(
       ? position
       : null;
   const region = surroundingsOf(address).region ?? (position && atlas.borders.regionAt(position));
-  const stations = offer.metro.length > 0 ? offer.metro.map(stationName) : address.stations;
+  const stations = offer.metro.length > 0 ? offer.metro : address.stations;
   const nearestSettlement = () =>
     spot && region === 'oblast'
       ? atlas.importedNear('settlement')(spot, SETTLEMENT_EDGE_KM)[0]?.name

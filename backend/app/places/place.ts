@@ -1,7 +1,7 @@
 import { greatCircleKm, type GeoPoint } from '@kvartal/shared';
+import { remembered } from '../core/memo.ts';
 import type { PlaceKind, PlaceRow, SpotRow } from '../db/tables/places.ts';
 import { localityKey, type Locality } from './address/compare.ts';
-import { remembering } from './address/memo.ts';
 import { parseAddress, type AddressReading } from './address/parse.ts';
 import { municipalitySeat, municipalityTitle, REGION_NAMES } from './address/regions.ts';
 import { streetWord } from './address/street.ts';
@@ -126,7 +126,7 @@ export function searchWords(name: string): string[] {
     .filter(Boolean);
 }
 
-export const searchName = remembering((name) => searchWords(name).sort().join(' '));
+export const searchName = remembered((name) => searchWords(name).sort().join(' '));
 
 /** Imported before learned, then the better attested. The id makes the order the same everywhere. */
 export function byTrust(a: SpotRow, b: SpotRow): number {

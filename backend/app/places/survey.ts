@@ -1,11 +1,11 @@
 import { COVERED_BOUNDS, isWithin, type GeoPoint } from '@kvartal/shared';
+import { detached } from '../core/memo.ts';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { localityKey } from './address/compare.ts';
-import { detached } from './address/memo.ts';
 import { houseKey, isMoscowKey, parseAddress, type AddressReading } from './address/parse.ts';
 import { ZELENOGRAD } from './address/regions.ts';
 import type { Borders } from './borders.ts';
-import { districtName, stationName } from './locate.ts';
+import { districtName } from './locate.ts';
 import { consensus, packPin, unpackPin, type PackedPin } from './pins.ts';
 import {
   MAX_NAME_LENGTH,
@@ -138,7 +138,7 @@ export class Survey {
       }
     }
     for (const [text, pins] of this.mentions.station)
-      tally(sketchPlace('station', stationName(text), NOWHERE), pins);
+      tally(sketchPlace('station', text, NOWHERE), pins);
     for (const [text, pins] of this.mentions.district) {
       const name = districtName(text);
       if (name) tally(sketchPlace('district', name, { ...NOWHERE, region: 'moscow' }), pins);

@@ -61,7 +61,7 @@ describe('locating an offer', () => {
       { region: 'Московская область', district: 'Истра', settlement: 'Горки' },
     ],
     [
-      [null, 55.801, 37.529, { district: 'р-н Беговой', metro: ['м. Динамо'] }],
+      [null, 55.801, 37.529, { district: 'р-н Беговой', metro: ['Динамо'] }],
       { district: 'Беговой', metro: ['Динамо'] },
     ],
     [[null, 55.801, 37.529, { district: 'САО' }], { district: 'Сокол' }],

@@ -1,4 +1,5 @@
 import { M2_PER_SOTKA, pricePerM2, PROPERTY_KIND_RULES } from '../rules/property-types.ts';
+import { MONTHS_PER_YEAR } from '../rules/time.ts';
 import type { DealKind, Language } from '../schemas/enums.ts';
 import type { ListingSummary } from '../schemas/listing.ts';
 import { fixedText, NBSP, numberText } from './numbers.ts';
@@ -13,8 +14,6 @@ const PER = {
   en: { month: '/month', m2: '/m²', sotka: '/sotka', m2Year: '/m²/year' },
   ru: { month: '/мес.', m2: '/м²', sotka: '/сотка', m2Year: '/м² в год' },
 };
-
-const MONTHS_PER_YEAR = 12;
 
 /** "8,500,000 ₽". */
 export function moneyText(roubles: number, language: Language): string {

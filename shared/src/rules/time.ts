@@ -1,4 +1,5 @@
 export const DAY_MS = 86_400_000;
+export const MONTHS_PER_YEAR = 12;
 
 /** Moscow has kept UTC+3, with no summer time, since October 2014. */
 export const MOSCOW_OFFSET_MS = 3 * 3_600_000;

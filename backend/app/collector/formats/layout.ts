@@ -1,6 +1,6 @@
 import { foldText } from '@kvartal/shared';
+import { remembered } from '../../core/memo.ts';
 import type { ColumnRule, Mapping } from '../reading/mapping.ts';
-import { remembered } from '../reading/memo.ts';
 import { LIST_SEPARATOR, type OfferField, type RawOffer } from '../reading/raw-offer.ts';
 import { withTitleFacts } from '../reading/titles.ts';
 

@@ -1,7 +1,7 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
+import { detached } from '../../core/memo.ts';
 import { checkNesting, FileFault, quoted } from '../reading/faults.ts';
 import { MAX_PATH_LENGTH } from '../reading/limits.ts';
-import { detached } from '../reading/memo.ts';
 import type { SourceRecord } from '../reading/raw-offer.ts';
 import { XmlRecord, type XmlFormat } from './xml-record.ts';
 

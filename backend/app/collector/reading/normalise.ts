@@ -1,4 +1,5 @@
 import { hasTrait, normalisePhone, PROPERTY_KIND_RULES, type PropertyKind } from '@kvartal/shared';
+import { detached } from '../../core/memo.ts';
 import type { Offer, OfferReading } from '../offer.ts';
 import { readDate } from './dates.ts';
 import { readFacts } from './facts.ts';
@@ -6,7 +7,6 @@ import { OfferFault, quoted } from './faults.ts';
 import { readFraction } from './fractions.ts';
 import { MAX_ID_LENGTH, MAX_LIST_LENGTH } from './limits.ts';
 import { readLocation } from './location.ts';
-import { detached } from './memo.ts';
 import type { ReadingOptions } from './options.ts';
 import { plainDescription, plainLine, webUrl } from './plain-text.ts';
 import { readPrice } from './price.ts';

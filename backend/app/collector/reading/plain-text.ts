@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities/decode';
+import { detached } from '../../core/memo.ts';
 import { MAX_FEED_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_URL_LENGTH } from './limits.ts';
-import { detached } from './memo.ts';
 
 /** Feeds escape their markup twice at most. */
 const MAX_ESCAPING_DEPTH = 4;

@@ -1,12 +1,13 @@
 import {
   foldText,
+  MONTHS_PER_YEAR,
   parseTypedAmount,
   PROPERTY_KIND_RULES,
   type DealKind,
   type PropertyKind,
 } from '@kvartal/shared';
+import { remembered } from '../../core/memo.ts';
 import { OfferFault, quoted, unreadable } from './faults.ts';
-import { remembered } from './memo.ts';
 import { areaUnitNamed, M2_PER_UNIT, splitQuantity, type AreaUnit } from './quantities.ts';
 import type { RawOffer } from './raw-offer.ts';
 import { vocabulary } from './vocabulary.ts';
@@ -14,7 +15,6 @@ import { vocabulary } from './vocabulary.ts';
 /** Anything lower stands for "ask us". */
 const MIN_PRICE: Record<DealKind, number> = { sale: 10_000, rent: 500 };
 const MAX_PRICE = 1e12;
-const MONTHS_PER_YEAR = 12;
 
 /** Roubles per m² above which a "rate" is far more likely to be the total, mislabelled. */
 const MAX_RATE = { inTown: 3_000_000, outOfTown: 500_000, monthly: 15_000 };

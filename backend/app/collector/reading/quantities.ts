@@ -1,6 +1,6 @@
 import { foldText, M2_PER_HECTARE, M2_PER_SOTKA, parseTypedNumber } from '@kvartal/shared';
+import { remembered } from '../../core/memo.ts';
 import { unreadable } from './faults.ts';
-import { remembered } from './memo.ts';
 import type { Notation } from './raw-offer.ts';
 import { vocabulary } from './vocabulary.ts';
 

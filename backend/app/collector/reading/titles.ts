@@ -7,7 +7,7 @@ const MAX_TITLE_LENGTH = 300;
 const NIGHTLY = 'посуточно';
 
 /** The word that comes first names the type: «комната в квартире», «дом на участке». */
-const TYPE_WORDS = Object.entries({
+const PROPERTY_PATTERNS = Object.entries({
   share: 'дол[яию](?![а-я])|част[ьи] дома|\\d+/\\d+ (?:квартиры|дома)',
   bed: 'койко',
   room: 'комнат[аыу](?![а-я])',
@@ -28,7 +28,7 @@ const FLOORS =
   /(?<![\d/])(-?\d{1,3}) ?(?:\/|из) ?(\d{1,3}) ?эт|этаж:? (-?\d{1,3}) ?(?:\/|из) ?(\d{1,3})/;
 
 function typeNamedFirst(title: string): string | undefined {
-  return TYPE_WORDS.map(({ type, pattern }) => ({ type, at: title.search(pattern) }))
+  return PROPERTY_PATTERNS.map(({ type, pattern }) => ({ type, at: title.search(pattern) }))
     .filter(({ at }) => at >= 0)
     .sort((a, b) => a.at - b.at)[0]?.type;
 }

@@ -1,5 +1,5 @@
 import { foldText, type DealKind, type PropertyKind, type SellerKind } from '@kvartal/shared';
-import { remembered } from './memo.ts';
+import { remembered } from '../../core/memo.ts';
 
 const comparable = (word: string) => foldText(word.normalize('NFKC')).replace(/\.$/, '');
 

@@ -1,6 +1,6 @@
 import { foldText } from '@kvartal/shared';
+import { remembered } from '../../core/memo.ts';
 import { readHouse, type HouseNumbers } from './house.ts';
-import { remembering } from './memo.ts';
 import { knownTown, regionNamed, type KnownTown, type RegionVerdict } from './regions.ts';
 import { isQualifier, nameStreet, type Street } from './street.ts';
 import { capitalise, nameKey, splitWords, typeOf, type NameKind } from './words.ts';
@@ -136,7 +136,7 @@ function readWords(words: string[]): Part[] {
 }
 
 /** Reads the text between two commas, which may be a whole address typed without any. */
-const readSegment = remembering((segment) => readWords(splitWords(segment.replace(POSTCODE, ''))));
+const readSegment = remembered((segment) => readWords(splitWords(segment.replace(POSTCODE, ''))));
 
 /** Cuts an address into its parts, in order. Text too long to be an address has none. */
 export function addressParts(text: string): Part[] {

@@ -45,7 +45,7 @@ const collectionSchema = z.object({
 });
 type Feature = z.infer<typeof collectionSchema>['features'][number];
 
-const TYPE_WORDS = /(?:городской|муниципальный) округ|район|поселение|["«»]/gi;
+const DISTRICT_WORDS = /(?:городской|муниципальный) округ|район|поселение|["«»]/gi;
 
 function linesOfFeature({ geometry }: Feature): Line[] | null {
   if (!geometry || !('coordinates' in geometry)) return null;
@@ -68,7 +68,7 @@ function readFeature(feature: Feature): PlaceInput | null {
     };
   }
   const name = written
-    .replace(TYPE_WORDS, '')
+    .replace(DISTRICT_WORDS, '')
     .trim()
     .replace(/-\p{Ll}/gu, (start) => start.toUpperCase());
   if (!name) return null;
