@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Badge, Banner, SlowNotice } from '@/components/ui';
 import { useErrorText } from '@/components/useErrorText';
 import { corner, themedStyles } from '@/constants';
-import { useIsOnline } from '@/services/connectivity';
+import { useBackendReachable } from '@/services/connectivity';
 
 interface Props {
   request: UseQueryResult<ClusterPage>;
@@ -20,7 +20,7 @@ export function MapNotices({ request, onRetry, onShowAll }: Props) {
   const styles = useStyles();
   const { t } = useTranslation(['map', 'common']);
   const errorText = useErrorText();
-  const online = useIsOnline();
+  const online = useBackendReachable();
   const { data, error, isFetching } = request;
 
   if (!online || (error && !isFetching)) {

@@ -2,10 +2,10 @@ import { resultOrderSchema } from '@kvartal/shared';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Banner, Select, Skeleton, Text } from '@/components/ui';
 import { space } from '@/constants';
-import { useIsOnline } from '@/services/connectivity';
+import { useBackendReachable } from '@/services/connectivity';
 import { useServerInfo } from '@/services/server-info';
 import { useCatalogueQuery } from '@/stores/query';
 import { PointRow } from '../point/PointRow';
@@ -18,7 +18,7 @@ export function ResultsHeader({ results, choice }: { results: Results; choice: P
   const { t } = useTranslation(['search', 'common']);
   const { sort } = useCatalogueQuery();
   const { total, request } = results;
-  const online = useIsOnline();
+  const online = useBackendReachable();
   const demo = useServerInfo()?.demo;
   return (
     <View style={styles.header}>
@@ -51,7 +51,7 @@ export function ResultsHeader({ results, choice }: { results: Results; choice: P
           />
         </View>
         <PointRow choice={choice} />
-        {total !== undefined && <OfflineBanner />}
+        {total !== undefined && <ConnectionBanner />}
         {online && request.isRefetchError && (
           <Banner
             tone="warning"
