@@ -1,4 +1,5 @@
 import type { PriceStep } from '../../schemas/history.ts';
+import { moscowDay } from '../time.ts';
 import { isLikelyTypo, type HistoryEntry } from './entries.ts';
 
 export interface PriceLine {
@@ -88,24 +89,30 @@ export function replayHistory(entries: readonly HistoryEntry[]): Turn[] {
   return turns;
 }
 
+/** A home that is withdrawn leaves its sites in the order of the day's runs, which means nothing. */
+function isPartOf(ending: Turn, earlier: Turn | undefined): boolean {
+  if (earlier?.cause !== 'cheapestEnded' || ending.entry.kind !== 'removed') return false;
+  const [at, earlierAt] = [ending.entry.at, earlier.entry.at];
+  return ending.after === null ? moscowDay(at) === moscowDay(earlierAt) : at === earlierAt;
+}
+
 /**
- * The turns that moved the lowest price, less the prices that stood for no time only because
- * offers seen, or ended, at one instant are written one after another.
+ * The turns that moved the lowest price, less the prices that stood only because offers that came
+ * or went together are written one after another.
  */
 export function headlineMoves(turns: readonly Turn[]): Turn[] {
   const moves: Turn[] = [];
   for (const turn of turns) {
     if (!turn.cause) continue;
     const last = moves[moves.length - 1];
-    const together = last?.entry.at === turn.entry.at;
     const arrived = last?.cause === 'firstSeen' || last?.cause === 'republished';
-    if (together && arrived && turn.cause === 'cheaperSite') {
+    if (arrived && last.entry.at === turn.entry.at && turn.cause === 'cheaperSite') {
       moves[moves.length - 1] = { ...turn, before: null, cause: last.cause };
-    } else if (together && last.cause === 'cheapestEnded' && turn.entry.kind === 'removed') {
-      moves[moves.length - 1] = { ...turn, before: last.before };
-    } else {
-      moves.push(turn);
+      continue;
     }
+    let { before } = turn;
+    while (isPartOf(turn, moves[moves.length - 1])) before = moves.pop()?.before ?? null;
+    moves.push({ ...turn, before });
   }
   return moves;
 }

@@ -16,6 +16,9 @@ export interface PriceStanding {
 interface Asking {
   price: number;
   line: PriceLine;
+  at: number;
+  /** The price that stood before this instant, at which several sites may have changed. */
+  earlierPrice: number | null;
 }
 
 interface SellersMove {
@@ -43,13 +46,15 @@ function sellersMove(
     return null;
   const direction = Math.sign(to - asked.price);
   if (Math.sign(entry.price - oldPrice) !== direction) return null;
+  const stood = (asked.at === entry.at && asked.earlierPrice) || asked.price;
+  if (Math.sign(to - stood) !== direction) return null;
   // A day's cut that reaches us from one site after another is one cut.
   const continues =
     last !== null &&
     last.entry.line !== entry.line &&
     moscowDay(last.entry.at) === moscowDay(entry.at) &&
     Math.sign(last.to - last.from) === direction;
-  return { from: continues ? last.from : asked.price, to, entry };
+  return { from: continues ? last.from : stood, to, entry };
 }
 
 /** Null for a listing with no history yet, such as a draft. */
@@ -62,7 +67,10 @@ export function priceStanding(entries: readonly HistoryEntry[]): PriceStanding |
     endedAt = turn.after === null ? turn.entry.at : null;
     if (turn.after === null) continue;
     if (asked && turn.after !== asked.price) move = sellersMove(turn, asked, turn.after, move);
-    asked = { price: turn.after, line: turn.leader };
+    const { at } = turn.entry;
+    const earlierPrice: number | null =
+      asked && (asked.at === at ? asked.earlierPrice : asked.price);
+    asked = { price: turn.after, line: turn.leader, at, earlierPrice };
   }
   if (!asked) return null;
   const { price } = asked;
