@@ -20,9 +20,6 @@ export interface Traits {
   sellerName?: string;
 }
 
-/** CIAN's format writes 6 for any greater number too. */
-const MANY_ROOMS = 6;
-
 /** What portals print when a seller gave no name. */
 const NO_NAME = new Set(['', 'пользователь', 'частное лицо', 'собственник', 'агентство', 'агент']);
 
@@ -47,7 +44,7 @@ export function traitsOf(
     propertyType,
     areaM2: offer.areaM2 || undefined,
     landM2: (hasTrait(propertyType, 'land') && offer.landM2) || undefined,
-    rooms: rooms === null ? undefined : Math.min(rooms, MANY_ROOMS),
+    rooms: rooms ?? undefined,
     // Sites write a semi-basement as 0 or as −1.
     floor: floor === -1 ? 0 : (floor ?? undefined),
     address: (address.key && offer.address) ?? undefined,

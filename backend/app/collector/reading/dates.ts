@@ -10,6 +10,8 @@ const MONTHS =
     .split(' ')
     .map((names) => new RegExp(`^(?:${names})`));
 
+/** How MySQL exports a date that was never set. */
+const NO_DATE = /^0000-00-00/;
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
 const CLOCK =
   /[t ,]+(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(am|pm)? ?(z|utc|gmt|[+-]\d\d:?(?:\d\d)?)?$/;
@@ -68,7 +70,7 @@ function instantOf(written: string): number | 'ambiguous' | null {
 export function readDate(text: string | undefined, notation: Notation): number | null {
   const at = text ? instantOf(text) : null;
   if (typeof at === 'number') return at;
-  if (!text || notation === 'feed') return null;
+  if (!text || notation === 'feed' || NO_DATE.test(text)) return null;
   const problem = at ? 'is ambiguous between day and month' : 'is not a full date';
   throw unreadable('publishedAt', text, `${problem}: write it as 2025-04-30 or 30.04.2025`);
 }

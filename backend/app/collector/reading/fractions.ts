@@ -10,11 +10,16 @@ function greatestDivisor(a: number, b: number): number {
   return b === 0 ? a : greatestDivisor(b, a % b);
 }
 
-/** A share written as 2/8, ¼ or 25%, in lowest terms, so that equal shares compare equal. */
+function percentIn(text: string): number {
+  const number = numberWithin(text, 'feed') ?? 0;
+  return text.endsWith('%') ? number : /^0[.,]\d+$/.test(text) ? number * 100 : 0;
+}
+
+/** A share written as 2/8, ¼, 0.25 or 25%, in lowest terms, so that equal shares compare equal. */
 export function readFraction(text: string | undefined): { text: string; value: number } | null {
   if (!text) return null;
   const written = FRACTION.exec(text.normalize('NFKC').replace('⁄', '/'));
-  const percent = text.endsWith('%') ? (numberWithin(text, 'feed') ?? 0) : 0;
+  const percent = percentIn(text);
   const [part, whole] = written
     ? [Number(written[1]), Number(written[2])]
     : [Math.round(percent * 100), 100 * 100];

@@ -17,6 +17,8 @@ import { dealNamed, isYes, propertyNamed, sellerNamed } from './vocabulary.ts';
 const LOCAL_PHOTO = /^\/demo\/[!-~]{1,200}$/;
 /** Agents write a flat's total, living and kitchen areas as 54/32/9. */
 const LIVING_AND_KITCHEN = /(?:\/[\d.,]{1,8}){2}/;
+/** What follows a number: another one, or its extension. */
+const AFTER_PHONE = /[,;|]|доб|ext/i;
 
 function named(what: string, text: string | undefined): string {
   return `the ${what} is ${text ? quoted(text) : 'missing'}`;
@@ -64,7 +66,7 @@ const demoPhoto = (text: string) => (LOCAL_PHOTO.test(text) ? detached(text) : w
 
 function readCadastralNumber(text: string | undefined): string | null {
   // Feeds fill the field with zeros, which would make strangers look like one property.
-  return plainLine(text?.match(/(?<!\d)\d\d:\d\d:\d{6,7}:0{0,9}[1-9]\d{0,9}/)?.[0]);
+  return plainLine(text?.match(/(?<!\d)\d\d?:\d\d?:\d{1,7}:0{0,9}[1-9]\d{0,9}/)?.[0]);
 }
 
 function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOptions): Offer {
@@ -103,7 +105,7 @@ function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOp
     photos: readList(raw.photos, options.keepLocalPhotos ? demoPhoto : webUrl),
     sellerType: sellerNamed(raw.sellerType) ?? options.defaultSellerType ?? 'unknown',
     sellerName: plainLine(raw.sellerName),
-    phone: raw.phone?.split(/[,;|]/).map(normalisePhone).find(Boolean) ?? null,
+    phone: raw.phone?.split(AFTER_PHONE).map(normalisePhone).find(Boolean) ?? null,
     publishedAt: readDate(raw.publishedAt, notation),
   };
 }

@@ -37,8 +37,8 @@ export const propertyNamed = vocabulary<PropertyKind | 'bed'>({
 
 export const sellerNamed = vocabulary<Exclude<SellerKind, 'unknown'>>({
   owner: 'собственник, владелец, хозяин, homeowner',
-  agency: `агентство, агент, риелтор, риэлтор, посредник, застройщик, agent, realtor, developer,
-    real_estate_agent, official_representative, representative_developer`,
+  agency: `агентство, агент, риелтор, риэлтор, посредник, застройщик, представитель, agent, realtor,
+    developer, representative, real_estate_agent, official_representative, representative_developer`,
 });
 
 const answerNamed = vocabulary({

@@ -85,7 +85,7 @@ describe('offers of two sites', () => {
     ['on floors 0 and −1', { floor: 0 }, { floor: -1 }, true],
     ['with two totals of floors', { floorsTotal: 9 }, { floorsTotal: 12 }, true],
     ['two rooms apart on one point', pin(0, { rooms: 1 }), pin(0, { rooms: 3 }), false],
-    ['with eight rooms and with “six or more”', { rooms: 8 }, { rooms: 6 }, true],
+    ['with seven rooms and with nine', { rooms: 7 }, { rooms: 9 }, false],
     ['one room and 5% apart', {}, { rooms: 3, price: 8_550_000 }, true],
     ['one room and over 5% apart', {}, { rooms: 3, price: 8_549_000 }, false],
     ['1.5 times apart in price', {}, { price: 13_500_000 }, true],

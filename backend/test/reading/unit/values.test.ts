@@ -55,7 +55,10 @@ test.each([
     { propertyType: 'share', wholeAreaM2: 60, shareFraction: '25%' },
     { areaM2: 15, shareFraction: '1/4' },
   ],
-  [{ propertyType: 'share', wholeAreaM2: 60, shareFraction: '½' }, { areaM2: 30 }],
+  ...['½', 0.5, '0,5'].map((shareFraction) => [
+    { propertyType: 'share', wholeAreaM2: 60, shareFraction },
+    { areaM2: 30 },
+  ]),
   [{ propertyType: 'share', wholeAreaM2: 60, shareFraction: '5/4' }, { areaM2: null }],
 
   [{ floor: '16 из 16' }, { floor: 16, floorsTotal: 16 }],
@@ -82,6 +85,7 @@ test.each([
     1743696300,
   ].map((publishedAt) => [{ publishedAt }, at('2025-04-03T16:05Z')]),
   [{ publishedAt: '03/04/2025' }, ambiguous],
+  [{ publishedAt: '0000-00-00 00:00:00' }, { publishedAt: null }],
   ...['7 мая 19:01', '31.02.2025'].map((publishedAt) => [{ publishedAt }, UNREADABLE]),
 
   [
@@ -100,7 +104,13 @@ test.each([
     { ...RENT, deposit: 'без залога', feePct: 'без комиссии' },
     { deposit: 0, feePct: 0 },
   ],
-  [{ cadastralNumber: '77:01:0001001:1234' }, { cadastralNumber: '77:01:0001001:1234' }],
+  ...['77:01:0001001:1234', '77:1:1001:1234'].map((cadastralNumber) => [
+    { cadastralNumber },
+    { cadastralNumber },
+  ]),
+  [{ phone: '+7 (495) 000-00-01 (доб. 12)' }, { phone: '+74950000001' }],
+  [{ sellerType: 'representative' }, { sellerType: 'agency' }],
+  [{ metro: 'м. Динамо|метро Сокол' }, { metro: ['Динамо', 'Сокол'] }],
   [{ cadastralNumber: '00:00:0000000:000' }, { cadastralNumber: null }],
   [{ id: undefined, url: 'https://a.example/1' }, { id: 'https://a.example/1' }],
   [{ id: 'x'.repeat(501) }, { id: null, reason: 'no-id' }],
