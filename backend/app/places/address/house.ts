@@ -4,7 +4,10 @@ export interface HouseNumbers {
   main: string;
   /** The корпус, строение and the like: «к2с4». */
   blocks: string;
+  /** A flat's or an office's number. */
   flat: string | null;
+  /** A «помещение» may hold several of those, or be a part of one. */
+  premises: string | null;
 }
 
 const INNER_UNIT =
@@ -47,9 +50,11 @@ const show = (marked = '') =>
 /** Reads folded words that are a house's numbers and nothing else, such as «д 12а корп 1 кв 5». */
 export function readHouse(folded: string): HouseNumbers | null {
   let flat: string | null = null;
+  let premises: string | null = null;
   let text = folded
     .replace(INNER_UNIT, (_, unit: string, value: string) => {
-      if (/^(?:кв|ап)/.test(unit)) flat = value;
+      if (/^(?:кв|ап|оф)/.test(unit)) flat = value;
+      else if (unit.startsWith('пом') && /^\d/.test(value)) premises = value;
       return '';
     })
     .replace(NUMBERED_UNIT, '')
@@ -60,7 +65,15 @@ export function readHouse(folded: string): HouseNumbers | null {
   if (/\d\s+\d|\d-?[яй](?![а-я])/.test(text)) return null;
   for (const [marker, sign] of MARKERS) text = text.replace(marker, sign);
   const match = WELL_FORMED.exec(text.replace(/\s|-(?=[а-яKS])/g, '').replace(/([KS])\1/, '$1'));
-  return match && { main: show(match[1]), blocks: show(match[2]), flat };
+  // House 0 fills a required field.
+  return (
+    match && {
+      main: match[1] === '0' ? '' : show(match[1]),
+      blocks: show(match[2]),
+      flat,
+      premises,
+    }
+  );
 }
 
 /** The number by which a house is ordered along its street. */

@@ -128,7 +128,7 @@ export function parseAddress(text: string | null): AddressReading {
     street: block ? null : streetName(roles),
     house,
     stations: roles.stations.filter(Boolean),
-    flatNumber: roles.flat,
+    flatNumber: roles.flat ?? roles.premises,
     plotNumber: isPlot ? main.replace(/^уч/, '') : null,
   };
 }

@@ -23,6 +23,7 @@ export interface Roles {
   main: string;
   blocks: string;
   flat: string | null;
+  premises: string | null;
 }
 
 const isAdjective = (part: NamedPart) => /[ая]я$/.test(part.key);
@@ -139,15 +140,17 @@ export function assignRoles(parts: Part[]): Roles {
     main: '',
     blocks: '',
     flat: null,
+    premises: null,
   };
   for (let index = 0; index < parts.length; index++) {
     const part = parts[index] as Part;
     if (part.kind === 'region') continue;
     if (part.kind === 'house') {
-      const { main, blocks, flat } = part.numbers;
+      const { main, blocks, flat, premises } = part.numbers;
       roles.blocks += (main && roles.main ? `, ${main}` : '') + blocks;
       roles.main ||= main;
       roles.flat ??= flat;
+      roles.premises ??= premises;
       continue;
     }
     const role = part.kind === 'bare' ? roleOfBare(part, parts.slice(index + 1), roles) : part.kind;
