@@ -1,3 +1,4 @@
+import { OperatorError } from '../../core/operator-error.ts';
 import type { RejectionReason } from '../offer.ts';
 import { MAX_NESTING } from './limits.ts';
 
@@ -15,6 +16,9 @@ export class OfferFault extends Error {
 
 /** Refuses a whole file. The reader puts the file's name before the message. */
 export class FileFault extends Error {}
+
+/** Alone, it is how JSON Lines says "no offers". Beside files that hold some, it is a lost part. */
+export class EmptyFile extends OperatorError {}
 
 /** A source's text, short and free of line breaks and terminal codes. */
 export function quoted(text: string): string {
