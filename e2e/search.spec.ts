@@ -79,6 +79,59 @@ test('a position that never arrives gives way to the address field', async ({ pa
   await expect(page.getByLabel('Sort').locator('option:checked')).toHaveText('Newest');
 });
 
+test('an unanswered location prompt leads to the address field, on Search alone', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: 'prompt' });
+    navigator.geolocation.getCurrentPosition = () => {};
+  });
+  await page.goto('/');
+  await expect(firstCard(page)).toBeVisible();
+  await sortBy(page, 'Distance');
+  await firstCard(page).getByRole('link').click();
+  await page.clock.fastForward(6000);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await chooseAddress(page, 'Тверская');
+  await expect(page).toHaveURL(/sort=distance/);
+});
+
+test('Filters keeps what was not applied, until it is discarded', async ({ page }) => {
+  const price = page.getByLabel('Price max');
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await openFilters(page);
+  await price.fill('9,000,000');
+  await page.goBack();
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(page).not.toHaveURL(/priceMax/);
+
+  await page.goForward();
+  await openFilters(page);
+  await expect(price).toHaveValue('9,000,000');
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(price).toHaveValue('');
+});
+
+test('a field of a sheet keeps the focus when it is scrolled into view', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 400 });
+  await page.goto('/');
+  await openFilters(page);
+  await page.getByLabel('Price max').click();
+  await page.getByLabel('Land max').pressSequentially('1234', { delay: 100 });
+  await expect(page.getByLabel('Land max')).toHaveValue('1234');
+});
+
+test('a double tap on a card opens one screen', async ({ page }) => {
+  await page.goto('/');
+  await firstCard(page)
+    .getByRole('link')
+    .evaluate((link) => [link.click(), link.click()]);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(firstCard(page)).toBeVisible();
+});
+
 test('the query is in the URL and survives a restart, and a bad link changes nothing', async ({
   page,
 }) => {

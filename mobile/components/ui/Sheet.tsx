@@ -1,13 +1,16 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Animated,
   Easing,
   KeyboardAvoidingView,
   Modal,
   Platform,
   useWindowDimensions,
   View,
+  type ScrollViewProps,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Modalize } from 'react-native-modalize';
@@ -39,7 +42,9 @@ const SLIDE = { timing: { duration: 220, easing: Easing.out(Easing.cubic) } };
 
 /** A modal bottom sheet. Its children are mounted afresh each time that it opens. */
 export function Sheet(props: Props) {
-  const { open, title, onClose, onClosed } = props;
+  const { title, onClose, onClosed } = props;
+  // A Modal covers every screen, and its own can go behind, as by the browser's Back.
+  const open = useIsFocused() && props.open;
   const styles = useStyles();
   const [onScreen, setOnScreen] = useState(open);
   // Each showing has its own panel, so a sheet that is opened while it closes comes back.
@@ -65,7 +70,7 @@ export function Sheet(props: Props) {
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <InsideSheet value>
             <View style={styles.fill}>
-              <Panel key={showing} {...props} onClosed={leave} />
+              <Panel key={showing} {...props} open={open} onClosed={leave} />
             </View>
           </InsideSheet>
         </KeyboardAvoidingView>
@@ -113,10 +118,9 @@ function Panel({ open, onClose, onClosed, title, action, footer, tall, children 
       modalStyle={[styles.panel, tall && styles.tall]}
       handleStyle={styles.handle}
       overlayStyle={[styles.scrim, { top: -top, height }]}
-      scrollViewProps={{
-        keyboardShouldPersistTaps: 'handled',
-        contentContainerStyle: [styles.content, !footer && foot],
-      }}
+      customRenderer={
+        <Scroller contentContainerStyle={[styles.content, !footer && foot]}>{children}</Scroller>
+      }
       HeaderComponent={
         <View style={styles.header}>
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.fill}>
@@ -127,9 +131,21 @@ function Panel({ open, onClose, onClosed, title, action, footer, tall, children 
         </View>
       }
       FooterComponent={footer ? <View style={[styles.footer, foot]}>{footer}</View> : undefined}
-    >
-      {children}
-    </Modalize>
+    />
+  );
+}
+
+/**
+ * Modalize asks that a drag hide the keyboard. react-native-web takes any scroll for a drag, even
+ * the one that brings a focused field into view, so there the field would lose its keyboard at once.
+ */
+function Scroller({ keyboardDismissMode, ...rest }: ScrollViewProps) {
+  return (
+    <Animated.ScrollView
+      {...rest}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : keyboardDismissMode}
+    />
   );
 }
 

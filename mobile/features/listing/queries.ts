@@ -18,5 +18,6 @@ export function tappedSummaryOptions(id: string) {
 
 export function openListing(listing: ListingSummary): void {
   queryClient.setQueryData(tappedSummaryOptions(listing.id).queryKey, listing);
-  router.push({ pathname: '/listing/[id]', params: { id: listing.id } });
+  // Unlike `push`, this opens one screen for a double tap.
+  router.navigate({ pathname: '/listing/[id]', params: { id: listing.id } });
 }

@@ -5,7 +5,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas, type CanvasHandle, type CanvasPin } from '@/components/map';
 import { CITY_BOUNDS, type Viewport } from '@/components/map/viewport';
 import { Button, PageTitle, toast } from '@/components/ui';
@@ -13,7 +12,7 @@ import { size, space, themedStyles } from '@/constants';
 import { QueryBar } from '@/features/search';
 import { useLanguage } from '@/locales';
 import { api } from '@/services/api';
-import { changeQuery, useCatalogueQuery, useQueryRestored } from '@/stores/query';
+import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import { MapNotices } from './MapNotices';
 import { PinFace } from './PinFace';
 import { frameOf, isOnePlace } from './pins';
@@ -23,15 +22,13 @@ import { useClusterPins } from './useClusterPins';
 export function MapScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const restored = useQueryRestored();
   return (
-    <View style={[styles.page, { paddingTop: insets.top + space.sm }]}>
+    <View style={styles.page}>
       <PageTitle title={t('tabs.map')} />
       <View style={styles.controls}>
         <QueryBar />
       </View>
-      {restored && <ListingsMap />}
+      <ListingsMap />
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, PageTitle } from '@/components/ui';
 import { corner, size, space, themedStyles } from '@/constants';
 import { SaveSearchButton } from '@/features/favourites';
@@ -19,12 +18,11 @@ export function CatalogueScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
   const language = useLanguage();
-  const insets = useSafeAreaInsets();
   const sent = useSentQuery();
   const choice = usePointChoice();
   useQueryInUrl();
   return (
-    <View style={[styles.page, { paddingTop: insets.top }]}>
+    <View style={styles.page}>
       <PageTitle title={t('tabs.search')} />
       <View style={styles.bar}>
         <SearchBar />

@@ -1,20 +1,24 @@
-import { dealKindSchema } from '@kvartal/shared';
+import { dealKindSchema, type CatalogueQuery } from '@kvartal/shared';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Segmented, Tappable, Text } from '@/components/ui';
 import { corner, size, space, themedStyles } from '@/constants';
 import { useLanguage } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
-import { FiltersSheet } from './filters/FiltersSheet';
+import type { FilterDraft } from './filters/draft';
+import { FiltersSheet, type FilterScope } from './filters/FiltersSheet';
 import { constraintsOf } from './query/constraints';
 import { placesOf, withDeal } from './query/edits';
 
 const LEAST_WIDTH_FOR_TEXT = 340;
 
-/** The deal toggle, and the two ways into the filters. */
+type Unapplied = { query?: CatalogueQuery } & Partial<Record<FilterScope, FilterDraft>>;
+
+/** The top of a screen: the deal toggle, and the two ways into the filters. */
 export function SearchBar() {
   const styles = useStyles();
   const { t } = useTranslation(['search', 'common']);
@@ -23,9 +27,13 @@ export function SearchBar() {
   const places = placesOf(query.filters).join(', ');
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= LEAST_WIDTH_FOR_TEXT;
-  const [scope, setScope] = useState<'all' | 'place'>();
+  const insets = useSafeAreaInsets();
+  const [scope, setScope] = useState<FilterScope>();
+  // A stray drag closes a sheet, so what it held is kept for as long as the search stays the same.
+  const [left, setLeft] = useState<Unapplied>({});
+  const unapplied = left.query === query ? left : {};
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingTop: Math.max(insets.top + space.sm, space.md) }]}>
       <Segmented
         label={t('deal')}
         options={dealKindSchema.options.map((value) => ({
@@ -66,7 +74,16 @@ export function SearchBar() {
           )}
         </Tappable>
       </View>
-      {scope && <FiltersSheet scope={scope} onClosed={() => setScope(undefined)} />}
+      {scope && (
+        <FiltersSheet
+          scope={scope}
+          resumed={unapplied[scope]}
+          onClosed={(draft) => {
+            setLeft({ ...unapplied, query, [scope]: draft });
+            setScope(undefined);
+          }}
+        />
+      )}
     </View>
   );
 }
@@ -77,7 +94,6 @@ const useStyles = themedStyles((colors) => ({
     flexWrap: 'wrap',
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingTop: space.sm,
     paddingBottom: space.xs,
   },
   // With large text this no longer fits beside the toggle, and takes a row of its own.

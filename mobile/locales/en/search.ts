@@ -41,6 +41,8 @@ export default {
     applyCounted_one: 'Apply · {{count, grouped}} listing',
     applyCounted_other: 'Apply · {{count, grouped}} listings',
     reset: 'Reset',
+    unapplied: 'Your changes are not applied yet',
+    discard: 'Discard',
     fixFirst: 'Correct the marked fields to apply',
     any: 'Any',
     from: 'from',

@@ -38,6 +38,10 @@ export function FilterFields({ form }: { form: FilterForm }) {
     />
   );
 
+  // Most searches are for flats, so land follows their filters where both fit.
+  const hasFloor = fits('floorMin');
+  const land = fits('landMin') && <TypedRangeRow range="land" form={form} />;
+
   return (
     <>
       <TypedRangeRow range="price" form={form} />
@@ -51,13 +55,14 @@ export function FilterFields({ form }: { form: FilterForm }) {
         />
       )}
       <TypedRangeRow range="area" form={form} />
-      {fits('landMin') && <TypedRangeRow range="land" form={form} />}
-      {fits('floorMin') && <FloorRow form={form} />}
+      {!hasFloor && land}
+      {hasFloor && <FloorRow form={form} />}
       <View>
         {toggle('notFirstOrLast')}
         {toggle('newbuildOnly')}
         {toggle('withPhotos')}
       </View>
+      {hasFloor && land}
       <Choices
         label={t('filters.seller')}
         values={sellerKindSchema.options}

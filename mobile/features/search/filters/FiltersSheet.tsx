@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, useSettled } from '@/components/ui';
+import { Banner, Button, Sheet, useSettled } from '@/components/ui';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import { totalOptions } from '../query/requests';
 import { emptyDraft, readDraft, type FilterDraft } from './draft';
@@ -11,21 +11,28 @@ import { FilterFields } from './FilterFields';
 import type { FilterForm } from './form';
 import { PlaceField } from './PlaceField';
 
+/** `place` leaves out every other filter. */
+export type FilterScope = 'all' | 'place';
+
 interface Props {
-  /** `place` leaves out every other filter. */
-  scope: 'all' | 'place';
-  onClosed: () => void;
+  scope: FilterScope;
+  /** What the sheet held when it last closed without Apply. */
+  resumed: FilterDraft | undefined;
+  onClosed: (unapplied: FilterDraft | undefined) => void;
 }
 
 /** Opens when mounted. Nothing changes the search until Apply. */
-export function FiltersSheet({ scope, onClosed }: Props) {
+export function FiltersSheet({ scope, resumed, onClosed }: Props) {
   const { t } = useTranslation('search');
   const current = useCatalogueQuery();
-  const [draft, setDraft] = useState<FilterDraft>({ picked: current.filters, typed: {} });
+  const untouched: FilterDraft = { picked: current.filters, typed: {} };
+  const [draft, setDraft] = useState(resumed ?? untouched);
+  const [announced, setAnnounced] = useState(resumed !== undefined);
   const [dismissed, setDismissed] = useState(false);
   const [linkedId, setLinkedId] = useState<string>();
   const { query, problems } = readDraft(draft, current);
 
+  const valid = Object.keys(problems).length === 0;
   const form: FilterForm = {
     ...draft,
     query: current,
@@ -38,8 +45,13 @@ export function FiltersSheet({ scope, onClosed }: Props) {
     setDismissed(true);
   };
   const leave = () => {
-    onClosed();
+    const changed = toQueryString(query) !== toQueryString(readDraft(untouched, current).query);
+    onClosed((changed || !valid) && !linkedId ? draft : undefined);
     if (linkedId) router.push(`/listing/${linkedId}`);
+  };
+  const discard = () => {
+    setDraft(untouched);
+    setAnnounced(false);
   };
   const reset = { title: t('filters.reset'), onPress: () => setDraft(emptyDraft(current)) };
 
@@ -51,10 +63,14 @@ export function FiltersSheet({ scope, onClosed }: Props) {
       action={scope === 'all' ? reset : undefined}
       onClose={() => setDismissed(true)}
       onClosed={leave}
-      footer={
-        <ApplyButton query={query} valid={Object.keys(problems).length === 0} onPress={apply} />
-      }
+      footer={<ApplyButton query={query} valid={valid} onPress={apply} />}
     >
+      {announced && (
+        <Banner
+          title={t('filters.unapplied')}
+          action={{ title: t('filters.discard'), onPress: discard }}
+        />
+      )}
       <PlaceField form={form} alone={scope === 'place'} onListingFound={setLinkedId} />
       {scope === 'all' && <FilterFields form={form} />}
     </Sheet>
