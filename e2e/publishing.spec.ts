@@ -217,3 +217,23 @@ for (const [type, typed, stored] of [
     ]);
   });
 }
+
+test('two browser tabs keep each other’s drafts, and share a sign-out', async ({
+  page,
+  request,
+  context,
+}) => {
+  await startListing(page, request);
+  const other = await context.newPage();
+  await other.goto('/my-listings');
+  await button(other, 'New listing').click();
+  await fill(page, { Price: 1_111_111 });
+  await fill(other, { Price: 2_222_222 });
+  await page.goto('/my-listings');
+  await expect(shown(page, '1,111,111 ₽')).toBeVisible();
+  await expect(shown(page, '2,222,222 ₽')).toBeVisible();
+
+  await other.goto('/profile');
+  await button(other, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});

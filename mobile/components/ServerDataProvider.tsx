@@ -1,6 +1,6 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { forgetCache, keepCacheOnDisk, queryClient, restoreCache } from '@/services/query-cache';
 import { useDraftStore } from '@/stores/drafts';
 import { useSessionStore } from '@/stores/session';
@@ -9,6 +9,20 @@ async function restore(): Promise<void> {
   await useSessionStore.persist.rehydrate();
   await useDraftStore.persist.rehydrate();
   await restoreCache(useSessionStore.getState().accountId);
+}
+
+/** A browser's tabs share one storage, and a tab that fell behind would overwrite the others' work. */
+function useOtherTabs(): void {
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const follow = ({ key }: StorageEvent) => {
+      for (const { persist } of [useSessionStore, useDraftStore]) {
+        if (key === persist.getOptions().name) void persist.rehydrate();
+      }
+    };
+    window.addEventListener('storage', follow);
+    return () => window.removeEventListener('storage', follow);
+  }, []);
 }
 
 function useCacheOfAccount(): void {
@@ -25,6 +39,7 @@ function useCacheOfAccount(): void {
 
 function RestoredData({ children }: { children: ReactNode }) {
   useCacheOfAccount();
+  useOtherTabs();
   useEffect(() => {
     const listener = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
