@@ -1,4 +1,4 @@
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 
 export const corner = { sm: 8, input: 10, md: 12, card: 14, lg: 16, full: 999 } as const;
 

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { PALETTES, type Palette } from './colors';
 
 const THEMES = {
@@ -6,9 +7,14 @@ const THEMES = {
   light: { scheme: 'light', colors: PALETTES.light },
 } as const;
 
+// One subscription for the app. On the web, `useColorScheme` subscribes anew at every render of
+// every text, and can miss a change that comes during one.
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
+
 /** Dark, unless the system asks for light. */
 export function useAppTheme() {
-  return useColorScheme() === 'light' ? THEMES.light : THEMES.dark;
+  return useAppearance(({ colorScheme }) => THEMES[colorScheme === 'light' ? 'light' : 'dark']);
 }
 
 /** Builds a style sheet once per palette, and returns the hook that picks the current one. */

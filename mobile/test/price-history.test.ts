@@ -130,7 +130,7 @@ describe('the history in words', () => {
 
   it('is written in Russian too', () => {
     expect(plain(historySentence(history('0 A+9, 5 A=8.7, 9 A=8.5'), wordsIn('ru')))).toBe(
-      'Выставлено 3 фев за 9 млн; сейчас 8,5 млн после 2 снижений; 64 дня на рынке',
+      'Выставлено 3 фев за 9 млн ₽; сейчас 8,5 млн ₽ после 2 снижений; 64 дня на рынке',
     );
   });
 

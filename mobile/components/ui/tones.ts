@@ -1,7 +1,7 @@
 import type { Palette } from '@/constants';
 
 export const TONES = {
-  neutral: { ink: 'secondary', ground: 'raised' },
+  neutral: { ink: 'secondary', ground: 'skeleton' },
   accent: { ink: 'link', ground: 'accentTint' },
   good: { ink: 'good', ground: 'goodTint' },
   warning: { ink: 'warning', ground: 'warningTint' },

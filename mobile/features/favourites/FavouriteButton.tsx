@@ -9,7 +9,7 @@ import { useIsFavourite, wishFavourite } from './favourites';
 interface Props {
   listing: Pick<ListingSummary, 'id'>;
   /** It lies on a photo unless told otherwise. */
-  ground?: 'plate' | 'raised' | 'none';
+  ground?: 'plate' | 'none';
 }
 
 export function FavouriteButton({ listing: { id }, ground = 'plate' }: Props) {

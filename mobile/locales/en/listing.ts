@@ -70,7 +70,7 @@ export default {
     complex: 'Complex',
     completionYear: 'Completion',
     quarter: 'Q{{quarter}} {{year}}',
-    wholeAreaM2: 'Whole flat',
+    wholeAreaM2: 'Whole area',
     shareFraction: 'Share',
     landStatus: 'Land status',
     highway: 'Highway',

@@ -75,7 +75,7 @@ const WORDS: Record<Language, TitleWords> = {
     inFlat: inRussianFlat,
     share: (fraction, rooms) => phrase('Доля', fraction, rooms !== null && inRussianFlat(rooms)),
     outOf: 'из',
-    inAll: (area) => `всего ${area}`,
+    inAll: (area) => `общая площадь ${area}`,
     floor: (position) => `${position}${NBSP}этаж`,
     basement: 'цоколь',
     storeys: ['этаж', 'этажа', 'этажей'],

@@ -45,7 +45,8 @@ export function settingText({ facts, propertyType }: ListingSummary, words: List
   const { t, language } = words;
   return PROPERTY_KIND_RULES[propertyType].facts.includes('mkadKm')
     ? dotted([
-        highway,
+        // «Каширское» alone reads as a village.
+        highway?.replace(/ое$/, 'ое\u00a0ш.'),
         mkadKm !== undefined && t('fromMkad', { km: numberText(mkadKm, language, 1) }),
       ])
     : dotted([complex, completionText(facts, words)]);

@@ -26,7 +26,7 @@ interface Props {
 
 export function ChartDrawing({ geometry, width, height, selected }: Props) {
   const { colors } = useAppTheme();
-  const looks = useLineLooks();
+  const looks = useLineLooks(geometry);
   const { plot, lowest, sites } = geometry;
   const radius = lowest.length > MAX_LARGE_POINTS ? 2 : 4;
   return (
@@ -46,9 +46,6 @@ export function ChartDrawing({ geometry, width, height, selected }: Props) {
       )}
       <Axes geometry={geometry} />
       <Path d={areaPath(lowest, plot.bottom)} fill={colors.accent} fillOpacity={0.1} />
-      {sites.map(({ name, stretches }, index) => (
-        <Path key={name} d={stepPath(stretches)} {...looks.site(index)} testID="chart-site" />
-      ))}
       <Line
         x1={selected.from}
         x2={selected.from}
@@ -57,6 +54,9 @@ export function ChartDrawing({ geometry, width, height, selected }: Props) {
         stroke={colors.inputBorder}
       />
       <Path d={stepPath(lowest)} {...looks.lowest} strokeLinejoin="round" />
+      {sites.map(({ name, stretches }, index) => (
+        <Path key={name} d={stepPath(stretches)} {...looks.site(index)} testID="chart-site" />
+      ))}
       {lowest.map((stretch, index) => {
         const { from, to, y, step } = stretch;
         if (y === null) return null;

@@ -5,28 +5,32 @@ import { Text } from '@/components/ui';
 import { useAppTheme } from '@/constants';
 import type { ChartGeometry } from './chart-geometry';
 
-const SITE_INKS = ['warning', 'heading', 'label'] as const;
+const SITE_INKS = ['warning', 'heading', 'good'] as const;
 const SITE_DASHES = [undefined, '5 3', '2 2', '9 3 2 3'];
+/** The lowest price is always some site's, so it is wide and pale enough for that line to show on it. */
+const BAND = { strokeWidth: 8, strokeOpacity: 0.5 };
 
 /** Sites differ by dash as well as colour, and twelve pass before a look repeats. */
-export function useLineLooks() {
+export function useLineLooks({ sites }: ChartGeometry) {
   const { colors } = useAppTheme();
+  const overlaid = sites.length > 0;
   return {
-    lowest: { fill: 'none', stroke: colors.accent, strokeWidth: 3 },
+    lowest: { fill: 'none', stroke: colors.accent, ...(overlaid ? BAND : { strokeWidth: 3 }) },
     typo: { fill: 'none', stroke: colors.bad, strokeWidth: 2, strokeDasharray: '3 3' },
     gap: { stroke: colors.skeleton, strokeWidth: 12 },
     site: (index: number) => ({
       fill: 'none',
       stroke: colors[SITE_INKS[index % SITE_INKS.length] ?? 'label'],
-      strokeWidth: 1.2,
+      strokeWidth: 1.4,
       strokeDasharray: SITE_DASHES[index % SITE_DASHES.length],
     }),
   };
 }
 
-export function ChartLegend({ geometry: { lowest, sites } }: { geometry: ChartGeometry }) {
+export function ChartLegend({ geometry }: { geometry: ChartGeometry }) {
+  const { lowest, sites } = geometry;
   const { t } = useTranslation('listing');
-  const looks = useLineLooks();
+  const looks = useLineLooks(geometry);
   const entries = [
     sites.length > 0 && { name: t('history.lowest'), look: looks.lowest },
     ...sites.map(({ name }, index) => ({ name, look: looks.site(index) })),
