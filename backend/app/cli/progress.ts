@@ -1,12 +1,11 @@
 import { Presets, SingleBar } from 'cli-progress';
+import type { ProgressListener } from '../core/progress.ts';
 
 const LOG_INTERVAL_MS = 5000;
 
-export type ReportProgress = (stage: string, done: number, total: number) => void;
-
 /** Shows a bar on stderr while `work` runs; in a log, a line every few seconds. */
 export async function withProgressBar<Result>(
-  work: (report: ReportProgress) => Promise<Result>,
+  work: (report: ProgressListener) => Promise<Result>,
 ): Promise<Result> {
   const bar = new SingleBar(
     {

@@ -17,7 +17,11 @@ export interface Transaction {
   reserveIds(kind: string, count?: number): Promise<number>;
 }
 
+export type StoreLocation = Pick<Config, 'dataDir' | 'databaseUrl'>;
+
 export interface Store extends Omit<Engine, 'transact'> {
+  /** Lets another thread open the same catalogue. */
+  location: StoreLocation;
   /** Runs `work` as the only writer. Keep it short, and never nest it. */
   write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** `listener` is awaited after each of this process's own commits that touched listings. */
@@ -44,10 +48,7 @@ async function logChange(db: Db, listingIds: Set<number>): Promise<void> {
     .execute();
 }
 
-export async function openStore({
-  dataDir,
-  databaseUrl,
-}: Pick<Config, 'dataDir' | 'databaseUrl'>): Promise<Store> {
+export async function openStore({ dataDir, databaseUrl }: StoreLocation): Promise<Store> {
   const engine = databaseUrl
     ? (await import('./postgres.ts')).openPostgres(databaseUrl)
     : await openSqlite(dataDir);
@@ -61,6 +62,7 @@ export async function openStore({
 
   return {
     ...engine,
+    location: { dataDir, databaseUrl },
     async write(work) {
       const touched = new Set<number>();
       const result = await engine.transact(async (db) => {

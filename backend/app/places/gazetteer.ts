@@ -1,6 +1,7 @@
 import { pointOf } from '@kvartal/shared';
 import type { Store } from '../db/store.ts';
 import { readPlaceEdition } from '../repositories/places.ts';
+import { parseAddress, type AddressReading } from './address/parse.ts';
 import { openAtlas } from './atlas.ts';
 import { locateOffers, type Locatable, type Located } from './locate.ts';
 import { Survey } from './survey.ts';
@@ -11,7 +12,7 @@ export interface Gazetteer {
   /** Changes with each import of places, after which known offers are worth locating again. */
   edition: number;
   /** Notes an offer's own pin. Never give it a derived point. */
-  observe(offer: Locatable): void;
+  observe(offer: Locatable, address?: AddressReading): void;
   /**
    * Stores what the pins teach. Doing so again changes nothing, so a run that calls it before its
    * first `locate` gives the same catalogue even if it is killed and repeated.
@@ -27,9 +28,9 @@ export async function openGazetteer(store: Store): Promise<Gazetteer> {
   let survey = new Survey(atlas.borders, 0);
   return {
     edition,
-    observe(offer) {
+    observe(offer, address = parseAddress(offer.address)) {
       const pin = pointOf(offer);
-      if (pin) survey.add(offer.address, pin, offer.district, offer.metro);
+      if (pin) survey.add(address, pin, offer.district, offer.metro);
     },
     async learn() {
       await saveSurvey(store, survey);

@@ -3,5 +3,5 @@ export { parseAddress, type AddressReading } from './address/parse.ts';
 export { importPlaceFiles } from './files/import.ts';
 export { openGazetteer, type Gazetteer } from './gazetteer.ts';
 export { openLiveGazetteer, type LiveGazetteer } from './live.ts';
-export type { Located } from './locate.ts';
+export type { Locatable, Located } from './locate.ts';
 export { savePlaces, type PlaceInput } from './save.ts';

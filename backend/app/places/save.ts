@@ -125,7 +125,7 @@ export async function savePlaces(store: Store, inputs: Iterable<PlaceInput>): Pr
   };
   for (const input of inputs) {
     if (input.kind === 'building') {
-      if (!survey.add(input.address, input, input.district ?? null)) counts.skipped++;
+      if (!survey.add(parseAddress(input.address), input, input.district ?? null)) counts.skipped++;
     } else if (input.kind === 'outline') {
       const row = outlineRow(input);
       outlines.set(row.id, row);

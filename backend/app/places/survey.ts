@@ -2,7 +2,7 @@ import { COVERED_BOUNDS, isWithin, type GeoPoint } from '@kvartal/shared';
 import { detached } from '../core/memo.ts';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { localityKey } from './address/compare.ts';
-import { houseKey, isMoscowKey, parseAddress, type AddressReading } from './address/parse.ts';
+import { houseKey, isMoscowKey, type AddressReading } from './address/parse.ts';
 import { ZELENOGRAD } from './address/regions.ts';
 import type { Borders } from './borders.ts';
 import { districtName } from './locate.ts';
@@ -73,12 +73,11 @@ export class Survey {
 
   /** False if it is of no use: outside the region, or naming nothing. */
   add(
-    text: string | null,
+    address: AddressReading,
     point: GeoPoint,
     district: string | null,
     metro: readonly string[] = [],
   ): boolean {
-    const address = parseAddress(text);
     if (address.region === 'elsewhere' || !isWithin(point, COVERED_BOUNDS)) return false;
     if (address.settlement === ZELENOGRAD && !fitsZelenograd(point)) return false;
     const pin = packPin(point);

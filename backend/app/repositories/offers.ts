@@ -28,6 +28,16 @@ export async function findListingOfOffer(db: Db, id: number): Promise<number | n
   return row?.listingId ?? null;
 }
 
+export async function findLastOfferId(db: Db): Promise<number> {
+  const row = await db
+    .selectFrom('offers')
+    .select('id')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.id ?? 0;
+}
+
 export async function saveOffers(
   db: Db,
   rows: OfferRow[],

@@ -1,8 +1,8 @@
 import { OperatorError } from '../core/operator-error.ts';
 import { withRunLock } from '../collector/runs/lock.ts';
 import { Revision } from '../collector/runs/revision.ts';
-import type { ProgressListener } from '../collector/runs/run.ts';
 import type { StoredOffer } from '../collector/runs/stored-offer.ts';
+import type { ProgressListener } from '../core/progress.ts';
 import type { Store, Transaction } from '../db/store.ts';
 import type { EventRow } from '../db/tables/catalogue.ts';
 import { deleteEvents, findEvents } from '../repositories/events.ts';

@@ -2,6 +2,7 @@ import { constants, existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { OperatorError } from '../core/operator-error.ts';
+import type { ProgressListener } from '../core/progress.ts';
 import { SQLITE_FILE } from '../db/sqlite.ts';
 import { withEmbeddedStore, type Db, type Store } from '../db/store.ts';
 import { writeSetting } from '../repositories/settings.ts';
@@ -19,7 +20,7 @@ interface Transfer {
   file: string;
   dataDir: string;
   overwrite: boolean;
-  onProgress: (stage: string, done: number, total: number) => void;
+  onProgress: ProgressListener;
 }
 
 async function withScratchFolder<Result>(

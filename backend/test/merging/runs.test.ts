@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { describe, expect, it } from 'vitest';
 import { recentRuns } from '../../app/repositories/runs.ts';
 import { day, emptyCatalogue, flat, flats, importFeed, iso } from './support.ts';
@@ -152,6 +153,19 @@ describe('removals', () => {
     expect((await listings())[1].sources).toMatchObject([{ active: true, lastSeenAt: iso(0) }]);
     expect(await force('A', 3, feed)).toMatchObject({ status: 'applied', removed: 59 });
     expect((await listings())[1].sources).toMatchObject([{ active: false, lastSeenAt: iso(0) }]);
+  });
+
+  it('follow from an empty file only when it is the whole stock and they are accepted', async () => {
+    const { run, force } = await emptyCatalogue();
+    await run('A', 0, flats(2));
+    const file = (text) => ({ name: 'part', open: () => Readable.from([Buffer.from(text)]) });
+    const inputs = [file(''), file(lines(flats(1)))];
+    expect(await run('A', 1, '', { inputs })).toMatchObject({
+      status: 'failed',
+      error: 'part: is empty',
+    });
+    expect(await run('A', 1, '')).toMatchObject({ status: 'held', removed: 0 });
+    expect(await force('A', 1, '')).toMatchObject({ status: 'applied', removed: 2 });
   });
 
   it('are forgotten when the offers are back the next day', async () => {

@@ -2,7 +2,7 @@ import { decoding, textOf } from '../reading/decoding.ts';
 import { FileFault } from '../reading/faults.ts';
 import { MAX_RECORD_MB } from '../reading/limits.ts';
 import type { FeedFormat, ReadingOptions } from '../reading/options.ts';
-import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
+import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from '../reading/raw-offer.ts';
 import { findHeader } from './csv-header.ts';
 import { readCsv } from './csv.ts';
 import { readJsonLines } from './json-lines.ts';
@@ -14,20 +14,25 @@ const WEB_PAGE = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype\s+html|html|head|body|h1|
 const JSON_START = /^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/;
 
 /** The records of a file in any format, which its first characters tell. */
-export async function* readRecords(
+export async function* readRecords<Aside>(
   content: { head: Buffer; chunks: AsyncIterable<Buffer> },
   { format: expected, mapping, encoding }: ReadingOptions & { encoding: string },
   fingerprints: Fingerprints,
-): AsyncGenerator<RecordBatch> {
+  readAside?: ReadAside<LonePieces, Aside>,
+): AsyncGenerator<(RecordBatch[number] | Aside)[]> {
   let sinceLastRecord = 0;
   const onRecord = () => void (sinceLastRecord = 0);
 
+  function onChunk(size: number): void {
+    if (sinceLastRecord > MAX_RECORD_MB * 1024 ** 2) {
+      throw new FileFault(`one offer, or the text between two, is over ${MAX_RECORD_MB} MB`);
+    }
+    sinceLastRecord += size;
+  }
+
   async function* limited() {
     for await (const chunk of content.chunks) {
-      if (sinceLastRecord > MAX_RECORD_MB * 1024 ** 2) {
-        throw new FileFault(`one offer, or the text between two, is over ${MAX_RECORD_MB} MB`);
-      }
-      sinceLastRecord += chunk.length;
+      onChunk(chunk.length);
       yield chunk;
     }
   }
@@ -36,10 +41,18 @@ export async function* readRecords(
     if (expected && expected !== found) throw new FileFault(`is ${found}, not ${expected}`);
   }
 
-  function startReading(head: string): AsyncIterable<RecordBatch> {
-    if (!head.trim()) throw new FileFault('is empty');
+  function startReading(head: string) {
     if (WEB_PAGE.test(head)) throw new FileFault('is an HTML page, not a feed of offers');
-    if (/^\s*</.test(head)) return readXml(limited(), decoding(encoding), fingerprints, confirm);
+    if (/^\s*</.test(head)) {
+      const decode = decoding(encoding);
+      return readXml(content.chunks, {
+        decode,
+        fingerprints,
+        readAside,
+        onFormat: confirm,
+        onChunk,
+      });
+    }
     const texts = textOf(limited(), decoding(encoding));
     if (!JSON_START.test(head)) {
       confirm('csv');

@@ -55,6 +55,15 @@ export class XmlFeedParser {
     return this.lastBoundary === this.written;
   }
 
+  get isDirectlyUnderRoot(): boolean {
+    return this.isBetweenOffers && this.depth === 1;
+  }
+
+  /** The text that brings a fresh parser to directly under this file's root. */
+  get opening(): string {
+    return `<?xml version="${this.saxes.xmlDecl.version ?? '1.0'}"?><${this.format?.root}>`;
+  }
+
   /** The offers that end within this text. Text that is one whole offer gives it the fingerprint. */
   write(piece: string, fingerprint: number | null): SourceRecord[] {
     // Exporters print blank lines before the declaration, which XML forbids.

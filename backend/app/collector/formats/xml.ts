@@ -1,7 +1,13 @@
-import type { Decode } from '../reading/decoding.ts';
+import { decoding, type Decode } from '../reading/decoding.ts';
 import { FileFault, quoted } from '../reading/faults.ts';
 import type { FeedFormat } from '../reading/options.ts';
-import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
+import type {
+  Fingerprints,
+  LonePieces,
+  ReadAside,
+  RecordBatch,
+  SourceRecord,
+} from '../reading/raw-offer.ts';
 import { avito } from './avito.ts';
 import { cian } from './cian.ts';
 import { XmlFeedParser } from './xml-parser.ts';
@@ -13,6 +19,32 @@ const XML_FORMATS = [yrl, cian, avito];
 /** An end tag that is spelled with spaces, or in UTF-16, is never found; its bytes are then parsed. */
 const MAX_HELD_BACK = 128 * 1024;
 const LOOK_AHEAD = 256;
+/** How far cutting may run ahead of the threads that read the pieces. */
+const CHUNKS_IN_FLIGHT = 48;
+/** For fewer, a message to a thread costs more than parsing them. */
+const MIN_PIECES_ASIDE = 8;
+
+interface Piece {
+  bytes: Buffer;
+  /** Null for bytes that do not end on an offer's end tag. */
+  fingerprint: number | null;
+  isKnown: boolean;
+}
+
+interface CutChunk<Aside> {
+  size: number;
+  pieces: Piece[];
+  aside?: Promise<Map<Piece, Aside | null | undefined>>;
+}
+
+interface XmlReading<Aside> {
+  decode: Decode;
+  fingerprints: Fingerprints;
+  readAside?: ReadAside<LonePieces, Aside>;
+  onFormat: (format: FeedFormat) => void;
+  /** Told of each chunk when its turn to be parsed has come. */
+  onChunk: (size: number) => void;
+}
 
 function formatOfRoot(root: string): XmlFormat {
   const format = XML_FORMATS.find((known) => known.root === root);
@@ -24,14 +56,13 @@ function formatOfRoot(root: string): XmlFormat {
 /**
  * Most of a daily feed is yesterday's, and parsing is the main cost of a run. So the bytes are cut
  * at each offer's end tag, and a piece with a known fingerprint is not even decoded. That is sound
- * because a piece gets a fingerprint only when the parser has found it to be exactly one offer.
+ * because a piece gets a fingerprint only when a parser has found it to be exactly one offer.
+ * A piece that another thread has found to be one is passed over in the same way.
  */
-export async function* readXml(
+export async function* readXml<Aside>(
   chunks: AsyncIterable<Buffer>,
-  decode: Decode,
-  fingerprints: Fingerprints,
-  onFormat: (format: FeedFormat) => void,
-): AsyncGenerator<RecordBatch> {
+  { decode, fingerprints, readAside, onFormat, onChunk }: XmlReading<Aside>,
+): AsyncGenerator<(RecordBatch[number] | Aside)[]> {
   const parser = new XmlFeedParser((root) => {
     const format = formatOfRoot(root);
     onFormat(format.name);
@@ -39,6 +70,8 @@ export async function* readXml(
   });
   /** Unknown until the first offer: the head is cut at every tag, so that offer is a piece too. */
   let endTag: Buffer | undefined;
+  let heldBack: Buffer = Buffer.alloc(0);
+  let headRecords: SourceRecord[] = [];
 
   function endOfPiece(bytes: Buffer, from: number): number {
     if (!endTag && parser.format) {
@@ -50,31 +83,91 @@ export async function* readXml(
     return at < 0 ? -1 : at + mark.length;
   }
 
-  function readPiece(piece: Buffer): RecordBatch {
-    const fingerprint = endTag && parser.isBetweenOffers ? fingerprints.of(piece) : null;
-    if (fingerprint === null || !fingerprints.isKnown(fingerprint)) {
-      return parser.write(decode(piece), fingerprint);
+  function cut(chunk: Buffer): Piece[] {
+    const joined = Buffer.concat([heldBack, chunk]);
+    const pieces: Piece[] = [];
+    let from = 0;
+    for (let end; (end = endOfPiece(joined, from)) >= 0; from = end) {
+      const bytes = joined.subarray(from, end);
+      if (endTag) {
+        const fingerprint = fingerprints.of(bytes);
+        pieces.push({ bytes, fingerprint, isKnown: fingerprints.isKnown(fingerprint) });
+      } else {
+        headRecords.push(...parser.write(decode(bytes), null));
+      }
     }
-    parser.skip(piece);
-    return [{ unchanged: fingerprint }];
+    heldBack = joined.subarray(from);
+    if (heldBack.length > MAX_HELD_BACK) {
+      pieces.push({ bytes: heldBack, fingerprint: null, isKnown: false });
+      heldBack = Buffer.alloc(0);
+    }
+    return pieces;
   }
 
-  let heldBack: Buffer = Buffer.alloc(0);
-  for await (const chunk of chunks) {
-    const bytes = Buffer.concat([heldBack, chunk]);
-    const batches: RecordBatch[] = [];
-    let from = 0;
-    for (let end; (end = endOfPiece(bytes, from)) >= 0; from = end) {
-      batches.push(readPiece(bytes.subarray(from, end)));
-    }
-    if (bytes.length - from > MAX_HELD_BACK) {
-      batches.push(parser.write(decode(bytes.subarray(from)), null));
-      from = bytes.length;
-    }
-    heldBack = bytes.subarray(from);
-    yield batches.flat();
+  function sendAside(pieces: Piece[]): CutChunk<Aside>['aside'] {
+    const fresh = pieces.filter(({ fingerprint, isKnown }) => fingerprint !== null && !isKnown);
+    if (fresh.length < MIN_PIECES_ASIDE) return undefined;
+    const results = readAside?.({ opening: parser.opening, pieces: fresh })?.then(
+      (answers) => new Map(fresh.map((piece, index) => [piece, answers[index]])),
+    );
+    // An earlier fault may end the reading before this is awaited.
+    results?.catch(() => undefined);
+    return results;
   }
+
+  async function read({ size, pieces, aside }: CutChunk<Aside>) {
+    onChunk(size);
+    const results = await aside;
+    const batch: (RecordBatch[number] | Aside)[] = headRecords;
+    headRecords = [];
+    for (const piece of pieces) {
+      const fingerprint = parser.isBetweenOffers ? piece.fingerprint : null;
+      const ready =
+        fingerprint !== null && piece.isKnown
+          ? { unchanged: fingerprint }
+          : parser.isDirectlyUnderRoot && results?.get(piece);
+      if (ready) {
+        parser.skip(piece.bytes);
+        batch.push(ready);
+      } else {
+        batch.push(...parser.write(decode(piece.bytes), fingerprint));
+      }
+    }
+    return batch;
+  }
+
+  const waiting: CutChunk<Aside>[] = [];
+  for await (const chunk of chunks) {
+    const pieces = cut(chunk);
+    waiting.push({ size: chunk.length, pieces, aside: sendAside(pieces) });
+    while (waiting[0] && (!waiting[0].aside || waiting.length > CHUNKS_IN_FLIGHT)) {
+      yield await read(waiting.shift() as CutChunk<Aside>);
+    }
+  }
+  for (const rest of waiting) yield await read(rest);
   const last = parser.write(decode(heldBack) + decode(), null);
   parser.end();
   yield last;
+}
+
+/** Each piece's record, or null if it is anything but one well-formed offer. */
+export function parseLonePieces(
+  { opening, pieces }: LonePieces,
+  encoding: string,
+): (SourceRecord | null)[] {
+  let reader: { parser: XmlFeedParser; decode: Decode } | undefined;
+  return pieces.map(({ bytes, fingerprint }) => {
+    if (!reader) {
+      reader = { parser: new XmlFeedParser(formatOfRoot), decode: decoding(encoding) };
+      reader.parser.write(opening, null);
+    }
+    try {
+      const [record] = reader.parser.write(reader.decode(bytes), fingerprint);
+      if (record && record.fingerprint !== null) return record;
+    } catch (error) {
+      if (!(error instanceof FileFault)) throw error;
+    }
+    reader = undefined;
+    return null;
+  });
 }

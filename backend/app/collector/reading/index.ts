@@ -1,46 +1,70 @@
 import { OperatorError } from '../../core/operator-error.ts';
 import { readRecords } from '../formats/index.ts';
+import { parseLonePieces } from '../formats/xml.ts';
 import type { OfferReading, UnchangedRecord } from '../offer.ts';
 import { openContent } from './content.ts';
-import { declaredEncoding } from './decoding.ts';
-import { FileFault } from './faults.ts';
+import { declaredEncoding, decoding } from './decoding.ts';
+import { EmptyFile, FileFault } from './faults.ts';
 import { fingerprintsFor } from './fingerprints.ts';
 import { normalise } from './normalise.ts';
 import type { FeedInput, ReadingOptions } from './options.ts';
+import type { LonePieces, ReadAside } from './raw-offer.ts';
 
+export { EmptyFile };
 export { loadMapping, mappingSchema, type Mapping } from './mapping.ts';
 export { FEED_FORMATS, type FeedInput, type ReadingOptions } from './options.ts';
 
 type IsKnown = (fingerprint: number) => boolean;
 
+/** All that another thread needs to read some of a file's offers. */
+export interface Excerpt extends LonePieces {
+  settings: ReadingOptions & { encoding: string };
+}
+
 /**
  * Streams a file's offers and rejections in batches. A malformed or cut-off file throws an
- * OperatorError, perhaps after some batches. A record whose fingerprint `isKnown` is not read.
+ * OperatorError, perhaps after some batches. A record whose fingerprint `isKnown` is not read,
+ * and one that `readAside` has read comes as whatever that made of it.
  */
 export function readOffers(
   input: FeedInput,
   options: ReadingOptions,
 ): AsyncIterable<OfferReading[]>;
-export function readOffers(
+export function readOffers<Aside extends object>(
   input: FeedInput,
   options: ReadingOptions,
   isKnown: IsKnown,
-): AsyncIterable<(OfferReading | UnchangedRecord)[]>;
-export async function* readOffers(
+  readAside: ReadAside<Excerpt, Aside>,
+): AsyncIterable<(OfferReading | UnchangedRecord | Aside)[]>;
+export async function* readOffers<Aside extends object>(
   input: FeedInput,
   options: ReadingOptions,
   isKnown: IsKnown = () => false,
-): AsyncIterable<(OfferReading | UnchangedRecord)[]> {
+  readAside: ReadAside<Excerpt, Aside> = () => null,
+): AsyncIterable<(OfferReading | UnchangedRecord | Aside)[]> {
   let content;
   try {
     content = await openContent(await input.open());
     const settings = { ...options, encoding: options.encoding ?? declaredEncoding(content.head) };
-    for await (const batch of readRecords(content, settings, fingerprintsFor(settings, isKnown))) {
-      yield batch.map((record) => ('unchanged' in record ? record : normalise(record, options)));
+    if (!decoding(settings.encoding)(content.head).trim())
+      throw new EmptyFile(`${input.name}: is empty`);
+    const batches = readRecords(content, settings, fingerprintsFor(settings, isKnown), (lone) =>
+      readAside({ ...lone, settings }),
+    );
+    for await (const batch of batches) {
+      yield batch.map((record) => ('raw' in record ? normalise(record, options) : record));
     }
   } catch (error) {
     throw error instanceof FileFault ? new OperatorError(`${input.name}: ${error.message}`) : error;
   } finally {
     await content?.close();
   }
+}
+
+/** Null stands for a piece that must be read in its place. Line numbers count from the excerpt. */
+export function readExcerpt(excerpt: Excerpt): (OfferReading | null)[] {
+  const { settings } = excerpt;
+  return parseLonePieces(excerpt, settings.encoding).map(
+    (record) => record && normalise(record, settings),
+  );
 }

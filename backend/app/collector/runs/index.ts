@@ -1,5 +1,6 @@
 import { DAY_MS, toIsoTime } from '@kvartal/shared';
 import { OperatorError } from '../../core/operator-error.ts';
+import type { ProgressListener } from '../../core/progress.ts';
 import type { Store } from '../../db/store.ts';
 import { openGazetteer } from '../../places/index.ts';
 import { findCrowdedPoints, insertCrowdedPoints } from '../../repositories/offers.ts';
@@ -16,11 +17,13 @@ import { reviveOffers, updateLiveOffers } from './known-offers.ts';
 import { withRunLock } from './lock.ts';
 import { readSource } from './read-source.ts';
 import { endMissingOffers, markAbsences, reasonToHold } from './removals.ts';
-import type { ProgressListener, Run } from './run.ts';
+import type { Run } from './run.ts';
 import { Spool } from './spool.ts';
 import { takeStock, type Stock } from './stock.ts';
 
 const BATCH_SIZE = 2000;
+/** Fewer offers are done before threads would have started and warmed up. */
+const THREADS_FROM = 10_000;
 /** A mistyped year would otherwise shut out all of the source's later runs. */
 const MAX_LEAD_MS = 31 * DAY_MS;
 
@@ -35,6 +38,7 @@ export interface RunRequest {
   onProgress?: ProgressListener;
   /** Offers per transaction. */
   batchSize?: number;
+  threadsFrom?: number;
 }
 
 export type RunReport = RunRecord;
@@ -141,7 +145,12 @@ async function perform(
 
 /** One run of one source, recorded whatever its outcome. It throws only if storage fails. */
 export function runSource(store: Store, request: RunRequest): Promise<RunReport> {
-  const { source: name, onProgress = () => undefined, batchSize = BATCH_SIZE } = request;
+  const {
+    source: name,
+    onProgress = () => undefined,
+    batchSize = BATCH_SIZE,
+    threadsFrom = THREADS_FROM,
+  } = request;
   return withRunLock(store, onProgress, async () => {
     const known = (await findSources(store.reader)).find((source) => source.name === name);
     const source = known ?? {
@@ -157,7 +166,17 @@ export function runSource(store: Store, request: RunRequest): Promise<RunReport>
     const spool = new Spool();
     try {
       return await perform(
-        { store, gazetteer, spool, source, at, counts: noCounts(), batchSize, onProgress },
+        {
+          store,
+          gazetteer,
+          spool,
+          source,
+          at,
+          counts: noCounts(),
+          batchSize,
+          threadsFrom,
+          onProgress,
+        },
         request,
       );
     } finally {

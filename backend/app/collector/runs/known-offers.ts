@@ -73,6 +73,7 @@ export function updateLiveOffers(run: Run, { changed }: Stock): Promise<Incoming
     }
     if (next.row.traits !== old.row.traits && noLongerBelongs(revision, old, version.traits)) {
       endOffer(run, revision, old);
+      run.counts.removed++;
       return false;
     }
     revision.put(next);

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { ProgressListener } from '../../core/progress.ts';
 import type { Store } from '../../db/store.ts';
-import type { ProgressListener } from './run.ts';
 
 const RETRY_MS = 200;
 

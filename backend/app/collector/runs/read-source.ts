@@ -1,21 +1,23 @@
-import { pointOf } from '@kvartal/shared';
-import { lookUpKey } from '../../core/hash.ts';
-import { parseAddress } from '../../places/index.ts';
+import { availableParallelism } from 'node:os';
 import { findFingerprints } from '../../repositories/offers.ts';
-import { blocksOf } from '../merging/blocks.ts';
-import { repeatedId, type Offer, type Rejection } from '../offer.ts';
-import { readOffers, type FeedInput, type ReadingOptions } from '../reading/index.ts';
+import { repeatedId, type Rejection } from '../offer.ts';
+import {
+  EmptyFile,
+  readOffers,
+  type Excerpt,
+  type FeedInput,
+  type ReadingOptions,
+} from '../reading/index.ts';
+import { digest, type Digest, type Digested } from './digest.ts';
 import type { Run } from './run.ts';
 import type { Spooled } from './spool.ts';
+import { Threads } from './threads.ts';
+
+/** With more, the main thread cannot keep up. */
+const READING_THREADS = Math.min(3, Math.max(1, availableParallelism() - 1));
 
 /** An offer that is new, or whose record differs from the stored one. Its text is in the spool. */
-export interface Incoming extends Spooled {
-  externalId: string;
-  fingerprint: number | null;
-  loosePoint: number | null;
-  /** Sorts offers that may be for one home close together. */
-  block: number;
-}
+export type Incoming = Spooled & Omit<Digest, 'text' | 'sighting'>;
 
 export interface SourceRead {
   /** By external id. */
@@ -29,21 +31,17 @@ export function countRejection({ counts }: Run, { reason }: Rejection): void {
   counts.rejected[reason] = (counts.rejected[reason] ?? 0) + 1;
 }
 
-function spoolOffer({ source, spool }: Run, offer: Offer, fingerprint: number | null): Incoming {
-  const address = parseAddress(offer.address);
-  const point = pointOf(offer);
-  const { addressBlock, pointBlock } = blocksOf(offer, address.key, point);
-  const loosePoint =
-    point && !address.house ? lookUpKey(`${source.name} ${point.lat} ${point.lng}`) : null;
-  const { offset, bytes } = spool.add(JSON.stringify(offer));
-  return {
-    externalId: offer.id,
-    fingerprint,
-    loosePoint,
-    block: addressBlock ?? pointBlock ?? 0,
-    offset,
-    bytes,
-  };
+function take(run: Run, read: SourceRead, item: Digested): void {
+  if ('rejection' in item) {
+    countRejection(run, item.rejection);
+    read.rejectedIds.add(item.rejection.id);
+    return;
+  }
+  const { externalId, fingerprint, loosePoint, block, text, sighting } = item;
+  if (sighting) run.gazetteer.observe(sighting.offer, sighting.address);
+  if (read.incoming.has(externalId)) return countRejection(run, repeatedId(externalId));
+  const { offset, bytes } = run.spool.add(text);
+  read.incoming.set(externalId, { externalId, fingerprint, loosePoint, block, offset, bytes });
 }
 
 function withProgress(run: Run, input: FeedInput): FeedInput {
@@ -76,24 +74,38 @@ export async function readSource(
   const samePlaces = run.source.placesEdition === run.gazetteer.edition;
   const isKnown = (fingerprint: number) => samePlaces && idByFingerprint.has(fingerprint);
 
-  for await (const input of inputs) {
-    for await (const batch of readOffers(withProgress(run, input), reading, isKnown)) {
-      run.counts.read += batch.length;
-      for (const item of batch) {
-        if ('unchanged' in item) {
-          const isFirst = read.unseen.delete(idByFingerprint.get(item.unchanged) ?? 0);
-          if (!isFirst) countRejection(run, repeatedId(''));
-        } else if ('rejection' in item) {
-          countRejection(run, item.rejection);
-          read.rejectedIds.add(item.rejection.id);
-        } else {
-          const { offer, fingerprint } = item;
-          run.gazetteer.observe(offer);
-          if (read.incoming.has(offer.id)) countRejection(run, repeatedId(offer.id));
-          else read.incoming.set(offer.id, spoolOffer(run, offer, fingerprint));
+  const source = run.source.name;
+  const threads = new Threads(READING_THREADS);
+  const readAside = (excerpt: Excerpt) =>
+    read.incoming.size < run.threadsFrom ? null : threads.run('read', { source, excerpt });
+
+  const emptyFiles: EmptyFile[] = [];
+  async function* batchesOf(input: FeedInput) {
+    try {
+      yield* readOffers(withProgress(run, input), reading, isKnown, readAside);
+    } catch (error) {
+      if (!(error instanceof EmptyFile)) throw error;
+      emptyFiles.push(error);
+    }
+  }
+
+  try {
+    for await (const input of inputs) {
+      for await (const batch of batchesOf(input)) {
+        run.counts.read += batch.length;
+        for (const item of batch) {
+          if ('unchanged' in item) {
+            const isFirst = read.unseen.delete(idByFingerprint.get(item.unchanged) ?? 0);
+            if (!isFirst) countRejection(run, repeatedId(''));
+          } else {
+            take(run, read, 'offer' in item ? digest(source, item) : item);
+          }
         }
       }
     }
+  } finally {
+    await threads.stop();
   }
+  if (emptyFiles[0] && run.counts.read > 0) throw emptyFiles[0];
   return read;
 }

@@ -8,7 +8,7 @@ import type { StoredOffer } from './stored-offer.ts';
 const ALWAYS_ALLOWED_REMOVALS = 50;
 
 export function endOffer(
-  run: Run,
+  run: Pick<Run, 'at' | 'source'>,
   revision: Revision,
   offer: StoredOffer,
   { lineGoesOn = false } = {},
@@ -16,7 +16,6 @@ export function endOffer(
   const lastSeenAt = offer.row.lastSeenAt ?? Math.max(offer.row.updatedAt, run.source.readAt ?? 0);
   revision.put(offer.with({ active: 0, updatedAt: run.at, lastSeenAt, unreadableSince: null }));
   if (!lineGoesOn) revision.record(offer, 'removed', run.at);
-  run.counts.removed++;
 }
 
 /**
@@ -39,6 +38,7 @@ export function endMissingOffers(run: Run, { missing }: Stock): Promise<void> {
         batch.map(({ listingId }) => listingId),
       );
       for (const row of batch) endOffer(run, revision, revision.offer(row));
+      run.counts.removed += batch.length;
       await revision.save();
     }),
   );

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { ProgressListener } from '../../core/progress.ts';
 import type { Store } from '../../db/store.ts';
 import type { SourceRow } from '../../db/tables/catalogue.ts';
 import type { Gazetteer } from '../../places/index.ts';
@@ -7,8 +8,6 @@ import type { Spool } from './spool.ts';
 
 /** Long enough for a waiting writer, which retries every 2 ms, to take its turn. */
 const PAUSE_MS = 5;
-
-export type ProgressListener = (stage: string, done: number, total: number) => void;
 
 /** What the stages of one run share. */
 export interface Run {
@@ -20,6 +19,8 @@ export interface Run {
   at: number;
   counts: RunCounts;
   batchSize: number;
+  /** From this many new or changed offers on, worker threads share the work. */
+  threadsFrom: number;
   onProgress: ProgressListener;
 }
 

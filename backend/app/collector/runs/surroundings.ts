@@ -11,7 +11,10 @@ import type { Traits } from '../merging/traits.ts';
 import type { Stock } from './stock.ts';
 import type { Version } from './versions.ts';
 
-/** A neighbourhood that is filled from the database as batches need it, each block once. */
+/**
+ * A neighbourhood that is filled from the database as batches need it, each block once. The batch
+ * that is being saved may or may not be in the database yet, so its homes come from memory alone.
+ */
 export class Surroundings extends Neighbourhood {
   private readonly loadedBlocks = new Set<number>();
   private readonly loadedHomes = new Set<number>();
@@ -19,6 +22,8 @@ export class Surroundings extends Neighbourhood {
   constructor(
     private readonly missing: Stock['missing'],
     private readonly crowdedPoints: ReadonlySet<number | null>,
+    /** Offers with later ids belong to the batch that is being saved. */
+    private lastSavedId: number,
   ) {
     super();
   }
@@ -51,6 +56,7 @@ export class Surroundings extends Neighbourhood {
 
     let home: NeighbourHome | undefined;
     for (const row of await findNeighbours(db, addressBlocks, pointBlocks)) {
+      if (row.id > this.lastSavedId) continue;
       if (home?.id !== row.listingId) {
         if (this.loadedHomes.has(row.listingId)) continue;
         home = { id: row.listingId, offers: [] };
@@ -63,10 +69,19 @@ export class Surroundings extends Neighbourhood {
     return arrivals;
   }
 
-  /** Keeps a home that has just been stored as it would be if loaded, and never loads it again. */
-  remember(home: NeighbourHome): void {
-    home.offers.sort((a, b) => a.id - b.id);
-    this.loadedHomes.add(home.id);
+  /** Notes that a batch has been saved, so that its new homes are never loaded. */
+  remember(newHomes: Iterable<NeighbourHome>, lastSavedId: number): void {
+    for (const { id } of newHomes) this.loadedHomes.add(id);
+    this.lastSavedId = lastSavedId;
+  }
+
+  keepingOnly(homes: Iterable<NeighbourHome>): Surroundings {
+    const kept = new Surroundings(this.missing, this.crowdedPoints, this.lastSavedId);
+    for (const { id, offers } of homes) {
+      kept.loadedHomes.add(id);
+      for (const offer of offers) kept.file(offer);
+    }
+    return kept;
   }
 
   private takeUnloaded(blocks: number[], unloaded: number[]): void {

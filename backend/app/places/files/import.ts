@@ -1,5 +1,6 @@
 import { open, readFile } from 'node:fs/promises';
 import { OperatorError } from '../../core/operator-error.ts';
+import type { ProgressListener } from '../../core/progress.ts';
 import type { Store } from '../../db/store.ts';
 import { openAtlas } from '../atlas.ts';
 import { savePlaces } from '../save.ts';
@@ -39,7 +40,7 @@ async function readText(path: string): Promise<string> {
 export async function importPlaceFiles(
   store: Store,
   paths: string[],
-  onProgress?: (path: string, done: number, total: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<PlaceFileOutcome[]> {
   const outcomes: PlaceFileOutcome[] = [];
   const refuse = (path: string) => (error: Error) =>

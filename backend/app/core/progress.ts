@@ -1,0 +1,1 @@
+export type ProgressListener = (stage: string, done: number, total: number) => void;
