@@ -39,6 +39,9 @@ export function openPostgres(connectionString: string): Engine {
           return work(db);
         }),
       ),
+    // The server has processes of its own for writing to disk.
+    deferSyncing: () => undefined,
+    checkpoint: () => undefined,
     snapshot: (work) =>
       reader
         .transaction()

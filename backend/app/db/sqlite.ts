@@ -13,6 +13,8 @@ const RETRY_MS = 2;
 const CACHED_STATEMENTS = 300;
 
 const WRITER_SETTINGS = `
+  -- Halves the system calls of an import. Larger pages make a daily run's scattered writes dear.
+  pragma page_size = 8192;
   pragma journal_mode = wal;
   pragma synchronous = full;
   pragma foreign_keys = on;
@@ -82,6 +84,8 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
     kind: 'sqlite',
     reader: withKysely(reading),
     transact: (work) => inTurn(() => transactNow(work)),
+    deferSyncing: () => void writing.exec('pragma synchronous = normal'),
+    checkpoint: () => void writing.exec('pragma wal_checkpoint(passive)'),
     async snapshot(work) {
       const connection = new Sqlite(file, { readonly: true });
       try {

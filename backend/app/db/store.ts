@@ -7,7 +7,7 @@ import { openSqlite } from './sqlite.ts';
 export type { Db };
 
 /** Ids start at nine digits, so they sort alike as numbers and as text. */
-const FIRST_ID = 100_000_001;
+export const FIRST_ID = 100_000_001;
 
 export interface Transaction {
   db: Db;

@@ -77,6 +77,8 @@ export async function saveSurvey(
 ): Promise<void> {
   const { buildings, places, doubted } = survey.results();
   counts.skipped += doubted;
+  // In the order of the indexes, so that each write keeps to a few of their pages.
+  buildings.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
   await writeRows(store, 'buildings', buildings, supersedes, counts);
   await writeRows(store, 'places', places, supersedes, counts);
 }

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { lookUpKey } from '../core/hash.ts';
-import type { Db } from '../db/store.ts';
+import { FIRST_ID, type Db } from '../db/store.ts';
+import { findLastOfferId } from './offers.ts';
 
 const TRACKING_PARAMETER =
   /^(utm_.*|(g|y|ys|fb|d|ms)clid|_openstat|_ga|_gl|erid|from|referrer|context|slocation|mlsearchsessionguid|share.*)$/i;
@@ -31,6 +33,14 @@ export function linkKeyOf(link: string | null): number | null {
 }
 
 const MAX_OFFERS_PER_LINK = 1000;
+/** The index of links is in stretches of this many ids, as its migration says. */
+const IDS_PER_STRETCH = 16_384;
+
+async function allStretches(db: Db): Promise<number[]> {
+  const first = Math.floor(FIRST_ID / IDS_PER_STRETCH);
+  const last = Math.max(first, Math.floor((await findLastOfferId(db)) / IDS_PER_STRETCH));
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
 
 /** The listings that have, or had, an offer at this link. */
 export async function listingIdsByLink(db: Db, link: string): Promise<number[]> {
@@ -40,6 +50,7 @@ export async function listingIdsByLink(db: Db, link: string): Promise<number[]> 
     .selectFrom('offers')
     .innerJoin('offerContents', 'offerContents.id', 'offers.id')
     .select(['listingId', 'offer'])
+    .where(sql`(offers.id / ${sql.lit(IDS_PER_STRETCH)})`, 'in', await allStretches(db))
     .where('linkKey', '=', lookUpKey(canonical))
     .orderBy('offers.id', 'desc')
     .limit(MAX_OFFERS_PER_LINK)

@@ -27,11 +27,13 @@ async function outcome(runs, options) {
 describe('a run that is shared with threads', () => {
   it('gives the catalogue that one thread gives', async () => {
     const market = { homes: 400, seed: 1, now: day(0), pictureOrigin: 'https://pictures.example' };
-    const runs = [];
-    for (const [dayNumber, marketDay] of [LAST_DAY - 20, LAST_DAY].entries()) {
-      for (const { source, path } of (await writeFeeds(scratchDir(), market, marketDay)).slice(1))
-        runs.push([source, dayNumber, readFileSync(path, 'utf8')]);
-    }
+    const [, earlier, rival] = await writeFeeds(scratchDir(), market, LAST_DAY - 20);
+    const [, later] = await writeFeeds(scratchDir(), market, LAST_DAY);
+    const runs = [earlier, rival, later].map(({ source, path }, dayNumber) => [
+      source,
+      dayNumber,
+      readFileSync(path, 'utf8'),
+    ]);
     const expected = await outcome(runs, IN_PLACE);
     expect(expected.reports.at(-1).merged).toBeGreaterThan(0);
     expect(await outcome(runs, IN_THREADS)).toEqual(expected);

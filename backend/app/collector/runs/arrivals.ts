@@ -3,16 +3,11 @@ import { bandOfBlock } from '../merging/blocks.ts';
 import type { Neighbour, NeighbourHome, Placement } from '../merging/neighbourhood.ts';
 import type { Incoming } from './read-source.ts';
 import { inBatches, type Run } from './run.ts';
-import {
-  saveArrivals,
-  type ArrivalBatch,
-  type FirstIds,
-  type PlacedOffer,
-} from './save-arrivals.ts';
+import { saveArrivals, type PlacedOffer } from './save-arrivals.ts';
 import type { Stock } from './stock.ts';
 import { Surroundings } from './surroundings.ts';
-import { Threads } from './threads.ts';
 import { loadVersions, toStoredOffer, type Version } from './versions.ts';
+import { withWriter, type Save } from './writer.ts';
 
 const EARLIEST_PUBLICATION = Date.UTC(2000, 0, 1);
 
@@ -21,8 +16,6 @@ interface Settled {
   home: NeighbourHome;
   placed: PlacedOffer;
 }
-
-type Save = (batch: ArrivalBatch) => Promise<FirstIds>;
 
 /** Feeds back-date new offers, so a source's own date is believed only on its first run. */
 function firstSeenAt({ source, at }: Run, { offer: { publishedAt } }: Version): number {
@@ -146,10 +139,5 @@ export async function settleArrivals(
   if (arrivals.length <= run.threadsFrom)
     return settleWith((batch) => saveArrivals(run.store, batch));
 
-  const writer = new Threads(1);
-  try {
-    await settleWith((batch) => writer.run('save', { location: run.store.location, batch }));
-  } finally {
-    await writer.run('closeStore').finally(() => writer.stop());
-  }
+  return withWriter(run.store, settleWith);
 }

@@ -4,8 +4,6 @@ import type { Tasks } from './worker.ts';
 const ENTRY = import.meta.url.endsWith('.ts') ? './worker-from-source.js' : './worker.js';
 /** Tasks wait at the thread, so it goes on while the main one is busy. */
 const QUEUED_PER_THREAD = 16;
-/** Room for a batch's objects to die young, which makes collecting them nearly free. */
-const YOUNG_GENERATION_MB = 96;
 
 function withCode(error: Error): never {
   throw Object.assign(error, error.cause);
@@ -15,7 +13,11 @@ function withCode(error: Error): never {
 export class Threads {
   private pool: Promise<Piscina> | undefined;
 
-  constructor(private readonly count: number) {}
+  /** What fits into `youngHeapMb`, and is soon dropped, costs next to nothing to collect. */
+  constructor(
+    private readonly count: number,
+    private readonly youngHeapMb = 48,
+  ) {}
 
   async run<Name extends keyof Tasks>(
     name: Name,
@@ -37,7 +39,7 @@ export class Threads {
       maxThreads: this.count,
       concurrentTasksPerWorker: QUEUED_PER_THREAD,
       atomics: 'disabled',
-      resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
+      resourceLimits: { maxYoungGenerationSizeMb: this.youngHeapMb },
     });
   }
 }

@@ -4,14 +4,23 @@ import { readExcerpt, type Excerpt } from '../reading/index.ts';
 import { digest } from './digest.ts';
 import { saveArrivals, type ArrivalBatch } from './save-arrivals.ts';
 
-let store: Store | undefined;
+let opened: Promise<Store> | undefined;
+
+/** The run's last commit is the main thread's, and makes those of this one durable. */
+function storeAt(location: StoreLocation): Promise<Store> {
+  return (opened ??= openStore(location).then((store) => {
+    store.deferSyncing();
+    return store;
+  }));
+}
 
 const TASKS = {
   read: ({ source, excerpt }: { source: string; excerpt: Excerpt }) =>
     readExcerpt(excerpt).map((reading) => reading && digest(source, reading)),
   save: async ({ location, batch }: { location: StoreLocation; batch: ArrivalBatch }) =>
-    saveArrivals((store ??= await openStore(location)), batch),
-  closeStore: () => store?.close(),
+    saveArrivals(await storeAt(location), batch),
+  checkpoint: async (location: StoreLocation) => (await storeAt(location)).checkpoint(),
+  closeStore: async () => (await opened)?.close(),
 };
 
 export type Tasks = typeof TASKS;

@@ -98,7 +98,10 @@ async function createOffers(db: Kysely<unknown>): Promise<void> {
     index('endedOffers', 'source', 'externalId').where(sql<boolean>`active = 0`),
     index('offersByAddress', 'addressBlock').where('addressBlock', 'is not', null),
     index('offersByPoint', 'pointBlock').where('pointBlock', 'is not', null),
-    index('offersByLink', 'linkKey').where('linkKey', 'is not', null),
+    // Keys are random, so under one order a batch of new offers would rewrite a page for each.
+    index('offersByLink')
+      .expression(sql`(id / 16384), "linkKey"`)
+      .where('linkKey', 'is not', null),
     index('liveOffersByPhone', 'phone', 'listingId').where(
       sql<boolean>`active = 1 and phone is not null`,
     ),
