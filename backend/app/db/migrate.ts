@@ -7,7 +7,7 @@ import * as places from './migrations/0003-places.ts';
 import * as accounts from './migrations/0004-accounts.ts';
 
 /** In order. A released migration never changes: add a new one. */
-export const MIGRATIONS = {
+const MIGRATIONS = {
   '0001-bookkeeping': bookkeeping,
   '0002-catalogue': catalogue,
   '0003-places': places,

@@ -29,6 +29,11 @@ export async function countRows(db: Db, tables: TableName[]): Promise<number> {
   return total;
 }
 
+/** One consistent copy, much quicker than row by row, and with no trace of deleted rows. */
+export async function copySqliteFile(sqlite: Db, path: string): Promise<void> {
+  await sql`vacuum into ${path}`.execute(sqlite);
+}
+
 export async function copyTables(
   from: Db,
   to: Db,
@@ -71,7 +76,7 @@ export async function replaceTables(
   await insertRows(to, 'counters', counters, 'name');
 }
 
-export interface BackupPhoto {
+interface BackupPhoto {
   listingId: number;
   name: string;
   content: Buffer;

@@ -8,6 +8,7 @@ import { withEmbeddedStore, type Db, type Store } from '../db/store.ts';
 import { writeSetting } from '../repositories/settings.ts';
 import {
   backupPhotos,
+  copySqliteFile,
   copyTables,
   countRows,
   dataTables,
@@ -56,24 +57,32 @@ export async function backUp(
     throw new OperatorError(`${file} exists. Choose another name, or add --overwrite.`);
   const photoFiles = photoFilesIn(dataDir);
 
-  async function copy(from: Db, to: Db): Promise<number> {
-    const photos = backupPhotos(to);
+  async function addRows(from: Db, to: Db): Promise<void> {
+    const tables = await dataTables(to);
+    await copyTables(from, to, tables, rowCounter(await countRows(from, tables), onProgress));
+  }
+
+  async function addPhotos(backup: Db): Promise<void> {
+    const photos = backupPhotos(backup);
     await photos.createTable();
-    // Photos go first, while the folder is still as the snapshot describes it.
-    for (const [listingId, names] of await photoNamesByListing(from)) {
+    for (const [listingId, names] of await photoNamesByListing(backup)) {
       for (const name of names) {
+        // Missing only if its owner has deleted it since the rows were copied.
         const content = await photoFiles.read(listingId, name);
         if (content) await photos.add({ listingId, name, content });
       }
     }
-    const tables = await dataTables(to);
-    await copyTables(from, to, tables, rowCounter(await countRows(from, tables), onProgress));
-    return countRows(to, ['listings']);
   }
 
   return withScratchFolder(dirname(file), async (folder) => {
+    onProgress('copying', 0, 1);
+    if (store.kind === 'sqlite') await copySqliteFile(store.reader, join(folder, SQLITE_FILE));
     const listings = await withEmbeddedStore(folder, (backup) =>
-      store.snapshot((from) => backup.write(({ db }) => copy(from, db))),
+      backup.write(async ({ db }) => {
+        if (store.kind === 'postgres') await store.snapshot((from) => addRows(from, db));
+        await addPhotos(db);
+        return countRows(db, ['listings']);
+      }),
     );
     await chmod(join(folder, SQLITE_FILE), 0o600);
     await rename(join(folder, SQLITE_FILE), file);
