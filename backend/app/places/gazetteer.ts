@@ -18,7 +18,8 @@ export interface Gazetteer {
    * first `locate` gives the same catalogue even if it is killed and repeated.
    */
   learn(): Promise<void>;
-  locate(offers: readonly Locatable[]): Promise<Located[]>;
+  /** A caller that has parsed the addresses passes them on, here and to `observe`. */
+  locate(offers: readonly Locatable[], addresses?: readonly AddressReading[]): Promise<Located[]>;
 }
 
 export async function openGazetteer(store: Store): Promise<Gazetteer> {
@@ -37,6 +38,6 @@ export async function openGazetteer(store: Store): Promise<Gazetteer> {
       survey = new Survey(atlas.borders, 0);
       await atlas.refresh();
     },
-    locate: (offers) => locateOffers(store.reader, atlas, offers),
+    locate: (offers, addresses) => locateOffers(store.reader, atlas, offers, addresses),
   };
 }

@@ -149,11 +149,12 @@ export async function locateOffers(
   db: Db,
   atlas: Atlas,
   offers: readonly Locatable[],
+  addresses: readonly AddressReading[] = [],
 ): Promise<Located[]> {
-  const parsed = offers.map((offer) => ({
+  const parsed = offers.map((offer, index) => ({
     offer,
     pin: pointOf(offer),
-    address: parseAddress(offer.address),
+    address: addresses[index] ?? parseAddress(offer.address),
   }));
   const buildings = new Map<string | null, BuildingRow[]>();
   const keys = new Set(parsed.flatMap(({ pin, address }) => (pin ? [] : (address.key ?? []))));

@@ -20,7 +20,8 @@ export class Revision {
   private readonly changedContents: OfferContentRow[] = [];
   private readonly newEvents: EventRow[] = [];
   private readonly changedListings = new Set<number>();
-  private readonly phonesToRecount = new Set<string>();
+  private readonly phonesThatGained = new Set<string>();
+  private readonly phonesThatLost = new Set<string>();
 
   constructor(private readonly transaction: Transaction) {}
 
@@ -61,7 +62,10 @@ export class Revision {
     }
     this.changedOffers.add(offer);
     if (old?.content !== offer.content) this.changedContents.push(offer.content);
-    if (old?.row.phone !== offer.row.phone || old.live !== offer.live) this.recount(old, offer);
+    if (old?.row.phone !== offer.row.phone || old.live !== offer.live) {
+      if (offer.row.phone) this.phonesThatGained.add(offer.row.phone);
+      if (old?.row.phone) this.phonesThatLost.add(old.row.phone);
+    }
     if (old?.content !== offer.content || old.live !== offer.live)
       this.changedListings.add(offer.row.listingId);
   }
@@ -92,7 +96,10 @@ export class Revision {
   /** Has a loaded listing derived anew, after a change to something other than its offers. */
   refresh(listingId: number): void {
     this.changedListings.add(listingId);
-    this.recount(...this.dossier(listingId).offers);
+    for (const phone of this.phonesOn([listingId])) {
+      this.phonesThatGained.add(phone);
+      this.phonesThatLost.add(phone);
+    }
   }
 
   async save(): Promise<void> {
@@ -103,15 +110,17 @@ export class Revision {
       this.changedContents,
     );
     await insertEvents(db, this.newEvents);
-    const rebadged = await this.applyPhoneRule();
+    const agencyPhones = await findAgencyPhones(db, [
+      ...this.phonesOn(this.changedListings),
+      ...this.phonesThatLost,
+    ]);
+    const rebadged = await this.applyPhoneRule(agencyPhones);
     await this.load(rebadged);
+    for (const phone of await findAgencyPhones(db, this.phonesOn(rebadged)))
+      agencyPhones.add(phone);
 
     const ids = [...new Set([...this.changedListings, ...rebadged])].sort((a, b) => a - b);
     const dossiers = ids.map((id) => this.dossier(id));
-    const phones = new Set(
-      dossiers.flatMap(({ offers }) => offers.flatMap(({ row }) => row.phone ?? [])),
-    );
-    const agencyPhones = await findAgencyPhones(db, [...phones]);
     const hidden = await findHiddenListings(db, ids);
     await saveListings(
       this.transaction,
@@ -119,20 +128,25 @@ export class Revision {
     );
   }
 
-  private recount(...offers: (StoredOffer | undefined)[]): void {
-    for (const offer of offers) if (offer?.row.phone) this.phonesToRecount.add(offer.row.phone);
+  private phonesOn(listingIds: Iterable<number>): string[] {
+    const phones = new Set<string>();
+    for (const id of listingIds)
+      for (const { row } of this.dossier(id).offers) if (row.phone) phones.add(row.phone);
+    return [...phones];
   }
 
-  /** Gives the listings on which a phone has just become, or stopped being, an agency's. */
-  private async applyPhoneRule(): Promise<number[]> {
+  /** Updates the set too. Gives the listings on which a phone became, or ceased to be, an agency's. */
+  private async applyPhoneRule(agencyPhones: Set<string>): Promise<number[]> {
     const { db } = this.transaction;
-    const phones = [...this.phonesToRecount];
-    if (phones.length === 0) return [];
-    const before = await findAgencyPhones(db, phones);
-    const now = new Set(await findBusyPhones(db, phones, AGENCY_PHONE_LISTINGS));
-    const added = [...now].filter((phone) => !before.has(phone));
-    const dropped = [...before].filter((phone) => !now.has(phone));
+    const rising = [...this.phonesThatGained].filter((phone) => !agencyPhones.has(phone));
+    const falling = [...this.phonesThatLost].filter((phone) => agencyPhones.has(phone));
+    if (rising.length + falling.length === 0) return [];
+    const busy = new Set(await findBusyPhones(db, [...rising, ...falling], AGENCY_PHONE_LISTINGS));
+    const added = rising.filter((phone) => busy.has(phone));
+    const dropped = falling.filter((phone) => !busy.has(phone));
     if (added.length + dropped.length === 0) return [];
+    for (const phone of added) agencyPhones.add(phone);
+    for (const phone of dropped) agencyPhones.delete(phone);
     await changeAgencyPhones(db, added, dropped);
     return findListingsByPrivatePhones(db, [...added, ...dropped]);
   }

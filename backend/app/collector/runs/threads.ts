@@ -38,6 +38,7 @@ export class Threads {
       minThreads: this.count,
       maxThreads: this.count,
       concurrentTasksPerWorker: QUEUED_PER_THREAD,
+      recordTiming: false,
       atomics: 'disabled',
       resourceLimits: { maxYoungGenerationSizeMb: this.youngHeapMb },
     });

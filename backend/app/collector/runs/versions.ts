@@ -1,5 +1,5 @@
 import type { OfferRow } from '../../db/tables/catalogue.ts';
-import { parseAddress, type Located } from '../../places/index.ts';
+import { parseAddress, type AddressReading, type Located } from '../../places/index.ts';
 import { linkKeyOf } from '../../repositories/offer-links.ts';
 import { blocksOf } from '../merging/blocks.ts';
 import { traitsOf, type Traits } from '../merging/traits.ts';
@@ -25,14 +25,15 @@ export async function loadVersions(
 ): Promise<Version[]> {
   const texts = batch.map((incoming) => spool.read(incoming));
   const offers = texts.map((text) => JSON.parse(text) as Offer);
-  const places = await gazetteer.locate(offers);
+  const addresses = offers.map(({ address }) => parseAddress(address));
+  const places = await gazetteer.locate(offers, addresses);
   return batch.map((incoming, index) => {
-    const [text, offer, place] = [
+    const [text, offer, address, place] = [
       texts[index] as string,
       offers[index] as Offer,
+      addresses[index] as AddressReading,
       places[index] as Located,
     ];
-    const address = parseAddress(offer.address);
     const traits = traitsOf(offer, address, place);
     const { addressBlock, pointBlock } = blocksOf(traits, address.key, traits.point);
     return { incoming, text, offer, place, traits, addressBlock, pointBlock };
