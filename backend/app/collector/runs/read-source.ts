@@ -11,6 +11,7 @@ import {
 import { digest, type Digest, type Digested } from './digest.ts';
 import type { Run } from './run.ts';
 import type { Spooled } from './spool.ts';
+import { StoredRecords } from './stored-records.ts';
 import { Threads } from './threads.ts';
 
 /** With more, the main thread cannot keep up. */
@@ -27,11 +28,13 @@ export interface SourceRead {
   rejectedIds: Set<string | null>;
 }
 
+type Taken = Omit<SourceRead, 'unseen'>;
+
 export function countRejection({ counts }: Run, { reason }: Rejection): void {
   counts.rejected[reason] = (counts.rejected[reason] ?? 0) + 1;
 }
 
-function take(run: Run, read: SourceRead, item: Digested): void {
+function take(run: Run, read: Taken, item: Digested): void {
   if ('rejection' in item) {
     countRejection(run, item.rejection);
     read.rejectedIds.add(item.rejection.id);
@@ -64,15 +67,11 @@ export async function readSource(
   inputs: AsyncIterable<FeedInput> | Iterable<FeedInput>,
   reading: ReadingOptions,
 ): Promise<SourceRead> {
-  const read: SourceRead = { incoming: new Map(), unseen: new Set(), rejectedIds: new Set() };
-  const idByFingerprint = new Map<number, number>();
-  for (const [id, fingerprint] of await findFingerprints(run.store.reader, run.source.name)) {
-    idByFingerprint.set(fingerprint, id);
-    read.unseen.add(id);
-  }
+  const read: Taken = { incoming: new Map(), rejectedIds: new Set() };
+  const stored = new StoredRecords(await findFingerprints(run.store.reader, run.source.name));
   // Newly imported places may locate any offer better, so after them every record is read again.
   const samePlaces = run.source.placesEdition === run.gazetteer.edition;
-  const isKnown = (fingerprint: number) => samePlaces && idByFingerprint.has(fingerprint);
+  const isKnown = (fingerprint: number) => samePlaces && stored.has(fingerprint);
 
   const source = run.source.name;
   const threads = new Threads(READING_THREADS);
@@ -95,8 +94,7 @@ export async function readSource(
         run.counts.read += batch.length;
         for (const item of batch) {
           if ('unchanged' in item) {
-            const isFirst = read.unseen.delete(idByFingerprint.get(item.unchanged) ?? 0);
-            if (!isFirst) countRejection(run, repeatedId(''));
+            if (!stored.meet(item.unchanged)) countRejection(run, repeatedId(''));
           } else {
             take(run, read, 'offer' in item ? digest(source, item) : item);
           }
@@ -107,5 +105,5 @@ export async function readSource(
     await threads.stop();
   }
   if (emptyFiles[0] && run.counts.read > 0) throw emptyFiles[0];
-  return read;
+  return { ...read, unseen: stored.unmetIds() };
 }
