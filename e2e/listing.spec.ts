@@ -22,7 +22,7 @@ test('acceptance 4: a cut shows as two points, two rows and a drop arrow', async
   await expect(page.getByTestId('chart-point')).toHaveCount(2);
   await expect(rowsOf(page, 'Price changes')).toHaveText([
     /Price cut.*8,500,000\s₽−500,000/,
-    /First seen.*9,000,000/,
+    /First known price.*9,000,000/,
   ]);
   await expect(page.getByTestId('history-sentence')).toHaveText(
     /^First asked 9\.0\sm on .+; now 8\.5\sm after one cut; 64 days on the market$/,
@@ -73,7 +73,7 @@ test('a home cut on one site and reposted on another keeps its history', async (
     /Back on the market\s· B13,200,000/,
     /Taken off the market/,
     /Price cut\s· A13,600,000/,
-    /First seen\s· A14,000,000/,
+    /First known price\s· A14,000,000/,
   ]);
   await expect(rowsOf(page, 'Sources')).toHaveText([/^B.*13,200,000/, /^A.*13,600,000\s₽Ended/]);
   await expect(page.getByTestId('chart-gap')).toHaveCount(1);

@@ -137,7 +137,7 @@ describe('the history in words', () => {
   it('measures a corrected typo from the price before it', () => {
     const rows = withChanges(history('0 A+9, 10 A=0.9, 20 A=8.8').priceSeries);
     expect(rows.map((row) => [plain(causeText(row, wordsIn('en'))), row.change])).toEqual([
-      ['First seen · A', 0],
+      ['First known price · A', 0],
       ['Likely typo · A', 0],
       ['Price corrected · A', -200_000],
     ]);

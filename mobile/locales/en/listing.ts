@@ -121,7 +121,7 @@ export default {
     likelyTypo: 'Likely typo',
     table: 'Price changes',
     cause: {
-      firstSeen: 'First seen',
+      firstSeen: 'First known price',
       cut: 'Price cut',
       raised: 'Price raised',
       corrected: 'Price corrected',
