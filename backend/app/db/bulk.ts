@@ -11,14 +11,14 @@ function isSqlite(db: Db): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
 }
 
-function insertText(db: Db, table: string, columns: string[], rowCount: number): string {
+function targetText(db: Db, table: string, columns: string[], rowCount: number): string {
   const name = [isSqlite(db), table, rowCount, columns].join();
   let text = statements.get(name);
   if (!text) {
     let count = 0;
     const placeholder = isSqlite(db) ? () => '?' : () => `$${++count}`;
     const rows = Array.from({ length: rowCount }, () => `(${columns.map(placeholder).join()})`);
-    text = `insert into "${table}" ("${columns.join('","')}") values ${rows.join()}`;
+    text = `into "${table}" ("${columns.join('","')}") values ${rows.join()}`;
     statements.set(name, text);
   }
   return text;
@@ -41,6 +41,8 @@ export async function insertRows<Table extends keyof Tables>(
   const onConflict = replaceBy
     ? ` on conflict ("${replaceBy}") do update set ${updates.join()}`
     : '';
+  // To undo one failed statement, SQLite copies each page that it touches; we undo the transaction.
+  const verb = isSqlite(db) && !replaceBy ? 'insert or fail' : 'insert';
   let done = 0;
   for (const size of ROWS_PER_STATEMENT) {
     for (; rows.length - done >= size; done += size) {
@@ -48,7 +50,7 @@ export async function insertRows<Table extends keyof Tables>(
       for (const row of rows.slice(done, done + size))
         for (const name of columns) values.push(row[name]);
       await db.executeQuery(
-        CompiledQuery.raw(insertText(db, table, columns, size) + onConflict, values),
+        CompiledQuery.raw(`${verb} ${targetText(db, table, columns, size)}${onConflict}`, values),
       );
     }
   }

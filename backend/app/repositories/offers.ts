@@ -43,8 +43,14 @@ export async function saveOffers(
   rows: OfferRow[],
   contents: OfferContentRow[],
 ): Promise<void> {
-  await insertRows(db, 'offers', rows, 'id');
-  await insertRows(db, 'offerContents', contents, 'id');
+  // Rows that cannot replace any other are much quicker to insert.
+  const lastId = await findLastOfferId(db);
+  const isNew = ({ id }: { id: number }) => id > lastId;
+  const isStored = ({ id }: { id: number }) => id <= lastId;
+  await insertRows(db, 'offers', rows.filter(isStored), 'id');
+  await insertRows(db, 'offers', rows.filter(isNew));
+  await insertRows(db, 'offerContents', contents.filter(isStored), 'id');
+  await insertRows(db, 'offerContents', contents.filter(isNew));
 }
 
 const STOCK_COLUMNS = [
