@@ -11,14 +11,14 @@ const statesAfter = async (store, days) =>
 
 test('the collector is unwell while a source is held or failing, and well again after a good run', async () => {
   const { app, store } = await startServer();
-  const healthAfter = async (offers) => {
-    await importOffers(store, 'A', offers);
+  const healthAfter = async (offers, options = {}) => {
+    await importOffers(store, 'A', offers, options);
     const response = await app.inject('/health/collector');
     return [response.statusCode, response.json().sources[0].state];
   };
   expect(await healthAfter(flats(120))).toEqual([200, 'ok']);
   expect(await healthAfter(flats(10))).toEqual([503, 'held']);
-  expect(await healthAfter([])).toEqual([503, 'failed']);
+  expect(await healthAfter(flats(120), { at: 1 })).toEqual([503, 'failed']);
   expect(await healthAfter(flats(120))).toEqual([200, 'ok']);
   expect((await app.inject('/health/ready')).statusCode).toBe(200);
 });

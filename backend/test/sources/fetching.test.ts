@@ -69,7 +69,6 @@ test.each([
     serving(gzipSync(CHEAPER).subarray(0, 300), { 'content-encoding': 'gzip' }),
     'cut off',
   ],
-  ['sends nothing', serving(''), 'empty'],
   ['sends an error page', serving('<!DOCTYPE html><html><body>Maintenance</body></html>'), 'HTML'],
   ['redirects in a loop', status(302, { location: '/feed' }), 'redirects more than 5 times'],
   ['sends too much', serving(CHEAPER), 'download limit', { maxDownloadMb: 0.001 }],
@@ -93,13 +92,16 @@ test.each([
   expect(await listings()).toEqual(before);
 });
 
-test('a well-formed feed with no offers is held', async () => {
-  const { portal, collect, listings } = await setUp(serving(STOCK));
-  await collect();
-  portal.answer = serving('<feed><feed_version>2</feed_version></feed>');
-  expect(await collect()).toMatchObject({ status: 'held', removed: 0 });
-  expect((await listings()).filter(({ state }) => state === 'active')).toHaveLength(60);
-});
+test.each(['', '<feed><feed_version>2</feed_version></feed>'])(
+  'the empty answer %j is held',
+  async (body) => {
+    const { portal, collect, listings } = await setUp(serving(STOCK));
+    await collect();
+    portal.answer = serving(body);
+    expect(await collect()).toMatchObject({ status: 'held', removed: 0 });
+    expect((await listings()).filter(({ state }) => state === 'active')).toHaveLength(60);
+  },
+);
 
 test('a passing failure is tried again', async () => {
   const answers = [
