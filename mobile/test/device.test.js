@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { DEFAULT_QUERY } from '@kvartal/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
@@ -39,6 +40,8 @@ test('the token is in the keychain alone, and reachability asks our backend', as
 });
 
 test('Apple is offered on iOS only, and a cancelled attempt is no error', async () => {
+  const signInWithApple = jest.fn((input) => standIn.connect(() => null).signInWithApple(input));
+  replaceTransport((readToken) => ({ ...standIn.connect(readToken), signInWithApple }));
   await openApp('/profile');
   await press('Sign in');
   expect(screen.queryAllByText(/Continue with Apple/i)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
@@ -50,6 +53,10 @@ test('Apple is offered on iOS only, and a cancelled attempt is no error', async 
   signInAsync.mockResolvedValueOnce({ identityToken: 'token', fullName: { givenName: 'Anna' } });
   await press('Continue with Apple');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Anna');
+
+  const [first, second] = signInAsync.mock.calls.map(([{ nonce }]) => nonce);
+  expect(second).not.toBe(first);
+  expect(second).toBe(hash('sha256', signInWithApple.mock.calls[0][0].nonce));
 });
 
 test.each([true, false])(

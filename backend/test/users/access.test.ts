@@ -35,10 +35,15 @@ const ROUTES = [
   ['GET /places', anyone(200), { query: 'q=a' }],
   ['GET /basemap', anyone(200)],
   ['GET /photos/:id/:name', anyone(200)],
+  ['GET /photos/:id/:name', [404, 404, 200, 200], { state: 'hidden' }],
 
   ['POST /auth/signup', anyone(201), { body: () => ({ email: newEmail(), password: PASSWORD }) }],
   ['POST /auth/signin', anyone(200), { body: ({ email }) => ({ email, password: PASSWORD }) }],
-  ['POST /auth/apple', anyone(403), { body: () => ({ identityToken: 'none is set up' }) }],
+  [
+    'POST /auth/apple',
+    anyone(403),
+    { body: () => ({ identityToken: 'none is set up', nonce: 'n'.repeat(32) }) },
+  ],
   [
     'POST /auth/reset',
     anyone(401),

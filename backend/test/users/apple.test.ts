@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
@@ -7,6 +8,7 @@ import { serve } from './people.ts';
 import { expectRefusal, PASSWORD } from './samples.ts';
 
 const AUDIENCE = 'example.kvartal';
+const NONCE = 'known only to the app that asked';
 const [ours, foreign] = [await generateKeyPair('RS256'), await generateKeyPair('RS256')];
 const inSeconds = (seconds) => Math.floor(Date.now() / 1000) + seconds;
 const CLAIMS = {
@@ -14,6 +16,7 @@ const CLAIMS = {
   aud: AUDIENCE,
   sub: '001.anna',
   exp: inSeconds(600),
+  nonce: hash('sha256', NONCE),
   email: 'anna@example.com',
   email_verified: 'true',
 };
@@ -36,14 +39,14 @@ async function serveWithKeys({ audiences = `other.app,${AUDIENCE}`, status = 200
       KVARTAL_APPLE_KEYS_URL: `http://127.0.0.1:${apple.address().port}/keys`,
     }),
   );
-  const signIn = async (token, displayName) =>
-    world.guest.signInWithApple({ identityToken: await token, displayName });
+  const signIn = async (token, sent = {}) =>
+    world.guest.signInWithApple({ identityToken: await token, nonce: NONCE, ...sent });
   return { ...world, signIn };
 }
 
 test('an Apple ID has one account, which keeps the name that Apple gives only once', async () => {
   const { signIn, withToken } = await serveWithKeys();
-  const { user } = await signIn(sign(), 'Анна');
+  const { user } = await signIn(sign(), { displayName: 'Анна' });
   const { token } = await signIn(sign({ email: undefined }));
   expect(user).toMatchObject({ email: CLAIMS.email, displayName: 'Анна', hasPassword: false });
   expect(await withToken(token).profile()).toEqual(user);
@@ -59,6 +62,8 @@ test('a token with any fault is refused', async () => {
     expired: sign({ exp: inSeconds(-1) }),
     neverExpires: sign({ exp: undefined }),
     noSubject: sign({ sub: undefined }),
+    noNonce: sign({ nonce: undefined }),
+    otherNonce: sign({ nonce: hash('sha256', 'of another attempt') }),
     symmetric: sign({}, { alg: 'HS256', key: new Uint8Array(32) }),
     unsigned: new UnsecuredJWT(CLAIMS).encode(),
     garbage: 'a.b.c',
@@ -66,6 +71,15 @@ test('a token with any fault is refused', async () => {
   for (const [fault, token] of Object.entries(faulty)) {
     await expect(signIn(token), fault).rejects.toMatchObject({ code: 'wrongCredentials' });
   }
+});
+
+test('a token alone signs nobody in, though its nonce can be read from it', async () => {
+  const { signIn } = await serveWithKeys();
+  const answers = [CLAIMS.nonce, undefined].map((nonce) => signIn(sign(), { nonce }));
+  expect(await Promise.allSettled(answers)).toMatchObject([
+    { reason: { code: 'wrongCredentials' } },
+    { reason: { code: 'invalid' } },
+  ]);
 });
 
 test('a shared email joins no accounts, and an unverified one is not kept', async () => {

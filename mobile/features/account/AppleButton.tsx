@@ -7,6 +7,7 @@ import {
   isAvailableAsync,
   signInAsync,
 } from 'expo-apple-authentication';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform, StyleSheet } from 'react-native';
 import { FormFailure } from '@/components/form';
 import { size, useAppTheme } from '@/constants';
@@ -14,13 +15,16 @@ import { api } from '@/services/api';
 import { beginSession } from '@/stores/session';
 
 async function signInThroughApple(): Promise<void> {
+  const nonce = randomUUID();
   const { identityToken, fullName } = await signInAsync({
+    // Apple copies this into the token as it is, so it gets the hash and only the server the secret.
+    nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     requestedScopes: [Scope.FULL_NAME, Scope.EMAIL],
   });
   if (!identityToken) throw new Error('Apple gave no identity token');
   // Apple gives the name once, at the first sign-in, and never puts it in the token.
   const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-  beginSession(await api.signInWithApple({ identityToken, displayName }));
+  beginSession(await api.signInWithApple({ identityToken, nonce, displayName }));
 }
 
 const wasCancelled = (error: Error) => 'code' in error && error.code === 'ERR_REQUEST_CANCELED';

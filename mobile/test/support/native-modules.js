@@ -29,7 +29,15 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
-jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-crypto', () => {
+  const { hash, randomBytes, randomUUID } = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digestStringAsync: async (algorithm, text) => hash(algorithm, text),
+    getRandomBytes: randomBytes,
+    randomUUID,
+  };
+});
 
 jest.mock('expo-location', () => ({
   Accuracy: {},

@@ -49,6 +49,7 @@ export type SignUpInput = z.input<typeof signUpSchema>;
 
 export const appleSignInSchema = z.object({
   identityToken: z.string().max(8000),
+  nonce: z.string().min(16).max(200).describe('The secret whose SHA-256, in hex, Apple was given'),
   displayName: displayNameSchema.optional(),
 });
 export type AppleSignInInput = z.input<typeof appleSignInSchema>;

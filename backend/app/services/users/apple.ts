@@ -8,6 +8,7 @@ import {
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { findUser } from '../../repositories/users/users.ts';
 import type { Context } from '../context.ts';
+import { sha256 } from './secrets.ts';
 import { startSession } from './sessions.ts';
 import { createUser } from './user-rows.ts';
 
@@ -27,8 +28,12 @@ function appleKeys({ config, log }: Context): JWTVerifyGetKey {
     });
 }
 
-async function verifyIdentity(token: string, keys: JWTVerifyGetKey, audience: string[]) {
-  const { payload } = await jwtVerify(token, keys, {
+async function verifyIdentity(
+  { identityToken, nonce }: AppleSignInInput,
+  keys: JWTVerifyGetKey,
+  audience: string[],
+) {
+  const { payload } = await jwtVerify(identityToken, keys, {
     issuer: ISSUER,
     audience,
     algorithms: ['RS256'],
@@ -36,7 +41,8 @@ async function verifyIdentity(token: string, keys: JWTVerifyGetKey, audience: st
   }).catch((error: unknown) => {
     throw error instanceof errors.JOSEError ? refusal('wrongAppleToken') : error;
   });
-  if (!payload.sub) throw refusal('wrongAppleToken');
+  // Anyone who has the token can read its nonce, but only the app that asked for it has the secret.
+  if (!payload.sub || payload.nonce !== sha256(nonce)) throw refusal('wrongAppleToken');
   // Apple sends this claim as a boolean or as a string.
   const isVerified = String(payload.email_verified) === 'true';
   return { subject: payload.sub, email: isVerified && emailSchema.safeParse(payload.email).data };
@@ -47,11 +53,12 @@ export function createAppleSignIn(context: Context) {
   const keys = appleKeys(context);
   const { audiences } = context.config.apple;
 
-  return async ({ identityToken, displayName = '' }: AppleSignInInput): Promise<SignedIn> => {
+  return async (input: AppleSignInInput): Promise<SignedIn> => {
     if (audiences.length === 0) {
       throw new Refusal('forbidden', 'Sign in with Apple is not set up on this server');
     }
-    const { subject, email } = await verifyIdentity(identityToken, keys, audiences);
+    const { subject, email } = await verifyIdentity(input, keys, audiences);
+    const { displayName = '' } = input;
     return context.store.write(async ({ db }) => {
       const known = await findUser(db, 'appleSubject', subject);
       if (known) return startSession(db, known);
