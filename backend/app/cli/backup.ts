@@ -4,16 +4,17 @@ import type { Command } from 'commander';
 import { readConfig } from '../core/config.ts';
 import { OperatorError } from '../core/operator-error.ts';
 import { SQLITE_FILE } from '../db/sqlite.ts';
-import { backUp, restore } from '../tasks/backup.ts';
+import { backUp } from '../tasks/backup.ts';
+import { restore } from '../tasks/restore.ts';
 import { dataCommand, withStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
 
 type TransferOptions = DataOption & { overwrite: boolean };
 
 function transfer(move: typeof backUp, file: string, options: TransferOptions): Promise<number> {
-  return withStore(options, (store, { dataDir }) =>
+  return withStore(options, (store) =>
     withProgressBar((onProgress) =>
-      move(store, { file, dataDir, overwrite: options.overwrite, onProgress }),
+      move(store, { file, overwrite: options.overwrite, onProgress }),
     ),
   );
 }

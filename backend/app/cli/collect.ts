@@ -25,10 +25,13 @@ function narrowedTo(file: SourcesFile, name?: string): SourcesFile {
 
 async function collect(flags: CollectFlags): Promise<void> {
   const file = narrowedTo(await loadSourcesFile(flags.sources), flags.source);
-  await withRealStore(flags, async (store, { dataDir }) => {
+  await withRealStore(flags, async (store) => {
     for (const source of flags.due ? await dueSources(store, file) : file.sources) {
       const report = await withProgressBar((onProgress) =>
-        collectSource(store, dataDir, source, { acceptRemovals: flags.acceptRemovals, onProgress }),
+        collectSource(store, store.location.dataDir, source, {
+          acceptRemovals: flags.acceptRemovals,
+          onProgress,
+        }),
       );
       printRunReport(report, flags.json);
     }

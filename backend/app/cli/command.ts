@@ -1,6 +1,6 @@
 import { InvalidArgumentError, type Command } from 'commander';
-import { readConfig, type Config } from '../core/config.ts';
-import { openStore, type Store } from '../db/store.ts';
+import { readConfig } from '../core/config.ts';
+import { withStoreAt, type Store } from '../db/store.ts';
 import { refuseDemoCatalogue } from '../services/server-info.ts';
 
 export interface DataOption {
@@ -14,27 +14,15 @@ export function dataCommand(parent: Command, usage: string, defaultDir = './data
     .option('--data <dir>', 'folder of the embedded database and photos', defaultDir);
 }
 
-export async function withStore<Result>(
-  { data }: DataOption,
-  work: (store: Store, config: Config) => Promise<Result>,
-): Promise<Result> {
-  const config = readConfig(data);
-  const store = await openStore(config);
-  try {
-    return await work(store, config);
-  } finally {
-    await store.close();
-  }
+export function withStore<Result>({ data }: DataOption, work: (store: Store) => Promise<Result>) {
+  return withStoreAt(readConfig(data), work);
 }
 
 /** For commands that bring in real data. */
-export function withRealStore<Result>(
-  option: DataOption,
-  work: (store: Store, config: Config) => Promise<Result>,
-): Promise<Result> {
-  return withStore(option, async (store, config) => {
+export function withRealStore<Result>(option: DataOption, work: (store: Store) => Promise<Result>) {
+  return withStore(option, async (store) => {
     await refuseDemoCatalogue(store);
-    return work(store, config);
+    return work(store);
   });
 }
 

@@ -85,11 +85,18 @@ export async function openStore({ dataDir, databaseUrl }: StoreLocation): Promis
   };
 }
 
+type StoreWork<Result> = (store: Store) => Promise<Result>;
+
+export async function withStoreAt<Result>(location: StoreLocation, work: StoreWork<Result>) {
+  const store = await openStore(location);
+  try {
+    return await work(store);
+  } finally {
+    await store.close();
+  }
+}
+
 /** Lends the SQLite catalogue in a folder, whatever database is configured. */
-export async function withEmbeddedStore<Result>(
-  dataDir: string,
-  work: (store: Store) => Promise<Result>,
-): Promise<Result> {
-  const store = await openStore({ dataDir, databaseUrl: undefined });
-  return work(store).finally(() => store.close());
+export function withEmbeddedStore<Result>(dataDir: string, work: StoreWork<Result>) {
+  return withStoreAt({ dataDir, databaseUrl: undefined }, work);
 }

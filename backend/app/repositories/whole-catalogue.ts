@@ -1,10 +1,11 @@
+import { posix } from 'node:path';
 import { sql, type Kysely } from 'kysely';
+import type { ProgressListener } from '../core/progress.ts';
 import { insertRows } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 import type { Tables } from '../db/tables/index.ts';
 
-type TableName = keyof Tables;
-type OnRows = (count: number) => void;
+export type TableName = keyof Tables;
 
 const ROWS_PER_BATCH = 2048;
 /** Each database keeps its own ledger and change log; the rest belong to the backup file. */
@@ -21,10 +22,11 @@ export async function dataTables(sqlite: Db): Promise<TableName[]> {
 export async function countRows(db: Db, tables: TableName[]): Promise<number> {
   let total = 0;
   for (const table of tables) {
-    const { rows } = await sql<{
-      count: number;
-    }>`select count(*) as count from ${sql.table(table)}`.execute(db);
-    total += rows[0]?.count ?? 0;
+    const { count } = await db
+      .selectFrom(table)
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .executeTakeFirstOrThrow();
+    total += count;
   }
   return total;
 }
@@ -34,16 +36,39 @@ export async function copySqliteFile(sqlite: Db, path: string): Promise<void> {
   await sql`vacuum into ${path}`.execute(sqlite);
 }
 
-export async function copyTables(
+/**
+ * Between empty tables that the same migrations made, SQLite moves records and index entries
+ * without decoding them. The file stays attached until the connection closes.
+ */
+export async function copyTablesFromSqliteFile(
+  path: string,
+  sqlite: Db,
+  tables: TableName[],
+  onProgress: ProgressListener,
+): Promise<void> {
+  await sql`attach ${path} as backup`.execute(sqlite);
+  for (const [done, table] of tables.entries()) {
+    onProgress(`copying ${table}`, done, tables.length);
+    // A plain insert would keep a journal of its own, in memory; we undo the transaction instead.
+    await sql`insert or fail into ${sql.id('main', table)} select * from ${sql.id('backup', table)}`.execute(
+      sqlite,
+    );
+  }
+}
+
+/** Works between any two databases. */
+export async function copyTablesByRow(
   from: Db,
   to: Db,
   tables: TableName[],
-  onRows: OnRows,
+  onProgress: ProgressListener,
 ): Promise<void> {
+  const total = await countRows(from, tables);
+  let done = 0;
   for (const table of tables) {
     const batch: Tables[TableName][] = [];
     const flush = async () => {
-      onRows(batch.length);
+      onProgress(`copying ${table}`, (done += batch.length), total);
       await insertRows(to, table, batch.splice(0));
     };
     for await (const row of from.selectFrom(table).selectAll().stream(ROWS_PER_BATCH)) {
@@ -53,27 +78,24 @@ export async function copyTables(
   }
 }
 
-/**
- * Puts `from`'s rows in place of all that `to` holds. Counters move past both sides' values, so no
- * id is used twice, and running servers see a gap in the change log and reload.
- */
-export async function replaceTables(
-  from: Db,
-  to: Db,
-  tables: TableName[],
-  onRows: OnRows,
-): Promise<void> {
-  const readCounters = () => to.selectFrom('counters').selectAll().execute();
-  const before = await readCounters();
+/** Empties the change log too. */
+export async function emptyTables(db: Db, tables: TableName[]): Promise<void> {
   for (const table of [...tables, 'changes' as const].reverse())
-    await to.deleteFrom(table).execute();
-  await copyTables(from, to, tables, onRows);
-  const restored = new Map((await readCounters()).map(({ name, value }) => [name, value]));
-  const counters = before.map(({ name, value }) => ({
+    await db.deleteFrom(table).execute();
+}
+
+export function listCounters(db: Db): Promise<Tables['counters'][]> {
+  return db.selectFrom('counters').selectAll().execute();
+}
+
+/** Moves each of these counters past both its earlier value and its present one. */
+export async function moveCountersPast(db: Db, earlier: Tables['counters'][]): Promise<void> {
+  const present = new Map((await listCounters(db)).map(({ name, value }) => [name, value]));
+  const counters = earlier.map(({ name, value }) => ({
     name,
-    value: Math.max(value, restored.get(name) ?? 0) + 1,
+    value: Math.max(value, present.get(name) ?? 0) + 1,
   }));
-  await insertRows(to, 'counters', counters, 'name');
+  await insertRows(db, 'counters', counters, 'name');
 }
 
 interface BackupPhoto {
@@ -93,13 +115,21 @@ export function backupPhotos(backup: Db) {
         .addColumn('name', 'text')
         .addColumn('content', 'blob')
         .execute(),
+    hasTable: async () =>
+      (await db.introspection.getTables()).some(({ name }) => name === 'backupPhotos'),
     add: (photo: BackupPhoto) => db.insertInto('backupPhotos').values(photo).execute(),
     all: () => db.selectFrom('backupPhotos').selectAll().stream(),
-    count: () => countRows(backup, ['backupPhotos' as TableName]),
   };
 }
 
 /** Users' listings are the only ones with photo files. */
-export function usersListingPhotos(db: Db) {
-  return db.selectFrom('listings').select(['id', 'photos']).where('origin', '=', 'user').execute();
+export async function photoNamesByListing(db: Db): Promise<Map<number, string[]>> {
+  const rows = await db
+    .selectFrom('listings')
+    .select(['id', 'photos'])
+    .where('id', 'in', db.selectFrom('ownListings').select('listingId'))
+    .execute();
+  const namesIn = (json: string) =>
+    (JSON.parse(json) as string[]).map((url) => posix.basename(url));
+  return new Map(rows.map(({ id, photos }) => [id, namesIn(photos)]));
 }

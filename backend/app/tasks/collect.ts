@@ -1,12 +1,12 @@
 import { join } from 'node:path';
-import { runSource, type RunReport } from '../collector/runs/index.ts';
+import { runSource, type RunReport, type RunRequest } from '../collector/runs/index.ts';
 import { feedInputs } from '../collector/sources/inputs.ts';
 import { isDue } from '../collector/sources/schedule.ts';
 import type { Source, SourcesFile } from '../collector/sources/sources-file.ts';
 import type { Store } from '../db/store.ts';
 import { recentRuns } from '../repositories/runs.ts';
 
-type RunOptions = Pick<Parameters<typeof runSource>[1], 'acceptRemovals' | 'onProgress'>;
+type RunOptions = Pick<RunRequest, 'acceptRemovals' | 'onProgress'>;
 
 export function collectSource(
   store: Store,

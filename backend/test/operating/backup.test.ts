@@ -1,19 +1,21 @@
-import { copyFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DEFAULT_QUERY } from '@kvartal/shared';
+import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
 import { SQLITE_FILE } from '../../app/db/sqlite.ts';
 import { withEmbeddedStore } from '../../app/db/store.ts';
 import { savePlaces } from '../../app/places/index.ts';
-import { backUp, restore } from '../../app/tasks/backup.ts';
+import { backUp } from '../../app/tasks/backup.ts';
+import { restore } from '../../app/tasks/restore.ts';
 import { importOffers } from '../support/runs.ts';
 import { flats } from '../support/stock.ts';
-import { emptyConfig, scratchDir } from '../support/store.ts';
+import { emptyConfig, emptyStore, scratchDir } from '../support/store.ts';
 import { serve } from '../users/people.ts';
 import { picture } from '../users/samples.ts';
 
-const transfer = (move, { store, context }, file, overwrite = false) =>
-  move(store, { file, overwrite, dataDir: context.config.dataDir, onProgress: () => {} });
+const transfer = (move, { store }, file, overwrite = false, onProgress = () => {}) =>
+  move(store, { file, overwrite, onProgress });
 
 async function livedIn(server, shade = 0) {
   await savePlaces(server.store, [
@@ -52,6 +54,15 @@ async function backedUp(config) {
 
 const onSqlite = async () => ({ ...(await emptyConfig()), databaseUrl: undefined });
 
+/** Zeroes the page that holds a table's rows, which leaves a file that still opens. */
+function damage(file, table) {
+  const db = new Sqlite(file);
+  const page = db.prepare('select rootpage from sqlite_schema where name = ?').pluck().get(table);
+  const size = db.pragma('page_size', { simple: true });
+  db.close();
+  writeFileSync(file, readFileSync(file).fill(0, (page - 1) * size, page * size));
+}
+
 test.each([
   ['from SQLite', onSqlite, emptyConfig],
   ['to SQLite', emptyConfig, onSqlite],
@@ -81,11 +92,49 @@ test('neither a catalogue nor a backup is overwritten unasked', async () => {
   expect(existsSync(otherPhoto)).toBe(false);
 });
 
+test('imported places alone count as a catalogue', async () => {
+  const { file } = await backedUp();
+  const store = await emptyStore();
+  await savePlaces(store, [{ kind: 'station', name: 'Динамо', lat: 55.8, lng: 37.5 }]);
+  await expect(transfer(restore, { store }, file)).rejects.toThrow('--overwrite');
+});
+
+test('a restore uses no id again, and clears what a killed one left', async () => {
+  const { server, file } = await backedUp();
+  const publish = async () => Number((await (await server.user()).publish()).id);
+  const lostId = await publish();
+  const leftOver = join(server.store.location.dataDir, '.restoring');
+  mkdirSync(leftOver);
+  writeFileSync(join(leftOver, SQLITE_FILE), 'half a copy');
+  await transfer(restore, server, file, true);
+  expect(await publish()).toBeGreaterThan(lostId);
+  expect(existsSync(leftOver)).toBe(false);
+});
+
+test('a restore waits for a run to finish', async () => {
+  const { server, file } = await backedUp();
+  const endRun = await server.store.tryLock('run');
+  const stages = [];
+  await transfer(restore, server, file, true, (stage) => stages.push(stage) === 1 && endRun());
+  expect(stages[0]).toBe('Waiting for another run to finish');
+});
+
+test('damage to the catalogue is not blamed on the backup', async () => {
+  const { file } = await backedUp();
+  const folder = scratchDir();
+  await withEmbeddedStore(folder, async () => {});
+  damage(join(folder, SQLITE_FILE), 'offers');
+  await expect(
+    withEmbeddedStore(folder, (store) => transfer(restore, { store }, file, true)),
+  ).rejects.toThrow('The catalogue here is damaged');
+});
+
 test('a file that is not a whole backup changes nothing', async () => {
   const { server, visitor, file, expected } = await backedUp();
   const [folder, whole] = [scratchDir(), readFileSync(file)];
   await withEmbeddedStore(folder, async () => {});
   const spoilers = [
+    () => damage(file, 'events'),
     () => writeFileSync(file, 'not a database, but long enough to be read as one. '.repeat(20)),
     () => writeFileSync(file, ''),
     () => writeFileSync(file, whole.subarray(0, whole.length / 2)),

@@ -34,12 +34,7 @@ await owner.uploadPhoto((await owner.publish()).id, new Blob([await picture().pn
 await setModerator(store, OWNER_EMAIL, true);
 
 const path = join(import.meta.dirname, 'fixtures', VERSION);
-await backUp(store, {
-  file: `${path}.backup`,
-  dataDir: config.dataDir,
-  overwrite: false,
-  onProgress() {},
-});
+await backUp(store, { file: `${path}.backup`, overwrite: false, onProgress() {} });
 // A second server, so that the answers come from the stored data alone.
 writeFileSync(
   `${path}.json`,

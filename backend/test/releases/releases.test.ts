@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { VERSION } from '../../app/core/version.ts';
 import { openStore } from '../../app/db/store.ts';
-import { restore } from '../../app/tasks/backup.ts';
+import { restore } from '../../app/tasks/restore.ts';
 import { importOffers } from '../support/runs.ts';
 import { emptyConfig } from '../support/store.ts';
 import { serve } from '../users/people.ts';
@@ -19,12 +19,7 @@ test.each([...new Set([...stored, VERSION])])(
     const config = await emptyConfig();
     const store = await openStore(config);
     const file = join(FOLDER, `${release}.backup`);
-    await restore(store, {
-      file,
-      dataDir: config.dataDir,
-      overwrite: false,
-      onProgress() {},
-    }).finally(() => store.close());
+    await restore(store, { file, overwrite: false, onProgress() {} }).finally(() => store.close());
 
     const server = await serve(config);
     expect(await sampleAnswers(server)).toMatchObject(
