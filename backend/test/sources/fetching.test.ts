@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { fetchSettingsSchema } from '../../app/collector/sources/fetch-settings.ts';
 import { mappingSchema } from '../../app/collector/reading/index.ts';
 import { collectSource } from '../../app/tasks/collect.ts';
@@ -18,6 +19,8 @@ const status =
   (code, headers = {}) =>
   (_, response) =>
     response.writeHead(code, headers).end();
+const pageOf = (request) =>
+  Number(new URL(request.url, 'http://127.0.0.1').searchParams.get('page') ?? 1);
 
 async function setUp(answer, settings = {}, reading = {}) {
   const [store, portal, dataDir] = [await emptyStore(), await mockPortal(answer), scratchDir()];
@@ -35,6 +38,7 @@ async function setUp(answer, settings = {}, reading = {}) {
     dataDir,
     source,
     listings,
+    downloads: () => readdirSync(join(dataDir, 'downloads', 'cG9ydGFs')),
     collect: () => collectSource(store, dataDir, source),
   };
 }
@@ -78,9 +82,22 @@ test.each([
     'download limit',
     { maxDownloadMb: 1 },
   ],
+  [
+    'announces a page over 64 MB',
+    (_, response) => response.writeHead(200, { 'content-length': 2 ** 26 + 1 }).write('{'),
+    'sent a page over 64 MB',
+    { paging: { next: 'next' } },
+  ],
+  [
+    'ignores the page number',
+    serving(JSON.stringify(flats(60))),
+    'the same offers for "page" 1 and 2',
+    { paging: { parameter: 'page', records: '' } },
+  ],
+  ['has pages that are not JSON', serving(CHEAPER), 'not plain JSON', { paging: { next: 'next' } }],
   ['has pages in a circle', serving(CHEAPER, { link: '</feed?key=s3cret>; rel="next"' }), 'circle'],
 ])('nothing is lost when the portal %s', async (_, answer, cause, settings = {}) => {
-  const { portal, source, collect, listings } = await setUp(serving(STOCK));
+  const { portal, source, collect, listings, downloads } = await setUp(serving(STOCK));
   await collect();
   const before = await listings();
   portal.answer = answer;
@@ -90,6 +107,7 @@ test.each([
   expect(error).not.toContain('s3cret');
   expect(before).toHaveLength(60);
   expect(await listings()).toEqual(before);
+  expect(downloads()).toEqual([]);
 });
 
 test.each(['', '<feed><feed_version>2</feed_version></feed>'])(
@@ -102,6 +120,28 @@ test.each(['', '<feed><feed_version>2</feed_version></feed>'])(
     expect((await listings()).filter(({ state }) => state === 'active')).toHaveLength(60);
   },
 );
+
+test('a download that takes over an hour is given up', async () => {
+  const hour = new AbortController();
+  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(hour.signal);
+  onTestFinished(() => timeout.mockRestore());
+  const { collect } = await setUp(() => hour.abort(new DOMException('', 'TimeoutError')));
+  expect((await collect()).error).toContain('took over an hour to download (attempts: 2)');
+});
+
+test('pages that a source no longer has are deleted', async () => {
+  const pages = (last) => (request, response) => {
+    const page = pageOf(request);
+    const link = page < last && { link: `<?page=${page + 1}>; rel="next"` };
+    serving(STOCK, { etag: '"one"', ...link })(request, response);
+  };
+  const { portal, collect, downloads } = await setUp(pages(3));
+  await collect();
+  expect(downloads()).toHaveLength(6);
+  portal.answer = pages(1);
+  await collect();
+  expect(downloads()).toEqual(['1-1', '1-1.json']);
+});
 
 test('a passing failure is tried again', async () => {
   const answers = [
@@ -136,13 +176,13 @@ test('an unchanged feed is not downloaded again, and a half-downloaded one is ne
   expect(readdirSync(dataDir)).toEqual(['downloads']);
 });
 
-const pageOf = (request) =>
-  Number(new URL(request.url, 'http://127.0.0.1').searchParams.get('page') ?? 1);
 const paged = (describeNext) => (request, response) => {
   const page = pageOf(request);
   const { headers, ...body } = page < 3 ? describeNext(page + 1) : {};
   serving(
-    JSON.stringify({ ...body, data: { offers: flats(60).slice(page * 20 - 20, page * 20) } }),
+    // Some servers begin their JSON with a BOM.
+    '\uFEFF' +
+      JSON.stringify({ ...body, data: { offers: flats(60).slice(page * 20 - 20, page * 20) } }),
     headers,
   )(request, response);
 };

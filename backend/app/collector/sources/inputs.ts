@@ -1,15 +1,14 @@
-import { createReadStream } from 'node:fs';
-import { mkdir, mkdtemp, rm, stat } from 'node:fs/promises';
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { OperatorError } from '../../core/operator-error.ts';
 import type { FeedInput } from '../reading/index.ts';
-import { download, nameOfLink } from './download.ts';
+import { download, isWorthKeeping, nameOfLink, receiptPathOf } from './download.ts';
 import { fetchSettingsSchema, type FetchSettings } from './fetch-settings.ts';
-import { nextPage } from './paging.ts';
+import { PAGE_LIMIT, Pager } from './paging.ts';
 
 const CHUNK_BYTES = 1 << 20;
-const MAX_PAGES = 100_000;
 
 const isLink = (location: string) => /^https?:\/\//i.test(location);
 
@@ -25,32 +24,43 @@ async function fileInput(path: string, name = path): Promise<FeedInput & { size:
   };
 }
 
+/** Adds to `kept` the paths that the next run can use. */
 async function* pageInputs(
   first: URL,
   pathPrefix: string,
   settings: FetchSettings,
+  kept: Set<string>,
 ): AsyncGenerator<FeedInput> {
-  const seen = new Set<string>();
-  let bytesLeft = settings.maxDownloadMb * 2 ** 20;
-  for (let url: URL | null = first; url;) {
-    if (url.origin !== first.origin) {
-      throw new OperatorError(
-        `${nameOfLink(first)} has a next page on another site, ${url.origin}`,
+  const { paging, maxDownloadMb } = settings;
+  const pager = new Pager(first, paging);
+  const allowance = {
+    bytes: maxDownloadMb * 2 ** 20,
+    complaint: `is over the download limit of ${maxDownloadMb} MB (maxDownloadMb)`,
+  };
+  let url: URL | null = first;
+  for (let number = 1; url; number++) {
+    const path = `${pathPrefix}-${number}`;
+    const limit = paging && PAGE_LIMIT.bytes < allowance.bytes ? PAGE_LIMIT : allowance;
+    const receipt = await download(url, path, settings, limit);
+    try {
+      const input = await fileInput(
+        path,
+        nameOfLink(url) + (number > 1 ? ` (page ${number})` : ''),
       );
+      allowance.bytes -= input.size;
+      yield input;
+      url = await pager.after(receipt, path);
+    } finally {
+      if (isWorthKeeping(receipt)) kept.add(path).add(receiptPathOf(path));
+      else await rm(path);
     }
-    if (seen.has(url.href))
-      throw new OperatorError(`${nameOfLink(first)} has pages that run in a circle`);
-    if (seen.add(url.href).size > MAX_PAGES)
-      throw new OperatorError(`${nameOfLink(first)} has over ${MAX_PAGES} pages`);
-    const path = `${pathPrefix}-${seen.size}`;
-    const receipt = await download(url, path, settings, bytesLeft);
-    const input = await fileInput(
-      path,
-      nameOfLink(url) + (seen.size > 1 ? ` (page ${seen.size})` : ''),
-    );
-    bytesLeft -= input.size;
-    yield input;
-    url = await nextPage(receipt, path, settings.paging);
+  }
+}
+
+/** Pages and links that the source no longer has would otherwise stay for ever. */
+async function deleteAllBut(kept: Set<string>, folder: string): Promise<void> {
+  for (const name of await readdir(folder)) {
+    if (!kept.has(join(folder, name))) await rm(join(folder, name));
   }
 }
 
@@ -65,6 +75,7 @@ export async function* feedInputs(
   locations: string[],
   { settings = fetchSettingsSchema.parse({}), keepIn }: Fetching = {},
 ): AsyncGenerator<FeedInput> {
+  const kept = new Set<string>();
   for (const [index, location] of locations.entries()) {
     if (!isLink(location)) {
       yield await fileInput(location);
@@ -74,9 +85,10 @@ export async function* feedInputs(
     const folder = keepIn ?? (await mkdtemp(join(tmpdir(), 'kvartal-download-')));
     try {
       await mkdir(folder, { recursive: true, mode: 0o700 });
-      yield* pageInputs(new URL(location), join(folder, String(index + 1)), settings);
+      yield* pageInputs(new URL(location), join(folder, String(index + 1)), settings, kept);
     } finally {
       if (!keepIn) await rm(folder, { recursive: true });
     }
   }
+  if (keepIn && existsSync(keepIn)) await deleteAllBut(kept, keepIn);
 }
