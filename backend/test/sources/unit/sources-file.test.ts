@@ -49,6 +49,10 @@ test.each([
   await expect(load(content)).rejects.toThrow(cause);
 });
 
+test('a file over 1 MB is refused', async () => {
+  await expect(load('{"sources": []}'.padEnd(2 ** 20 + 1))).rejects.toThrow('is over 1 MB');
+});
+
 const moscow = (time) => Date.parse(`2026-03-${time}+03:00`);
 
 test.each([
