@@ -16,7 +16,7 @@ export function install() {
 }
 
 export function buildBackend() {
-  const inputs = [LOCK, 'tsdown.config.ts', 'shared', 'backend/app'];
+  const inputs = [LOCK, 'package.json', 'tsdown.config.ts', 'shared', 'backend/app'];
   whenStale({ title: 'Building the server', inputs, stamp: 'dist/.server-stamp' }, () =>
     run('npm exec -- tsdown', { quiet: true }),
   );
