@@ -17,33 +17,33 @@ const lineSchema = z
 
 const collectionSchema = z.object({
   type: z.literal('FeatureCollection'),
-  features: z.array(
-    z.object({
-      properties: z
-        .object({
-          name: z.string().max(200).nullish(),
-          kind: z.unknown().optional(),
-          region: z.unknown().optional(),
-        })
-        .nullish(),
-      geometry: z
-        .discriminatedUnion('type', [
-          z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
-          z.object({
-            type: z.enum(['MultiLineString', 'Polygon']),
-            coordinates: z.array(lineSchema).min(1),
-          }),
-          z.object({
-            type: z.literal('MultiPolygon'),
-            coordinates: z.array(z.array(lineSchema).min(1)).min(1),
-          }),
-          z.object({ type: z.enum(['Point', 'MultiPoint', 'GeometryCollection']) }),
-        ])
-        .nullable(),
-    }),
-  ),
+  features: z.array(z.unknown()),
 });
-type Feature = z.infer<typeof collectionSchema>['features'][number];
+
+const featureSchema = z.object({
+  properties: z
+    .object({
+      name: z.string().max(200).nullish(),
+      kind: z.unknown().optional(),
+      region: z.unknown().optional(),
+    })
+    .nullish(),
+  geometry: z
+    .discriminatedUnion('type', [
+      z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
+      z.object({
+        type: z.enum(['MultiLineString', 'Polygon']),
+        coordinates: z.array(lineSchema).min(1),
+      }),
+      z.object({
+        type: z.literal('MultiPolygon'),
+        coordinates: z.array(z.array(lineSchema).min(1)).min(1),
+      }),
+      z.object({ type: z.enum(['Point', 'MultiPoint', 'GeometryCollection']) }),
+    ])
+    .nullable(),
+});
+type Feature = z.infer<typeof featureSchema>;
 
 const DISTRICT_WORDS = /(?:городской|муниципальный) округ|район|поселение|["«»]/gi;
 
@@ -84,16 +84,23 @@ function readFeature(feature: Feature): PlaceInput | null {
   };
 }
 
+function checked<Value>(schema: z.ZodType<Value>, json: unknown, path: PropertyKey[]): Value {
+  const { data, error } = schema.safeParse(json);
+  if (!error) return data;
+  const [issue] = error.issues;
+  const place = [...path, ...(issue?.path ?? [])].join('.') || 'its top';
+  throw new OperatorError(
+    `not a GeoJSON FeatureCollection in degrees: at ${place}: ${issue?.message}`,
+  );
+}
+
 /** Named polygons are districts; lines are rings, roads and rivers for the web map. */
 export function readGeoJson(text: string): PlaceFile {
-  const { data, error } = collectionSchema.safeParse(JSON.parse(text));
-  if (error) {
-    const [issue] = error.issues;
-    throw new OperatorError(
-      `not a GeoJSON FeatureCollection in degrees: at ${issue?.path.join('.')}: ${issue?.message}`,
-    );
-  }
-  const inputs = data.features.map(readFeature);
+  const { features } = checked(collectionSchema, JSON.parse(text), []);
+  // One at a time, since zod would list every fault of the file before giving the first.
+  const inputs = features.map((feature, index) =>
+    readFeature(checked(featureSchema, feature, ['features', index])),
+  );
   // An exclave may come as a feature of its own.
   const districts = new Map<string, Line[]>();
   for (const input of inputs) {

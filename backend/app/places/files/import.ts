@@ -9,7 +9,8 @@ import { readGeoJson } from './geojson.ts';
 import { readOsm } from './osm.ts';
 import { readPlaceTable, type PlaceFile } from './table.ts';
 
-const MAX_TEXT_BYTES = 200 * 1024 * 1024;
+/** A file is held whole, and takes some twenty times its size. */
+const MAX_TEXT_MB = 50;
 const HEAD_BYTES = 64;
 
 /** Outlines go first, since they tell the region of what follows. */
@@ -24,8 +25,8 @@ async function formatOf(path: string): Promise<(typeof FORMATS)[number]> {
   try {
     const { buffer } = await file.read(Buffer.alloc(HEAD_BYTES), 0, HEAD_BYTES);
     if (buffer.includes('OSMHeader')) return 'osm';
-    if ((await file.stat()).size > MAX_TEXT_BYTES)
-      throw new OperatorError('larger than 200 MB: split it');
+    if ((await file.stat()).size > MAX_TEXT_MB * 2 ** 20)
+      throw new OperatorError(`larger than ${MAX_TEXT_MB} MB: split it`);
     return /^\s*[{[]/.test(buffer.toString()) ? 'geojson' : 'table';
   } finally {
     await file.close();

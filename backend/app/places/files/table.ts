@@ -4,6 +4,8 @@ import { OperatorError } from '../../core/operator-error.ts';
 import { capitalise, splitWords, typeOf } from '../address/words.ts';
 import type { PlaceInput } from '../save.ts';
 
+const MAX_ROWS = 400_000;
+
 type Row = Partial<Record<string, string>>;
 
 /** What one file holds. A null stands for a row or feature that is of no use. */
@@ -77,7 +79,9 @@ export function readPlaceTable(text: string): PlaceFile {
     skip_empty_lines: true,
     trim: true,
     relax_quotes: true,
+    to: MAX_ROWS + 2,
   });
+  if (records.length > MAX_ROWS) throw new OperatorError(`has over ${MAX_ROWS} rows: split it`);
   const columns = header.map((name) =>
     name
       .toLowerCase()
