@@ -15,6 +15,14 @@ const MAX_COST_GAP = 3.5;
 const SAME_KEY_COST = -1;
 const OTHER_LOCALITY_COST = 1.5;
 
+interface NamedSettlement {
+  holds(place: Place): boolean;
+  /** Its name was corrected or completed. */
+  doubtful: boolean;
+}
+
+const ANYWHERE: NamedSettlement = { holds: () => true, doubtful: false };
+
 function wantedStreet(text: string, { street, house }: AddressReading): Wanted | null {
   if (!street) return null;
   // With no type word, «Сокол» may be anything, but «Сокол, 5» is a house.
@@ -88,7 +96,7 @@ export class Candidates {
     // A whole address of a known street leaves nothing to suggest.
     if (sameKey.length > 0 && address.house && address.region !== 'unknown' && wanted.types)
       return sameKey;
-    const inSettlement = isInner ? this.settlementTest() : () => true;
+    const settlement = isInner ? this.namedSettlement() : ANYWHERE;
     // «Сокол» is the station before it is a street that happens to be called so.
     const leading = wanted.kinds === PLACE_KINDS ? [] : sameKey;
     const led = new Set(leading.map(({ place }) => place));
@@ -102,8 +110,12 @@ export class Candidates {
           break;
         if (led.has(suggestion.place)) continue;
         const place = withMunicipality(atlas, suggestion.place);
-        if (inRegionOf(address, place) && this.inMunicipality(place) && inSettlement(place))
-          found.push({ ...suggestion, place });
+        if (inRegionOf(address, place) && this.inMunicipality(place) && settlement.holds(place))
+          found.push({
+            ...suggestion,
+            place,
+            doubtful: suggestion.doubtful || settlement.doubtful,
+          });
       }
       if (found.length > 0) return found;
     }
@@ -130,10 +142,10 @@ export class Candidates {
   }
 
   /** A place must be in the settlement that the text names, by its own names or by its point. */
-  private settlementTest(): (place: Place) => boolean {
+  private namedSettlement(): NamedSettlement {
     const { settlement, municipality, region } = this.address;
     const name = settlement ?? (region === 'moscow' ? municipality : null);
-    if (!name) return () => true;
+    if (!name) return ANYWHERE;
     let found: Suggestion[] = [];
     for (const tolerance of TOLERANCES) {
       if (found.length === 0)
@@ -148,7 +160,7 @@ export class Candidates {
     const anchors = found
       .map(({ place }) => place)
       .filter((place) => nameKey(place.name) === meant);
-    return (place) => {
+    const holds = (place: Place) => {
       const own = localityWithin(place).settlement;
       if ([own, place.municipality].some((each) => each !== null && nameKey(each) === meant))
         return true;
@@ -159,5 +171,6 @@ export class Candidates {
         anchors.some((anchor) => mayLieIn(anchor) && isNear(anchor, place, reachOf(anchor)))
       );
     };
+    return { holds, doubtful: found[0]?.doubtful ?? false };
   }
 }

@@ -1,17 +1,13 @@
 import { MOSCOW_CENTRE, placeNameKey, type GeocodeMatch, type PlaceName } from '@kvartal/shared';
 import type { Db } from '../db/store.ts';
-
 import { findBuildings } from '../repositories/places.ts';
-
 import { parseAddress } from './address/parse.ts';
 import { REGION_NAMES } from './address/regions.ts';
-
 import type { Atlas } from './atlas.ts';
 import { Candidates } from './candidates.ts';
 import { guessPoint } from './guess.ts';
 import { inRussianLayout, NameSearch, TOLERANCES } from './name-search.ts';
 import { belongsTo } from './namesakes.ts';
-
 import { byTrust, isSamePlace, labelOf, type Place } from './place.ts';
 import { suggestPlaces, type Suggestion } from './suggest.ts';
 

@@ -68,21 +68,23 @@ function fitName(name: string, matches: WordMatches[]) {
   const omitsOnlyTitles =
     !omitted.some(distinguishes) &&
     !matches.some(({ word }) => /(?:[ая]я|[иы]й|[ое]е)$/.test(word));
-  const doubtful =
-    costs.includes(COST.prefix) ||
-    (omitted.length > 0 && (!omitsOnlyTitles || costs.includes(COST.typo)));
+  // One slip away from a known street, «Марьинская» from «Марфинская», may be an unknown one.
+  const doubtful = costs.some((cost) => cost > 0) || (omitted.length > 0 && !omitsOnlyTitles);
   for (const word of omitted)
     costs.push(distinguishes(word) ? COST.omittedQualifier : COST.omittedWord);
   return { cost: costs.reduce((sum, cost) => sum + cost, 0), unmatched, doubtful };
 }
 
 /** «жуковка лесная» and «тверская ули»: the other words must be of the place's locality or type. */
-function isContext(place: Place, matches: WordMatches[]): boolean {
+function fitContext(place: Place, matches: WordMatches[]): 'exact' | 'guessed' | 'none' {
+  if (matches.length === 0) return 'exact';
   const { municipality, settlement, quarter, estate, name } = place;
   const words = [municipality, settlement, quarter, estate, name].flatMap((each) =>
     each ? nameKey(each).split(' ') : [],
   );
-  return matches.every((match) => words.some((word) => wordCost(match, word) !== undefined));
+  if (matches.every(({ word }) => words.includes(word))) return 'exact';
+  const fits = (match: WordMatches) => words.some((word) => wordCost(match, word) !== undefined);
+  return matches.every(fits) ? 'guessed' : 'none';
 }
 
 function hasType(place: Place, types: string[]): boolean {
@@ -106,15 +108,15 @@ export function suggestPlaces(
     const { cost, unmatched, doubtful } = fitName(known, matches);
     if (unmatched.length > MAX_CONTEXT_WORDS) continue;
     for (const place of atlas.byName.get(known) ?? []) {
-      if (!kinds.includes(place.kind) || (unmatched.length > 0 && !isContext(place, unmatched)))
-        continue;
+      const context = kinds.includes(place.kind) ? fitContext(place, unmatched) : 'none';
+      if (context === 'none') continue;
       const otherType = types !== undefined && !hasType(place, types);
       if (otherType && (cost > 0 || place.kind !== 'street')) continue;
       const penalty = unmatched.length * COST.contextWord + (otherType ? COST.otherType : 0);
       suggestions.push({
         place,
         cost: cost + penalty + obscurity(place),
-        doubtful: doubtful || otherType,
+        doubtful: doubtful || otherType || context === 'guessed',
       });
     }
   }

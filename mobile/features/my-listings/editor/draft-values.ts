@@ -122,6 +122,7 @@ export function toDraftValues(listing: Partial<ListingDetail>): DraftValues {
     point: pointOf({ lat, lng }),
     description: listing.description ?? '',
     contactPhone: phoneText(listing.contactPhone ?? ''),
-    sellerType: listing.sellerType === 'agency' ? 'agency' : 'owner',
+    // An owner whom the five-listing rule shows as an agency has not declared that.
+    sellerType: listing.sellerType === 'agency' && !listing.phoneListingCount ? 'agency' : 'owner',
   };
 }

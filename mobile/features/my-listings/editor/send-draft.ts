@@ -1,17 +1,17 @@
-import { refusal, Refusal, type GeoPoint, type ListingDetail } from '@kvartal/shared';
+import { refusal, Refusal, type ListingDetail } from '@kvartal/shared';
 import { api } from '@/services/api';
 import { changeDraft, discardDrafts, latestOf, type ListingDraft } from '@/stores/drafts';
 import { recordOwnListing } from '../own-listings';
 import { sendWaitingPhotos } from './draft-photos';
 import type { CheckedListing } from './draft-values';
 
-/** The point of an address that was typed without choosing a suggestion. Only one house will do. */
-export async function locateAddress(address: string): Promise<GeoPoint> {
-  const [house, another] = (await api.geocode(address)).filter(
-    (match) => match.precision === 'house',
-  );
-  if (!house || another) throw refusal('noPoint');
-  return { lat: house.lat, lng: house.lng };
+/**
+ * An address with no pin must mean one house. That house's point is not sent: the geocoder may have
+ * found it in a town that the text does not name, while the server goes by the exact spelling.
+ */
+export async function ensureOneHouse(address: string): Promise<void> {
+  const houses = (await api.geocode(address)).filter(({ precision }) => precision === 'house');
+  if (houses.length !== 1) throw refusal('noPoint');
 }
 
 /** The same picture chosen twice has one path. */

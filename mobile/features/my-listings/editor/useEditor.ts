@@ -6,8 +6,8 @@ import { useServerForm } from '@/components/form';
 import { toast } from '@/components/ui';
 import { UnreachableError } from '@/services/http-client';
 import { changeDraft, latestOf, useDraftStore, type ListingDraft } from '@/stores/drafts';
-import { draftValuesSchema, type CheckedListing } from './draft-values';
-import { locateAddress, sendDraft } from './send-draft';
+import { draftValuesSchema } from './draft-values';
+import { ensureOneHouse, sendDraft } from './send-draft';
 
 type Outcome = 'published' | 'changed' | 'draftSent' | 'draftKept';
 
@@ -37,16 +37,10 @@ export function useEditor(draft: ListingDraft) {
     if (navigation.isFocused()) router.dismissTo('/my-listings');
   }
 
-  async function withPoint(fields: CheckedListing): Promise<CheckedListing> {
-    if (fields.lat != null) return fields;
-    const point = await locateAddress(fields.address);
-    form.setValue('point', point);
-    return { ...fields, ...point };
-  }
-
   const submit = submitWith(async (fields) => {
     Keyboard.dismiss();
-    await sendDraft(draft, await withPoint(fields), !published);
+    if (fields.lat == null) await ensureOneHouse(fields.address);
+    await sendDraft(draft, fields, !published);
     finish(published ? 'changed' : 'published');
   });
 
