@@ -48,7 +48,7 @@ export async function copyTablesFromSqliteFile(
 ): Promise<void> {
   await sql`attach ${path} as backup`.execute(sqlite);
   for (const [done, table] of tables.entries()) {
-    onProgress(`copying ${table}`, done, tables.length);
+    onProgress('copying', done, tables.length);
     // A plain insert would keep a journal of its own, in memory; we undo the transaction instead.
     await sql`insert or fail into ${sql.id('main', table)} select * from ${sql.id('backup', table)}`.execute(
       sqlite,
@@ -68,7 +68,7 @@ export async function copyTablesByRow(
   for (const table of tables) {
     const batch: Tables[TableName][] = [];
     const flush = async () => {
-      onProgress(`copying ${table}`, (done += batch.length), total);
+      onProgress('copying', (done += batch.length), total);
       await insertRows(to, table, batch.splice(0));
     };
     for await (const row of from.selectFrom(table).selectAll().stream(ROWS_PER_BATCH)) {
