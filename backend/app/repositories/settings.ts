@@ -1,3 +1,4 @@
+import { insertRows } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 
 interface Settings {
@@ -21,15 +22,10 @@ export async function readSetting<Name extends keyof Settings>(
   return row ? (JSON.parse(row.value) as Settings[Name]) : null;
 }
 
-export async function writeSetting<Name extends keyof Settings>(
+export function writeSetting<Name extends keyof Settings>(
   db: Db,
   name: Name,
   setting: Settings[Name],
 ): Promise<void> {
-  const value = JSON.stringify(setting);
-  await db
-    .insertInto('settings')
-    .values({ name, value })
-    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
-    .execute();
+  return insertRows(db, 'settings', [{ name, value: JSON.stringify(setting) }], 'name');
 }

@@ -4,7 +4,7 @@ import type { Router } from './router.ts';
 
 const querystring = z.object({ q: z.string().max(500).default('') });
 
-export const placesRouter: Router = (app, { context: { gazetteer } }) => {
+export const placesRouter: Router = async (app, { context: { gazetteer } }) => {
   app.get(
     '/geocode',
     {
@@ -44,5 +44,4 @@ export const placesRouter: Router = (app, { context: { gazetteer } }) => {
       else reply.send(basemap);
     },
   );
-  return Promise.resolve();
 };

@@ -1,6 +1,5 @@
 import {
   summariseListing,
-  type GeoPoint,
   type ListingFacts,
   type ListingSummary,
   type StoredListing,
@@ -22,10 +21,6 @@ export function toStoredListing(row: ListingRow): StoredListing {
   };
 }
 
-export function toListingSummary(
-  row: ListingRow,
-  now: number,
-  near?: GeoPoint | null,
-): ListingSummary {
-  return summariseListing(toStoredListing(row), now, near);
+export function toListingSummary(row: ListingRow, now: number): ListingSummary {
+  return summariseListing(toStoredListing(row), now);
 }

@@ -4,7 +4,7 @@ import type { ListingSummary } from '../schemas/listing.ts';
 import { areaText, landText } from './measures.ts';
 import { countText, NBSP, numberText, type NounForms } from './numbers.ts';
 
-export type TitledListing = Pick<
+type TitledListing = Pick<
   ListingSummary,
   'propertyType' | 'areaM2' | 'landM2' | 'rooms' | 'floor' | 'floorsTotal' | 'facts'
 >;

@@ -1,3 +1,4 @@
+import { insertRows } from '../../db/bulk.ts';
 import type { Db } from '../../db/store.ts';
 import type { OwnListingRow } from '../../db/tables/accounts.ts';
 import type { ListingRow } from '../../db/tables/catalogue.ts';
@@ -16,12 +17,8 @@ export function listOwnedListings(db: Db, userId: string): Promise<OwnedListing[
     .execute();
 }
 
-export async function saveOwnership(db: Db, row: OwnListingRow): Promise<void> {
-  await db
-    .insertInto('ownListings')
-    .values(row)
-    .onConflict((conflict) => conflict.column('listingId').doUpdateSet(row))
-    .execute();
+export function saveOwnership(db: Db, row: OwnListingRow): Promise<void> {
+  return insertRows(db, 'ownListings', [row], 'listingId');
 }
 
 export async function setDeclaredSellerType(

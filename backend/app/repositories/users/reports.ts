@@ -1,3 +1,4 @@
+import { insertRows } from '../../db/bulk.ts';
 import type { Db } from '../../db/store.ts';
 import type { ReportRow } from '../../db/tables/accounts.ts';
 
@@ -18,12 +19,8 @@ export function findOpenReport(
     .executeTakeFirst();
 }
 
-export async function saveReport(db: Db, report: ReportRow): Promise<void> {
-  await db
-    .insertInto('reports')
-    .values(report)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(report))
-    .execute();
+export function saveReport(db: Db, report: ReportRow): Promise<void> {
+  return insertRows(db, 'reports', [report], 'id');
 }
 
 export async function resolveReports(db: Db, listingId: number): Promise<void> {

@@ -1,3 +1,4 @@
+import { insertRows } from '../../db/bulk.ts';
 import type { Db } from '../../db/store.ts';
 
 export async function countFailures(db: Db, emailHash: string): Promise<number> {
@@ -9,17 +10,13 @@ export async function countFailures(db: Db, emailHash: string): Promise<number> 
   return row?.count ?? 0;
 }
 
-export async function saveFailures(
+export function saveFailures(
   db: Db,
   emailHash: string,
   count: number,
   lastAt: number,
 ): Promise<void> {
-  await db
-    .insertInto('signInFailures')
-    .values({ emailHash, count, lastAt })
-    .onConflict((conflict) => conflict.column('emailHash').doUpdateSet({ count, lastAt }))
-    .execute();
+  return insertRows(db, 'signInFailures', [{ emailHash, count, lastAt }], 'emailHash');
 }
 
 export async function deleteFailures(db: Db, emailHash: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { DAY_MS, type ListingDetail, type PriceStep } from '@kvartal/shared';
 import { priceScaleOf, type PriceScale } from './chart-scale';
 
-export type PriceLines = Pick<ListingDetail, 'priceSeries' | 'siteSeries'>;
+type PriceLines = Pick<ListingDetail, 'priceSeries' | 'siteSeries'>;
 
 /** The part of the picture that the lines are drawn in. */
 export interface Plot {
