@@ -1,11 +1,12 @@
-import type { PlainListing, SearchableListing } from '@kvartal/shared';
-import { ListingReader, type Reader } from './search-json.ts';
+import type { SearchableListing } from '@kvartal/shared';
+import { CompiledQuery } from 'kysely';
+import { JSON_SQL, JsonFields, type JsonSql } from '../db/json-sql.ts';
+import type { Store } from '../db/store.ts';
 
 export type IndexedListing = SearchableListing & { id: number };
 
-const ACTIVE = `state = 'active'`;
-
-const SEARCHED = {
+const INDEXED = new JsonFields<IndexedListing>({
+  id: 'column',
   dealType: 'column',
   propertyType: 'column',
   price: 'column',
@@ -24,41 +25,28 @@ const SEARCHED = {
   sellerType: 'column',
   firstSeenAt: 'column',
   priceChangePct: 'column',
-} as const;
-
-const indexed = new ListingReader<IndexedListing>({
-  ...SEARCHED,
-  id: 'column',
   hasPhotos: { holds: `photos <> '[]'` },
   hasSaving: { holds: 'saving is not null' },
 });
 
-const cards = new ListingReader<Omit<PlainListing, 'links'>>({
-  ...SEARCHED,
-  id: { sql: 'cast(id as text)' },
-  origin: 'column',
-  state: 'column',
-  ownerUserId: 'column',
-  facts: 'json',
-  address: 'column',
-  photos: 'json',
-  sellerName: 'column',
-  sourceCount: 'column',
-  updatedAt: 'column',
-  endedAt: 'column',
-  lastMove: 'json',
-  saving: 'json',
-  ownerAlsoAdvertises: { holds: '"ownerAlsoAdvertises" = 1' },
-});
+const selectIndexed = (dialect: JsonSql, from: string) =>
+  `select cast(${dialect.arrayOfRows(INDEXED.asArray(dialect))} as text) as json from ${from}`;
 
-export async function activeListingsAfter(store: Reader, id: number, limit: number) {
-  return (await indexed.after(store, id, limit, ACTIVE)).listings;
+async function readIndexed({ reader }: Store, sql: string, parameter: unknown) {
+  const { rows } = await reader.executeQuery<{ json: string }>(CompiledQuery.raw(sql, [parameter]));
+  return (JSON.parse(rows[0]!.json) as unknown[][]).map((values) => INDEXED.rowOf(values));
 }
 
-export async function activeListingsAmong(store: Reader, ids: readonly number[]) {
-  return (await indexed.among(store, ids, ACTIVE)).listings;
+/** The `limit` active listings with the next ids, in no order. */
+export function activeListingsAfter(store: Store, id: number, limit: number) {
+  const dialect = JSON_SQL[store.kind];
+  const next = `select * from listings
+    where id > ${dialect.parameter} and state = 'active' order by id limit ${limit}`;
+  return readIndexed(store, selectIndexed(dialect, `(${next}) as next`), id);
 }
 
-export function findCards(store: Reader, ids: readonly number[]) {
-  return cards.among(store, ids);
+export function activeListingsAmong(store: Store, ids: readonly number[]) {
+  const dialect = JSON_SQL[store.kind];
+  const from = `listings where ${dialect.amongIds} and state = 'active'`;
+  return readIndexed(store, selectIndexed(dialect, from), dialect.idList(ids));
 }

@@ -42,15 +42,14 @@ function route(summary: string, parameters: Record<string, Parameter>, answer: z
   };
 }
 
-export const searchRouter: Router = (app, { context: { index } }) => {
+export const searchRouter: Router = async (app, { context: { index } }) => {
   app.get(
     '/listings',
     route('One page of a search, with exact totals', PAGE_PARAMETERS, resultPageSchema),
     async (request, reply) => {
       const { query, page } = parsePageParams(request.query as QueryParams);
-      const answer = JSON.stringify(await index.search(query, page));
-      // As text, it would be walked once for its length, copied, and walked again to be sent.
-      return reply.type('application/json; charset=utf-8').send(Buffer.from(answer));
+      const json = await index.search(query, page);
+      return reply.type('application/json; charset=utf-8').send(json);
     },
   );
 
@@ -68,5 +67,4 @@ export const searchRouter: Router = (app, { context: { index } }) => {
       return index.clusters(query, zoom);
     },
   );
-  return Promise.resolve();
 };

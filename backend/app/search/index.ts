@@ -8,18 +8,18 @@ import {
   type PageRequest,
   type PlainListing,
   type ResultCounts,
-  type ResultPage,
 } from '@kvartal/shared';
 import type { Logger } from 'pino';
 import type { Store } from '../db/store.ts';
 import { listingIdsByLink } from '../repositories/offer-links.ts';
-import { findCards } from '../repositories/search-rows.ts';
+import { findPlainListings } from '../repositories/search-cards.ts';
 import { IndexKeeper } from './index-keeper.ts';
 import { findPage } from './pages.ts';
 
 /** Search over the catalogue. Calls made during the first load wait for it. */
 export interface LiveIndex {
-  search(query: CatalogueQuery, page: PageRequest): Promise<ResultPage>;
+  /** Gives a `ResultPage` as JSON, ready to send. */
+  search(query: CatalogueQuery, page: PageRequest): Promise<Buffer>;
   count(query: CatalogueQuery, only?: { firstSeenAfter?: number }): Promise<ResultCounts>;
   clusters(query: CatalogueQuery, zoom: number): Promise<ClusterPage>;
   isReady(): boolean;
@@ -33,16 +33,17 @@ async function linkedListings(
 ): Promise<PlainListing[] | null> {
   const link = filters.url?.trim();
   if (!link) return null;
-  const { listings } = await findCards(store, await listingIdsByLink(store.reader, link));
+  const listings = await findPlainListings(store, await listingIdsByLink(store.reader, link));
   return listings.map((listing) => ({ ...listing, links: [link] }));
 }
 
-export function openLiveIndex(store: Store, log: Logger): Promise<LiveIndex> {
+export function openLiveIndex(store: Store, log: Logger): LiveIndex {
   const keeper = new IndexKeeper(store, log);
-  return Promise.resolve({
+  return {
     async search(query, page) {
       const linked = await linkedListings(store, query);
-      if (linked) return searchPlainly(linked, query, page, Date.now());
+      if (linked)
+        return Buffer.from(JSON.stringify(searchPlainly(linked, query, page, Date.now())));
       return findPage(store, keeper, query, page);
     },
     async count(query, { firstSeenAfter } = {}) {
@@ -62,5 +63,5 @@ export function openLiveIndex(store: Store, log: Logger): Promise<LiveIndex> {
     },
     isReady: () => keeper.isReady(),
     close: () => keeper.close(),
-  });
+  };
 }

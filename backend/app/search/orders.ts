@@ -1,21 +1,26 @@
-import { MEASURED_ORDERS, type CatalogueQuery, type GeoPoint, type Measure } from '@kvartal/shared';
+import { MEASURED_ORDERS, type CatalogueQuery, type GeoPoint } from '@kvartal/shared';
 import { firstSlot, hasSlot } from './bitset.ts';
 import { chordOf, unitVector } from './patches.ts';
 import type { Plan } from './plan.ts';
 import type { Segment } from './segment.ts';
 import { Shortlist } from './shortlist.ts';
+import { countPassing } from './sorting.ts';
 
 /** Looking up a match's value costs about this many steps along a sorted column. */
 const STEPS_PER_LOOK_UP = 3;
+/** A walk that meets no match looks this often whether it has left the page behind. */
+const STEPS_PER_CHECK = 128;
 
 type Order = (typeof MEASURED_ORDERS)[keyof typeof MEASURED_ORDERS];
+
+const keyOf = (value: number, sign: number) => (Number.isNaN(value) ? Infinity : value * sign);
 
 function offerEveryMatch({ matches, columns }: Segment, { measure, sign }: Order, list: Shortlist) {
   const values = columns.numbers[measure];
   for (let word = 0; word < matches.length; word++) {
     for (let bits = matches[word]!; bits !== 0; bits &= bits - 1) {
       const slot = firstSlot(word, bits);
-      const key = values[slot]! * sign;
+      const key = keyOf(values[slot]!, sign);
       if (key <= list.worstKey) list.offer(key, columns.ids[slot]!);
     }
   }
@@ -26,31 +31,27 @@ function offerEveryMatch({ matches, columns }: Segment, { measure, sign }: Order
  * Once the walk has cost as much as looking at every match would, it does that instead.
  */
 function offerByMeasure(segment: Segment, order: Order, plan: Plan, list: Shortlist): void {
-  const { matches, matchCount, columns } = segment;
+  const { matches, matchCount, columns, sorted } = segment;
   const { measure, sign } = order;
-  const column = segment.sorted[measure];
-  const { slots, values } = column;
+  const { ids } = columns;
+  const values = columns.numbers[measure];
+  const slots = sorted[measure].slotsInOrder(sign);
   const range = plan.ranges.find((other) => other.measure === measure);
-  const { from, to } = column.stretch(
-    Math.max(range?.min ?? -Infinity, sign === 1 ? list.after.key : -list.worstKey),
-    Math.min(range?.max ?? Infinity, sign === 1 ? list.worstKey : -list.after.key),
-  );
-  const steps = Math.min(to - from, matchCount * STEPS_PER_LOOK_UP + matches.length);
-  for (let step = 0, at = sign === 1 ? from : to - 1; step < steps; step++, at += sign) {
+  const leastKey = range ? (sign === 1 ? range.min : -range.max) : -Infinity;
+  const keyAt = (at: number) => keyOf(values[slots[at]!]!, sign);
+  const isBefore = (at: number) =>
+    keyAt(at) < leastKey || list.isPassed(keyAt(at), ids[slots[at]!]!);
+  const from = isBefore(0) ? countPassing(slots.length, isBefore) : 0;
+  const end = Math.min(slots.length, from + matchCount * STEPS_PER_LOOK_UP + matches.length);
+  for (let at = from; at < end; at++) {
     const slot = slots[at]!;
-    if (!hasSlot(matches, slot)) continue;
-    const key = values[slot]! * sign;
-    if (key > list.worstKey) return;
-    list.offer(key, columns.ids[slot]!);
+    const isMatch = hasSlot(matches, slot);
+    if (!isMatch && at % STEPS_PER_CHECK !== 0) continue;
+    const key = keyOf(values[slot]!, sign);
+    if (list.isBeyond(key, ids[slot]!)) return;
+    if (isMatch) list.offer(key, ids[slot]!);
   }
-  if (steps < to - from) offerEveryMatch(segment, order, list);
-}
-
-function offerWithoutValue(segment: Segment, measure: Measure, list: Shortlist): void {
-  const { slots, valued } = segment.sorted[measure];
-  for (let at = valued; at < slots.length; at++)
-    if (hasSlot(segment.matches, slots[at]!))
-      list.offer(Infinity, segment.columns.ids[slots[at]!]!);
+  if (end < slots.length) offerEveryMatch(segment, order, list);
 }
 
 /**
@@ -104,13 +105,11 @@ export function rankMatches(
   plan: Plan,
   list: Shortlist,
 ) {
-  const hasRoom = () => list.ranks.length < list.size;
-  if (sort === 'distance') {
-    if (near) offerByDistance(segments, near, list);
-    if (hasRoom()) for (const segment of segments) offerWithoutPoint(segment, list);
+  if (sort !== 'distance') {
+    for (const segment of segments) offerByMeasure(segment, MEASURED_ORDERS[sort], plan, list);
     return;
   }
-  const order = MEASURED_ORDERS[sort];
-  for (const segment of segments) offerByMeasure(segment, order, plan, list);
-  if (hasRoom()) for (const segment of segments) offerWithoutValue(segment, order.measure, list);
+  if (near) offerByDistance(segments, near, list);
+  if (list.ranks.length < list.size)
+    for (const segment of segments) offerWithoutPoint(segment, list);
 }

@@ -4,15 +4,14 @@ import {
   matchPlainly,
   rankOfCursor,
   sortKeyOf,
-  summariseListing,
   type CatalogueQuery,
   type PageRequest,
-  type ResultPage,
 } from '@kvartal/shared';
 import type { Store } from '../db/store.ts';
-import { findCards } from '../repositories/search-rows.ts';
+import { findCards, listingOfCard } from '../repositories/search-cards.ts';
 import type { Replica } from './follower.ts';
 import type { IndexKeeper } from './index-keeper.ts';
+import { pageAsJson } from './page-json.ts';
 
 const CATCH_UPS_PER_PAGE = 3;
 
@@ -32,23 +31,20 @@ async function readPage(
   const shown = ranks.slice(0, limit);
   const ids = shown.map(({ id }) => id);
 
-  const cards = await findCards(store, ids);
-  let { listings } = cards;
-  if (cards.version !== version) {
-    const keys = new Map(shown.map(({ id, key }) => [String(id), key]));
+  const found = await findCards(store, ids);
+  const byId = new Map(found.map((card) => [card.basis.id, card]));
+  let cards = ids.map((id) => byId.get(String(id))).filter((card) => card !== undefined);
+  if (cards.some((card) => card.version !== version)) {
+    const listings = cards.map(listingOfCard);
     const { matches } = matchPlainly(listings, query, now, index.placeNames.vocabulary);
-    listings = matches.filter((listing) => sortKeyOf(listing, query) === keys.get(listing.id));
+    const keys = new Map(shown.map(({ id, key }) => [String(id), key]));
+    cards = matches
+      .filter((listing) => sortKeyOf(listing, query) === keys.get(listing.id))
+      .map(({ id }) => byId.get(id)!);
   }
-  const byId = new Map(listings.map((listing) => [Number(listing.id), listing]));
-  const page: ResultPage = {
-    items: ids
-      .filter((id) => byId.has(id))
-      .map((id) => summariseListing(byId.get(id)!, now, query.near)),
-    total: counts.total,
-    nextCursor: ranks.length > limit ? cursorAfter(query, shown.at(-1)!) : null,
-    withoutPosition: counts.withoutPosition,
-  };
-  return { page, isWhole: page.items.length === ids.length };
+  const nextCursor = ranks.length > limit ? cursorAfter(query, shown.at(-1)!) : null;
+  const json = pageAsJson({ ...counts, nextCursor }, cards, now, query.near);
+  return { json, isWhole: cards.length === ids.length };
 }
 
 /** A card that no longer matches, or has moved in the order, is never shown. */
@@ -57,9 +53,9 @@ export async function findPage(
   keeper: IndexKeeper,
   query: CatalogueQuery,
   request: PageRequest,
-): Promise<ResultPage> {
+): Promise<Buffer> {
   let read = await readPage(store, await keeper.current(), query, request);
   for (let tries = 0; !read.isWhole && tries < CATCH_UPS_PER_PAGE; tries++)
     read = await readPage(store, await keeper.catchUp(), query, request);
-  return read.page;
+  return read.json;
 }

@@ -38,7 +38,7 @@ export class Patches {
   readonly located: number;
   readonly words: number;
   /** West, south, east and north of each word. */
-  readonly boxes: Float64Array;
+  private readonly boxes: Float64Array;
   /** Centre (as a unit vector) and radius (as a chord) of each word. */
   private readonly balls: Float64Array;
 

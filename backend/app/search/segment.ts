@@ -27,28 +27,28 @@ export class Segment {
   matchCount = 0;
   readonly patches: Patches;
   private readonly scratch: Bitset;
-  private readonly slotsByRisingId: Uint16Array;
 
   static async pack(parts: Columns[]): Promise<Segment> {
     const columns = await mergeColumns(parts);
     await giveWay();
+    const slotsByRisingId = new Uint16Array(sortedPositions(columns.ids));
     const sorted = await buildEach(
       MEASURES,
-      (measure) => new SortedColumn(columns.numbers[measure]),
+      (measure) => new SortedColumn(columns.numbers[measure], slotsByRisingId),
     );
-    return new Segment(columns, sorted);
+    return new Segment(columns, sorted, slotsByRisingId);
   }
 
   private constructor(
     readonly columns: Columns,
     readonly sorted: Record<Measure, SortedColumn>,
+    private readonly slotsByRisingId: Uint16Array,
   ) {
     const { ids, numbers } = columns;
     this.liveCount = ids.length;
     this.matches = emptyBitset(ids.length);
     this.scratch = emptyBitset(ids.length);
     this.patches = new Patches(numbers.lat, numbers.lng);
-    this.slotsByRisingId = new Uint16Array(sortedPositions(ids));
   }
 
   remove(id: number): void {

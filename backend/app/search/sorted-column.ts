@@ -1,54 +1,69 @@
-import { addSlot, dropSlot, wordsFor, type Bitset } from './bitset.ts';
+import { addSlot, dropSlot, emptyBitset, keepBetween, type Bitset } from './bitset.ts';
 import { countPassing, sortedPositionsOfDoubles } from './sorting.ts';
 
 /** Each costs a bit per listing, and shortens the stretch that a range clears slot by slot. */
-const CHECKPOINTS = 16;
+const CHECKPOINTS = 64;
 
 /** One column's slots in the order of their values, so that a range of values is a stretch. */
 export class SortedColumn {
-  /** Rising by value, and then the slots without one. */
-  readonly slots: Uint16Array;
+  private readonly rising: Uint16Array;
   /** How many slots have a value. */
-  readonly valued: number;
+  private readonly valued: number;
   private readonly step: number;
-  /** `checkpoints[n]` holds the first `n × step` slots that have a value. */
-  private readonly checkpoints: Bitset[];
+  // Made at first use, since some columns are never filtered by, or sorted downwards.
+  private falling?: Uint16Array;
+  private checkpoints?: Bitset[];
 
-  constructor(readonly values: Float64Array) {
-    this.slots = new Uint16Array(sortedPositionsOfDoubles(values));
-    this.valued = countPassing(values.length, (at) => !Number.isNaN(values[this.slots[at]!]));
+  constructor(
+    readonly values: Float64Array,
+    slotsByRisingId: Uint16Array,
+  ) {
+    this.rising = new Uint16Array(sortedPositionsOfDoubles(values, slotsByRisingId));
+    this.valued = countPassing(values.length, (at) => !Number.isNaN(values[this.rising[at]!]));
     this.step = Math.max(1, Math.ceil(this.valued / CHECKPOINTS));
-    this.checkpoints = [new Int32Array(wordsFor(values.length))];
-    for (let start = 0; start < this.valued; start += this.step) {
-      const checkpoint = this.checkpoints.at(-1)!.slice();
-      const end = Math.min(start + this.step, this.valued);
-      for (let at = start; at < end; at++) addSlot(checkpoint, this.slots[at]!);
-      this.checkpoints.push(checkpoint);
-    }
   }
 
-  /** The values from `min` to `max` are at positions `from` up to but not including `to`. */
-  stretch(min: number, max: number): { from: number; to: number } {
-    const { values, slots, valued } = this;
-    return {
-      from: min === -Infinity ? 0 : countPassing(valued, (at) => values[slots[at]!]! < min),
-      to: max === Infinity ? valued : countPassing(valued, (at) => values[slots[at]!]! <= max),
-    };
+  /** By value times `sign` and then by rising id. The slots without a value go last. */
+  slotsInOrder(sign: 1 | -1): Uint16Array {
+    return sign === 1 ? this.rising : (this.falling ??= this.reverseKeepingTies());
+  }
+
+  private reverseKeepingTies(): Uint16Array {
+    const { values, rising, valued } = this;
+    const falling = rising.slice();
+    for (let start = 0, end = 1; start < valued; start = end++) {
+      while (end < valued && values[rising[end]!] === values[rising[start]!]) end++;
+      for (let at = start; at < end; at++) falling[valued - end + at - start] = rising[at]!;
+    }
+    return falling;
+  }
+
+  /** Checkpoint `n` holds the first `n × step` slots that have a value. */
+  private makeCheckpoints(): Bitset[] {
+    const { rising, valued, step } = this;
+    const checkpoints = [emptyBitset(rising.length)];
+    for (let start = 0; start < valued; start += step) {
+      const checkpoint = checkpoints.at(-1)!.slice();
+      const end = Math.min(start + step, valued);
+      for (let at = start; at < end; at++) addSlot(checkpoint, rising[at]!);
+      checkpoints.push(checkpoint);
+    }
+    return checkpoints;
   }
 
   /** Keeps what lies between the checkpoints around the stretch, then clears the two margins. */
   keepRange(matches: Bitset, min: number, max: number): void {
-    const { slots, step, valued } = this;
-    const { from, to } = this.stretch(min, max);
+    const { values, rising, step, valued } = this;
+    const from = min === -Infinity ? 0 : countPassing(valued, (at) => values[rising[at]!]! < min);
+    const to =
+      max === Infinity ? valued : countPassing(valued, (at) => values[rising[at]!]! <= max);
     if (from >= to) return void matches.fill(0);
-    if (to - from === slots.length) return;
+    if (to - from === rising.length) return;
+    const checkpoints = (this.checkpoints ??= this.makeCheckpoints());
     const first = Math.floor(from / step);
     const last = Math.ceil(to / step);
-    const lower = this.checkpoints[first]!;
-    const upper = this.checkpoints[last]!;
-    for (let word = 0; word < matches.length; word++)
-      matches[word]! &= upper[word]! & ~lower[word]!;
-    for (let at = first * step; at < from; at++) dropSlot(matches, slots[at]!);
-    for (let at = Math.min(last * step, valued) - 1; at >= to; at--) dropSlot(matches, slots[at]!);
+    keepBetween(matches, checkpoints[first]!, checkpoints[last]!);
+    for (let at = first * step; at < from; at++) dropSlot(matches, rising[at]!);
+    for (let at = Math.min(last * step, valued) - 1; at >= to; at--) dropSlot(matches, rising[at]!);
   }
 }

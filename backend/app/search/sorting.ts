@@ -31,17 +31,21 @@ export function sortedPositions(
 }
 
 /** The same for doubles, with NaN last: their bits sort as integers once negatives are inverted. */
-export function sortedPositionsOfDoubles(values: Float64Array): Uint32Array {
+export function sortedPositionsOfDoubles(values: Float64Array, order: Uint16Array): Uint32Array {
   const halves = new Uint32Array(values.buffer, values.byteOffset, values.length * 2);
   const highs = new Uint32Array(values.length);
   const lows = new Uint32Array(values.length);
   for (let at = 0; at < values.length; at++) {
-    const high = halves[2 * at + HIGH_HALF]!;
-    const inverse = high >> 31;
-    highs[at] = Number.isNaN(values[at]) ? -1 : high ^ (inverse | (1 << 31));
+    if (Number.isNaN(values[at])) {
+      highs[at] = -1;
+      continue;
+    }
+    // Not by the sign's bit, since -0 must tie with 0.
+    const inverse = values[at]! < 0 ? -1 : 0;
+    highs[at] = (halves[2 * at + HIGH_HALF]! | (1 << 31)) ^ inverse;
     lows[at] = halves[2 * at + 1 - HIGH_HALF]! ^ inverse;
   }
-  return sortedPositions(highs, sortedPositions(lows));
+  return sortedPositions(highs, sortedPositions(lows, new Uint32Array(order)));
 }
 
 /** Binary search: how many of the first `length` positions pass a test that fails from some on. */

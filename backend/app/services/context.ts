@@ -16,10 +16,8 @@ export interface Context {
 export async function openContext(config: Config): Promise<Context> {
   const log = pino({ level: config.logLevel });
   const store = await openStore(config);
-  const [index, gazetteer] = await Promise.all([
-    openLiveIndex(store, log),
-    openLiveGazetteer(store, log),
-  ]);
+  const index = openLiveIndex(store, log);
+  const gazetteer = await openLiveGazetteer(store, log);
   return { config, log, store, index, gazetteer };
 }
 

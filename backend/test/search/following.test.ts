@@ -19,7 +19,7 @@ async function followedCatalogue() {
     other,
     [10, 20, 30].map((price, serial) => listingRow(serial, { price })),
   );
-  const index = await openLiveIndex(own, pino({ level: 'silent' }));
+  const index = openLiveIndex(own, pino({ level: 'silent' }));
   onTestFinished(async () => {
     await index.close();
     await Promise.all([own.close(), other.close()]);
@@ -56,7 +56,7 @@ test.each([
 ])('a page is right when a listing %s before the next poll', async (_, change, prices) => {
   const { other, index } = await followedCatalogue();
   await save(other, [listingRow(0, change)]);
-  const { items } = await index.search(CHEAPEST_UNDER_100, { limit: 2 });
+  const { items } = JSON.parse(await index.search(CHEAPEST_UNDER_100, { limit: 2 }));
   expect(items.map(({ price }) => price)).toEqual(prices);
 });
 

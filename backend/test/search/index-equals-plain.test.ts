@@ -1,3 +1,4 @@
+import { deepStrictEqual } from 'node:assert';
 import { clusterPlainly, countPlainly, searchPlainly, toQueryString } from '@kvartal/shared';
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -12,10 +13,8 @@ async function expectSamePages(index, listings, query, limit) {
   let cursor;
   for (let pages = 0; pages < 25 && cursor !== null; pages++) {
     const plain = searchPlainly(listings, query, { limit, cursor }, NOW);
-    const page = await index.search(query, { limit, cursor });
-    expect(JSON.stringify(page), toQueryString(query, { limit, cursor })).toBe(
-      JSON.stringify(plain),
-    );
+    const page = JSON.parse(await index.search(query, { limit, cursor }));
+    deepStrictEqual(page, plain, toQueryString(query, { limit, cursor }));
     cursor = page.nextCursor;
   }
 }
@@ -44,7 +43,7 @@ test.each([
     store,
     Array.from({ length: size }, (_, serial) => someRow(chance, serial)),
   );
-  const index = await openLiveIndex(store, pino({ level: 'silent' }));
+  const index = openLiveIndex(store, pino({ level: 'silent' }));
   onTestFinished(() => index.close());
   const someSerials = (most) => [
     ...new Set(Array.from({ length: chance.whole(1, most) }, () => chance.whole(0, size * 1.3))),

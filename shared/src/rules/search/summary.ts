@@ -14,21 +14,48 @@ export interface StoredListing extends Omit<ListingSummary, Derived | 'firstSeen
   endedAt: number | null;
 }
 
+/** What a summary's figures are worked out from. */
+export type SummaryBasis = Pick<
+  StoredListing,
+  'id' | 'price' | 'areaM2' | 'lat' | 'lng' | 'firstSeenAt' | 'updatedAt' | 'endedAt' | 'lastMove'
+>;
+
+/** The rest of a summary, which is shown just as it is kept. */
+export type SummaryCopies = Omit<StoredListing, keyof SummaryBasis>;
+
+export function workOutFigures(
+  listing: SummaryBasis,
+  now: number,
+  near?: GeoPoint | null,
+): Omit<ListingSummary, keyof SummaryCopies> {
+  const point = near && pointOf(listing);
+  return {
+    id: listing.id,
+    price: listing.price,
+    areaM2: listing.areaM2,
+    pricePerM2: pricePerM2(listing.price, listing.areaM2),
+    lat: listing.lat,
+    lng: listing.lng,
+    distanceKm: point ? Math.round(greatCircleKm(near, point) * 10) / 10 : null,
+    firstSeenAt: toIsoTime(listing.firstSeenAt),
+    updatedAt: toIsoTime(listing.updatedAt),
+    daysOnMarket: wholeDaysBetween(listing.firstSeenAt, listing.endedAt ?? now),
+    lastMove: listing.lastMove,
+    priceDropped: listing.lastMove !== null && listing.lastMove.amount < 0,
+  };
+}
+
 /** Fields are named one by one, so that nothing else of `listing`, such as a phone, gets out. */
 export function summariseListing(
   listing: StoredListing,
   now: number,
   near?: GeoPoint | null,
 ): ListingSummary {
-  const point = near && pointOf(listing);
-  return {
-    id: listing.id,
+  return Object.assign(workOutFigures(listing, now, near), {
     origin: listing.origin,
     state: listing.state,
     dealType: listing.dealType,
     propertyType: listing.propertyType,
-    price: listing.price,
-    areaM2: listing.areaM2,
     landM2: listing.landM2,
     rooms: listing.rooms,
     floor: listing.floor,
@@ -38,22 +65,13 @@ export function summariseListing(
     region: listing.region,
     district: listing.district,
     metro: listing.metro,
-    lat: listing.lat,
-    lng: listing.lng,
     photos: listing.photos,
     sellerType: listing.sellerType,
     sellerName: listing.sellerName,
-    firstSeenAt: toIsoTime(listing.firstSeenAt),
-    updatedAt: toIsoTime(listing.updatedAt),
     ownerUserId: listing.ownerUserId,
     sourceCount: listing.sourceCount,
-    pricePerM2: pricePerM2(listing.price, listing.areaM2),
-    distanceKm: point ? Math.round(greatCircleKm(near, point) * 10) / 10 : null,
-    priceDropped: listing.lastMove !== null && listing.lastMove.amount < 0,
-    lastMove: listing.lastMove,
     priceChangePct: listing.priceChangePct,
     saving: listing.saving,
     ownerAlsoAdvertises: listing.ownerAlsoAdvertises,
-    daysOnMarket: wholeDaysBetween(listing.firstSeenAt, listing.endedAt ?? now),
-  };
+  });
 }
