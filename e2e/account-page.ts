@@ -23,7 +23,7 @@ export async function newAccount(request) {
     await expect(response).toBeOK();
     return response.status() === 204 ? undefined : response.json();
   }
-  return { email, call };
+  return { email, headers, call };
 }
 
 export async function submitSignIn(page, { email }, password = PASSWORD) {
@@ -64,17 +64,18 @@ export async function publishListing({ call }, fields = {}) {
   return call('POST', `/listings/${id}/publish`);
 }
 
+export const photoFile = async (background) => ({
+  name: `${background}.jpg`,
+  mimeType: 'image/jpeg',
+  buffer: await sharp({ create: { width: 640, height: 480, channels: 3, background } })
+    .jpeg()
+    .toBuffer(),
+});
+
 export async function choosePhotos(page, ...colours) {
-  const files = colours.map(async (background) => ({
-    name: `${background}.jpg`,
-    mimeType: 'image/jpeg',
-    buffer: await sharp({ create: { width: 640, height: 480, channels: 3, background } })
-      .jpeg()
-      .toBuffer(),
-  }));
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add photos').click();
-  await (await chooser).setFiles(await Promise.all(files));
+  await (await chooser).setFiles(await Promise.all(colours.map(photoFile)));
   await expect(button(page, `Remove photo ${colours.length}`)).toBeVisible();
 }
 

@@ -4,6 +4,7 @@ import {
   field,
   newAccount,
   openTab,
+  photoFile,
   publishListing,
   searchFor,
   shown,
@@ -47,6 +48,26 @@ test('acceptance 12: a moderator hides a reported listing, and it leaves Search'
   await button(page, 'Back').click();
   await openTab(page, 'Search');
   await expect(shown(page, '0 listings')).toBeVisible();
+});
+
+test('a hidden listing’s photo is closed to guests, and still shows to its owner', async ({
+  page,
+  request,
+}) => {
+  const [seller, moderator] = [await newAccount(request), await newModerator(request)];
+  const { id } = await publishListing(seller);
+  const form = { multipart: { photo: await photoFile('teal') }, headers: seller.headers };
+  const { url } = await (await request.post(`/listings/${id}/photos`, form)).json();
+  await moderator.call('POST', `/moderation/listings/${id}/hide`);
+  expect((await request.get(url)).status()).toBe(404);
+
+  await signInAt(page, '/my-listings', seller);
+  await expect(cards(page).locator('img')).toHaveJSProperty('naturalWidth', 640);
+  await page.goto(`/listing/${id}`);
+  await expect(page.getByRole('img', { name: 'Photo 1 of 1' })).toHaveJSProperty(
+    'naturalWidth',
+    640,
+  );
 });
 
 test('the queue is closed to other accounts', async ({ page, request }) => {

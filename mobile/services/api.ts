@@ -54,8 +54,3 @@ export const api = Object.fromEntries(
     (...args: unknown[]) => call(name, args),
   ]),
 ) as unknown as AppApi;
-
-/** Portals' photos come as absolute URLs, and uploaded ones as paths on the backend. */
-export function photoUrl(path: string): string {
-  return path.startsWith('/') ? BACKEND_ADDRESS + path : path;
-}

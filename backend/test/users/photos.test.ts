@@ -1,10 +1,11 @@
 import { PassThrough } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { MAX_PHOTO_BYTES } from '@kvartal/shared';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { eraseListings } from '../../app/services/users/own-listing-rows.ts';
-import { preparePhoto } from '../../app/services/users/photo-processing.ts';
+import { withUpload } from '../../app/services/users/photo-uploads.ts';
 import { serve } from './people.ts';
 import { expectRefusal, outcomes, photoPaths, picture } from './samples.ts';
 
@@ -16,11 +17,11 @@ async function withDraft() {
   return { ...world, anna, id, upload };
 }
 
-/** A small PNG whose header claims this many pixels a side. */
-async function claimingSide(side) {
-  const png = await picture().png().toBuffer();
-  png.writeUInt32BE(side, 16);
-  png.writeUInt32BE(side, 20);
+/** A small PNG whose header claims this size. */
+async function claiming(width, height, progressive = false) {
+  const png = await picture().png({ progressive }).toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   return png;
 }
@@ -49,11 +50,16 @@ test('exactly 10 MB is taken; too many pixels and cut-off pictures are not', asy
   const jpeg = await picture(9, 600, 600).jpeg().toBuffer();
   const png = await picture(9, 600, 600).png().toBuffer();
   expect((await upload(Buffer.concat([jpeg], MAX_PHOTO_BYTES))).photos).toHaveLength(1);
-  await expectRefusal(
-    upload(claimingSide(60_000)),
-    'invalid',
-    'A photo can have at most 52 megapixels',
-  );
+  for (const [oversized, message] of [
+    [claiming(60_000, 60_000), 'A photo can have at most 52 megapixels'],
+    [claiming(16_385, 10), 'A photo can have at most 16384 pixels a side'],
+    [
+      claiming(6000, 4400, true),
+      'A progressive or interlaced photo can have at most 26 megapixels',
+    ],
+  ]) {
+    await expectRefusal(upload(oversized), 'invalid', message);
+  }
   for (const whole of [jpeg, png]) {
     const half = whole.subarray(0, whole.length / 2);
     await expectRefusal(upload(half), 'invalid', 'A photo must be a JPEG or PNG picture');
@@ -111,11 +117,36 @@ test('an upload that never ends is refused once it passes the limit', async () =
   expect(response.status).toBe(413);
 });
 
-test('photos waiting to be converted hold a bounded amount of memory', async () => {
-  const largest = Buffer.concat([await picture().jpeg().toBuffer()], MAX_PHOTO_BYTES);
-  const crowd = () => outcomes(Array(22).fill(largest).map(preparePhoto));
-  const atTheLimit = { ok: 20, rateLimited: 2 };
+test('uploads share 100 MB of memory from their first byte, and give it back', async () => {
+  const largest = Buffer.alloc(MAX_PHOTO_BYTES);
+  async function crowd() {
+    const senders = Array.from({ length: 12 }, () => new PassThrough());
+    const held = outcomes(senders.map((sender) => withUpload(sender, async () => {})));
+    for (const sender of senders) sender.write(largest);
+    await setImmediate();
+    for (const sender of senders) sender.end();
+    return held;
+  }
+  const atTheLimit = { ok: 10, rateLimited: 2 };
   expect([await crowd(), await crowd()]).toEqual([atTheLimit, atTheLimit]);
+});
+
+test('a hidden listing’s photo is for its owner and moderators, whatever a cache holds', async () => {
+  const { app, anna, id, upload, user, moderator } = await withDraft();
+  const [boris, vera] = [await user(), await moderator()];
+  const { url } = await upload(picture().png().toBuffer());
+  await anna.moveListing(id, 'publish');
+  const { headers } = await app.inject(url);
+  expect(headers['cache-control']).toBe('private, no-cache');
+  async function askAgain({ token }) {
+    const session = token && { authorization: `Bearer ${token}` };
+    const asking = { url, headers: { 'if-none-match': headers.etag, ...session } };
+    return (await app.inject(asking)).statusCode;
+  }
+  const statuses = () => Promise.all([{}, boris, anna, vera].map(askAgain));
+  expect(await statuses()).toEqual([304, 304, 304, 304]);
+  await vera.moderate(id, 'hide');
+  expect(await statuses()).toEqual([404, 404, 304, 304]);
 });
 
 test('a file goes when its photo is dropped or its listing deleted, and only photos are served', async () => {

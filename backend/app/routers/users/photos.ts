@@ -1,45 +1,51 @@
+import { PassThrough, pipeline } from 'node:stream';
 import multipart from '@fastify/multipart';
 import { listingDetailSchema, MAX_PHOTO_BYTES, Refusal, refusal } from '@kvartal/shared';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { addPhoto, readPhoto, sweepPhotos } from '../../services/users/photos.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
-import { admitOnly, callerOf } from './access.ts';
+import { admitOnly, callerOf, identify } from './access.ts';
 import { idParams, whenCreated } from './shapes.ts';
 
 /** With room for the form's own boundaries, headers and a few stray fields. */
 const MAX_FORM_BYTES = MAX_PHOTO_BYTES + 64 * 1024;
 
-/** The form parser reports an oversized file only at its end, which a sender can put off for ever. */
-function refuseOverflow({ headers, raw }: FastifyRequest): Promise<never> {
-  return new Promise((_, reject) => {
-    const check = (bytes: number) => bytes > MAX_FORM_BYTES && reject(refusal('photoTooLarge'));
-    let received = 0;
-    check(Number(headers['content-length']));
-    raw.on('data', (chunk: Buffer) => check((received += chunk.length)));
-  });
-}
+const notOneFile = () =>
+  new Refusal('invalid', 'Send one photo per request, as multipart/form-data');
 
-async function readOnlyFile(request: FastifyRequest): Promise<Buffer> {
-  const files: Buffer[] = [];
+async function* chunksOfOnlyFile(request: FastifyRequest): AsyncGenerator<Buffer> {
+  let hasFile = false;
   try {
-    for await (const part of request.files()) files.push(await part.toBuffer());
-  } catch (error) {
-    const { RequestFileTooLargeError } = request.server.multipartErrors;
-    if (error instanceof RequestFileTooLargeError) throw refusal('photoTooLarge');
-    files.length = 0;
+    for await (const { file } of request.files()) {
+      hasFile = true;
+      yield* file as AsyncIterable<Buffer>;
+    }
+  } catch {
+    throw notOneFile();
   }
-  if (!files[0]) throw new Refusal('invalid', 'Send one photo per request, as multipart/form-data');
-  return files[0];
+  if (!hasFile) throw notOneFile();
 }
 
-const readUpload = (request: FastifyRequest) =>
-  Promise.race([readOnlyFile(request), refuseOverflow(request)]);
+function readUpload(request: FastifyRequest): AsyncIterable<Buffer> {
+  const { headers, raw } = request;
+  if (Number(headers['content-length']) > MAX_FORM_BYTES) throw refusal('photoTooLarge');
+  // A failure on either side surfaces where the upload is read.
+  const upload = pipeline(chunksOfOnlyFile(request), new PassThrough(), () => {});
+  // The form parser would pass over endless bytes that are no file's.
+  let received = 0;
+  raw.on('data', (chunk: Buffer) => {
+    received += chunk.length;
+    if (received > MAX_FORM_BYTES && !upload.destroyed) upload.destroy(refusal('photoTooLarge'));
+  });
+  // A browser reads a refusal only once it has sent the rest.
+  return upload.on('close', () => raw.unpipe().resume());
+}
 
 export const photoUploadRouter: Router = async (app, { context }) => {
   admitOnly('users', app, context.store);
   await app.register(multipart, {
-    limits: { files: 1, fileSize: MAX_PHOTO_BYTES, fields: 10, fieldSize: 1000 },
+    limits: { files: 1, fileSize: MAX_FORM_BYTES, fields: 10, fieldSize: 1000 },
   });
   // Finishes any deletion that the last process did not live to complete.
   app.addHook('onReady', () => sweepPhotos(context));
@@ -66,13 +72,18 @@ export const photosRouter: Router = async (app, { context }) => {
   app.get(
     '/photos/:id/:name',
     { schema: { params: idParams.extend({ name: z.string() }) } },
-    async ({ params }, reply) => {
-      const photo = await readPhoto(context, params.id, params.name);
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', 'private, max-age=86400')
-        .header('cross-origin-resource-policy', 'cross-origin')
-        .send(photo);
+    async (request, reply) => {
+      const { id, name } = request.params;
+      const photo = await readPhoto(context, await identify(context.store, request), id, name);
+      const etag = `"${name}"`;
+      // Caches ask each time, so that a hide takes effect at once.
+      reply.headers({
+        'cache-control': 'private, no-cache',
+        'cross-origin-resource-policy': 'cross-origin',
+        etag,
+      });
+      if (request.headers['if-none-match'] === etag) return reply.code(304).send();
+      return reply.type('image/jpeg').send(photo);
     },
   );
 };

@@ -1,16 +1,24 @@
 import { posix } from 'node:path';
-import { ensureOwned, ensureRoomFor, Refusal, type ListingDetail } from '@kvartal/shared';
+import {
+  canOpen,
+  ensureOwned,
+  ensureRoomFor,
+  Refusal,
+  type ListingDetail,
+  type Viewer,
+} from '@kvartal/shared';
 import type { Db } from '../../db/store.ts';
-import { parseRowId, updateListing } from '../../repositories/listings.ts';
+import { updateListing } from '../../repositories/listings.ts';
 import { clearPhotoSweeps, listPhotoSweeps } from '../../repositories/users/photo-sweeps.ts';
 import type { Context } from '../context.ts';
 import { listingRow, openListing } from './listing-access.ts';
 import { photoFilesIn } from './photo-files.ts';
 import { preparePhoto } from './photo-processing.ts';
+import { withUpload } from './photo-uploads.ts';
 import { sha256 } from './secrets.ts';
 import { writeAs, type Caller } from './sessions.ts';
 
-const PHOTO_NAME = /^[\da-f]{32}\.jpg$/;
+const urlOf = (listingId: number, name: string) => `/photos/${listingId}/${name}`;
 
 const parseUrls = (json: string | null) => JSON.parse(json ?? '[]') as string[];
 
@@ -22,18 +30,19 @@ export async function addPhoto(
   { store, config }: Context,
   caller: Caller,
   id: string,
-  receive: () => Promise<Buffer>,
+  receive: () => AsyncIterable<Buffer>,
 ): Promise<ListingDetail & { url: string }> {
   const ownListing = async (db: Db) => ensureOwned(caller, await listingRow(db, id));
   await ownListing(store.reader);
-  const upload = await receive();
-  const photo = await preparePhoto(upload);
-  const name = nameOf(upload);
+  const { name, photo } = await withUpload(receive(), async (upload) => ({
+    name: nameOf(upload),
+    photo: await preparePhoto(upload),
+  }));
 
   return writeAs(store, caller, async (transaction) => {
     const listing = await ownListing(transaction.db);
     const urls = parseUrls(listing.photos);
-    const url = `/photos/${listing.id}/${name}`;
+    const url = urlOf(listing.id, name);
     if (!urls.includes(url)) {
       ensureRoomFor('photos on a listing', urls.length);
       // As the only writer, so that no deletion comes between the file and its row.
@@ -45,10 +54,22 @@ export async function addPhoto(
   });
 }
 
-export async function readPhoto({ config }: Context, id: string, name: string): Promise<Buffer> {
-  const listingId = parseRowId(id);
-  const isWellFormed = listingId !== null && PHOTO_NAME.test(name);
-  const photo = isWellFormed && (await photoFilesIn(config.dataDir).read(listingId, name));
+/**
+ * A hidden listing's addresses were public once, so its photos need a viewer who can open it.
+ * A draft's are told to its owner alone, and cannot be guessed.
+ */
+export async function readPhoto(
+  { store, config }: Context,
+  viewer: Viewer,
+  id: string,
+  name: string,
+): Promise<Buffer> {
+  const listing = await listingRow(store.reader, id);
+  const photo =
+    listing &&
+    parseUrls(listing.photos).includes(urlOf(listing.id, name)) &&
+    (listing.state !== 'hidden' || canOpen(viewer, listing)) &&
+    (await photoFilesIn(config.dataDir).read(listing.id, name));
   if (!photo) throw new Refusal('notFound', 'No such photo');
   return photo;
 }

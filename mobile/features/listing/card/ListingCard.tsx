@@ -32,6 +32,7 @@ export const ListingCard = memo(function ListingCard(props: Props) {
   const styles = useStyles();
   const words = useListingWords();
   const [cover] = listing.photos;
+  const isHidden = listing.state === 'hidden';
   const terms = termsText(listing, words);
   const heading = (
     <>
@@ -48,7 +49,7 @@ export const ListingCard = memo(function ListingCard(props: Props) {
         {compact ? (
           <View style={styles.compactTop}>
             <View style={styles.thumbnail}>
-              <ListingPhoto path={cover} thumbnail />
+              <ListingPhoto path={cover} ofHiddenListing={isHidden} thumbnail />
             </View>
             <View style={styles.beside}>
               <View style={action ? styles.clearOfAction : undefined}>
@@ -59,7 +60,7 @@ export const ListingCard = memo(function ListingCard(props: Props) {
           </View>
         ) : (
           <View style={[styles.cover, cover ? styles.withPhoto : styles.withoutPhoto]}>
-            {cover ? <ListingPhoto path={cover} /> : null}
+            {cover ? <ListingPhoto path={cover} ofHiddenListing={isHidden} /> : null}
             <View style={styles.plate}>
               <AskingPrice listing={listing} variant="title" color="onPlate" testID="card-price" />
             </View>

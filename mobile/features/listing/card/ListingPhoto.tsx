@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
+import { usePhotoSource } from '@/components/usePhotoSource';
 import { space, themedStyles } from '@/constants';
-import { photoUrl } from '@/services/api';
 
 interface Props {
   path: string | undefined;
@@ -14,19 +14,21 @@ interface Props {
   label?: string;
   /** Too small for words. */
   thumbnail?: boolean;
+  ofHiddenListing?: boolean;
 }
 
 /** Fills its parent with a photo, or says why there is none. */
-export function ListingPhoto({ path, label = '', thumbnail }: Props) {
+export function ListingPhoto({ path, label = '', thumbnail, ofHiddenListing }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('listing');
   // A path and not a flag, because a recycled card keeps its state.
   const [brokenPath, setBrokenPath] = useState<string>();
+  const source = usePhotoSource(path, ofHiddenListing);
 
   if (path && path !== brokenPath) {
     return (
       <Image
-        source={photoUrl(path)}
+        source={source}
         recyclingKey={path}
         accessibilityLabel={label}
         accessible={Boolean(label)}

@@ -1,3 +1,4 @@
+import type { ListingSummary } from '@kvartal/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { Pager } from './Pager';
 
 export const GALLERY_RATIO = 3 / 2;
 
-export function Gallery({ photos }: { photos: string[] }) {
+export function Gallery({ photos, state }: Pick<ListingSummary, 'photos' | 'state'>) {
   const styles = useStyles();
   const { t } = useTranslation('listing');
   const [turnedTo, setTurnedTo] = useState(0);
@@ -30,6 +31,7 @@ export function Gallery({ photos }: { photos: string[] }) {
             {Math.abs(index - page) <= 1 && (
               <ListingPhoto
                 path={path}
+                ofHiddenListing={state === 'hidden'}
                 label={t('photos.position', { number: index + 1, total })}
               />
             )}

@@ -89,7 +89,7 @@ function Overview({ listing }: { listing: ListingSummary }) {
           detail={t(`stateDetail.${state}`)}
         />
       )}
-      <Gallery photos={listing.photos} />
+      <Gallery photos={listing.photos} state={listing.state} />
       <HeaderCard listing={listing} />
     </>
   );

@@ -9,8 +9,8 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { FormFailure } from '@/components/form';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { useAction } from '@/components/useAction';
+import { usePhotoSource } from '@/components/usePhotoSource';
 import { corner, size, space, themedStyles, useAppTheme } from '@/constants';
-import { photoUrl } from '@/services/api';
 import { shelvedPhotoUri } from '@/services/photo-shelf';
 import { latestOf, useDraftStore, type DraftPhoto, type ListingDraft } from '@/stores/drafts';
 import { pickPhotos, removePhoto, sendPhoto } from './draft-photos';
@@ -37,12 +37,14 @@ function PhotoTile({ draft, photo, number, sending, onResent }: TileProps) {
     queryFn: () => shelvedPhotoUri(id),
     enabled: !url,
   });
+  // The editor does not know whether a moderator has hidden the listing.
+  const uploaded = usePhotoSource(url, true);
   const retry = useAction((target: string) => sendPhoto(draft, target, id).then(onResent));
   const uploading = !url && (sending || retry.isPending);
   return (
     <View style={styles.tile}>
       <Image
-        source={url ? photoUrl(url) : shelved.data}
+        source={uploaded ?? shelved.data}
         accessibilityLabel={t('photos.photo', { number })}
         style={StyleSheet.absoluteFill}
       />
