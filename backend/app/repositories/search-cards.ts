@@ -9,8 +9,6 @@ export interface StoredCard {
   basis: SummaryBasis & Pick<PlainListing, 'settlement' | 'street'>;
   /** Its `SummaryCopies`, as JSON in UTF-8. */
   copies: Buffer;
-  /** The change log's version as it was read. */
-  version: number;
 }
 
 const BASIS = new JsonFields<StoredCard['basis']>({
@@ -51,25 +49,37 @@ const COPIES = new JsonFields<SummaryCopies>({
   ownerAlsoAdvertises: { holds: '"ownerAlsoAdvertises" = 1' },
 });
 
-const SELECT_CARDS = forEachEngine(
-  (dialect) => `select
-    cast(${BASIS.asArray(dialect)} as text) as basis,
-    ${dialect.bytes(COPIES.asObject(dialect))} as copies,
-    coalesce((select value from counters where name = 'changes'), 0) as version
-    from listings where ${dialect.amongIds}`,
-);
+/** Ends each part of each card. JSON never holds this character unescaped. */
+const END = '\x1e';
 
-/** The listings with these ids, in no order. */
-export async function findCards(store: Store, ids: readonly number[]): Promise<StoredCard[]> {
-  const { rows } = await store.reader.executeQuery<Omit<StoredCard, 'basis'> & { basis: string }>(
+// One value for all the cards, since the drivers spend longer on a row than the database does.
+const SELECT_CARDS = forEachEngine((dialect) => {
+  const card = `concat(${BASIS.asArray(dialect)}, '${END}', ${COPIES.asObject(dialect)}, '${END}')`;
+  return `select ${dialect.bytes(`coalesce(string_agg(${card}, ''), '')`)} as bytes,
+    coalesce((select value from counters where name = 'changes'), 0) as version
+    from listings where ${dialect.amongIds}`;
+});
+
+function splitCards(bytes: Buffer): StoredCard[] {
+  const cards: StoredCard[] = [];
+  for (let start = 0; start < bytes.length;) {
+    const middle = bytes.indexOf(END.charCodeAt(0), start);
+    const end = bytes.indexOf(END.charCodeAt(0), middle + 1);
+    const basis = JSON.parse(bytes.toString('utf8', start, middle)) as unknown[];
+    cards.push({ basis: BASIS.rowOf(basis), copies: bytes.subarray(middle + 1, end) });
+    start = end + 1;
+  }
+  return cards;
+}
+
+/** The listings with these ids, in no order, and the change log's version as they were read. */
+export async function findCards(store: Store, ids: readonly number[]) {
+  const { rows } = await store.reader.executeQuery<{ bytes: Buffer; version: number }>(
     CompiledQuery.raw(SELECT_CARDS[store.kind], [JSON_SQL[store.kind].idList(ids)]),
   );
-  return rows.map(({ basis, copies, version }) => ({
-    basis: BASIS.rowOf(JSON.parse(basis) as unknown[]),
-    // SQLite keeps half a surrogate pair as bytes that strict clients refuse.
-    copies: isUtf8(copies) ? copies : Buffer.from(copies.toString()),
-    version,
-  }));
+  const { bytes, version } = rows[0]!;
+  // SQLite keeps half a surrogate pair as bytes that strict clients refuse.
+  return { cards: splitCards(isUtf8(bytes) ? bytes : Buffer.from(bytes.toString())), version };
 }
 
 export function listingOfCard({ basis, copies }: StoredCard): PlainListing {
@@ -77,5 +87,5 @@ export function listingOfCard({ basis, copies }: StoredCard): PlainListing {
 }
 
 export async function findPlainListings(store: Store, ids: readonly number[]) {
-  return (await findCards(store, ids)).map(listingOfCard);
+  return (await findCards(store, ids)).cards.map(listingOfCard);
 }

@@ -24,6 +24,7 @@ const MERGE_SHARE = 1 / 8;
 
 /** The listings of one deal and type. */
 type Partition = Segment[];
+/** Each batch must fit a segment. */
 type Batches = AsyncIterable<IndexedListing[]> | Iterable<IndexedListing[]>;
 
 const emptyPartitions = () =>

@@ -32,9 +32,9 @@ async function readPage(
   const ids = shown.map(({ id }) => id);
 
   const found = await findCards(store, ids);
-  const byId = new Map(found.map((card) => [card.basis.id, card]));
+  const byId = new Map(found.cards.map((card) => [card.basis.id, card]));
   let cards = ids.map((id) => byId.get(String(id))).filter((card) => card !== undefined);
-  if (cards.some((card) => card.version !== version)) {
+  if (found.version !== version) {
     const listings = cards.map(listingOfCard);
     const { matches } = matchPlainly(listings, query, now, index.placeNames.vocabulary);
     const keys = new Map(shown.map(({ id, key }) => [String(id), key]));

@@ -49,6 +49,22 @@ test('a card carries the derived fields, and no phone', async () => {
   expect(JSON.stringify(page)).not.toContain('+7000');
 });
 
+test('any stored text reaches the client as valid UTF-8 and JSON', async () => {
+  const texts = ['\x1e', '"},{"id":', '\\', '\u2028 🏠', 'cut \ud83d'];
+  const { app } = await serving(
+    texts.map((text, serial) =>
+      listingRow(serial, { address: text, street: text, metro: JSON.stringify([text]) }),
+    ),
+  );
+  const { rawPayload } = await app.inject('/listings');
+  const { items } = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(rawPayload));
+  expect(items.map(({ metro }) => metro[0])).toEqual(texts);
+  expect(items.map(({ address }) => address)).toEqual([
+    ...texts.slice(0, -1),
+    expect.stringMatching(/^cut \uFFFD+$/),
+  ]);
+});
+
 test('pages, counts and clusters follow their schemas and agree', async () => {
   const { get } = await serving(manyRows(400));
   const query = 'bounds=37.3,55.5,37.9,56';
