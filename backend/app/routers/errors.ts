@@ -12,6 +12,10 @@ const CODE_OF_STATUS: Record<number, RefusalCode> = {
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const kilobytes = request.routeOptions.bodyLimit / 1024;
+    return new Refusal('tooLarge', `A request body can be at most ${kilobytes} KB`);
+  }
   const status = error.statusCode ?? 500;
   if (status < 500) return new Refusal(CODE_OF_STATUS[status] ?? 'badRequest', error.message);
   // Database errors carry row values in other fields, so only these reach the log.
