@@ -23,6 +23,8 @@ function project(platform) {
 module.exports = {
   // The first test of a cold run also compiles the app.
   testTimeout: 240_000,
-  maxWorkers: 2,
+  // A worker would grow past 1 GB, which a busy machine cannot free in the half second that Jest
+  // gives it to exit. Workers would also each compile the same app.
+  maxWorkers: 1,
   projects: ['ios', 'android'].map(project),
 };
