@@ -25,13 +25,17 @@ export async function* readJson(
   let count = 0;
   let depth = 0;
   let hasList = false;
+  const noList = () => new FileFault(`has no list of offers at ${quoted(mapping?.records ?? '')}`);
 
   parser.onToken = ({ token }) => checkNesting((depth += NESTING_STEPS[token] ?? 0));
-  parser.onValue = ({ value, stack }) => {
+  parser.onValue = ({ value, parent, stack }) => {
     if (stack.length < listPath.length) {
       hasList = Array.isArray(value);
       return;
     }
+    if (!Array.isArray(parent)) throw noList();
+    // The parser keeps the items of a list that is itself asked for.
+    parent.length = 0;
     count += 1;
     const fingerprint = fingerprints.of(JSON.stringify(value));
     if (fingerprints.isKnown(fingerprint)) {
@@ -51,6 +55,6 @@ export async function* readJson(
     batch = [];
   }
   if (!parser.isEnded) parser.end();
-  if (!hasList) throw new FileFault(`has no list of offers at ${quoted(mapping?.records ?? '')}`);
+  if (!hasList) throw noList();
   records.end();
 }

@@ -3,7 +3,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { scratchDir } from '../../support/store.ts';
-import { cian, read } from '../support.ts';
+import { cian, own, read } from '../support.ts';
 
 const MAIN = join(import.meta.dirname, '../../../app/cli/main.ts');
 
@@ -24,4 +24,13 @@ test('check prints offers that can be imported, reports the rest, and writes not
   expect(status).toBe(0);
   expect(await read(stdout)).toEqual((await read(feed)).slice(0, 1));
   expect(readdirSync(folder)).toEqual(['feed.xml']);
+});
+
+test('a JSON list is read in less memory than it would take whole', () => {
+  const file = join(scratchDir(), 'feed.json');
+  const offers = Array.from({ length: 200 }, (_, id) => own({ id, extra: Array(5000).fill({}) }));
+  writeFileSync(file, `[${offers.join()}]`);
+  const command = ['--max-old-space-size=64', '--import', 'tsx', MAIN, 'check', file];
+  const { stderr } = spawnSync(process.execPath, command, { encoding: 'utf8' });
+  expect(stderr).toBe('accepted 200, rejected none\n');
 });
