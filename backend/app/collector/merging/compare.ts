@@ -7,7 +7,7 @@ export const SAME_SPOT_KM = 0.03;
 const LAND_TOLERANCE = 0.05;
 const CLOSE_PRICE_TOLERANCE = 0.05;
 const MAX_PRICE_RATIO = 1.5;
-/** Sellers correct an area, or count the balcony; a greater change is another home. */
+/** Sellers correct an area or their land, or count the balcony; a greater change is another home. */
 const AREA_CORRECTION = 0.2;
 /** Developers redraw plots, and keep one offer for a village's plot of the day. */
 const PLOT_CORRECTION = 0.5;
@@ -58,7 +58,7 @@ function samePlace(a: Comparable, b: Comparable): boolean {
 }
 
 /** A known fact shows two properties, whatever the prices and sellers. */
-function factsClash(a: Traits, b: Traits): boolean {
+function factsClash(a: Traits, b: Traits, landTolerance: number): boolean {
   return (
     a.dealType !== b.dealType ||
     differ(a.floor, b.floor) ||
@@ -66,7 +66,7 @@ function factsClash(a: Traits, b: Traits): boolean {
     differ(a.unitNumber, b.unitNumber) ||
     differ(a.cadastralNumber, b.cadastralNumber) ||
     differ(a.share, b.share) ||
-    apart(a.landM2, b.landM2, LAND_TOLERANCE)
+    apart(a.landM2, b.landM2, landTolerance)
   );
 }
 
@@ -78,7 +78,7 @@ export function looksLikeOneHome(a: Comparable, b: Comparable): boolean {
     one.areaM2 !== undefined &&
     other.areaM2 !== undefined &&
     within(one.areaM2, other.areaM2, AREA_TOLERANCE) &&
-    !factsClash(one, other) &&
+    !factsClash(one, other, LAND_TOLERANCE) &&
     Math.max(a.price, b.price) <= MAX_PRICE_RATIO * Math.min(a.price, b.price) &&
     (roomsApart(one, other) === 0 || within(a.price, b.price, CLOSE_PRICE_TOLERANCE)) &&
     samePlace(a, b)
@@ -121,7 +121,7 @@ function hasMoved(before: Traits, now: Traits): boolean {
 /** A source has put an old id on another property, as against correcting the offer. */
 export function isAnotherProperty(before: Traits, now: Traits): boolean {
   return (
-    factsClash(before, now) ||
+    factsClash(before, now, AREA_CORRECTION) ||
     // A new-build becomes a flat, and a house is relabelled a cottage, without being another home.
     PROPERTY_KIND_RULES[before.propertyType].title !==
       PROPERTY_KIND_RULES[now.propertyType].title ||
@@ -136,5 +136,7 @@ export function isAnotherProperty(before: Traits, now: Traits): boolean {
 
 /** A known offer, as it now is, cannot be for the same home as this other offer of its listing. */
 export function contradicts(now: Traits, other: Traits): boolean {
-  return factsClash(now, other) || apart(now.areaM2, other.areaM2, AREA_CORRECTION);
+  return (
+    factsClash(now, other, AREA_CORRECTION) || apart(now.areaM2, other.areaM2, AREA_CORRECTION)
+  );
 }
