@@ -51,13 +51,17 @@ export function openPostgres(connectionString: string): Engine {
     async tryLock(name) {
       const client = new pg.Client(settings).on('error', ignoreLostConnection);
       await client.connect();
-      const { rows } = await client.query<{ taken: boolean }>(
-        'select pg_try_advisory_lock(hashtext($1)) as taken',
-        [`kvartal:${name}`],
-      );
-      if (rows[0]?.taken) return () => client.end();
-      await client.end();
-      return null;
+      let taken = false;
+      try {
+        const { rows } = await client.query<{ taken: boolean }>(
+          'select pg_try_advisory_lock(hashtext($1)) as taken',
+          [`kvartal:${name}`],
+        );
+        taken = rows[0]?.taken ?? false;
+        return taken ? () => client.end() : null;
+      } finally {
+        if (!taken) await client.end();
+      }
     },
     async close() {
       await Promise.all([reader.destroy(), inTurn(() => writer.destroy())]);
