@@ -1,12 +1,12 @@
 import { numberText } from '@kvartal/shared';
-import type { RunReport } from '../collector/runs/index.ts';
+import type { RunRecord } from '../repositories/runs.ts';
 
 const OUTCOMES = ['created', 'merged', 'repriced', 'removed', 'republished'] as const;
 
 const figure = (count: number) => numberText(count, 'en');
 
 /** What a run read and did, or why it failed, on one line. */
-export function describeRun(run: RunReport): string {
+export function describeRun(run: RunRecord): string {
   if (run.status === 'failed') return `failed: ${run.error}`;
   const reasons = Object.entries(run.rejected).map(
     ([reason, count]) => `${figure(count)} ${reason}`,
@@ -18,12 +18,12 @@ export function describeRun(run: RunReport): string {
   ].join('');
 }
 
-export function runAsJson({ at, finishedAt, ...run }: RunReport): string {
+export function runAsJson({ at, finishedAt, ...run }: RunRecord): string {
   return JSON.stringify({ ...run, at: new Date(at), finishedAt: new Date(finishedAt) });
 }
 
 /** Prints a run's outcome. Any but `applied` also says why on stderr and fails the command. */
-export function printRunReport(run: RunReport, json = false): void {
+export function printRunReport(run: RunRecord, json = false): void {
   if (json) console.log(runAsJson(run));
   else if (run.status !== 'failed') console.log(`${run.source} ${describeRun(run)}`);
   if (run.status === 'applied') return;

@@ -1,4 +1,5 @@
 import type { DealKind, ListingFacts, PropertyKind, SellerKind } from '@kvartal/shared';
+import type { AddressReading } from '../places/index.ts';
 
 /** One offer of one source, normalised: whole roubles (monthly for rent), m², null if unknown. */
 export interface Offer {
@@ -56,7 +57,8 @@ export interface Rejection {
  * A fingerprint is a 52-bit hash of a record's text, the reading options and the reader's version.
  * It is null for a record whose text cannot be told from its neighbours'.
  */
-export type OfferReading = { offer: Offer; fingerprint: number | null } | { rejection: Rejection };
+export type OfferReading =
+  { offer: Offer; address: AddressReading; fingerprint: number | null } | { rejection: Rejection };
 
 /** A record whose fingerprint the caller knows, so it was not read again. */
 export interface UnchangedRecord {

@@ -2,23 +2,27 @@ import { CompiledQuery, SqliteAdapter, sql, type RawBuilder } from 'kysely';
 import type { Db } from './engine.ts';
 import type { Tables } from './tables/index.ts';
 
-/** Few sizes, so that SQLite's prepared statements are reused. */
-const ROWS_PER_STATEMENT = [512, 64, 8, 1];
+/** Few sizes, so that statements are reused. SQLite is quickest with short ones, and needs no trips. */
+const ROWS_PER_STATEMENT = { sqlite: [32, 1], postgres: [512, 64, 8, 1] };
 
 const statements = new Map<string, string>();
 
-function isSqlite(db: Db): boolean {
+export function isSqlite(db: Pick<Db, 'getExecutor'>): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
 }
 
-function targetText(db: Db, table: string, columns: string[], rowCount: number): string {
-  const name = [isSqlite(db), table, rowCount, columns].join();
+function targetText(db: Db, table: string, sample: object, rowCount: number): string {
+  // SQLite would keep bytes as a blob, even in a column of text.
+  const marks = Object.values(sample).map((value) =>
+    Buffer.isBuffer(value) ? 'cast(? as text)' : '?',
+  );
+  const columns = Object.keys(sample);
+  const name = [isSqlite(db), table, rowCount, columns, marks].join();
   let text = statements.get(name);
   if (!text) {
     let count = 0;
-    const placeholder = isSqlite(db) ? () => '?' : () => `$${++count}`;
-    const rows = Array.from({ length: rowCount }, () => `(${columns.map(placeholder).join()})`);
-    text = `into "${table}" ("${columns.join('","')}") values ${rows.join()}`;
+    const row = () => `(${(isSqlite(db) ? marks : marks.map(() => `$${++count}`)).join()})`;
+    text = `into "${table}" ("${columns.join('","')}") values ${Array.from({ length: rowCount }, row).join()}`;
     statements.set(name, text);
   }
   return text;
@@ -34,7 +38,8 @@ export async function insertRows<Table extends keyof Tables>(
   rows: readonly Tables[Table][],
   replaceBy?: keyof Tables[Table] & string,
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[Table] & string)[];
+  const [sample = {}] = rows;
+  const columns = Object.keys(sample) as (keyof Tables[Table] & string)[];
   const updates = columns
     .filter((name) => name !== replaceBy)
     .map((name) => `"${name}" = excluded."${name}"`);
@@ -44,14 +49,14 @@ export async function insertRows<Table extends keyof Tables>(
   // To undo one failed statement, SQLite copies each page that it touches; we undo the transaction.
   const verb = isSqlite(db) && !replaceBy ? 'insert or fail' : 'insert';
   let done = 0;
-  for (const size of ROWS_PER_STATEMENT) {
+  for (const size of ROWS_PER_STATEMENT[isSqlite(db) ? 'sqlite' : 'postgres']) {
+    let text: string | undefined;
     for (; rows.length - done >= size; done += size) {
+      text ??= `${verb} ${targetText(db, table, sample, size)}${onConflict}`;
       const values: unknown[] = [];
       for (const row of rows.slice(done, done + size))
         for (const name of columns) values.push(row[name]);
-      await db.executeQuery(
-        CompiledQuery.raw(`${verb} ${targetText(db, table, columns, size)}${onConflict}`, values),
-      );
+      await db.executeQuery(CompiledQuery.raw(text, values));
     }
   }
 }

@@ -9,10 +9,10 @@ export interface Engine {
   reader: Db;
   /** Runs `work` as the only writer, across processes, so what it read still holds at commit. */
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
-  /** Lets commits return before they are on disk. Any other writer's next commit puts them there. */
+  /** Lets commits return before they are on disk. A checkpoint, or another writer's commit, puts them there. */
   deferSyncing(): void;
-  /** Moves the log into the database now, which spares a later commit that work. */
-  checkpoint(): void;
+  /** Moves the log into the database. For the `whole` of it, it waits briefly for readers and starts it afresh. */
+  checkpoint(options: { whole: boolean }): void;
   /** Runs `work` on one unchanging view of the data, without holding up writers. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Takes a lock that dies with its holder. Gives its release, or null if someone has it. */

@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import pLimit from 'p-limit';
 import type { Db, Engine } from './engine.ts';
 
@@ -10,6 +10,7 @@ export const SQLITE_FILE = 'kvartal.sqlite';
 
 const WRITE_WAIT_MS = 60_000;
 const RETRY_MS = 2;
+const READERS_WAIT_MS = 200;
 const CACHED_STATEMENTS = 300;
 
 const WRITER_SETTINGS = `
@@ -23,6 +24,13 @@ const WRITER_SETTINGS = `
   pragma cache_size = -64000;
   pragma wal_autocheckpoint = 16000;
   pragma journal_size_limit = 134217728;
+`;
+
+const DEFERRED_SYNCING = `
+  pragma synchronous = normal;
+  pragma wal_autocheckpoint = 0;
+  -- Writing over the old log is twice as quick as growing a new one.
+  pragma journal_size_limit = -1;
 `;
 
 function isBusy(error: unknown): boolean {
@@ -43,14 +51,41 @@ async function whenFree(attempt: () => unknown): Promise<void> {
   }
 }
 
+/**
+ * The driver takes three times as long to make a row's object as to give its values, and binds
+ * arguments more quickly than a list of them.
+ */
+function tuned(statement: Sqlite.Statement<unknown[]>): SqliteStatement {
+  const plain = {
+    reader: statement.reader,
+    all: (parameters: readonly unknown[]) => statement.all(parameters),
+    run: (parameters: readonly unknown[]) => statement.run(...parameters),
+    // A statement that is being streamed cannot be run again meanwhile, so this one is not shared.
+    iterate: (parameters: readonly unknown[]) =>
+      statement.database.prepare(statement.source).iterate(parameters),
+  };
+  if (!statement.reader) return plain;
+  const names = statement.columns().map(({ name }) => name);
+  // Copying an object that has every key is quicker than adding the keys one by one.
+  const blank = JSON.parse(
+    JSON.stringify(Object.fromEntries(names.map((name) => [name, null]))),
+  ) as object;
+  const toRow = (values: unknown) => {
+    const row: Record<string, unknown> = { ...blank };
+    for (let at = 0; at < names.length; at++) row[names[at]!] = (values as unknown[])[at];
+    return row;
+  };
+  statement.raw();
+  return { ...plain, all: (parameters) => plain.all(parameters).map(toRow) };
+}
+
 function withKysely(connection: Sqlite.Database): Db {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string) => {
     let statement = statements.get(sql);
-    // A statement that is being streamed cannot be run again meanwhile.
-    if (!statement || statement.busy) {
+    if (!statement) {
       if (statements.size >= CACHED_STATEMENTS) statements.clear();
-      statement = connection.prepare(sql);
+      statement = tuned(connection.prepare(sql));
       statements.set(sql, statement);
     }
     return statement;
@@ -84,8 +119,11 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
     kind: 'sqlite',
     reader: withKysely(reading),
     transact: (work) => inTurn(() => transactNow(work)),
-    deferSyncing: () => void writing.exec('pragma synchronous = normal'),
-    checkpoint: () => void writing.exec('pragma wal_checkpoint(passive)'),
+    deferSyncing: () => void writing.exec(DEFERRED_SYNCING),
+    checkpoint({ whole }) {
+      const [waitMs, mode] = whole ? [READERS_WAIT_MS, 'restart'] : [0, 'passive'];
+      writing.exec(`pragma busy_timeout = ${waitMs}; pragma wal_checkpoint(${mode})`);
+    },
     async snapshot(work) {
       const connection = new Sqlite(file, { readonly: true });
       try {

@@ -95,12 +95,8 @@ export class Atlas {
   }
 }
 
-const atlases = new WeakMap<Store, Atlas>();
-
-/** Kept with the store, so that only a process's first run pays for loading. */
 export async function openAtlas(store: Store): Promise<Atlas> {
-  const atlas = atlases.get(store) ?? new Atlas(store);
-  atlases.set(store, atlas);
+  const atlas = new Atlas(store);
   await atlas.refresh();
   return atlas;
 }

@@ -7,7 +7,7 @@ import { isNear } from './place.ts';
 
 export type Line = [lng: number, lat: number][];
 
-export interface District {
+interface District {
   name: string;
   region: CoveredRegion;
   /** In the oblast, the name under which addresses give it. */

@@ -1,9 +1,9 @@
-import { pointOf } from '@kvartal/shared';
 import type { Store } from '../db/store.ts';
 import { readPlaceEdition } from '../repositories/places.ts';
-import { parseAddress, type AddressReading } from './address/parse.ts';
+import type { AddressReading } from './address/parse.ts';
 import { openAtlas } from './atlas.ts';
 import { locateOffers, type Locatable, type Located } from './locate.ts';
+import type { Sighting } from './sighting.ts';
 import { Survey } from './survey.ts';
 import { saveSurvey } from './write-rows.ts';
 
@@ -12,13 +12,13 @@ export interface Gazetteer {
   /** Changes with each import of places, after which known offers are worth locating again. */
   edition: number;
   /** Notes an offer's own pin. Never give it a derived point. */
-  observe(offer: Locatable, address?: AddressReading): void;
+  observe(sighting: Sighting): void;
   /**
    * Stores what the pins teach. Doing so again changes nothing, so a run that calls it before its
    * first `locate` gives the same catalogue even if it is killed and repeated.
    */
   learn(): Promise<void>;
-  /** A caller that has parsed the addresses passes them on, here and to `observe`. */
+  /** A caller that has parsed the addresses passes them on. */
   locate(offers: readonly Locatable[], addresses?: readonly AddressReading[]): Promise<Located[]>;
 }
 
@@ -29,10 +29,7 @@ export async function openGazetteer(store: Store): Promise<Gazetteer> {
   let survey = new Survey(atlas.borders, 0);
   return {
     edition,
-    observe(offer, address = parseAddress(offer.address)) {
-      const pin = pointOf(offer);
-      if (pin) survey.add(address, pin, offer.district, offer.metro);
-    },
+    observe: (sighting) => void survey.add(sighting),
     async learn() {
       await saveSurvey(store, survey);
       survey = new Survey(atlas.borders, 0);

@@ -3,10 +3,10 @@ import type { Db } from '../db/store.ts';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { findBuildings } from '../repositories/places.ts';
 import { sameLocality } from './address/compare.ts';
+import { districtName } from './address/district.ts';
 import { parseAddress, type AddressReading } from './address/parse.ts';
-import { addressParts } from './address/parts.ts';
 import { REGION_NAMES } from './address/regions.ts';
-import { capitalise, nameKey } from './address/words.ts';
+import { nameKey } from './address/words.ts';
 import type { Atlas } from './atlas.ts';
 import { belongsTo, inRegionOf, placesCalled, theOne, withMunicipality } from './namesakes.ts';
 import { SAME_PLACE_KM, surroundingsOf } from './place.ts';
@@ -43,16 +43,6 @@ const SAME_BUILDING_KM = 1;
 const STATION_WALK_KM = 2;
 const NEAREST_STATIONS = 3;
 const SETTLEMENT_EDGE_KM = 1.5;
-
-/** «р-н Сокол» is searched for as «Сокол». An okrug is no district. */
-export function districtName(text: string | null): string | null {
-  const part = text
-    ? addressParts(text).find(({ kind }) => kind !== 'region' && kind !== 'okrug')
-    : undefined;
-  if (!part || !('name' in part)) return null;
-  // «Проспект Вернадского» is a district too.
-  return part.kind === 'street' ? capitalise(part.street.name) : part.name;
-}
 
 function derivePosition(
   atlas: Atlas,

@@ -11,7 +11,7 @@ import { nameKey, splitWords, typeOf } from './address/words.ts';
 export type Place = Omit<PlaceRow, 'revision'>;
 
 /** Ids are made of names, and PostgreSQL cannot index one of over 2,700 bytes. */
-export const MAX_NAME_LENGTH = 250;
+export const MAX_PLACE_NAME_LENGTH = 250;
 
 export const PLACE_KINDS: readonly PlaceKind[] = [
   'street',
@@ -24,7 +24,7 @@ export const PLACE_KINDS: readonly PlaceKind[] = [
 /** A place before its point is known. */
 export type PlaceSketch = Omit<Place, 'lat' | 'lng' | 'imported' | 'weight'>;
 
-export type Surroundings = Locality & Pick<Place, 'region' | 'estate'>;
+type Surroundings = Locality & Pick<Place, 'region' | 'estate'>;
 
 export const NOWHERE: Surroundings = {
   region: null,

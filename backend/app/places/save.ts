@@ -9,12 +9,13 @@ import { openAtlas } from './atlas.ts';
 import type { Line } from './borders.ts';
 import {
   isNear,
-  MAX_NAME_LENGTH,
+  MAX_PLACE_NAME_LENGTH,
   NOWHERE,
   sketchPlace,
   surroundingsOf,
   type Place,
 } from './place.ts';
+import { sightingOf } from './sighting.ts';
 import { Survey } from './survey.ts';
 import {
   differs,
@@ -54,7 +55,8 @@ function namedPlace({ kind, name, within, population, lat, lng }: NamedInput): P
   const address = parseAddress(within ?? null);
   if (address.region === 'elsewhere' || !nameKey(name) || !isWithin({ lat, lng }, COVERED_BOUNDS))
     return null;
-  if (name.length + (within?.length ?? 0) > MAX_NAME_LENGTH || /\p{Cc}/u.test(name)) return null;
+  if (name.length + (within?.length ?? 0) > MAX_PLACE_NAME_LENGTH || /\p{Cc}/u.test(name))
+    return null;
   const around = surroundingsOf(address);
   if (kind === 'settlement') {
     // «Московская область, Истра» around a village is its municipality.
@@ -125,7 +127,8 @@ export async function savePlaces(store: Store, inputs: Iterable<PlaceInput>): Pr
   };
   for (const input of inputs) {
     if (input.kind === 'building') {
-      if (!survey.add(parseAddress(input.address), input, input.district ?? null)) counts.skipped++;
+      const sighting = sightingOf({ ...input, district: input.district ?? null, metro: [] });
+      if (!sighting || !survey.add(sighting)) counts.skipped++;
     } else if (input.kind === 'outline') {
       const row = outlineRow(input);
       outlines.set(row.id, row);

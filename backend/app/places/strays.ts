@@ -14,22 +14,19 @@ const STRAY_KM = 1;
 const ZELENOGRAD_CENTRE: GeoPoint = { lat: 55.985, lng: 37.195 };
 const ZELENOGRAD_REACH_KM = 8;
 
-/** Finds the pins that too many houses, or too many streets, have in common. */
-export class SharedPins {
-  private readonly users = new Map<PackedPin, string[]>();
-
-  /** One user may come several times, as one street does under each of its localities. */
-  note(user: string, pins: PackedPin[]): void {
-    for (const pin of pins) {
-      const users = this.users.get(pin) ?? [];
-      if (users.length <= MAX_USES_OF_A_PIN && !users.includes(user))
-        this.users.set(pin, users.concat(user));
-    }
+/** The pins that too many houses, or streets, have in common. One may come under each of its localities. */
+export function sharedPins(uses: [user: string, pins: PackedPin[]][]): Set<PackedPin> {
+  const pinsOf = new Map<string, PackedPin[][]>();
+  for (const [user, pins] of uses) {
+    const lists = pinsOf.get(user);
+    if (lists) lists.push(pins);
+    else pinsOf.set(user, [pins]);
   }
-
-  has(pin: PackedPin): boolean {
-    return (this.users.get(pin)?.length ?? 0) > MAX_USES_OF_A_PIN;
-  }
+  const all: PackedPin[] = [];
+  for (const lists of pinsOf.values()) for (const pin of new Set(lists.flat())) all.push(pin);
+  // A run has half a million pins, and sorting them is much cheaper than a map of them.
+  const sorted = Float64Array.from(all).sort();
+  return new Set(sorted.filter((pin, at) => pin === sorted[at + MAX_USES_OF_A_PIN]));
 }
 
 /** Other geocoders scatter its streetless addresses all over Moscow. */

@@ -1,14 +1,12 @@
-import { COVERED_BOUNDS, isWithin, type GeoPoint } from '@kvartal/shared';
 import { detached } from '../core/memo.ts';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { localityKey } from './address/compare.ts';
-import { houseKey, isMoscowKey, type AddressReading } from './address/parse.ts';
-import { ZELENOGRAD } from './address/regions.ts';
+import { districtName } from './address/district.ts';
+import { houseKey, parseAddress, type AddressReading } from './address/parse.ts';
 import type { Borders } from './borders.ts';
-import { districtName } from './locate.ts';
-import { consensus, packPin, unpackPin, type PackedPin } from './pins.ts';
+import { consensus, unpackPin, type PackedPin } from './pins.ts';
 import {
-  MAX_NAME_LENGTH,
+  MAX_PLACE_NAME_LENGTH,
   NOWHERE,
   placesNamed,
   sketchPlace,
@@ -16,7 +14,8 @@ import {
   type Place,
   type PlaceSketch,
 } from './place.ts';
-import { fitsZelenograd, SharedPins, withoutStrays } from './strays.ts';
+import type { Sighting } from './sighting.ts';
+import { sharedPins, withoutStrays } from './strays.ts';
 
 const PINS_PER_HOUSE = 7;
 const PINS_PER_NAME = 63;
@@ -71,34 +70,25 @@ export class Survey {
     private readonly imported: 0 | 1,
   ) {}
 
-  /** False if it is of no use: outside the region, or naming nothing. */
-  add(
-    address: AddressReading,
-    point: GeoPoint,
-    district: string | null,
-    metro: readonly string[] = [],
-  ): boolean {
-    if (address.region === 'elsewhere' || !isWithin(point, COVERED_BOUNDS)) return false;
-    if (address.settlement === ZELENOGRAD && !fitsZelenograd(point)) return false;
-    const pin = packPin(point);
-    const districtText = district ?? address.district;
+  /** False if it names no street, village or complex. */
+  add({ pin, address, stretch: id, house, district, station, moscow }: Sighting): boolean {
     // In the oblast a district is a part of a town or a whole municipality, and nothing says which.
-    if (districtText && address.region === 'moscow') this.mention('district', districtText, pin);
-    const station = metro[0] ?? address.stations[0];
+    if (district && moscow === 'stated') this.mention('district', district, pin);
     if (station) this.mention('station', station, pin);
-    if (!this.isAttributable(address, point)) return false;
+    if (id === null) return false;
+    if (moscow === 'assumed' && this.borders.regionAt(unpackPin(pin)) !== 'moscow') return false;
 
-    const { baseKey, municipality, settlement, quarter, complex, house } = address;
-    const id = [baseKey, municipality, settlement, quarter, complex].join('|');
-    if (id.length > MAX_NAME_LENGTH) return false;
     let stretch = this.stretches.get(id);
-    if (!stretch) this.stretches.set(id, (stretch = { address, houses: new Map(), loosePins: [] }));
-    if (baseKey === null || house === null) {
+    if (!stretch) {
+      stretch = { address: parseAddress(address), houses: new Map(), loosePins: [] };
+      this.stretches.set(id, stretch);
+    }
+    if (house === null) {
       addDistinct(stretch.loosePins, pin);
       return true;
     }
     const known = stretch.houses.get(house);
-    if (!known) stretch.houses.set(house, { pins: [pin], district: districtName(districtText) });
+    if (!known) stretch.houses.set(house, { pins: [pin], district: districtName(district) });
     else if (known.pins.length < PINS_PER_HOUSE) known.pins = known.pins.concat(pin);
     return true;
   }
@@ -106,14 +96,18 @@ export class Survey {
   /** `doubted` counts the houses whose points were not believed. */
   results(): { buildings: BuildingRow[]; places: Place[]; doubted: number } {
     const stretches = [...this.stretches.values()];
-    const sharedByHouses = new SharedPins();
-    const sharedByStreets = new SharedPins();
-    for (const stretch of stretches) {
-      const street = stretch.address.baseKey ?? stretch.address.settlement ?? '';
-      sharedByStreets.note(street, allPins(stretch));
-      for (const [house, { pins }] of stretch.houses)
-        sharedByHouses.note(houseKey(street, house), pins);
-    }
+    const streetOf = ({ address }: Stretch) => address.baseKey ?? address.settlement ?? '';
+    const sharedByStreets = sharedPins(
+      stretches.map((stretch) => [streetOf(stretch), allPins(stretch)]),
+    );
+    const sharedByHouses = sharedPins(
+      stretches.flatMap((stretch) =>
+        [...stretch.houses].map(([house, { pins }]): [string, PackedPin[]] => [
+          houseKey(streetOf(stretch), house),
+          pins,
+        ]),
+      ),
+    );
 
     const buildings = new Map<string, BuildingRow>();
     let doubted = 0;
@@ -153,21 +147,10 @@ export class Survey {
   }
 
   private mention(kind: 'district' | 'station', text: string, pin: PackedPin): void {
-    if (text.length > MAX_NAME_LENGTH) return;
+    if (text.length > MAX_PLACE_NAME_LENGTH) return;
     const pins = this.mentions[kind].get(text);
     if (pins) addDistinct(pins, pin);
     else this.mentions[kind].set(detached(text), [pin]);
-  }
-
-  /** An address with no town is keyed as Moscow's, which only its point can confirm. */
-  private isAttributable(address: AddressReading, point: GeoPoint): boolean {
-    if (address.region !== 'unknown' || address.settlement !== null)
-      return (address.baseKey ?? address.settlement ?? address.estate) !== null;
-    return (
-      address.baseKey !== null &&
-      isMoscowKey(address.baseKey) &&
-      this.borders.regionAt(point) === 'moscow'
-    );
   }
 
   private liesInRegion(address: AddressReading, pin: PackedPin): boolean {
@@ -183,7 +166,7 @@ export class Survey {
   private buildingsOf(
     { address, houses }: Stretch,
     believed: Set<PackedPin>,
-    shared: SharedPins,
+    shared: Set<PackedPin>,
   ): BuildingRow[] {
     const { baseKey, municipality, settlement, quarter } = address;
     if (baseKey === null) return [];

@@ -1,14 +1,8 @@
 import type { Db, Store } from '../db/store.ts';
+import { readCounter } from './counters.ts';
 
 /** The version of the last commit that touched listings. */
-export async function latestVersion(db: Db): Promise<number> {
-  const counter = await db
-    .selectFrom('counters')
-    .select('value')
-    .where('name', '=', 'changes')
-    .executeTakeFirst();
-  return counter?.value ?? 0;
-}
+export const latestVersion = (db: Db) => readCounter(db, 'changes');
 
 export async function changesAfter(db: Db, version: number, limit: number) {
   const rows = await db

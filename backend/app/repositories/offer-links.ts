@@ -56,7 +56,10 @@ export async function listingIdsByLink(db: Db, link: string): Promise<number[]> 
     .limit(MAX_OFFERS_PER_LINK)
     .execute();
   const matching = rows
-    .map(({ listingId, offer }) => ({ listingId, url: (JSON.parse(offer) as { url: string }).url }))
+    .map(({ listingId, offer }) => ({
+      listingId,
+      url: (JSON.parse(offer.toString()) as { url: string }).url,
+    }))
     .filter(({ url }) => canonicalLink(url) === canonical);
   // Subdomains can also be different agencies' sites, each with ids of its own.
   const onSameHost = matching.filter(({ url }) => parseLink(url)?.host === parseLink(link)?.host);

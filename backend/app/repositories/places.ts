@@ -1,6 +1,7 @@
 import { textList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 import type { BuildingRow, OutlineRow, PlaceRow, PlaceTables } from '../db/tables/places.ts';
+import { readCounter } from './counters.ts';
 
 export function findPlaceRows<Table extends keyof PlaceTables>(
   db: Db,
@@ -42,11 +43,4 @@ export function outlinesAfter(db: Db, revision: number): Promise<OutlineRow[]> {
 /** Counts the writes of imported places. */
 export const PLACE_EDITIONS = 'placeEditions';
 
-export async function readPlaceEdition(db: Db): Promise<number> {
-  const row = await db
-    .selectFrom('counters')
-    .select('value')
-    .where('name', '=', PLACE_EDITIONS)
-    .executeTakeFirst();
-  return row?.value ?? 0;
-}
+export const readPlaceEdition = (db: Db) => readCounter(db, PLACE_EDITIONS);

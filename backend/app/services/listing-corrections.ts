@@ -12,9 +12,9 @@ import { findListingOfOffer } from '../repositories/offers.ts';
 /** Hidden listings do not count for the five-listing rule, so hiding can change other badges. */
 async function setHidden(transaction: Transaction, id: number, hidden: boolean): Promise<void> {
   await updateListing(transaction, id, { state: hidden ? 'hidden' : 'active' });
-  const revision = await new Revision(transaction).load([id]);
+  const revision = await new Revision().load(transaction.db, [id]);
   revision.refresh(id);
-  await revision.save();
+  await revision.save(transaction);
 }
 
 export function hideAggregatedListing(transaction: Transaction, id: number): Promise<void> {
@@ -76,7 +76,7 @@ async function split(
   const from = await findListingOfOffer(db, id);
   if (from === null)
     throw new OperatorError(`There is no offer ${offerId}. Use an id from a listing's "sources"`);
-  const before = await new Revision(transaction).load([from]);
+  const before = await new Revision().load(db, [from]);
   const { offers, events } = before.dossier(from);
   if (offers.length === 1)
     throw new OperatorError(`Offer ${id} is already the only one in listing ${from}`);
@@ -87,7 +87,7 @@ async function split(
   const leaving = reposts.length < offers.length ? reposts : [offer];
   const to = await transaction.reserveIds('listings');
   await deleteEvents(db, [from]);
-  const after = new Revision(transaction);
+  const after = new Revision();
   regroup(
     after,
     from,
@@ -95,7 +95,7 @@ async function split(
     events,
   );
   regroup(after, to, leaving, events, leaving[0]?.row.id);
-  await after.save();
+  await after.save(transaction);
   if ((await findListing(db, from))?.state === 'hidden') await setHidden(transaction, to, true);
   return { from, to };
 }

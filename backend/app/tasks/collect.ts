@@ -1,10 +1,11 @@
 import { join } from 'node:path';
-import { runSource, type RunReport, type RunRequest } from '../collector/runs/index.ts';
+import { runSource, type RunRequest } from '../collector/runs/index.ts';
 import { feedInputs } from '../collector/sources/inputs.ts';
 import { isDue } from '../collector/sources/schedule.ts';
 import type { Source, SourcesFile } from '../collector/sources/sources-file.ts';
 import type { Store } from '../db/store.ts';
 import { recentRuns } from '../repositories/runs.ts';
+import type { RunRecord } from '../repositories/runs.ts';
 
 type RunOptions = Pick<RunRequest, 'acceptRemovals' | 'onProgress'>;
 
@@ -13,7 +14,7 @@ export function collectSource(
   dataDir: string,
   source: Source,
   options: RunOptions = {},
-): Promise<RunReport> {
+): Promise<RunRecord> {
   const keepIn = join(dataDir, 'downloads', Buffer.from(source.name).toString('base64url'));
   return runSource(store, {
     ...options,

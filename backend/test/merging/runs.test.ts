@@ -194,7 +194,7 @@ describe('a run that is cut short and repeated', () => {
       flat(`${home}-${home % 4 === 0 ? dayNumber : 0}`, {
         address: `Москва, Лесная улица, ${1 + (home % 3)}`,
         floor: home % 11 === 0 ? 7 + dayNumber : 1 + (home % 2),
-        areaM2: 50 + (home % 5) * 0.6,
+        areaM2: 50 + (home % 5) * 0.6 + (home % 3) * 6,
         price:
           home % 13 === dayNumber
             ? null
@@ -214,7 +214,17 @@ describe('a run that is cut short and repeated', () => {
     [2, 0],
   ];
   const replay = (store, [dayNumber, site]) =>
-    importFeed(store, `site${site}`, dayNumber, market(dayNumber, site), { batchSize: 6 });
+    importFeed(store, `site${site}`, dayNumber, market(dayNumber, site), { batchSize: 3 });
+
+  it('stops if another run has added offers meanwhile', async () => {
+    const { store, listings } = await emptyCatalogue();
+    const onProgress = (stage) =>
+      stage === 'Merging new offers' && store.write(({ reserveIds }) => reserveIds('offers'));
+    await expect(importFeed(store, 'A', 0, market(0, 0), { onProgress })).rejects.toThrow(
+      'Another run',
+    );
+    expect(await listings()).toEqual([]);
+  });
 
   it('gives the catalogue of a clean run, whichever transaction failed', async () => {
     const [clean, broken] = [await emptyCatalogue(), await emptyCatalogue()];

@@ -6,8 +6,8 @@ import { LAST_DAY } from '../../app/demo/market.ts';
 import { emptyStore, scratchDir } from '../support/store.ts';
 import { allListings, day, importFeed } from './support.ts';
 
-const IN_THREADS = { threadsFrom: 0, batchSize: 40 };
-const IN_PLACE = { batchSize: 40 };
+const IN_THREADS = { threadsFrom: 0, batchSize: 8 };
+const IN_PLACE = { batchSize: 8 };
 
 const offer = (id, description = 'Светлая') => `
 <offer internal-id="${id}"><type>продажа</type><category>квартира</category>
@@ -26,7 +26,7 @@ async function outcome(runs, options) {
 
 describe('a run that is shared with threads', () => {
   it('gives the catalogue that one thread gives', async () => {
-    const market = { homes: 400, seed: 1, now: day(0), pictureOrigin: 'https://pictures.example' };
+    const market = { homes: 300, seed: 1, now: day(0), pictureOrigin: 'https://pictures.example' };
     const [, earlier, rival] = await writeFeeds(scratchDir(), market, LAST_DAY - 20);
     const [, later] = await writeFeeds(scratchDir(), market, LAST_DAY);
     const runs = [earlier, rival, later].map(({ source, path }, dayNumber) => [

@@ -1,4 +1,4 @@
-import { openGazetteer } from '../../app/places/index.ts';
+import { openGazetteer, sightingOf } from '../../app/places/index.ts';
 
 export const building = (address, lat, lng) => ({ kind: 'building', address, lat, lng });
 
@@ -54,7 +54,8 @@ export const offerAt = (address, lat = null, lng = null, rest = {}) => ({
 
 export async function learnFrom(store, offers) {
   const gazetteer = await openGazetteer(store);
-  for (const offer of offers) gazetteer.observe(offer);
+  for (const sighting of offers.map((offer) => sightingOf(offer)))
+    if (sighting) gazetteer.observe(sighting);
   await gazetteer.learn();
   return gazetteer;
 }

@@ -14,7 +14,7 @@ export interface Member extends Comparable {
 }
 
 /** One listing's offers, oldest first. */
-export interface Home<Offer extends Member> {
+interface Home<Offer extends Member> {
   offers: Offer[];
 }
 
@@ -26,6 +26,8 @@ export interface Match<Offer extends Member, Listing> {
   replaces: Offer | null;
   /** Its price carries on from that offer's. */
   continues: boolean;
+  /** That offer is vanishing, so this one ends it. */
+  ends: boolean;
 }
 
 /** Of each of the source's ended lines, its latest offer is a candidate. The same seller's comes first. */
@@ -69,6 +71,7 @@ export function matchWith<Offer extends Member, Listing extends Home<Offer>>(
     areaGap,
     replaces,
     continues: replaces !== null && continuesPriceOf(arrival, replaces),
+    ends: replaces?.vanishing ?? false,
   };
 }
 

@@ -1,3 +1,4 @@
+import { countPassing } from '../../search/sorting.ts';
 import { compareMatches, matchWith, type Match, type Member } from './matching.ts';
 
 /**
@@ -7,7 +8,6 @@ import { compareMatches, matchWith, type Match, type Member } from './matching.t
 const NEAREST_BY_PRICE = 100;
 
 export interface Neighbour extends Member {
-  /** 0 until it is stored. */
   id: number;
   externalId: string;
   addressBlock: number | null;
@@ -41,19 +41,17 @@ function compareOffers(a: Neighbour, b: Neighbour): number {
     compareText(a.traits.unitNumber, b.traits.unitNumber) ||
     compareText(a.externalId, b.externalId) ||
     compareText(a.source, b.source) ||
-    (a.id || Number.MAX_SAFE_INTEGER) - (b.id || Number.MAX_SAFE_INTEGER)
+    a.id - b.id
   );
 }
 
 function nearestInPrice(block: Neighbour[], offer: Neighbour): Neighbour[] {
   if (block.length <= NEAREST_BY_PRICE) return block;
-  let [low, high] = [0, block.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (compareOffers(block[middle] as Neighbour, offer) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return block.slice(Math.max(0, low - NEAREST_BY_PRICE), low + NEAREST_BY_PRICE);
+  const below = countPassing(
+    block.length,
+    (at) => compareOffers(block[at] as Neighbour, offer) < 0,
+  );
+  return block.slice(Math.max(0, below - NEAREST_BY_PRICE), below + NEAREST_BY_PRICE);
 }
 
 /** The part of the catalogue around some arrivals, in memory, and the choice of a home for each. */

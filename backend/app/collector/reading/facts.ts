@@ -1,10 +1,4 @@
-import {
-  PROPERTY_KIND_RULES,
-  RENTAL_FACTS,
-  type DealKind,
-  type ListingFacts,
-  type PropertyKind,
-} from '@kvartal/shared';
+import { factNamesOf, type DealKind, type ListingFacts, type PropertyKind } from '@kvartal/shared';
 import { readFraction } from './fractions.ts';
 import { plainLine } from './plain-text.ts';
 import { splitAmount } from './price.ts';
@@ -59,9 +53,8 @@ const FACT_READERS: { [Fact in keyof Required<ListingFacts>]: FactReader<Listing
 
 /** The facts that fit the type. One that cannot be read is left out: no offer is lost over it. */
 export function readFacts(raw: RawOffer, notation: Notation, terms: Terms): ListingFacts {
-  const { facts: ofType } = PROPERTY_KIND_RULES[terms.propertyType];
   const facts: Record<string, unknown> = {};
-  for (const fact of terms.dealType === 'rent' ? [...ofType, ...RENTAL_FACTS] : ofType) {
+  for (const fact of factNamesOf(terms.propertyType, terms.dealType)) {
     const text = raw[fact];
     const value = text ? FACT_READERS[fact](text, notation, terms.price) : null;
     if (value !== null && value !== undefined) facts[fact] = value;

@@ -48,5 +48,5 @@ export function readLocation(raw: RawOffer, type: PropertyKind) {
   // In a flat's address, «з/у 12» numbers the land under the whole block.
   const inAddress = hasTrait(type, 'floor') ? parsed.flatNumber : parsed.plotNumber;
   const unitNumber = plainLine(raw.unitNumber) ?? inAddress;
-  return { address, point, unitNumber };
+  return { address, parsed, point, unitNumber };
 }

@@ -69,9 +69,9 @@ function readCadastralNumber(text: string | undefined): string | null {
   return plainLine(text?.match(/(?<!\d)\d\d?:\d\d?:\d{1,7}:0{0,9}[1-9]\d{0,9}/)?.[0]);
 }
 
-function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOptions): Offer {
+function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOptions) {
   const { dealType, propertyType } = readKinds(raw);
-  const { address, point, unitNumber } = readLocation(raw, propertyType);
+  const { address, parsed, point, unitNumber } = readLocation(raw, propertyType);
   const areaM2 = readOfferedArea(raw, propertyType, notation);
   const landM2 = hasTrait(propertyType, 'land') ? readArea('land', raw.landM2, notation) : null;
   const price = readPrice(raw, { dealType, propertyType, areaM2, landM2 }, options.pricesAreTotals);
@@ -80,7 +80,7 @@ function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOp
     hasTrait(propertyType, 'floor') ? raw.floor : undefined,
     propertyType === 'plot' ? undefined : raw.floorsTotal,
   );
-  return {
+  const offer: Offer = {
     id,
     url:
       webUrl(raw.url) ?? webUrl(options.linkTemplate?.replaceAll('{id}', encodeURIComponent(id))),
@@ -108,6 +108,7 @@ function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOp
     phone: raw.phone?.split(AFTER_PHONE).map(normalisePhone).find(Boolean) ?? null,
     publishedAt: readDate(raw.publishedAt, notation),
   };
+  return { offer, address: parsed };
 }
 
 /** The one way from any format's record to an offer or a rejection. */
@@ -118,7 +119,8 @@ export function normalise(record: SourceRecord, options: ReadingOptions): OfferR
     if (record.flaw) throw new OfferFault('unreadable-value', record.flaw);
     if (!written) throw new OfferFault('no-id', 'it has neither an id nor a URL');
     if (!id) throw new OfferFault('no-id', `its id is over ${MAX_ID_LENGTH} characters long`);
-    return { offer: toOffer(id, record, options), fingerprint: record.fingerprint };
+    const { offer, address } = toOffer(id, record, options);
+    return { offer, address, fingerprint: record.fingerprint };
   } catch (error) {
     if (!(error instanceof OfferFault)) throw error;
     const detail = detached(`${record.position}: ${error.message}`);

@@ -1,6 +1,6 @@
 import { pointOf } from '@kvartal/shared';
 import { lookUpKey } from '../../core/hash.ts';
-import { parseAddress, type AddressReading, type Locatable } from '../../places/index.ts';
+import { sightingOf, type Sighting } from '../../places/index.ts';
 import { blocksOf } from '../merging/blocks.ts';
 import type { OfferReading, Rejection } from '../offer.ts';
 
@@ -14,24 +14,26 @@ export interface Digest {
   /** The whole offer, as JSON. */
   text: string;
   /** What the gazetteer learns from, if the offer has a pin. */
-  sighting: { offer: Locatable; address: AddressReading } | null;
+  sighting: Sighting | null;
 }
 
 export type Digested = Digest | { rejection: Rejection };
 
 export function digest(source: string, reading: OfferReading): Digested {
   if ('rejection' in reading) return reading;
-  const { offer, fingerprint } = reading;
-  const { lat, lng, district, metro } = offer;
-  const address = parseAddress(offer.address);
+  const { offer, address, fingerprint } = reading;
+  const { dealType, propertyType, areaM2 } = offer;
   const point = pointOf(offer);
-  const { addressBlock, pointBlock } = blocksOf(offer, address.key, point);
+  const { addressBlock, pointBlock } = blocksOf(
+    { dealType, propertyType, areaM2: areaM2 ?? undefined, point: point ?? undefined },
+    address.key,
+  );
   return {
     externalId: offer.id,
     fingerprint,
     loosePoint: point && !address.house ? lookUpKey(`${source} ${point.lat} ${point.lng}`) : null,
     block: addressBlock ?? pointBlock ?? 0,
     text: JSON.stringify(offer),
-    sighting: point && { offer: { address: null, lat, lng, district, metro }, address },
+    sighting: sightingOf(offer, address),
   };
 }

@@ -20,6 +20,7 @@ import { endMissingOffers, markAbsences, reasonToHold } from './removals.ts';
 import type { Run } from './run.ts';
 import { Spool } from './spool.ts';
 import { takeStock, type Stock } from './stock.ts';
+import { Threads } from './threads.ts';
 
 const BATCH_SIZE = 2000;
 /** Fewer offers are done before threads would have started and warmed up. */
@@ -40,8 +41,6 @@ export interface RunRequest {
   batchSize?: number;
   threadsFrom?: number;
 }
-
-export type RunReport = RunRecord;
 
 function noCounts(): RunCounts {
   return {
@@ -68,13 +67,13 @@ function checkTime({ at, source }: Run): void {
 
 function reportOf(
   { source, at, counts }: Run,
-  status: RunReport['status'],
+  status: RunRecord['status'],
   error: string | null,
-): RunReport {
+): RunRecord {
   return { source: source.name, status, ...counts, at, finishedAt: Date.now(), error };
 }
 
-async function recordFailure(run: Run, error: unknown): Promise<RunReport> {
+async function recordFailure(run: Run, error: unknown): Promise<RunRecord> {
   const message = error instanceof Error ? error.message : String(error);
   // It may quote a feed, and it goes to the database and the terminal.
   const report = reportOf(run, 'failed', message.replace(/\p{Cc}+/gu, ' '));
@@ -96,7 +95,7 @@ async function prepare(run: Run, stock: Stock): Promise<Set<number>> {
   return crowdedPoints;
 }
 
-async function applyStock(run: Run, stock: Stock, acceptRemovals: boolean): Promise<RunReport> {
+async function applyStock(run: Run, stock: Stock, acceptRemovals: boolean): Promise<RunRecord> {
   const crowdedPoints = await prepare(run, stock);
   const reused = await updateLiveOffers(run, stock);
   const arrivals = await reviveOffers(run, stock, stock.unknown.concat(reused));
@@ -126,7 +125,7 @@ async function applyStock(run: Run, stock: Stock, acceptRemovals: boolean): Prom
 async function perform(
   run: Run,
   { inputs, reading, acceptRemovals = false }: RunRequest,
-): Promise<RunReport> {
+): Promise<RunRecord> {
   let stock: Stock;
   try {
     checkTime(run);
@@ -144,7 +143,7 @@ async function perform(
 }
 
 /** One run of one source, recorded whatever its outcome. It throws only if storage fails. */
-export function runSource(store: Store, request: RunRequest): Promise<RunReport> {
+export function runSource(store: Store, request: RunRequest): Promise<RunRecord> {
   const {
     source: name,
     onProgress = () => undefined,
@@ -163,13 +162,14 @@ export function runSource(store: Store, request: RunRequest): Promise<RunReport>
     };
     const gazetteer = await openGazetteer(store);
     const at = request.at ?? Date.now();
-    const spool = new Spool();
+    const [spool, threads] = [new Spool(), new Threads()];
     try {
       return await perform(
         {
           store,
           gazetteer,
           spool,
+          threads,
           source,
           at,
           counts: noCounts(),
@@ -180,6 +180,7 @@ export function runSource(store: Store, request: RunRequest): Promise<RunReport>
         request,
       );
     } finally {
+      await threads.stop();
       spool.close();
     }
   });

@@ -36,14 +36,15 @@ async function updateAll(
       batch.map(({ incoming }) => incoming),
     );
     await run.store.write(async (transaction) => {
-      const revision = await new Revision(transaction).load(
+      const revision = await new Revision().load(
+        transaction.db,
         batch.map(({ known }) => known.listingId),
       );
       batch.forEach(({ known, incoming }, index) => {
         if (!update(revision, revision.offer(known), versions[index] as Version))
           refused.push(incoming);
       });
-      await revision.save();
+      await revision.save(transaction);
     });
   });
   return refused;
@@ -64,7 +65,10 @@ export function updateLiveOffers(run: Run, { changed }: Stock): Promise<Incoming
   return updateAll(run, 'Updating offers', changed, (revision, old, version) => {
     const next = toStoredOffer(run, version, old.row);
     const { fingerprint } = next.row;
-    if (next.content.offer === old.content.offer && next.content.place === old.content.place) {
+    if (
+      String(next.content.offer) === String(old.content.offer) &&
+      next.content.place === old.content.place
+    ) {
       const marked = old.row.lastSeenAt !== null || old.row.unreadableSince !== null;
       if (marked || fingerprint !== old.row.fingerprint) {
         revision.put(old.with({ fingerprint, lastSeenAt: null, unreadableSince: null }));

@@ -11,23 +11,18 @@ export interface Dossier {
   events: EventRow[];
 }
 
-export function toListingRow(
-  { id, offers, events }: Dossier,
-  hidden: boolean,
-  agencyPhones: ReadonlySet<string>,
-): ListingRow {
+/** The listing's row, but for what can change outside a run: its seller, and whether it is hidden. */
+export function draftListingRow({ id, offers, events }: Dossier): ListingRow {
   const standing = priceStanding(events);
   const [oldest] = currentOffers(offers);
   if (!standing || !oldest) throw new Error(`Listing ${id} has no offers or no history`);
   const { price, endedAt, priceChangePct, lastMove } = standingColumns(standing);
   const home = describeHome(offers);
-  const seller = describeSeller(offers, agencyPhones);
   const saving = savingOf(offers);
-  const onMarket = oldest.live ? 'active' : 'removed';
   return {
     id,
     origin: 'aggregated',
-    state: hidden ? 'hidden' : onMarket,
+    state: oldest.live ? 'active' : 'removed',
     ownerUserId: null,
     dealType: oldest.offer.dealType,
     propertyType: oldest.offer.propertyType,
@@ -47,9 +42,9 @@ export function toListingRow(
     lat: home.lat,
     lng: home.lng,
     photos: JSON.stringify(home.photos),
-    sellerType: seller.sellerType,
-    sellerName: seller.sellerName,
-    contactPhone: seller.contactPhone,
+    sellerType: 'unknown',
+    sellerName: null,
+    contactPhone: null,
     sourceCount: new Set(offers.filter(({ live }) => live).map(({ source }) => source)).size,
     firstSeenAt: Math.min(...offers.map(({ row }) => row.firstSeenAt)),
     updatedAt: Math.max(...offers.map(({ row }) => row.updatedAt)),
@@ -57,6 +52,21 @@ export function toListingRow(
     priceChangePct,
     lastMove,
     saving: saving && JSON.stringify(saving),
-    ownerAlsoAdvertises: seller.ownerAlsoAdvertises ? 1 : 0,
+    ownerAlsoAdvertises: 0,
   };
+}
+
+export function completeListingRow(
+  draft: ListingRow,
+  { id, offers }: Dossier,
+  hidden: boolean,
+  agencyPhones: ReadonlySet<string>,
+): ListingRow {
+  const { ownerAlsoAdvertises, ...seller } = describeSeller(offers, agencyPhones);
+  const state = hidden ? 'hidden' : draft.state;
+  return Object.assign(draft, seller, {
+    id,
+    state,
+    ownerAlsoAdvertises: Number(ownerAlsoAdvertises),
+  });
 }

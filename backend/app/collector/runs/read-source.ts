@@ -12,7 +12,6 @@ import { digest, type Digest, type Digested } from './digest.ts';
 import type { Run } from './run.ts';
 import type { Spooled } from './spool.ts';
 import { StoredRecords } from './stored-records.ts';
-import { Threads } from './threads.ts';
 
 /** With more, the main thread cannot keep up. */
 const READING_THREADS = Math.min(3, Math.max(1, availableParallelism() - 1));
@@ -41,7 +40,7 @@ function take(run: Run, read: Taken, item: Digested): void {
     return;
   }
   const { externalId, fingerprint, loosePoint, block, text, sighting } = item;
-  if (sighting) run.gazetteer.observe(sighting.offer, sighting.address);
+  if (sighting) run.gazetteer.observe(sighting);
   if (read.incoming.has(externalId)) return countRejection(run, repeatedId(externalId));
   const { offset, bytes } = run.spool.add(text);
   read.incoming.set(externalId, { externalId, fingerprint, loosePoint, block, offset, bytes });
@@ -74,9 +73,11 @@ export async function readSource(
   const isKnown = (fingerprint: number) => samePlaces && stored.has(fingerprint);
 
   const source = run.source.name;
-  const threads = new Threads(READING_THREADS);
+  let sent = 0;
   const readAside = (excerpt: Excerpt) =>
-    read.incoming.size < run.threadsFrom ? null : threads.run('read', { source, excerpt });
+    read.incoming.size < run.threadsFrom
+      ? null
+      : run.threads.run(sent++ % READING_THREADS, 'read', { source, excerpt });
 
   const emptyFiles: EmptyFile[] = [];
   async function* batchesOf(input: FeedInput) {
@@ -88,21 +89,17 @@ export async function readSource(
     }
   }
 
-  try {
-    for await (const input of inputs) {
-      for await (const batch of batchesOf(input)) {
-        run.counts.read += batch.length;
-        for (const item of batch) {
-          if ('unchanged' in item) {
-            if (!stored.meet(item.unchanged)) countRejection(run, repeatedId(''));
-          } else {
-            take(run, read, 'offer' in item ? digest(source, item) : item);
-          }
+  for await (const input of inputs) {
+    for await (const batch of batchesOf(input)) {
+      run.counts.read += batch.length;
+      for (const item of batch) {
+        if ('unchanged' in item) {
+          if (!stored.meet(item.unchanged)) countRejection(run, repeatedId(''));
+        } else {
+          take(run, read, 'offer' in item ? digest(source, item) : item);
         }
       }
     }
-  } finally {
-    await threads.stop();
   }
   if (emptyFiles[0] && run.counts.read > 0) throw emptyFiles[0];
   return { ...read, unseen: stored.unmetIds() };

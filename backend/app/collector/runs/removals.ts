@@ -34,12 +34,13 @@ export function endMissingOffers(run: Run, { missing }: Stock): Promise<void> {
   const rows = [...missing.values()].sort((a, b) => a.listingId - b.listingId || a.id - b.id);
   return inBatches(run, 'Ending missing offers', rows, (batch) =>
     run.store.write(async (transaction) => {
-      const revision = await new Revision(transaction).load(
+      const revision = await new Revision().load(
+        transaction.db,
         batch.map(({ listingId }) => listingId),
       );
       for (const row of batch) endOffer(run, revision, revision.offer(row));
       run.counts.removed += batch.length;
-      await revision.save();
+      await revision.save(transaction);
     }),
   );
 }

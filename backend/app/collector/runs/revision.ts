@@ -1,6 +1,6 @@
 import { AGENCY_PHONE_LISTINGS, type HistoryEntry } from '@kvartal/shared';
-import type { Transaction } from '../../db/store.ts';
-import type { EventRow, OfferContentRow } from '../../db/tables/catalogue.ts';
+import type { Db, Transaction } from '../../db/store.ts';
+import type { EventRow, ListingRow, OfferContentRow } from '../../db/tables/catalogue.ts';
 import { findEvents, insertEvents } from '../../repositories/events.ts';
 import { findHiddenListings, saveListings } from '../../repositories/listings.ts';
 import {
@@ -10,8 +10,15 @@ import {
   findListingsByPrivatePhones,
 } from '../../repositories/offer-phones.ts';
 import { findOffersWithContent, saveOffers } from '../../repositories/offers.ts';
-import { toListingRow, type Dossier } from './listing-row.ts';
+import { completeListingRow, draftListingRow, type Dossier } from './listing-row.ts';
 import { StoredOffer } from './stored-offer.ts';
+
+function phonesOn(dossiers: Iterable<Dossier>): string[] {
+  const phones = new Set<string>();
+  for (const { offers } of dossiers)
+    for (const { row } of offers) if (row.phone) phones.add(row.phone);
+  return [...phones];
+}
 
 /** Changes to some listings' offers. Saving derives all that follows from them, in one transaction. */
 export class Revision {
@@ -19,16 +26,16 @@ export class Revision {
   private readonly changedOffers = new Set<StoredOffer>();
   private readonly changedContents: OfferContentRow[] = [];
   private readonly newEvents: EventRow[] = [];
-  private readonly changedListings = new Set<number>();
+  private readonly changedListings = new Set<Dossier>();
+  private readonly startedListings: Dossier[] = [];
+  private readonly drafts = new Map<Dossier, ListingRow>();
   private readonly phonesThatGained = new Set<string>();
   private readonly phonesThatLost = new Set<string>();
 
-  constructor(private readonly transaction: Transaction) {}
-
-  async load(listingIds: number[]): Promise<this> {
+  /** Only the holder of the run lock changes offers, so that holder may load before the transaction. */
+  async load(db: Db, listingIds: number[]): Promise<this> {
     const ids = listingIds.filter((id) => !this.dossiers.has(id));
     if (ids.length === 0) return this;
-    const { db } = this.transaction;
     for (const row of await findOffersWithContent(db, ids)) {
       this.dossier(row.listingId).offers.push(StoredOffer.fromRow(row));
     }
@@ -44,6 +51,13 @@ export class Revision {
     return dossier;
   }
 
+  /** Its id is a negative stand-in until it is saved. */
+  startListing(): Dossier {
+    const dossier = this.dossier(-1 - this.startedListings.length);
+    this.startedListings.push(dossier);
+    return dossier;
+  }
+
   offer({ id, listingId }: { id: number; listingId: number }): StoredOffer {
     const offer = this.dossier(listingId).offers.find(({ row }) => row.id === id);
     if (!offer) throw new Error(`Offer ${id} is not in listing ${listingId}`);
@@ -52,7 +66,8 @@ export class Revision {
 
   /** Adds an offer to its listing, or replaces the version of it that is there. */
   put(offer: StoredOffer): void {
-    const { offers } = this.dossier(offer.row.listingId);
+    const dossier = this.dossier(offer.row.listingId);
+    const { offers } = dossier;
     const old = offers.find(({ row }) => row.id === offer.row.id);
     if (old) {
       offers[offers.indexOf(old)] = offer;
@@ -67,7 +82,7 @@ export class Revision {
       if (old?.row.phone) this.phonesThatLost.add(old.row.phone);
     }
     if (old?.content !== offer.content || old.live !== offer.live)
-      this.changedListings.add(offer.row.listingId);
+      this.changedListings.add(dossier);
   }
 
   record({ row }: StoredOffer, kind: HistoryEntry['kind'], at: number): void {
@@ -95,15 +110,22 @@ export class Revision {
 
   /** Has a loaded listing derived anew, after a change to something other than its offers. */
   refresh(listingId: number): void {
-    this.changedListings.add(listingId);
-    for (const phone of this.phonesOn([listingId])) {
+    const dossier = this.dossier(listingId);
+    this.changedListings.add(dossier);
+    for (const phone of phonesOn([dossier])) {
       this.phonesThatGained.add(phone);
       this.phonesThatLost.add(phone);
     }
   }
 
-  async save(): Promise<void> {
-    const { db } = this.transaction;
+  /** Does most of saving's own work beforehand. Nothing may change between the two. */
+  draftListings(): void {
+    for (const dossier of this.changedListings) this.drafts.set(dossier, draftListingRow(dossier));
+  }
+
+  async save(transaction: Transaction): Promise<void> {
+    const { db } = transaction;
+    await this.numberStartedListings(transaction);
     await saveOffers(
       db,
       [...this.changedOffers].map(({ row }) => row),
@@ -111,33 +133,41 @@ export class Revision {
     );
     await insertEvents(db, this.newEvents);
     const agencyPhones = await findAgencyPhones(db, [
-      ...this.phonesOn(this.changedListings),
+      ...phonesOn(this.changedListings),
       ...this.phonesThatLost,
     ]);
-    const rebadged = await this.applyPhoneRule(agencyPhones);
-    await this.load(rebadged);
-    for (const phone of await findAgencyPhones(db, this.phonesOn(rebadged)))
-      agencyPhones.add(phone);
+    const rebadgedIds = await this.applyPhoneRule(db, agencyPhones);
+    await this.load(db, rebadgedIds);
+    const rebadged = rebadgedIds.map((id) => this.dossier(id));
+    for (const phone of await findAgencyPhones(db, phonesOn(rebadged))) agencyPhones.add(phone);
 
-    const ids = [...new Set([...this.changedListings, ...rebadged])].sort((a, b) => a - b);
-    const dossiers = ids.map((id) => this.dossier(id));
-    const hidden = await findHiddenListings(db, ids);
+    const dossiers = [...new Set([...this.changedListings, ...rebadged])];
+    dossiers.sort((a, b) => a.id - b.id);
+    const hidden = await findHiddenListings(
+      db,
+      dossiers.map(({ id }) => id),
+    );
     await saveListings(
-      this.transaction,
-      dossiers.map((dossier) => toListingRow(dossier, hidden.has(dossier.id), agencyPhones)),
+      transaction,
+      dossiers.map((dossier) => {
+        const draft = this.drafts.get(dossier) ?? draftListingRow(dossier);
+        return completeListingRow(draft, dossier, hidden.has(dossier.id), agencyPhones);
+      }),
     );
   }
 
-  private phonesOn(listingIds: Iterable<number>): string[] {
-    const phones = new Set<string>();
-    for (const id of listingIds)
-      for (const { row } of this.dossier(id).offers) if (row.phone) phones.add(row.phone);
-    return [...phones];
+  private async numberStartedListings(transaction: Transaction): Promise<void> {
+    if (this.startedListings.length === 0) return;
+    let id = await transaction.reserveIds('listings', this.startedListings.length);
+    for (const dossier of this.startedListings) {
+      for (const { row } of dossier.offers) row.listingId = id;
+      for (const event of dossier.events) event.listingId = id;
+      this.dossiers.set((dossier.id = id++), dossier);
+    }
   }
 
   /** Updates the set too. Gives the listings on which a phone became, or ceased to be, an agency's. */
-  private async applyPhoneRule(agencyPhones: Set<string>): Promise<number[]> {
-    const { db } = this.transaction;
+  private async applyPhoneRule(db: Db, agencyPhones: Set<string>): Promise<number[]> {
     const rising = [...this.phonesThatGained].filter((phone) => !agencyPhones.has(phone));
     const falling = [...this.phonesThatLost].filter((phone) => agencyPhones.has(phone));
     if (rising.length + falling.length === 0) return [];

@@ -5,15 +5,17 @@ import type { SourceRow } from '../../db/tables/catalogue.ts';
 import type { Gazetteer } from '../../places/index.ts';
 import type { RunCounts } from '../../repositories/runs.ts';
 import type { Spool } from './spool.ts';
+import type { Threads } from './threads.ts';
 
 /** Long enough for a waiting writer, which retries every 2 ms, to take its turn. */
-const PAUSE_MS = 5;
+export const pauseForOtherWriters = () => sleep(5);
 
 /** What the stages of one run share. */
 export interface Run {
   store: Store;
   gazetteer: Gazetteer;
   spool: Spool;
+  threads: Threads;
   /** As it was before the run. */
   source: SourceRow;
   at: number;
@@ -35,7 +37,7 @@ export async function inBatches<Item>(
   work: (batch: Item[]) => Promise<void>,
 ): Promise<void> {
   for (let done = 0; done < items.length; done += batchSize) {
-    if (done > 0) await sleep(PAUSE_MS);
+    if (done > 0) await pauseForOtherWriters();
     onProgress(stage, done, items.length);
     await work(items.slice(done, done + batchSize));
   }

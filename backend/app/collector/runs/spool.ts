@@ -4,41 +4,54 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const BUFFER_BYTES = 1 << 20;
-/** Node copies UTF-16 in and out as it is, while UTF-8 costs it several times as much. */
-const ENCODING = 'utf16le';
-const BYTES_PER_UNIT = 2;
+/** No UTF-16 unit takes more in UTF-8. */
+const MAX_BYTES_PER_UNIT = 3;
 
 export interface Spooled {
   offset: number;
   bytes: number;
 }
 
-/** Texts kept on disk until a run needs them. The file has no name, so not even a kill leaves it behind. */
+/** It has no name, so not even a kill leaves it behind. */
+function openScratchFile(): number {
+  const path = join(tmpdir(), `kvartal-${randomUUID()}`);
+  const file = openSync(path, 'ax+', 0o600);
+  unlinkSync(path);
+  return file;
+}
+
+/** Texts kept on disk until a run needs them. */
 export class Spool {
-  private readonly file: number;
-  private readonly buffer = Buffer.allocUnsafe(BUFFER_BYTES);
+  private buffer = Buffer.allocUnsafe(BUFFER_BYTES);
   private buffered = 0;
   private size = 0;
 
-  constructor() {
-    const path = join(tmpdir(), `kvartal-${randomUUID()}`);
-    this.file = openSync(path, 'ax+', 0o600);
-    unlinkSync(path);
-  }
+  constructor(private readonly file = openScratchFile()) {}
 
   add(text: string): Spooled {
-    const place = { offset: this.size, bytes: text.length * BYTES_PER_UNIT };
-    if (this.buffered + place.bytes > BUFFER_BYTES) this.flush();
-    if (place.bytes > BUFFER_BYTES) appendFileSync(this.file, text, ENCODING);
-    else this.buffered += this.buffer.write(text, this.buffered, ENCODING);
+    const room = text.length * MAX_BYTES_PER_UNIT;
+    if (this.buffered + room > this.buffer.length) this.flush();
+    if (room > this.buffer.length) this.buffer = Buffer.allocUnsafe(room);
+    const place = { offset: this.size, bytes: this.buffer.write(text, this.buffered) };
+    this.buffered += place.bytes;
     this.size += place.bytes;
     return place;
   }
 
-  read({ offset, bytes }: Spooled): string {
+  /** As UTF-8, which the database takes with no more conversion. */
+  read(places: readonly Spooled[]): Buffer[] {
     this.flush();
-    const target = bytes > BUFFER_BYTES ? Buffer.allocUnsafe(bytes) : this.buffer;
-    return target.toString(ENCODING, 0, readSync(this.file, target, 0, bytes, offset));
+    const all = Buffer.allocUnsafe(places.reduce((sum, { bytes }) => sum + bytes, 0));
+    let end = 0;
+    return places.map(({ offset, bytes }) =>
+      all.subarray(end, (end += readSync(this.file, all, end, bytes, offset))),
+    );
+  }
+
+  /** The file, from which another thread's spool can read all that was added so far. */
+  share(): number {
+    this.flush();
+    return this.file;
   }
 
   close(): void {

@@ -8,7 +8,7 @@ export class StoredOffer implements ListedOffer {
   constructor(
     readonly row: OfferRow,
     readonly content: OfferContentRow,
-    readonly offer = JSON.parse(content.offer) as Offer,
+    readonly offer = JSON.parse(content.offer.toString()) as Offer,
     readonly place = JSON.parse(content.place) as Located,
   ) {}
 

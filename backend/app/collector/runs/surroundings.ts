@@ -8,23 +8,20 @@ import {
   type NeighbourHome,
 } from '../merging/neighbourhood.ts';
 import type { Traits } from '../merging/traits.ts';
-import type { Stock } from './stock.ts';
 import type { Version } from './versions.ts';
 
-/**
- * A neighbourhood that is filled from the database as batches need it, each block once. The batch
- * that is being saved may or may not be in the database yet, so its homes come from memory alone.
- */
+/** What a run knows, beyond the database, of the offers that its arrivals meet. */
+export interface Circumstances {
+  missingIds: ReadonlySet<number>;
+  crowdedPoints: ReadonlySet<number | null>;
+}
+
+/** A neighbourhood that is filled from the database as batches need it, each block once. */
 export class Surroundings extends Neighbourhood {
   private readonly loadedBlocks = new Set<number>();
   private readonly loadedHomes = new Set<number>();
 
-  constructor(
-    private readonly missing: Stock['missing'],
-    private readonly crowdedPoints: ReadonlySet<number | null>,
-    /** Offers with later ids belong to the batch that is being saved. */
-    private lastSavedId: number,
-  ) {
+  constructor(private readonly circumstances: Circumstances) {
     super();
   }
 
@@ -33,7 +30,7 @@ export class Surroundings extends Neighbourhood {
     const addressBlocks: number[] = [];
     const pointBlocks: number[] = [];
     const arrivals = versions.map(({ offer, incoming, traits, addressBlock, pointBlock }) => {
-      const { byAddress, byPoint } = blocksAround(traits, addressBlock, traits.point);
+      const { byAddress, byPoint } = blocksAround(traits, addressBlock);
       this.takeUnloaded(byAddress, addressBlocks);
       this.takeUnloaded(byPoint, pointBlocks);
       const { id: externalId, price, phone } = offer;
@@ -56,7 +53,6 @@ export class Surroundings extends Neighbourhood {
 
     let home: NeighbourHome | undefined;
     for (const row of await findNeighbours(db, addressBlocks, pointBlocks)) {
-      if (row.id > this.lastSavedId) continue;
       if (home?.id !== row.listingId) {
         if (this.loadedHomes.has(row.listingId)) continue;
         home = { id: row.listingId, offers: [] };
@@ -69,19 +65,10 @@ export class Surroundings extends Neighbourhood {
     return arrivals;
   }
 
-  /** Notes that a batch has been saved, so that its new homes are never loaded. */
-  remember(newHomes: Iterable<NeighbourHome>, lastSavedId: number): void {
-    for (const { id } of newHomes) this.loadedHomes.add(id);
-    this.lastSavedId = lastSavedId;
-  }
-
-  keepingOnly(homes: Iterable<NeighbourHome>): Surroundings {
-    const kept = new Surroundings(this.missing, this.crowdedPoints, this.lastSavedId);
-    for (const { id, offers } of homes) {
-      kept.loadedHomes.add(id);
-      for (const offer of offers) kept.file(offer);
-    }
-    return kept;
+  /** Gives a new home its id. It is in memory already, so it is never loaded. */
+  noteSaved(home: NeighbourHome, id: number): void {
+    home.id = id;
+    this.loadedHomes.add(id);
   }
 
   private takeUnloaded(blocks: number[], unloaded: number[]): void {
@@ -96,7 +83,8 @@ export class Surroundings extends Neighbourhood {
     traits: Traits,
     home: NeighbourHome | null,
   ): Neighbour {
-    const vanishing = this.missing.has(row.id);
+    const { missingIds, crowdedPoints } = this.circumstances;
+    const vanishing = row.active === 1 && missingIds.has(row.id);
     return {
       id: row.id,
       line: row.line,
@@ -105,7 +93,7 @@ export class Surroundings extends Neighbourhood {
       price: row.price,
       phone: row.phone,
       traits,
-      crowded: this.crowdedPoints.has(row.loosePoint),
+      crowded: crowdedPoints.has(row.loosePoint),
       live: row.active === 1 && !vanishing,
       vanishing,
       pinned: row.pinned === 1,

@@ -3,44 +3,46 @@ import type { Tasks } from './worker.ts';
 
 const ENTRY = import.meta.url.endsWith('.ts') ? './worker-from-source.js' : './worker.js';
 /** Tasks wait at the thread, so it goes on while the main one is busy. */
-const QUEUED_PER_THREAD = 16;
+const QUEUED_PER_THREAD = 64;
+/** What fits in here, and is soon dropped, costs next to nothing to collect. */
+const YOUNG_HEAP_MB = 96;
 
 function withCode(error: Error): never {
   throw Object.assign(error, error.cause);
 }
 
-/** Worker threads that start with the first task. */
-export class Threads {
-  private pool: Promise<Piscina> | undefined;
+async function startThread(): Promise<Piscina> {
+  const { Piscina } = await import('piscina');
+  return new Piscina({
+    filename: new URL(ENTRY, import.meta.url).href,
+    minThreads: 1,
+    maxThreads: 1,
+    concurrentTasksPerWorker: QUEUED_PER_THREAD,
+    recordTiming: false,
+    atomics: 'disabled',
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
+  });
+}
 
-  /** What fits into `youngHeapMb`, and is soon dropped, costs next to nothing to collect. */
-  constructor(
-    private readonly count: number,
-    private readonly youngHeapMb = 48,
-  ) {}
+/** A run's worker threads, by number. Each starts with its first task, and keeps its state. */
+export class Threads {
+  private readonly started = new Map<number, Promise<Piscina>>();
 
   async run<Name extends keyof Tasks>(
+    thread: number,
     name: Name,
     ...[input]: Parameters<Tasks[Name]>
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    const pool = await (this.pool ??= this.start());
-    return (await pool.run({ name, input }).catch(withCode)) as Awaited<ReturnType<Tasks[Name]>>;
+    const starting = this.started.get(thread) ?? startThread();
+    this.started.set(thread, starting);
+    const answer: unknown = await (await starting).run({ name, input }).catch(withCode);
+    return answer as Awaited<ReturnType<Tasks[Name]>>;
   }
 
   async stop(): Promise<void> {
-    await (await this.pool)?.destroy();
-  }
-
-  private async start(): Promise<Piscina> {
-    const { Piscina } = await import('piscina');
-    return new Piscina({
-      filename: new URL(ENTRY, import.meta.url).href,
-      minThreads: this.count,
-      maxThreads: this.count,
-      concurrentTasksPerWorker: QUEUED_PER_THREAD,
-      recordTiming: false,
-      atomics: 'disabled',
-      resourceLimits: { maxYoungGenerationSizeMb: this.youngHeapMb },
-    });
+    const stopping = [...this.started].map(([number, thread]) =>
+      this.run(number, 'closeStore').finally(async () => (await thread).destroy()),
+    );
+    await Promise.allSettled(stopping);
   }
 }

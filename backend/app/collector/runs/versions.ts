@@ -11,7 +11,8 @@ import { StoredOffer } from './stored-offer.ts';
 /** Today's version of an offer, located and ready to compare or store. */
 export interface Version {
   incoming: Incoming;
-  text: string;
+  /** The offer as JSON. */
+  text: Buffer;
   offer: Offer;
   place: Located;
   traits: Traits;
@@ -20,29 +21,33 @@ export interface Version {
 }
 
 export async function loadVersions(
-  { spool, gazetteer }: Run,
+  { spool, gazetteer }: Pick<Run, 'spool' | 'gazetteer'>,
   batch: Incoming[],
 ): Promise<Version[]> {
-  const texts = batch.map((incoming) => spool.read(incoming));
-  const offers = texts.map((text) => JSON.parse(text) as Offer);
+  const texts = spool.read(batch);
+  const offers = texts.map((text) => JSON.parse(text.toString()) as Offer);
   const addresses = offers.map(({ address }) => parseAddress(address));
   const places = await gazetteer.locate(offers, addresses);
   return batch.map((incoming, index) => {
     const [text, offer, address, place] = [
-      texts[index] as string,
+      texts[index] as Buffer,
       offers[index] as Offer,
       addresses[index] as AddressReading,
       places[index] as Located,
     ];
     const traits = traitsOf(offer, address, place);
-    const { addressBlock, pointBlock } = blocksOf(traits, address.key, traits.point);
+    const { addressBlock, pointBlock } = blocksOf(traits, address.key);
     return { incoming, text, offer, place, traits, addressBlock, pointBlock };
   });
 }
 
 type Identity = Pick<OfferRow, 'id' | 'listingId' | 'line' | 'firstSeenAt' | 'pinned'>;
 
-export function toStoredOffer(run: Run, version: Version, identity: Identity): StoredOffer {
+export function toStoredOffer(
+  run: Pick<Run, 'source' | 'at'>,
+  version: Version,
+  identity: Identity,
+): StoredOffer {
   const { incoming, offer, place } = version;
   const row: OfferRow = {
     id: identity.id,

@@ -1,10 +1,21 @@
 // What a run's threads do. It is an entry of the bundle: see threads.ts.
 import { openStore, type Store, type StoreLocation } from '../../db/store.ts';
+import { openGazetteer, type Gazetteer } from '../../places/index.ts';
 import { readExcerpt, type Excerpt } from '../reading/index.ts';
 import { digest } from './digest.ts';
-import { saveArrivals, type ArrivalBatch } from './save-arrivals.ts';
+import { Lane, type LaneBatch, type LaneRun } from './lane.ts';
+import { Spool } from './spool.ts';
+import type { Circumstances } from './surroundings.ts';
+
+interface LaneSetUp extends Pick<LaneRun, 'source' | 'at'> {
+  location: StoreLocation;
+  spoolFile: number;
+  circumstances: Circumstances;
+}
 
 let opened: Promise<Store> | undefined;
+let gazetteer: Gazetteer | undefined;
+let lane: Lane;
 
 /** The run's last commit is the main thread's, and makes those of this one durable. */
 function storeAt(location: StoreLocation): Promise<Store> {
@@ -14,12 +25,20 @@ function storeAt(location: StoreLocation): Promise<Store> {
   }));
 }
 
+async function openLane({ location, spoolFile, circumstances, ...run }: LaneSetUp): Promise<void> {
+  const store = await storeAt(location);
+  gazetteer ??= await openGazetteer(store);
+  lane = new Lane({ ...run, store, gazetteer, spool: new Spool(spoolFile) }, circumstances);
+}
+
 const TASKS = {
   read: ({ source, excerpt }: { source: string; excerpt: Excerpt }) =>
     readExcerpt(excerpt).map((reading) => reading && digest(source, reading)),
-  save: async ({ location, batch }: { location: StoreLocation; batch: ArrivalBatch }) =>
-    saveArrivals(await storeAt(location), batch),
-  checkpoint: async (location: StoreLocation) => (await storeAt(location)).checkpoint(),
+  openLane,
+  match: (batch: LaneBatch) => lane.match(batch),
+  save: () => lane.save(),
+  checkpoint: async ({ location, whole }: { location: StoreLocation; whole: boolean }) =>
+    (await storeAt(location)).checkpoint({ whole }),
   closeStore: async () => (await opened)?.close(),
 };
 

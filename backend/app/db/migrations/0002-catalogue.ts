@@ -1,4 +1,5 @@
 import { sql, type ColumnDefinitionBuilder, type Kysely } from 'kysely';
+import { isSqlite } from '../bulk.ts';
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const key = (column: ColumnDefinitionBuilder) => column.primaryKey();
@@ -63,6 +64,8 @@ async function createListings(db: Kysely<unknown>): Promise<void> {
     .addColumn('price', 'bigint', required)
     .addColumn('publishedAt', 'bigint')
     .addPrimaryKeyConstraint('eventsKey', ['listingId', 'position'])
+    // Rows are then kept in the order of their key, as one tree.
+    .modifyEnd(isSqlite(db) ? sql`without rowid` : sql``)
     .execute();
 }
 

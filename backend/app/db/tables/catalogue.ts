@@ -82,8 +82,8 @@ export interface OfferRow {
 
 export interface OfferContentRow {
   id: number;
-  /** JSON: the offer as it was read. */
-  offer: string;
+  /** JSON: the offer as it was read. It may be written as UTF-8 bytes, and is read as text. */
+  offer: string | Buffer;
   /** JSON: where the gazetteer put it. */
   place: string;
 }

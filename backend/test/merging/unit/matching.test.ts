@@ -14,8 +14,8 @@ function arrival(source, id, change) {
   const given = { ...UNKNOWN, ...flat(id, change) };
   const address = parseAddress(given.address);
   const traits = traitsOf(given, address, given);
-  const blocks = blocksOf(traits, address.key, traits.point);
-  const { byAddress, byPoint } = blocksAround(traits, blocks.addressBlock, traits.point);
+  const blocks = blocksOf(traits, address.key);
+  const { byAddress, byPoint } = blocksAround(traits, blocks.addressBlock);
   const offer = {
     ...given,
     ...blocks,
@@ -204,6 +204,7 @@ describe('choosing a home', () => {
       lat: near(55.75, 0.0002),
       lng: near(37.6, 0.0003),
       areaM2: near(50.4, 0.8),
+      floor: fc.constantFrom(null, -2, -1, 0, 2, 15, 17),
     });
     const property = fc.property(spot, spot, (one, other) => {
       const [a, b] = [
@@ -227,6 +228,8 @@ it.each([
     { propertyType: 'plot', areaM2: 1518 },
     false,
   ],
+  ['corrected land', house(600), house(650), false],
+  ['other land', house(600), house(1000), true],
   ['a moved pin', pin(0), pin(300), false],
   ['a pin in another district', pin(0), pin(3000), true],
   ['another house', {}, { address: 'Москва, Лесная улица, 9' }, true],
