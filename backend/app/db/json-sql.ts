@@ -1,4 +1,5 @@
 import type { Engine } from './engine.ts';
+import { rowMaker } from './row-maker.ts';
 
 type Kind = Engine['kind'];
 
@@ -49,12 +50,12 @@ function valueOf(name: string, field: Field): { sql: string; isJson: boolean } {
 export class JsonFields<Row> {
   private readonly names: string[];
   private readonly values: ReturnType<typeof valueOf>[];
-  private readonly blank: Record<string, unknown>;
+  readonly rowOf: (values: unknown) => Row;
 
   constructor(fields: Record<keyof Row, Field>) {
     this.names = Object.keys(fields);
     this.values = Object.entries<Field>(fields).map(([name, field]) => valueOf(name, field));
-    this.blank = Object.fromEntries(this.names.map((name) => [name, null]));
+    this.rowOf = rowMaker(this.names);
   }
 
   /** The text of an object, fit to be sent as it is. */
@@ -69,13 +70,5 @@ export class JsonFields<Row> {
   /** The values alone, which are quicker to parse. `rowOf` names them again. */
   asArray({ array, embed }: JsonSql): string {
     return array(this.values.map(({ sql, isJson }) => (isJson ? embed(sql) : sql)).join());
-  }
-
-  rowOf(values: unknown[]): Row {
-    const { names } = this;
-    // Copying an object that has every key is quicker than adding the keys one by one.
-    const row = { ...this.blank };
-    for (let at = 0; at < names.length; at++) row[names[at]!] = values[at];
-    return row as Row;
   }
 }

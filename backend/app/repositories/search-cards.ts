@@ -65,8 +65,8 @@ function splitCards(bytes: Buffer): StoredCard[] {
   for (let start = 0; start < bytes.length;) {
     const middle = bytes.indexOf(END.charCodeAt(0), start);
     const end = bytes.indexOf(END.charCodeAt(0), middle + 1);
-    const basis = JSON.parse(bytes.toString('utf8', start, middle)) as unknown[];
-    cards.push({ basis: BASIS.rowOf(basis), copies: bytes.subarray(middle + 1, end) });
+    const basis = BASIS.rowOf(JSON.parse(bytes.toString('utf8', start, middle)));
+    cards.push({ basis, copies: bytes.subarray(middle + 1, end) });
     start = end + 1;
   }
   return cards;

@@ -34,7 +34,7 @@ const selectIndexed = (dialect: JsonSql, from: string) =>
 
 async function readIndexed({ reader }: Store, sql: string, parameter: unknown) {
   const { rows } = await reader.executeQuery<{ json: string }>(CompiledQuery.raw(sql, [parameter]));
-  return (JSON.parse(rows[0]!.json) as unknown[][]).map((values) => INDEXED.rowOf(values));
+  return (JSON.parse(rows[0]!.json) as unknown[]).map(INDEXED.rowOf);
 }
 
 /** The `limit` active listings with the next ids, in no order. */
