@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { openStore } from '../app/db/store.ts';
 import { emptyConfig, emptyStore } from './support/store.ts';
@@ -54,4 +55,15 @@ test('data from a newer version is refused', async () => {
   );
   await store.close();
   await expect(openStore(config)).rejects.toThrow('newer version of Kvartal');
+});
+
+test('a query gives the new columns once its table has changed', async () => {
+  const store = await emptyStore();
+  const rows = await store.write(async ({ db }) => {
+    await sql`create table notes as select 1 as old`.execute(db);
+    await db.selectFrom('notes').selectAll().execute();
+    await db.schema.alterTable('notes').addColumn('added', 'integer').execute();
+    return db.selectFrom('notes').selectAll().execute();
+  });
+  expect(rows).toEqual([{ old: 1, added: null }]);
 });

@@ -5,6 +5,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import pLimit from 'p-limit';
 import type { Db, Engine } from './engine.ts';
+import { rowMaker } from './row-maker.ts';
 
 export const SQLITE_FILE = 'kvartal.sqlite';
 
@@ -65,16 +66,7 @@ function tuned(statement: Sqlite.Statement<unknown[]>): SqliteStatement {
       statement.database.prepare(statement.source).iterate(parameters),
   };
   if (!statement.reader) return plain;
-  const names = statement.columns().map(({ name }) => name);
-  // Copying an object that has every key is quicker than adding the keys one by one.
-  const blank = JSON.parse(
-    JSON.stringify(Object.fromEntries(names.map((name) => [name, null]))),
-  ) as object;
-  const toRow = (values: unknown) => {
-    const row: Record<string, unknown> = { ...blank };
-    for (let at = 0; at < names.length; at++) row[names[at]!] = (values as unknown[])[at];
-    return row;
-  };
+  const toRow = rowMaker(statement.columns().map(({ name }) => name));
   statement.raw();
   return { ...plain, all: (parameters) => plain.all(parameters).map(toRow) };
 }
@@ -82,6 +74,8 @@ function tuned(statement: Sqlite.Statement<unknown[]>): SqliteStatement {
 function withKysely(connection: Sqlite.Database): Db {
   const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string) => {
+    // A migration may change what the columns of a kept statement are.
+    if (/^(?:alter|drop) /.test(sql)) statements.clear();
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size >= CACHED_STATEMENTS) statements.clear();

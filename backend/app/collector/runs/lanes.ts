@@ -4,7 +4,9 @@ import { LANES } from './schedule.ts';
 import type { Circumstances } from './surroundings.ts';
 
 /** Lanes are always reading, so SQLite would never find a moment to start its log afresh. */
-const BATCHES_PER_LOG = 12;
+const BATCHES_PER_LOG = 24;
+/** Batches rewrite the same pages of the index of phones, so moving them early is wasted. */
+const MOVE_FROM_BATCH = 14;
 const LOG_THREAD = LANES;
 
 export type LaneHandle = Pick<Lane, 'match' | 'save'>;
@@ -33,7 +35,8 @@ export function lanesInThreads(run: Run, circumstances: Circumstances): OpenLane
       },
       async save() {
         if (++saved % BATCHES_PER_LOG === 0) await moveLog(true);
-        else moving ??= moveLog(false).finally(() => (moving = undefined));
+        else if (saved % BATCHES_PER_LOG >= MOVE_FROM_BATCH)
+          moving ??= moveLog(false).finally(() => (moving = undefined));
         return threads.run(number, 'save');
       },
     };

@@ -6,6 +6,8 @@ const ENTRY = import.meta.url.endsWith('.ts') ? './worker-from-source.js' : './w
 const QUEUED_PER_THREAD = 64;
 /** What fits in here, and is soon dropped, costs next to nothing to collect. */
 const YOUNG_HEAP_MB = 96;
+/** A thread needs a tenth of this. From 2 GB on, V8 would let its garbage grow twice as far. */
+const OLD_HEAP_MB = 1800;
 
 function withCode(error: Error): never {
   throw Object.assign(error, error.cause);
@@ -20,7 +22,10 @@ async function startThread(): Promise<Piscina> {
     concurrentTasksPerWorker: QUEUED_PER_THREAD,
     recordTiming: false,
     atomics: 'disabled',
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
+    resourceLimits: {
+      maxYoungGenerationSizeMb: YOUNG_HEAP_MB,
+      maxOldGenerationSizeMb: OLD_HEAP_MB,
+    },
   });
 }
 
