@@ -17,11 +17,9 @@ async function fileInput(path: string, name = path): Promise<FeedInput & { size:
     throw new OperatorError(code === 'ENOENT' ? `${name}: no such file` : message);
   });
   if (file.isDirectory()) throw new OperatorError(`${name} is a folder. Name the files in it.`);
-  return {
-    name,
-    size: file.size,
-    open: () => createReadStream(path, { highWaterMark: CHUNK_BYTES }),
-  };
+  // Whole chunks for each small page would keep the garbage collector busy. A pipe has no size.
+  const highWaterMark = Math.min(file.size || CHUNK_BYTES, CHUNK_BYTES);
+  return { name, size: file.size, open: () => createReadStream(path, { highWaterMark }) };
 }
 
 /** Adds to `kept` the paths that the next run can use. */
