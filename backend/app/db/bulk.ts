@@ -30,7 +30,8 @@ function targetText(db: Db, table: string, sample: object, rowCount: number): st
 
 /**
  * Inserts rows that all have the same keys. With `replaceBy`, a row that exists is overwritten.
- * The query builder takes longer over each value than the database does, so it is bypassed.
+ * Bytes are stored as the UTF-8 text that they hold. The query builder takes longer over each value than
+ * the database does, so it is bypassed.
  */
 export async function insertRows<Table extends keyof Tables>(
   db: Db,
