@@ -1,4 +1,5 @@
 import { pointOf, type GeoPoint } from '@kvartal/shared';
+import { listAt } from '../core/lists.ts';
 import type { Db } from '../db/store.ts';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
 import { findBuildings } from '../repositories/places.ts';
@@ -149,7 +150,7 @@ export async function locateOffers(
   const buildings = new Map<string | null, BuildingRow[]>();
   const keys = new Set(parsed.flatMap(({ pin, address }) => (pin ? [] : (address.key ?? []))));
   for (const row of keys.size > 0 ? await findBuildings(db, 'key', [...keys]) : []) {
-    buildings.set(row.key, [...(buildings.get(row.key) ?? []), row]);
+    listAt(buildings, row.key).push(row);
   }
   return parsed.map(({ offer, pin, address }) => {
     const position = pin

@@ -1,4 +1,5 @@
 import type { GeoPoint } from '@kvartal/shared';
+import { listAt } from '../core/lists.ts';
 import type { BuildingRow } from '../db/tables/places.ts';
 import { houseNumberOf } from './address/house.ts';
 import type { PackedPin } from './pins.ts';
@@ -17,11 +18,7 @@ const ZELENOGRAD_REACH_KM = 8;
 /** The pins that too many houses, or streets, have in common. One may come under each of its localities. */
 export function sharedPins(uses: [user: string, pins: PackedPin[]][]): Set<PackedPin> {
   const pinsOf = new Map<string, PackedPin[][]>();
-  for (const [user, pins] of uses) {
-    const lists = pinsOf.get(user);
-    if (lists) lists.push(pins);
-    else pinsOf.set(user, [pins]);
-  }
+  for (const [user, pins] of uses) listAt(pinsOf, user).push(pins);
   const all: PackedPin[] = [];
   for (const lists of pinsOf.values()) for (const pin of new Set(lists.flat())) all.push(pin);
   // A run has half a million pins, and sorting them is much cheaper than a map of them.

@@ -10,6 +10,7 @@ import {
   type Rank,
   type ResultCounts,
 } from '@kvartal/shared';
+import { listAt } from '../core/lists.ts';
 import type { IndexedListing } from '../repositories/search-rows.ts';
 import { clusterMatches } from './clusters.ts';
 import { columnsOf, type Columns } from './columns.ts';
@@ -29,12 +30,6 @@ type Batches = AsyncIterable<IndexedListing[]> | Iterable<IndexedListing[]>;
 
 const emptyPartitions = () =>
   new Map<PropertyKind, Partition>(propertyKindSchema.options.map((type) => [type, []]));
-
-function listAt<Key, Value>(lists: Map<Key, Value[]>, key: Key): Value[] {
-  let list = lists.get(key);
-  if (!list) lists.set(key, (list = []));
-  return list;
-}
 
 /** The active listings, searchable. Its writes must come one at a time; reads may come between. */
 export class ListingIndex {
