@@ -1,10 +1,13 @@
-import type { DealKind, GeoPoint, ListingFacts, PropertyKind } from '@kvartal/shared';
+import type { DealKind, FactsWhere, GeoPoint, PropertyKind } from '@kvartal/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { dropShelvedPhoto } from '@/services/photo-shelf';
 
-export type TypedFact = Exclude<keyof ListingFacts, 'isApartments'>;
+export type TypedFact = Exclude<
+  FactsWhere<{ kind: 'number' | 'name' | 'fraction' }>,
+  'livingM2' | 'ceilingM' | 'yearBuilt'
+>;
 
 /** The editor's fields as they were typed, right or wrong. */
 export interface DraftValues {

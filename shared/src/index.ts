@@ -1,5 +1,6 @@
 export * from './format/index.ts';
 export * from './rules/accounts/index.ts';
+export * from './rules/facts/index.ts';
 export * from './rules/geo.ts';
 export * from './rules/history/index.ts';
 export * from './rules/property-types.ts';
@@ -10,6 +11,7 @@ export * from './schemas/account.ts';
 export * from './schemas/api.ts';
 export * from './schemas/enums.ts';
 export * from './schemas/errors.ts';
+export * from './schemas/facts.ts';
 export * from './schemas/geo.ts';
 export * from './schemas/history.ts';
 export * from './schemas/listing.ts';

@@ -1,5 +1,4 @@
 import type { PropertyKind } from '../schemas/enums.ts';
-import type { ListingFacts } from '../schemas/listing.ts';
 
 export const M2_PER_SOTKA = 100;
 export const M2_PER_HECTARE = 10_000;
@@ -15,56 +14,42 @@ export interface PropertyKindRules {
   /** Its rent is also quoted per m² a year. */
   yearlyRate: boolean;
   traits: readonly PropertyTrait[];
-  facts: readonly (keyof ListingFacts)[];
 }
 
 const IN_A_BLOCK = ['rooms', 'floor', 'notFirstOrLast'] as const;
-const OUT_OF_TOWN = ['landStatus', 'highway', 'mkadKm'] as const;
 const BY_THE_M2 = { areaUnit: 'm2', yearlyRate: false } as const;
 
 const FLAT: PropertyKindRules = {
   ...BY_THE_M2,
   title: 'flat',
   traits: [...IN_A_BLOCK, 'newbuildOnly'],
-  facts: ['kitchenM2', 'isApartments'],
 };
 
 const HOUSE: PropertyKindRules = {
   ...BY_THE_M2,
   title: 'house',
   traits: ['rooms', 'land'],
-  facts: OUT_OF_TOWN,
 };
 
 /** The one table that the filters, card, detail, editor and merge all read. */
 export const PROPERTY_KIND_RULES: Record<PropertyKind, PropertyKindRules> = {
   flat: FLAT,
-  newbuild: { ...FLAT, facts: [...FLAT.facts, 'complex', 'completionYear', 'completionQuarter'] },
-  room: { ...BY_THE_M2, title: 'room', traits: IN_A_BLOCK, facts: ['wholeAreaM2'] },
-  share: {
-    ...BY_THE_M2,
-    title: 'share',
-    traits: IN_A_BLOCK,
-    facts: ['shareFraction', 'wholeAreaM2'],
-  },
+  newbuild: FLAT,
+  room: { ...BY_THE_M2, title: 'room', traits: IN_A_BLOCK },
+  share: { ...BY_THE_M2, title: 'share', traits: IN_A_BLOCK },
   house: HOUSE,
   cottage: HOUSE,
   townhouse: HOUSE,
-  plot: { title: 'plot', areaUnit: 'sotka', yearlyRate: false, traits: [], facts: OUT_OF_TOWN },
-  office: {
-    title: 'office',
-    areaUnit: 'm2',
-    yearlyRate: true,
-    traits: ['floor'],
-    facts: ['officeClass'],
-  },
+  plot: { title: 'plot', areaUnit: 'sotka', yearlyRate: false, traits: [] },
+  office: { title: 'office', areaUnit: 'm2', yearlyRate: true, traits: ['floor'] },
 };
-
-/** Facts of every rental, whatever its type. */
-export const RENTAL_FACTS = ['deposit', 'feePct'] as const satisfies (keyof ListingFacts)[];
 
 export function hasTrait(kind: PropertyKind, trait: PropertyTrait): boolean {
   return PROPERTY_KIND_RULES[kind].traits.includes(trait);
+}
+
+export function isOutOfTown(kind: PropertyKind): boolean {
+  return kind === 'plot' || hasTrait(kind, 'land');
 }
 
 export function pricePerM2(price: number, areaM2: number | null): number | null {

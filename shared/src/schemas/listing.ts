@@ -6,6 +6,7 @@ import {
   propertyKindSchema,
   sellerKindSchema,
 } from './enums.ts';
+import { listingFactsSchema } from './facts.ts';
 import {
   instantSchema,
   priceEventSchema,
@@ -14,28 +15,6 @@ import {
   publicationEventSchema,
   sourceOfferSchema,
 } from './history.ts';
-
-const factText = z.string().trim().min(1).max(200);
-
-/** Facts that only some types have. An unknown one is left out. */
-export const listingFactsSchema = z
-  .object({
-    kitchenM2: z.number().positive(),
-    isApartments: z.boolean(),
-    complex: factText,
-    completionYear: z.int().min(1900).max(2100),
-    completionQuarter: z.int().min(1).max(4),
-    wholeAreaM2: z.number().positive(),
-    shareFraction: z.string().regex(/^[1-9]\d{0,5}\/[1-9]\d{0,5}$/),
-    landStatus: factText,
-    highway: factText,
-    mkadKm: z.number().nonnegative(),
-    officeClass: factText,
-    deposit: z.int().nonnegative(),
-    feePct: z.number().nonnegative(),
-  })
-  .partial();
-export type ListingFacts = z.infer<typeof listingFactsSchema>;
 
 /** A listing as lists show it: no description and no phone. */
 export const listingSummarySchema = z.object({

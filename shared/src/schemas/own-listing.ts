@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { MAX_DESCRIPTION_LENGTH, MAX_PHOTOS } from '../rules/accounts/limits.ts';
 import { phoneSchema } from './account.ts';
 import { dealKindSchema, propertyKindSchema } from './enums.ts';
+import { boundedFactsSchema } from './facts.ts';
 import { latitudeSchema, longitudeSchema } from './geo.ts';
-import { listingFactsSchema } from './listing.ts';
 import { typedText } from './typed-text.ts';
 
 const PRICE = 'Price must be from 1 to 10,000,000,000';
@@ -22,7 +22,7 @@ const ownListingFields = z.object({
   rooms: z.int(ROOMS).min(0, ROOMS).max(20, ROOMS).nullish(),
   floor: z.int(FLOOR).min(-3, FLOOR).max(200, FLOOR).nullish(),
   floorsTotal: z.int(FLOORS).min(1, FLOORS).max(200, FLOORS).nullish(),
-  facts: listingFactsSchema.optional(),
+  facts: boundedFactsSchema.optional(),
   address: typedText(300).min(1, 'Enter the address'),
   lat: latitudeSchema.nullish(),
   lng: longitudeSchema.nullish(),

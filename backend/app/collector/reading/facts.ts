@@ -1,4 +1,10 @@
-import { factNamesOf, type DealKind, type ListingFacts, type PropertyKind } from '@kvartal/shared';
+import {
+  factNamesOf,
+  FACTS,
+  type DealKind,
+  type ListingFacts,
+  type PropertyKind,
+} from '@kvartal/shared';
 import { readFraction } from './fractions.ts';
 import { plainLine } from './plain-text.ts';
 import { splitAmount } from './price.ts';
@@ -7,7 +13,7 @@ import type { Notation, RawOffer } from './raw-offer.ts';
 import { isYes } from './vocabulary.ts';
 
 const MAX_MKAD_KM = 500;
-const MAX_FEE_PCT = 1000;
+const MAX_FEE_PCT = FACTS.feePct.max;
 const MAX_DEPOSIT_MONTHS = 24;
 
 interface Terms {
@@ -35,7 +41,7 @@ function deposit(text: string, _notation: Notation, price: number): number | nul
   return roubles <= price * MAX_DEPOSIT_MONTHS ? Math.round(roubles) : null;
 }
 
-const FACT_READERS: { [Fact in keyof Required<ListingFacts>]: FactReader<ListingFacts[Fact]> } = {
+const FACT_READERS: { [Fact in keyof ListingFacts]?: FactReader<ListingFacts[Fact]> } = {
   kitchenM2: area,
   wholeAreaM2: area,
   isApartments: (text) => isYes(text) || null,
@@ -56,7 +62,7 @@ export function readFacts(raw: RawOffer, notation: Notation, terms: Terms): List
   const facts: Record<string, unknown> = {};
   for (const fact of factNamesOf(terms.propertyType, terms.dealType)) {
     const text = raw[fact];
-    const value = text ? FACT_READERS[fact](text, notation, terms.price) : null;
+    const value = text ? FACT_READERS[fact]?.(text, notation, terms.price) : null;
     if (value !== null && value !== undefined) facts[fact] = value;
   }
   return facts;

@@ -2,7 +2,7 @@ import {
   foldText,
   MONTHS_PER_YEAR,
   parseTypedAmount,
-  PROPERTY_KIND_RULES,
+  isOutOfTown,
   type DealKind,
   type PropertyKind,
 } from '@kvartal/shared';
@@ -77,8 +77,7 @@ interface Priced {
 
 function maxRate({ dealType, propertyType }: Priced): number {
   if (dealType === 'rent') return MAX_RATE.monthly;
-  const isOutOfTown = PROPERTY_KIND_RULES[propertyType].facts.includes('landStatus');
-  return isOutOfTown ? MAX_RATE.outOfTown : MAX_RATE.inTown;
+  return isOutOfTown(propertyType) ? MAX_RATE.outOfTown : MAX_RATE.inTown;
 }
 
 function totalOf(rate: number, unit: AreaUnit, raw: RawOffer, offer: Priced): number {

@@ -3,7 +3,7 @@ import {
   moneyText,
   numberText,
   percentText,
-  PROPERTY_KIND_RULES,
+  isOutOfTown,
   unitPriceTexts,
   type ListingFacts,
   type ListingSummary,
@@ -43,7 +43,7 @@ export function completionText(facts: ListingFacts, { t }: ListingWords): string
 export function settingText({ facts, propertyType }: ListingSummary, words: ListingWords): string {
   const { complex, highway, mkadKm } = facts;
   const { t, language } = words;
-  return PROPERTY_KIND_RULES[propertyType].facts.includes('mkadKm')
+  return isOutOfTown(propertyType)
     ? dotted([
         // «Каширское» alone reads as a village.
         highway?.replace(/ое$/, 'ое\u00a0ш.'),

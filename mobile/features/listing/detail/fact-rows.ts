@@ -7,7 +7,7 @@ import {
   percentText,
   PROPERTY_KIND_RULES,
   propertyKindText,
-  RENTAL_FACTS,
+  factNamesOf,
   type ListingFacts,
   type ListingSummary,
 } from '@kvartal/shared';
@@ -38,7 +38,7 @@ function measureRows(listing: ListingSummary, { t, language }: ListingWords): Ro
   ];
 }
 
-function extraValues(facts: ListingFacts, words: ListingWords): Record<keyof ListingFacts, Row[1]> {
+function extraValues(facts: ListingFacts, words: ListingWords) {
   const { t, language } = words;
   const { mkadKm, deposit, feePct } = facts;
   return {
@@ -46,7 +46,6 @@ function extraValues(facts: ListingFacts, words: ListingWords): Record<keyof Lis
     isApartments: facts.isApartments && t('facts.apartments'),
     complex: facts.complex,
     completionYear: completionText(facts, words),
-    completionQuarter: null,
     wholeAreaM2: facts.wholeAreaM2 && areaText(facts.wholeAreaM2, language),
     shareFraction: facts.shareFraction,
     landStatus: facts.landStatus,
@@ -63,10 +62,9 @@ export function factRows(listing: ListingSummary, words: ListingWords) {
   const { t, language } = words;
   const { dealType, propertyType } = listing;
   const extras = extraValues(listing.facts, words);
-  const names = [
-    ...PROPERTY_KIND_RULES[propertyType].facts,
-    ...(dealType === 'rent' ? RENTAL_FACTS : []),
-  ].filter((name) => name !== 'completionQuarter');
+  const names = factNamesOf(propertyType, dealType).filter(
+    (name): name is keyof typeof extras => name in extras,
+  );
   const rows: Row[] = [
     [t('facts.deal'), t(`deal.${dealType}`)],
     [t('facts.type'), propertyKindText(propertyType, language)],

@@ -36,7 +36,7 @@ export function typedFactsOf({
 }: Pick<DraftValues, 'propertyType' | 'dealType'>): TypedFact[] {
   return factNamesOf(propertyType, dealType).filter(
     (name): name is TypedFact =>
-      name !== 'isApartments' && !(name === 'wholeAreaM2' && propertyType === 'share'),
+      name in TYPED_FACTS && !(name === 'wholeAreaM2' && propertyType === 'share'),
   );
 }
 

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
-import type { DealKind, PropertyKind } from '../../schemas/enums.ts';
 import { parseOrRefuse } from '../../schemas/errors.ts';
-import type { ListingFacts } from '../../schemas/listing.ts';
+import type { ListingFacts } from '../../schemas/facts.ts';
 import { ownListingSchema, type OwnListingChange } from '../../schemas/own-listing.ts';
+import { factNamesOf } from '../facts/table.ts';
 import { COVERED_BOUNDS, isWithin, pointOf } from '../geo.ts';
-import { hasTrait, PROPERTY_KIND_RULES, RENTAL_FACTS } from '../property-types.ts';
+import { hasTrait } from '../property-types.ts';
 import { refusal } from './refusals.ts';
 
 const ROUNDING_M2 = 0.5;
@@ -14,15 +14,8 @@ type CheckedInput = z.output<typeof ownListingSchema>;
 /** All that a publisher has stated about a listing, with null for what they have not. */
 export type ListingStatement = ReturnType<typeof statementOf>;
 
-export function factNamesOf(
-  propertyType: PropertyKind,
-  dealType: DealKind,
-): (keyof ListingFacts)[] {
-  return [...PROPERTY_KIND_RULES[propertyType].facts, ...(dealType === 'rent' ? RENTAL_FACTS : [])];
-}
-
 function factsThatFit({ facts = {}, propertyType, dealType }: CheckedInput): ListingFacts {
-  const fitting: string[] = factNamesOf(propertyType, dealType);
+  const fitting: readonly string[] = factNamesOf(propertyType, dealType);
   return Object.fromEntries(Object.entries(facts).filter(([name]) => fitting.includes(name)));
 }
 

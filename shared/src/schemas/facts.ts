@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { numberText } from '../format/numbers.ts';
+import {
+  FACT_NAMES,
+  FACTS,
+  type Fact,
+  type FactName,
+  type FactTable,
+} from '../rules/facts/table.ts';
+
+export const MAX_FACT_NAME_LENGTH = 200;
+
+type ValueOf<Row> = Row extends { options: readonly (infer Option)[] }
+  ? Option
+  : Row extends { kind: 'number' }
+    ? number
+    : Row extends { kind: 'flag' }
+      ? boolean
+      : string;
+
+/** An unknown fact is left out. */
+export type ListingFacts = { -readonly [Name in FactName]?: ValueOf<FactTable[Name]> };
+export type FactValue = NonNullable<ListingFacts[FactName]>;
+
+function storedSchema(fact: Fact): z.ZodType {
+  switch (fact.kind) {
+    case 'number':
+      return fact.whole ? z.int() : z.number();
+    case 'flag':
+      return z.boolean();
+    case 'choice':
+      return z.enum(fact.options);
+    case 'name':
+      return z.string().trim().min(1).max(MAX_FACT_NAME_LENGTH);
+    case 'fraction':
+      return z.string().regex(/^[1-9]\d{0,5}\/[1-9]\d{0,5}$/, 'Enter a fraction, such as 1/4');
+  }
+}
+
+function boundedSchema(fact: Fact): z.ZodType {
+  if (fact.kind !== 'number') return storedSchema(fact);
+  const [min, max] = [fact.min, fact.max].map((bound) =>
+    fact.unit === 'year' ? bound : numberText(bound, 'en', 1),
+  );
+  const message = `Must be ${fact.whole ? 'a whole number ' : ''}from ${min} to ${max}`;
+  return (fact.whole ? z.int(message) : z.number(message))
+    .min(fact.min, message)
+    .max(fact.max, message);
+}
+
+type FactsShape = {
+  [Name in FactName]: z.ZodType<FactValue & ListingFacts[Name], FactValue & ListingFacts[Name]>;
+};
+
+const factsSchema = (schemaOf: (fact: Fact) => z.ZodType) =>
+  z
+    .object(
+      Object.fromEntries(FACT_NAMES.map((name) => [name, schemaOf(FACTS[name])])) as FactsShape,
+    )
+    .partial();
+
+/** Facts as they are served. It has no bounds, since a stored fact may be older than they are. */
+export const listingFactsSchema = factsSchema(storedSchema);
+
+/** Facts as they are taken in, from a publisher or a source. */
+export const boundedFactsSchema = factsSchema(boundedSchema);
