@@ -16,6 +16,7 @@ const BACKEND_LAYERS = [
   'tasks',
   'services',
   'collector',
+  'catalogue',
   'search',
   'places',
   'repositories',
@@ -37,6 +38,13 @@ const zones = [
     target: './backend/app/routers',
     from: './backend/app/repositories',
     message: 'Routers reach the database through services.',
+  },
+  {
+    target: ['cli', 'routers', 'demo', 'tasks', 'services', 'collector', 'search', 'places'].map(
+      (folder) => `./backend/app/${folder}`,
+    ),
+    from: './backend/app/repositories/listing-writes.ts',
+    message: 'Only catalogue/ writes listings.',
   },
   { target: './shared', from: ['./backend', './mobile'] },
   { target: './backend', from: './mobile' },

@@ -3,6 +3,7 @@ export * from './rules/accounts/index.ts';
 export * from './rules/facts/index.ts';
 export * from './rules/geo.ts';
 export * from './rules/history/index.ts';
+export * from './rules/listing/index.ts';
 export * from './rules/property-types.ts';
 export * from './rules/search/index.ts';
 export * from './rules/text.ts';

@@ -1,6 +1,6 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
-import { runSource } from '../collector/runs/index.ts';
+import { runSource } from '../collector/run/index.ts';
 import { feedInputs } from '../collector/sources/inputs.ts';
 import { sourceNameSchema } from '../collector/sources/source-name.ts';
 import { dataCommand, withRealStore, type DataOption } from './command.ts';

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { splitOffer, unhideListing } from '../services/listing-corrections.ts';
+import { splitOffer, unhideListing } from '../catalogue/corrections.ts';
 import { dataCommand, withStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
 

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { issueResetCode, RESET_CODE_HOURS, setModerator } from '../services/users/operator.ts';
+import { issueResetCode, RESET_CODE_HOURS, setModerator } from '../services/accounts/operator.ts';
 import { dataCommand, withStore, type DataOption } from './command.ts';
 
 export function addUserCommands(program: Command): void {

@@ -7,7 +7,7 @@ export function detached(text: string): string {
 }
 
 /** Remembers recent answers, since spellings, names and house numbers recur from offer to offer. */
-export function remembered<Answer>(work: (text: string) => Answer): (text: string) => Answer {
+export function memoize<Answer>(work: (text: string) => Answer): (text: string) => Answer {
   const answers = new Map<string, { answer: Answer }>();
   return (text) => {
     let known = answers.get(text);

@@ -1,8 +1,9 @@
+import type { Located } from '@kvartal/shared';
 import type { Store } from '../db/store.ts';
 import { readPlaceEdition } from '../repositories/places.ts';
 import type { AddressReading } from './address/parse.ts';
 import { openAtlas } from './atlas.ts';
-import { locateOffers, type Locatable, type Located } from './locate.ts';
+import { locateOffers, type Locatable } from './locate.ts';
 import type { Sighting } from './sighting.ts';
 import { Survey } from './survey.ts';
 import { saveSurvey } from './write-rows.ts';

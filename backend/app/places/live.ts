@@ -6,6 +6,7 @@ import {
   type Basemap,
   type GeocodeMatch,
   type GeoPoint,
+  type Located,
   type PlaceName,
 } from '@kvartal/shared';
 import type { Logger } from 'pino';
@@ -15,7 +16,7 @@ import { parseAddress } from './address/parse.ts';
 import { Atlas } from './atlas.ts';
 import { drawBasemap } from './basemap.ts';
 import { Geocoder } from './geocoder.ts';
-import { locateOffers, type Located } from './locate.ts';
+import { locateOffers } from './locate.ts';
 
 const POLL_MS = 500;
 

@@ -1,4 +1,4 @@
-import { pointOf, type GeoPoint } from '@kvartal/shared';
+import { pointOf, type GeoPoint, type Located } from '@kvartal/shared';
 import { listAt } from '../core/lists.ts';
 import type { Db } from '../db/store.ts';
 import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
@@ -18,20 +18,6 @@ export interface Locatable {
   lat: number | null;
   lng: number | null;
   district: string | null;
-  metro: string[];
-}
-
-type DerivedPrecision = 'house' | 'street' | 'complex' | 'settlement';
-
-export interface Located {
-  lat: number | null;
-  lng: number | null;
-  /** Only the offer's own `pin` and a known `house` stand for one building. */
-  precision: 'pin' | DerivedPrecision | null;
-  region: string | null;
-  district: string | null;
-  settlement: string | null;
-  street: string | null;
   metro: string[];
 }
 

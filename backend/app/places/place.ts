@@ -1,5 +1,5 @@
 import { greatCircleKm, type GeoPoint } from '@kvartal/shared';
-import { remembered } from '../core/memo.ts';
+import { memoize } from '../core/memo.ts';
 import type { PlaceKind, PlaceRow, SpotRow } from '../db/tables/places.ts';
 import { localityKey, type Locality } from './address/compare.ts';
 import { parseAddress, type AddressReading } from './address/parse.ts';
@@ -126,7 +126,7 @@ export function searchWords(name: string): string[] {
     .filter(Boolean);
 }
 
-export const searchName = remembered((name) => searchWords(name).sort().join(' '));
+export const searchName = memoize((name) => searchWords(name).sort().join(' '));
 
 /** Imported before learned, then the better attested. The id makes the order the same everywhere. */
 export function byTrust(a: SpotRow, b: SpotRow): number {

@@ -1,9 +1,8 @@
 import type { PriceStanding } from '@kvartal/shared';
 import { sql } from 'kysely';
 import { insertRows, numberList } from '../db/bulk.ts';
-import type { Db, Transaction } from '../db/store.ts';
+import type { Db } from '../db/store.ts';
 import type { ListingRow } from '../db/tables/catalogue.ts';
-import { deleteEvents } from './events.ts';
 
 const MAX_ID = 2 ** 31 - 1;
 
@@ -27,30 +26,6 @@ export async function findHiddenListings(db: Db, among: number[]): Promise<Set<n
     db,
   );
   return new Set(rows.map(({ value }) => value));
-}
-
-/** Inserts the rows, or overwrites those that exist. */
-export async function saveListings(transaction: Transaction, rows: ListingRow[]): Promise<void> {
-  await insertRows(transaction.db, 'listings', rows, 'id');
-  transaction.touch(rows.map(({ id }) => id));
-}
-
-export async function updateListing(
-  transaction: Transaction,
-  id: number,
-  change: Partial<Omit<ListingRow, 'id'>>,
-): Promise<void> {
-  await transaction.db.updateTable('listings').set(change).where('id', '=', id).execute();
-  transaction.touch([id]);
-}
-
-/** Deletes users' own listings, with their descriptions and history. */
-export async function deleteListings(transaction: Transaction, ids: number[]): Promise<void> {
-  const { db } = transaction;
-  await deleteEvents(db, ids);
-  await db.deleteFrom('descriptions').where('listingId', 'in', numberList(db, ids)).execute();
-  await db.deleteFrom('listings').where('id', 'in', numberList(db, ids)).execute();
-  transaction.touch(ids);
 }
 
 export function standingColumns({ price, endedAt, lastMove, priceChangePct }: PriceStanding) {

@@ -9,7 +9,7 @@ import {
 import type { IndexedListing } from '../repositories/search-rows.ts';
 import { addSlot, emptyBitset, firstSlot, fullBitset, hasSlot, type Bitset } from './bitset.ts';
 import { curvePosition } from './hilbert-curve.ts';
-import { giveWay } from './pacing.ts';
+import { yieldToEventLoop } from './pacing.ts';
 import type { PlaceNames } from './place-names.ts';
 import { Postings } from './postings.ts';
 import { sortedPositions } from './sorting.ts';
@@ -37,7 +37,7 @@ export async function buildEach<Name extends string, Entry, Built>(
   const built: [Name, Built][] = [];
   for (const name of Object.keys(table) as Name[]) {
     built.push([name, build(name, table[name])]);
-    await giveWay();
+    await yieldToEventLoop();
   }
   return Object.fromEntries(built) as Record<Name, Built>;
 }
@@ -85,7 +85,7 @@ async function slotsAlongCurve(parts: Columns[]): Promise<{ size: number; target
       if (!hasSlot(live, slot)) keys[at++] = DEAD;
       else keys[at++] = Number.isNaN(lat[slot]) ? NO_POINT : curvePosition(lat[slot]!, lng[slot]!);
     }
-    await giveWay();
+    await yieldToEventLoop();
   }
   const order = sortedPositions(keys);
   let size = 0;

@@ -2,7 +2,7 @@ import type { Store } from '../db/store.ts';
 import { changesAfter, latestVersion } from '../repositories/changes.ts';
 import { activeListingsAfter, activeListingsAmong } from '../repositories/search-rows.ts';
 import { ListingIndex } from './listing-index.ts';
-import { giveWay } from './pacing.ts';
+import { yieldToEventLoop } from './pacing.ts';
 
 const ROWS_PER_SCAN = 2000;
 /** Small, because SQLite answers on the event loop and requests wait meanwhile. */
@@ -22,14 +22,14 @@ async function* scanActive(store: Store) {
     if (listings.length === 0) return;
     for (const { id } of listings) lastId = Math.max(lastId, id);
     yield listings;
-    await giveWay();
+    await yieldToEventLoop();
   }
 }
 
 async function* reload(store: Store, ids: number[]) {
   for (let at = 0; at < ids.length; at += ROWS_PER_RELOAD) {
     yield await activeListingsAmong(store, ids.slice(at, at + ROWS_PER_RELOAD));
-    await giveWay();
+    await yieldToEventLoop();
   }
 }
 

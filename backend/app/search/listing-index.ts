@@ -18,7 +18,7 @@ import { rankMatches } from './orders.ts';
 import { PlaceNames } from './place-names.ts';
 import { planOf } from './plan.ts';
 import { MAX_SEGMENT_SIZE, Segment } from './segment.ts';
-import { Shortlist } from './shortlist.ts';
+import { TopK } from './top-k.ts';
 
 /** A segment is merged with the smaller ones once they hold this share of its size. */
 const MERGE_SHARE = 1 / 8;
@@ -106,7 +106,7 @@ export class ListingIndex {
   /** The counts, and the first `size` matches after a cursor. */
   rank(query: CatalogueQuery, now: number, after: Rank<number> | null, size: number) {
     const { counts, segments, plan } = this.match(query, now);
-    const shortlist = new Shortlist(size, after);
+    const shortlist = new TopK(size, after);
     rankMatches(segments, query, plan, shortlist);
     return { counts, ranks: shortlist.ranks };
   }

@@ -3,8 +3,8 @@ import { firstSlot, hasSlot } from './bitset.ts';
 import { chordOf, unitVector } from './patches.ts';
 import type { Plan } from './plan.ts';
 import type { Segment } from './segment.ts';
-import { Shortlist } from './shortlist.ts';
-import { countPassing } from './sorting.ts';
+import { TopK } from './top-k.ts';
+import { partitionPoint } from './sorting.ts';
 
 /** Looking up a match's value costs about this many steps along a sorted column. */
 const STEPS_PER_LOOK_UP = 3;
@@ -15,7 +15,7 @@ type Order = (typeof MEASURED_ORDERS)[keyof typeof MEASURED_ORDERS];
 
 const keyOf = (value: number, sign: number) => (Number.isNaN(value) ? Infinity : value * sign);
 
-function offerEveryMatch({ matches, columns }: Segment, { measure, sign }: Order, list: Shortlist) {
+function offerEveryMatch({ matches, columns }: Segment, { measure, sign }: Order, list: TopK) {
   const values = columns.numbers[measure];
   for (let word = 0; word < matches.length; word++) {
     for (let bits = matches[word]!; bits !== 0; bits &= bits - 1) {
@@ -30,7 +30,7 @@ function offerEveryMatch({ matches, columns }: Segment, { measure, sign }: Order
  * Walks the sorted column from the cursor, which ends quickly when matches are common.
  * Once the walk has cost as much as looking at every match would, it does that instead.
  */
-function offerByMeasure(segment: Segment, order: Order, plan: Plan, list: Shortlist): void {
+function offerByMeasure(segment: Segment, order: Order, plan: Plan, list: TopK): void {
   const { matches, matchCount, columns, sorted } = segment;
   const { measure, sign } = order;
   const { ids } = columns;
@@ -41,7 +41,7 @@ function offerByMeasure(segment: Segment, order: Order, plan: Plan, list: Shortl
   const keyAt = (at: number) => keyOf(values[slots[at]!]!, sign);
   const isBefore = (at: number) =>
     keyAt(at) < leastKey || list.isPassed(keyAt(at), ids[slots[at]!]!);
-  const from = isBefore(0) ? countPassing(slots.length, isBefore) : 0;
+  const from = isBefore(0) ? partitionPoint(slots.length, isBefore) : 0;
   const end = Math.min(slots.length, from + matchCount * STEPS_PER_LOOK_UP + matches.length);
   for (let at = from; at < end; at++) {
     const slot = slots[at]!;
@@ -58,10 +58,10 @@ function offerByMeasure(segment: Segment, order: Order, plan: Plan, list: Shortl
  * A patch with a match, wholly beyond the cursor, promises one listing within its far side.
  * So the page lies within the reach of as many such patches as it has places.
  */
-function reachOfPage(segments: Segment[], point: GeoPoint, list: Shortlist): number {
+function reachOfPage(segments: Segment[], point: GeoPoint, list: TopK): number {
   const from = unitVector(point);
   const passed = list.after.key < 0 ? -Infinity : chordOf(list.after.key);
-  const farSides = new Shortlist(list.size);
+  const farSides = new TopK(list.size);
   for (const { matches, patches } of segments) {
     // The last word may have matches that all lack a point.
     for (let word = 0; word < patches.located >>> 5; word++) {
@@ -75,7 +75,7 @@ function reachOfPage(segments: Segment[], point: GeoPoint, list: Shortlist): num
   return farSides.worstKey;
 }
 
-function offerByDistance(segments: Segment[], point: GeoPoint, list: Shortlist): void {
+function offerByDistance(segments: Segment[], point: GeoPoint, list: TopK): void {
   const from = unitVector(point);
   const passed = chordOf(Math.max(0, list.after.key));
   let reach = reachOfPage(segments, point, list);
@@ -93,7 +93,7 @@ function offerByDistance(segments: Segment[], point: GeoPoint, list: Shortlist):
   }
 }
 
-function offerWithoutPoint({ matches, patches, columns }: Segment, list: Shortlist): void {
+function offerWithoutPoint({ matches, patches, columns }: Segment, list: TopK): void {
   for (let slot = patches.located; slot < columns.ids.length; slot++)
     if (hasSlot(matches, slot)) list.offer(Infinity, columns.ids[slot]!);
 }
@@ -103,7 +103,7 @@ export function rankMatches(
   segments: Segment[],
   { sort, near }: CatalogueQuery,
   plan: Plan,
-  list: Shortlist,
+  list: TopK,
 ) {
   if (sort !== 'distance') {
     for (const segment of segments) offerByMeasure(segment, MEASURED_ORDERS[sort], plan, list);

@@ -4,7 +4,7 @@ const SLICE_MS = 1;
 let sliceStart = 0;
 
 /** Awaited between the steps of a long job, so that requests are answered meanwhile. */
-export async function giveWay(): Promise<void> {
+export async function yieldToEventLoop(): Promise<void> {
   if (performance.now() - sliceStart < SLICE_MS) return;
   await nextTurn();
   sliceStart = performance.now();

@@ -1,4 +1,4 @@
-import { countPassing, sortedPositions } from './sorting.ts';
+import { partitionPoint, sortedPositions } from './sorting.ts';
 
 const NO_SLOTS = new Uint16Array(0);
 
@@ -49,7 +49,7 @@ export class Postings {
   }
 
   slotsOf(key: number): Uint16Array {
-    const entry = countPassing(this.keys.length, (at) => this.keys[at]! < key);
+    const entry = partitionPoint(this.keys.length, (at) => this.keys[at]! < key);
     if (this.keys[entry] !== key) return NO_SLOTS;
     return this.slots.subarray(this.starts[entry], this.starts[entry + 1]);
   }

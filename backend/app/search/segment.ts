@@ -10,11 +10,11 @@ import {
   type Bitset,
 } from './bitset.ts';
 import { buildEach, mergeColumns, type Columns } from './columns.ts';
-import { giveWay } from './pacing.ts';
+import { yieldToEventLoop } from './pacing.ts';
 import { Patches } from './patches.ts';
 import type { Plan } from './plan.ts';
 import { SortedColumn } from './sorted-column.ts';
-import { countPassing, sortedPositions } from './sorting.ts';
+import { partitionPoint, sortedPositions } from './sorting.ts';
 
 /** Slots fit 16 bits, a bitset fits the processor's nearest cache, and packing is never long. */
 export const MAX_SEGMENT_SIZE = 2 ** 16;
@@ -30,7 +30,7 @@ export class Segment {
 
   static async pack(parts: Columns[]): Promise<Segment> {
     const columns = await mergeColumns(parts);
-    await giveWay();
+    await yieldToEventLoop();
     const slotsByRisingId = new Uint16Array(sortedPositions(columns.ids));
     const sorted = await buildEach(
       MEASURES,
@@ -55,7 +55,7 @@ export class Segment {
     const { ids, live } = this.columns;
     const slots = this.slotsByRisingId;
     if (id < ids[slots[0]!]! || id > ids[slots[slots.length - 1]!]!) return;
-    const slot = slots[countPassing(slots.length, (at) => ids[slots[at]!]! < id)]!;
+    const slot = slots[partitionPoint(slots.length, (at) => ids[slots[at]!]! < id)]!;
     if (ids[slot] !== id || !hasSlot(live, slot)) return;
     dropSlot(live, slot);
     this.liveCount--;

@@ -1,5 +1,5 @@
 import { addSlot, dropSlot, emptyBitset, keepBetween, type Bitset } from './bitset.ts';
-import { countPassing, sortedPositionsOfDoubles } from './sorting.ts';
+import { partitionPoint, sortedPositionsOfDoubles } from './sorting.ts';
 
 /** Each costs a bit per listing, and shortens the stretch that a range clears slot by slot. */
 const CHECKPOINTS = 64;
@@ -19,7 +19,7 @@ export class SortedColumn {
     slotsByRisingId: Uint16Array,
   ) {
     this.rising = new Uint16Array(sortedPositionsOfDoubles(values, slotsByRisingId));
-    this.valued = countPassing(values.length, (at) => !Number.isNaN(values[this.rising[at]!]));
+    this.valued = partitionPoint(values.length, (at) => !Number.isNaN(values[this.rising[at]!]));
     this.step = Math.max(1, Math.ceil(this.valued / CHECKPOINTS));
   }
 
@@ -54,9 +54,9 @@ export class SortedColumn {
   /** Keeps what lies between the checkpoints around the stretch, then clears the two margins. */
   keepRange(matches: Bitset, min: number, max: number): void {
     const { values, rising, step, valued } = this;
-    const from = min === -Infinity ? 0 : countPassing(valued, (at) => values[rising[at]!]! < min);
+    const from = min === -Infinity ? 0 : partitionPoint(valued, (at) => values[rising[at]!]! < min);
     const to =
-      max === Infinity ? valued : countPassing(valued, (at) => values[rising[at]!]! <= max);
+      max === Infinity ? valued : partitionPoint(valued, (at) => values[rising[at]!]! <= max);
     if (from >= to) return void matches.fill(0);
     if (to - from === rising.length) return;
     const checkpoints = (this.checkpoints ??= this.makeCheckpoints());

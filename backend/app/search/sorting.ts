@@ -49,7 +49,7 @@ export function sortedPositionsOfDoubles(values: Float64Array, order: Uint16Arra
 }
 
 /** Binary search: how many of the first `length` positions pass a test that fails from some on. */
-export function countPassing(length: number, passes: (position: number) => boolean): number {
+export function partitionPoint(length: number, passes: (position: number) => boolean): number {
   let low = 0;
   let high = length;
   while (low < high) {

@@ -13,7 +13,7 @@ import {
   dataTables,
   photoNamesByListing,
 } from '../repositories/whole-catalogue.ts';
-import { photoFilesIn } from '../services/users/photo-files.ts';
+import { photoFilesIn } from '../services/photos/files.ts';
 
 export interface Transfer {
   file: string;

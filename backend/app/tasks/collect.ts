@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { runSource, type RunRequest } from '../collector/runs/index.ts';
+import { runSource, type RunRequest } from '../collector/run/index.ts';
 import { feedInputs } from '../collector/sources/inputs.ts';
 import { isDue } from '../collector/sources/schedule.ts';
 import type { Source, SourcesFile } from '../collector/sources/sources-file.ts';

@@ -1,7 +1,7 @@
 import { constants, existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { withRunLock } from '../collector/runs/lock.ts';
+import { withRunLock } from '../catalogue/lock.ts';
 import { OperatorError } from '../core/operator-error.ts';
 import { SQLITE_FILE } from '../db/sqlite.ts';
 import { withEmbeddedStore, withStoreAt, type Db, type Store } from '../db/store.ts';
@@ -19,7 +19,7 @@ import {
   photoNamesByListing,
   type TableName,
 } from '../repositories/whole-catalogue.ts';
-import { photoFilesIn } from '../services/users/photo-files.ts';
+import { photoFilesIn } from '../services/photos/files.ts';
 import type { Transfer } from './backup.ts';
 
 /** The name is fixed, so that the next restore removes what a killed one left. */

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { DEFAULT_QUERY } from '@kvartal/shared';
 import { VERSION } from '../../app/core/version.ts';
 import { savePlaces } from '../../app/places/index.ts';
-import { setModerator } from '../../app/services/users/operator.ts';
+import { setModerator } from '../../app/services/accounts/operator.ts';
 import { backUp } from '../../app/tasks/backup.ts';
 import { importOffers } from '../support/runs.ts';
 import { emptyConfig } from '../support/store.ts';

@@ -3,9 +3,9 @@ import { clusterPlainly, countPlainly, searchPlainly, toQueryString } from '@kva
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Chance } from '../../app/demo/chance.ts';
-import { deleteListings, saveListings } from '../../app/repositories/listings.ts';
+import { deleteListings, saveListings } from '../../app/repositories/listing-writes.ts';
 import { openLiveIndex } from '../../app/search/index.ts';
-import { toStoredListing } from '../../app/services/listing-summary.ts';
+import { toStoredListing } from '../../app/catalogue/summary.ts';
 import { emptyStore } from '../support/store.ts';
 import { FIRST_ID, NOW, save, someQuery, someRow } from './samples.ts';
 

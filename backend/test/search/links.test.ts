@@ -1,6 +1,6 @@
 import { DEFAULT_QUERY } from '@kvartal/shared';
 import { expect, test } from 'vitest';
-import { updateListing } from '../../app/repositories/listings.ts';
+import { updateListing } from '../../app/repositories/listing-writes.ts';
 import { importOffers } from '../support/runs.ts';
 import { flats } from '../support/stock.ts';
 import { startServer } from '../support/store.ts';

@@ -5,7 +5,7 @@ import {
   propertyKindSchema,
   resultOrderSchema,
 } from '@kvartal/shared';
-import { saveListings } from '../../app/repositories/listings.ts';
+import { saveListings } from '../../app/repositories/listing-writes.ts';
 
 export const NOW = Date.parse('2026-10-01T12:00:00Z');
 export const FIRST_ID = 100_000_001;

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { runSource } from '../../app/collector/runs/index.ts';
+import { runSource } from '../../app/collector/run/index.ts';
 import { jsonLines } from './stock.ts';
 
 /** One run in which `offers` are the source's whole stock. */

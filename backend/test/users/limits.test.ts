@@ -1,6 +1,7 @@
 import { DEFAULT_QUERY } from '@kvartal/shared';
 import { expect, test } from 'vitest';
-import { findListing, saveListings } from '../../app/repositories/listings.ts';
+import { saveListings } from '../../app/repositories/listing-writes.ts';
+import { findListing } from '../../app/repositories/listings.ts';
 import { insertFavourite } from '../../app/repositories/users/favourites.ts';
 import { emptyConfig } from '../support/store.ts';
 import { serve } from './people.ts';

@@ -1,7 +1,7 @@
 import { DEFAULT_QUERY } from '@kvartal/shared';
 import { onTestFinished } from 'vitest';
 import { createHttpClient } from '../../../mobile/services/http-client.ts';
-import { issueResetCode, setModerator } from '../../app/services/users/operator.ts';
+import { issueResetCode, setModerator } from '../../app/services/accounts/operator.ts';
 import { emptyConfig, startServer } from '../support/store.ts';
 import { FLAT, newEmail, PASSWORD } from './samples.ts';
 

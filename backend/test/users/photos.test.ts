@@ -4,8 +4,8 @@ import { crc32 } from 'node:zlib';
 import { MAX_PHOTO_BYTES } from '@kvartal/shared';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { eraseListings } from '../../app/services/users/own-listing-rows.ts';
-import { withUpload } from '../../app/services/users/photo-uploads.ts';
+import { eraseListings } from '../../app/catalogue/own-listings.ts';
+import { withUpload } from '../../app/services/photos/uploads.ts';
 import { serve } from './people.ts';
 import { expectRefusal, outcomes, photoPaths, picture } from './samples.ts';
 

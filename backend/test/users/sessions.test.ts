@@ -1,6 +1,6 @@
 import { DAY_MS } from '@kvartal/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { ensureModerator } from '../../app/services/users/operator.ts';
+import { ensureModerator } from '../../app/services/accounts/operator.ts';
 import { emptyConfig } from '../support/store.ts';
 import { serve } from './people.ts';
 import { everyRow, expectRefusal, newEmail, outcomes, PASSWORD } from './samples.ts';

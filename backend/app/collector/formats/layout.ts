@@ -1,5 +1,5 @@
 import { foldText } from '@kvartal/shared';
-import { remembered } from '../../core/memo.ts';
+import { memoize } from '../../core/memo.ts';
 import type { ColumnRule, Mapping } from '../reading/mapping.ts';
 import { LIST_SEPARATOR, type OfferField, type RawOffer } from '../reading/raw-offer.ts';
 import { withTitleFacts } from '../reading/titles.ts';
@@ -19,7 +19,7 @@ const UNKNOWN =
   /^(?:[-−]1(?:[.,]0+)?|[-–—]|null|none|nan|#?n\/?a|#?н\/д|неизвестно|не указан[аоы]?)?$/i;
 
 /** The form in which column names are compared: `Deal type`, `deal_type` and `dealType` are one. */
-export const columnKey = remembered((name) => foldText(name).replace(/[ _-]/g, ''));
+export const columnKey = memoize((name) => foldText(name).replace(/[ _-]/g, ''));
 
 /** A cell's text, unless it is empty or one of the ways in which tables say "unknown". */
 export function cellValue(cell: string | undefined): string | undefined {

@@ -1,5 +1,4 @@
-import { toIsoTime } from '@kvartal/shared';
-import type { Offer } from '../offer.ts';
+import { toIsoTime, type Offer } from '@kvartal/shared';
 import type { Mapping } from '../reading/mapping.ts';
 import { OFFER_FIELDS } from '../reading/raw-offer.ts';
 import { mappedReader, type Layout } from './layout.ts';

@@ -1,6 +1,12 @@
-import { hasTrait, normalisePhone, PROPERTY_KIND_RULES, type PropertyKind } from '@kvartal/shared';
+import {
+  hasTrait,
+  normalisePhone,
+  PROPERTY_KIND_RULES,
+  type Offer,
+  type PropertyKind,
+} from '@kvartal/shared';
 import { detached } from '../../core/memo.ts';
-import type { Offer, OfferReading } from '../offer.ts';
+import type { OfferReading } from '../offer.ts';
 import { readDate } from './dates.ts';
 import { readFacts } from './facts.ts';
 import { OfferFault, quoted } from './faults.ts';

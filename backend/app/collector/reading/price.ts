@@ -6,7 +6,7 @@ import {
   type DealKind,
   type PropertyKind,
 } from '@kvartal/shared';
-import { remembered } from '../../core/memo.ts';
+import { memoize } from '../../core/memo.ts';
 import { OfferFault, quoted, unreadable } from './faults.ts';
 import { areaUnitNamed, M2_PER_UNIT, splitQuantity, type AreaUnit } from './quantities.ts';
 import type { RawOffer } from './raw-offer.ts';
@@ -36,7 +36,7 @@ interface Terms {
 }
 
 /** What words such as «₽ в год за м²» say about an amount. */
-const termsOf = remembered((words): Terms => {
+const termsOf = memoize((words): Terms => {
   const terms: Terms = {};
   for (const word of foldText(words.replace(/sq\.? ?m\b/i, 'm2')).match(/[^\s./,]+/g) ?? []) {
     const term = termNamed(word);

@@ -1,5 +1,5 @@
 import { foldText, M2_PER_HECTARE, M2_PER_SOTKA, parseTypedNumber } from '@kvartal/shared';
-import { remembered } from '../../core/memo.ts';
+import { memoize } from '../../core/memo.ts';
 import { unreadable } from './faults.ts';
 import type { Notation } from './raw-offer.ts';
 import { vocabulary } from './vocabulary.ts';
@@ -24,7 +24,7 @@ const unitNamed = vocabulary<AreaUnit>({
 });
 
 /** One copy of the YRL specification spells «сотка» with a Latin c, and exporters paste it. */
-export const areaUnitNamed = remembered((words) =>
+export const areaUnitNamed = memoize((words) =>
   unitNamed(foldText(words.replaceAll('.', ' ')).replace(/^[cс][oо](?=т)/, 'со')),
 );
 

@@ -1,5 +1,5 @@
 import { foldText, type DealKind, type PropertyKind, type SellerKind } from '@kvartal/shared';
-import { remembered } from '../../core/memo.ts';
+import { memoize } from '../../core/memo.ts';
 
 const comparable = (word: string) => foldText(word.normalize('NFKC')).replace(/\.$/, '');
 
@@ -12,7 +12,7 @@ export function vocabulary<Meaning extends string>(
       [meaning, ...words.split(',')].map((word) => [comparable(word), meaning as Meaning]),
     ),
   );
-  const lookUp = remembered((word) => meanings.get(comparable(word)));
+  const lookUp = memoize((word) => meanings.get(comparable(word)));
   return (word) => (word ? lookUp(word) : undefined);
 }
 

@@ -7,7 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createGunzip } from 'node:zlib';
 import { OperatorError } from '../../core/operator-error.ts';
 import type { FetchSettings } from './fetch-settings.ts';
-import { headerOf, PassingFailure, requestFeed, type Answer } from './request.ts';
+import { headerOf, RetryableError, requestFeed, type Answer } from './request.ts';
 
 const MAX_RETRY_AFTER_MINUTES = 5;
 
@@ -129,7 +129,7 @@ export async function download(
       const cause = CAUSES[code] ?? (code ? `failed: ${message || code}` : message);
       if (error instanceof OperatorError) throw linkError(url, cause);
       if (attempt >= settings.attempts) throw linkError(url, `${cause} (attempts: ${attempt})`);
-      const askedMs = error instanceof PassingFailure ? error.retryAfterMs : 0;
+      const askedMs = error instanceof RetryableError ? error.retryAfterMs : 0;
       if (askedMs > MAX_RETRY_AFTER_MINUTES * 60_000) {
         const wait = `a wait of ${Math.ceil(askedMs / 60_000)} minutes`;
         throw linkError(

@@ -8,7 +8,7 @@ const MAX_DOWNLOAD_MS = 3_600_000;
 const REDIRECTS = [301, 302, 303, 307, 308];
 
 /** A failure that another attempt may not meet. */
-export class PassingFailure extends Error {
+export class RetryableError extends Error {
   constructor(
     message: string,
     readonly retryAfterMs = 0,
@@ -84,6 +84,6 @@ export async function requestFeed(
   await answer.body.dump();
   const message = `answered ${status} ${STATUS_CODES[status] ?? ''}`.trim();
   if (status === 408 || status === 429 || status >= 500)
-    throw new PassingFailure(message, retryAfterMs(answer));
+    throw new RetryableError(message, retryAfterMs(answer));
   throw new OperatorError(message);
 }

@@ -1,5 +1,5 @@
 import { foldText } from '@kvartal/shared';
-import { remembered } from '../../core/memo.ts';
+import { memoize } from '../../core/memo.ts';
 import { readHouse, type HouseNumbers } from './house.ts';
 import { knownTown, regionNamed, type KnownTown, type RegionVerdict } from './regions.ts';
 import { isQualifier, nameStreet, type Street } from './street.ts';
@@ -136,7 +136,7 @@ function readWords(words: string[]): Part[] {
 }
 
 /** Reads the text between two commas, which may be a whole address typed without any. */
-const readSegment = remembered((segment) => readWords(splitWords(segment.replace(POSTCODE, ''))));
+const readSegment = memoize((segment) => readWords(splitWords(segment.replace(POSTCODE, ''))));
 
 /** Cuts an address into its parts, in order. Text too long to be an address has none. */
 export function addressParts(text: string): Part[] {

@@ -1,5 +1,5 @@
 import { foldText } from '@kvartal/shared';
-import { remembered } from '../../core/memo.ts';
+import { memoize } from '../../core/memo.ts';
 
 export type NameKind =
   | 'town'
@@ -102,4 +102,4 @@ export const typeOf = (word = '') => TYPES.get(foldText(word));
 export const capitalise = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
 
 /** The form in which the names of towns, districts and stations are compared. */
-export const nameKey = remembered((name) => foldText(name.replace(/[^\p{L}\d]+/gu, ' ')));
+export const nameKey = memoize((name) => foldText(name.replace(/[^\p{L}\d]+/gu, ' ')));

@@ -1,7 +1,7 @@
 import { refusal } from '@kvartal/shared';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Store } from '../../db/store.ts';
-import { findCaller, type Caller } from '../../services/users/sessions.ts';
+import { findCaller, type Caller } from '../../services/accounts/sessions.ts';
 
 const callers = new WeakMap<FastifyRequest, Caller>();
 

@@ -5,8 +5,8 @@ import {
   signInSchema,
   signUpSchema,
 } from '@kvartal/shared';
-import { createAppleSignIn } from '../../services/users/apple.ts';
-import { resetPassword, signIn, signUp } from '../../services/users/passwords.ts';
+import { createAppleSignIn } from '../../services/accounts/apple.ts';
+import { resetPassword, signIn, signUp } from '../../services/accounts/passwords.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { whenCreated } from './shapes.ts';
 

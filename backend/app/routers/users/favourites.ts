@@ -1,5 +1,5 @@
 import { favouriteSchema } from '@kvartal/shared';
-import { addFavourite, favouritesOf, removeFavourite } from '../../services/users/favourites.ts';
+import { addFavourite, favouritesOf, removeFavourite } from '../../services/saved/favourites.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
 import { idParams, listOf, NO_CONTENT, whenDone } from './shapes.ts';

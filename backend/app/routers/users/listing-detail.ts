@@ -1,5 +1,5 @@
 import { listingDetailSchema } from '@kvartal/shared';
-import { openListing } from '../../services/users/listing-access.ts';
+import { openListing } from '../../services/listing-access.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { identify } from './access.ts';
 import { idParams } from './shapes.ts';

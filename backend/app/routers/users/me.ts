@@ -4,9 +4,9 @@ import {
   profileChangeSchema,
   userProfileSchema,
 } from '@kvartal/shared';
-import { changePassword } from '../../services/users/passwords.ts';
-import { changeProfile, deleteAccount } from '../../services/users/profile.ts';
-import { registerDevice, signOut } from '../../services/users/sessions.ts';
+import { changePassword } from '../../services/accounts/passwords.ts';
+import { changeProfile, deleteAccount } from '../../services/accounts/profile.ts';
+import { registerDevice, signOut } from '../../services/accounts/sessions.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
 import { NO_CONTENT, whenDone } from './shapes.ts';

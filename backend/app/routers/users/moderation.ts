@@ -1,5 +1,5 @@
 import { queuedReportSchema, reportInputSchema, reportSchema } from '@kvartal/shared';
-import { moderate, reportListing, reportQueue } from '../../services/users/moderation.ts';
+import { moderate, reportListing, reportQueue } from '../../services/moderation/reports.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
 import { idParams, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';

@@ -11,7 +11,7 @@ import {
   deleteListing,
   listingsOf,
   moveListing,
-} from '../../services/users/publishing.ts';
+} from '../../services/publishing/publishing.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
 import { idParams as params, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';

@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import { listingDetailSchema, MAX_PHOTO_BYTES, Refusal, refusal } from '@kvartal/shared';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { addPhoto, readPhoto, sweepPhotos } from '../../services/users/photos.ts';
+import { addPhoto, readPhoto, sweepPhotos } from '../../services/photos/photos.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf, identify } from './access.ts';
 import { idParams, whenCreated } from './shapes.ts';

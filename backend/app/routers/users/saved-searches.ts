@@ -1,10 +1,5 @@
 import { savedSearchSchema, searchToSaveSchema } from '@kvartal/shared';
-import {
-  deleteSearch,
-  openSearch,
-  saveSearch,
-  searchesOf,
-} from '../../services/users/saved-searches.ts';
+import { deleteSearch, openSearch, saveSearch, searchesOf } from '../../services/saved/searches.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
 import { idParams, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import {
+  ensureReportable,
+  refusal,
+  toIsoTime,
+  type ListingReport,
+  type QueuedReport,
+  type ReportInput,
+} from '@kvartal/shared';
+import type { Store } from '../../db/store.ts';
+import type { ReportRow } from '../../db/tables/accounts.ts';
+import { findListing } from '../../repositories/listings.ts';
+import {
+  findOpenReport,
+  listOpenReports,
+  resolveReports,
+  saveReport,
+} from '../../repositories/users/reports.ts';
+import { hideListing } from '../../catalogue/corrections.ts';
+import { toListingSummary } from '../../catalogue/summary.ts';
+import { listingRow } from '../listing-access.ts';
+import { writeAs, type Caller } from '../accounts/sessions.ts';
+
+const QUEUE_LENGTH = 200;
+
+function toReport({ id, listingId, reason, note, state, createdAt }: ReportRow): ListingReport {
+  return { id, listingId: String(listingId), reason, note, state, createdAt: toIsoTime(createdAt) };
+}
+
+/** A second report from one user replaces their open one. */
+export function reportListing(
+  store: Store,
+  caller: Caller,
+  id: string,
+  { reason, note = '' }: ReportInput,
+): Promise<ListingReport> {
+  return writeAs(store, caller, async ({ db }) => {
+    const listing = ensureReportable(caller, await listingRow(db, id));
+    const report: ReportRow = {
+      id: randomUUID(),
+      listingId: listing.id,
+      userId: caller.id,
+      state: 'open',
+      createdAt: Date.now(),
+      ...(await findOpenReport(db, caller.id, listing.id)),
+      reason,
+      note,
+    };
+    await saveReport(db, report);
+    return toReport(report);
+  });
+}
+
+/** The oldest open reports. Later ones move up as these are resolved. */
+export async function reportQueue({ reader }: Store): Promise<QueuedReport[]> {
+  const queue: QueuedReport[] = [];
+  for (const report of await listOpenReports(reader, QUEUE_LENGTH)) {
+    const row = await findListing(reader, report.listingId);
+    if (row) queue.push({ ...toReport(report), listing: toListingSummary(row, Date.now()) });
+  }
+  return queue;
+}
+
+export function moderate(store: Store, id: string, verdict: 'hide' | 'dismiss'): Promise<void> {
+  return store.write(async (transaction) => {
+    const listing = await listingRow(transaction.db, id);
+    if (!listing) throw refusal('noListing');
+    await resolveReports(transaction.db, listing.id);
+    if (verdict === 'hide') await hideListing(transaction, listing);
+  });
+}

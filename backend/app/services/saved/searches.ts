@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import {
+  ensureRoomFor,
+  refusal,
+  toIsoTime,
+  type CatalogueQuery,
+  type SearchToSave,
+  type StoredSearch,
+} from '@kvartal/shared';
+import type { Db, Store } from '../../db/store.ts';
+import type { SavedSearchRow } from '../../db/tables/accounts.ts';
+import {
+  deleteSearchRow,
+  insertSearch,
+  listSearches,
+  setSearchRunAt,
+} from '../../repositories/users/saved-searches.ts';
+import type { Context } from '../context.ts';
+import { writeAs, type Caller } from '../accounts/sessions.ts';
+
+function freshlyRun({ id, name, query, lastRunAt }: SavedSearchRow): StoredSearch {
+  return {
+    id,
+    name,
+    query: JSON.parse(query) as CatalogueQuery,
+    lastRunAt: toIsoTime(lastRunAt),
+    newCount: 0,
+  };
+}
+
+async function ownSearch(db: Db, caller: Caller, id: string): Promise<SavedSearchRow> {
+  const search = (await listSearches(db, caller.id)).find((row) => row.id === id);
+  if (!search) throw refusal('noSearch');
+  return search;
+}
+
+export async function searchesOf({ store, index }: Context, caller: Caller) {
+  const rows = await listSearches(store.reader, caller.id);
+  return Promise.all(
+    rows.map(async (row): Promise<StoredSearch> => {
+      const search = freshlyRun(row);
+      const { total } = await index.count(search.query, { firstSeenAfter: row.lastRunAt });
+      return { ...search, newCount: total };
+    }),
+  );
+}
+
+export function saveSearch(
+  store: Store,
+  caller: Caller,
+  { name, query }: SearchToSave,
+): Promise<StoredSearch> {
+  return writeAs(store, caller, async ({ db }) => {
+    ensureRoomFor('saved searches', (await listSearches(db, caller.id)).length);
+    const now = Date.now();
+    const row = {
+      id: randomUUID(),
+      userId: caller.id,
+      name,
+      query: JSON.stringify(query),
+      lastRunAt: now,
+      createdAt: now,
+    };
+    await insertSearch(db, row);
+    return freshlyRun(row);
+  });
+}
+
+export function openSearch(store: Store, caller: Caller, id: string): Promise<StoredSearch> {
+  return writeAs(store, caller, async ({ db }) => {
+    const search = await ownSearch(db, caller, id);
+    const lastRunAt = Date.now();
+    await setSearchRunAt(db, id, lastRunAt);
+    return freshlyRun({ ...search, lastRunAt });
+  });
+}
+
+export function deleteSearch(store: Store, caller: Caller, id: string): Promise<void> {
+  return writeAs(store, caller, async ({ db }) => {
+    await ownSearch(db, caller, id);
+    await deleteSearchRow(db, id);
+  });
+}

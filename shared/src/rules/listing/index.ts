@@ -1,0 +1,3 @@
+export type * from './offers.ts';
+export * from './presentation.ts';
+export * from './same-seller.ts';

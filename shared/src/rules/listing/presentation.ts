@@ -1,0 +1,120 @@
+import type { SellerKind } from '../../schemas/enums.ts';
+import type { ListingSummary } from '../../schemas/listing.ts';
+import { isLikelyTypo } from '../history/entries.ts';
+import { foldText } from '../text.ts';
+import type { ListedOffer } from './offers.ts';
+
+const POINT_QUALITY = ['pin', 'house', 'complex', 'street', 'settlement', null];
+const CHARACTERS_PER_PHOTO = 100;
+
+/** The offers that speak for the listing: the live ones, or all if none is. */
+export function currentOffers<Member extends { live: boolean }>(
+  offers: readonly Member[],
+): readonly Member[] {
+  const live = offers.filter(({ live }) => live);
+  return live.length > 0 ? live : offers;
+}
+
+function fullness({ offer }: ListedOffer): number {
+  return offer.photos.length * CHARACTERS_PER_PHOTO + offer.description.length;
+}
+
+function fullestFirst(offers: readonly ListedOffer[]): ListedOffer[] {
+  return [...currentOffers(offers)].sort((a, b) => fullness(b) - fullness(a));
+}
+
+export function descriptionOf(offers: readonly ListedOffer[]): string {
+  return fullestFirst(offers).find(({ offer }) => offer.description)?.offer.description ?? '';
+}
+
+/** Each name once, in its first spelling. */
+function distinctNames(names: string[]): string[] {
+  if (names.length < 2) return names;
+  const folded = names.map(foldText);
+  return names.filter((name, index) => folded.indexOf(folded[index] ?? name) === index);
+}
+
+/** The home as its fullest offer describes it, with the gaps filled from the others. */
+export function describeHome(offers: readonly ListedOffer[]) {
+  const ranked = fullestFirst(offers);
+  const known = <Value>(read: (listed: ListedOffer) => Value | null): Value | null => {
+    for (const listed of ranked) {
+      const value = read(listed);
+      if (value !== null) return value;
+    }
+    return null;
+  };
+  const pointRank = ({ place }: ListedOffer) => POINT_QUALITY.indexOf(place.precision);
+  const { place } = ranked.reduce((best, next) =>
+    pointRank(next) < pointRank(best) ? next : best,
+  );
+  const floor = known(({ offer }) => offer.floor);
+  return {
+    areaM2: known(({ offer }) => offer.areaM2),
+    landM2: known(({ offer }) => offer.landM2),
+    rooms: known(({ offer }) => offer.rooms),
+    floor,
+    // Sites disagree on it, and one site's total must not fall below another's floor.
+    floorsTotal: known(({ offer }) =>
+      (offer.floorsTotal ?? 0) >= (floor ?? 0) ? offer.floorsTotal : null,
+    ),
+    facts: ranked.reduce((facts, { offer }) => ({ ...offer.facts, ...facts }), {}),
+    address: known(({ offer }) => offer.address),
+    region: known(({ place }) => place.region),
+    district: known(({ place }) => place.district),
+    settlement: known(({ place }) => place.settlement),
+    street: known(({ place }) => place.street),
+    metro: distinctNames(ranked.flatMap(({ place }) => place.metro)),
+    lat: place.lat,
+    lng: place.lng,
+    photos: ranked.find(({ offer }) => offer.photos.length > 0)?.offer.photos ?? [],
+  };
+}
+
+export function shownSellerType(
+  { live, offer }: ListedOffer,
+  agencyPhones: ReadonlySet<string>,
+): SellerKind {
+  return live && offer.phone !== null && agencyPhones.has(offer.phone)
+    ? 'agency'
+    : offer.sellerType;
+}
+
+function cheapestFirst(offers: readonly ListedOffer[]): ListedOffer[] {
+  return [...currentOffers(offers)].sort((a, b) => a.offer.price - b.offer.price);
+}
+
+/** Whom to call: the owner if a live offer is the owner's, else the cheapest offer's seller. */
+export function describeSeller(offers: readonly ListedOffer[], agencyPhones: ReadonlySet<string>) {
+  const ranked = cheapestFirst(offers);
+  const typeOf = (listed: ListedOffer) => shownSellerType(listed, agencyPhones);
+  const owner = ranked.find((listed) => listed.live && typeOf(listed) === 'owner');
+  const front = owner ?? ranked[0];
+  const isSomeoneElse = (listed: ListedOffer) => {
+    const [phone, ownersPhone] = [listed.offer.phone, owner?.offer.phone];
+    return phone && ownersPhone
+      ? phone !== ownersPhone && typeOf(listed) !== 'owner'
+      : typeOf(listed) === 'agency';
+  };
+  return {
+    sellerType: front ? typeOf(front) : 'unknown',
+    sellerName: front?.offer.sellerName ?? null,
+    contactPhone: front?.offer.phone ?? null,
+    ownerAlsoAdvertises: owner !== undefined && ranked.some(isSomeoneElse),
+  };
+}
+
+/** How far the lowest price is below the dearest other site's best price. */
+export function savingOf(offers: readonly ListedOffer[]): ListingSummary['saving'] {
+  const [cheapest, ...others] = cheapestFirst(offers);
+  if (!cheapest?.live) return null;
+  const sitesSeen = new Set([cheapest.site]);
+  let dearest = cheapest;
+  for (const listed of others) {
+    if (!sitesSeen.has(listed.site) && !isLikelyTypo(cheapest.offer.price, listed.offer.price))
+      dearest = listed;
+    sitesSeen.add(listed.site);
+  }
+  const amount = dearest.offer.price - cheapest.offer.price;
+  return amount > 0 ? { amount, cheapestSite: cheapest.site, dearestSite: dearest.site } : null;
+}
