@@ -1,26 +1,21 @@
-import { Refusal } from '@kvartal/shared';
+import { fromMessage, problemText, Refusal } from '@kvartal/shared';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/locales';
-import { knownMessage } from '@/locales/messages';
 import { UnreachableError } from '@/services/http-client';
 
-/** Translates a schema's or the server's message. An unknown one is shown as it came. */
+/** Words the error that a form holds for one of its fields. */
 export function useMessageText() {
   const language = useLanguage();
-  return (message: string | undefined) => message && (knownMessage(message, language) ?? message);
+  return (message: string | undefined) => message && problemText(fromMessage(message), language);
 }
 
 /** A sentence for the user about a failed call. */
 export function useErrorText() {
-  const { t } = useTranslation(['common', 'account']);
+  const { t } = useTranslation();
   const language = useLanguage();
   return (error: unknown): string => {
     if (error instanceof UnreachableError) return t('checkConnection');
     if (!(error instanceof Refusal)) return t('failed');
-    const known = knownMessage(error.message, language);
-    if (known) return known;
-    // These two are worded by libraries and drivers, so no list can hold them all.
-    const passing = error.code === 'rateLimited' || error.code === 'unavailable';
-    return passing ? t('account:serverBusy') : error.message;
+    return problemText(error, language) ?? error.message;
   };
 }

@@ -1,4 +1,5 @@
 export * from './format/index.ts';
+export * from './problems/index.ts';
 export * from './rules/accounts/index.ts';
 export * from './rules/facts/index.ts';
 export * from './rules/geo.ts';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { normalisePhone, ownListingSchema, withoutPhones } from '../src/index.ts';
+import { because, normalisePhone, ownListingSchema, withoutPhones } from '../src/index.ts';
 
 test.each([
   '+79161234567',
@@ -14,12 +14,19 @@ test.each([
   expect(withoutPhones(`Тел.: ${phone}, Анна`)).toBe('Тел.: …, Анна');
 });
 
-test.each(['', '916123456', '+19161234567', '891612345678', 'phone'])(
-  '«%s» is no phone',
-  (text) => {
-    expect(normalisePhone(text)).toBeNull();
-  },
-);
+test.each([
+  '',
+  '916123456',
+  '+19161234567',
+  '891612345678',
+  'phone',
+  '8 916 123 45 6',
+  '8916123456',
+  '7 (916) 123-45-6',
+  '8 (495) 12-34-56',
+])('«%s» is no phone', (text) => {
+  expect(normalisePhone(text)).toBeNull();
+});
 
 test.each([
   '9 000 000 - 8 500 000 ₽',
@@ -30,9 +37,16 @@ test.each([
   expect(withoutPhones(text)).toBe(text);
 });
 
+test.each(['(812) 123-45-67', '812 123 45 67', '8 812 123 45 67'])(
+  '%s is in St Petersburg',
+  (text) => {
+    expect(normalisePhone(text)).toBe('+78121234567');
+  },
+);
+
 test('a floor above the total is named even while the rest of the form is empty', () => {
   const { error } = ownListingSchema.safeParse({ floor: 12, floorsTotal: 9 });
   expect(error.issues).toContainEqual(
-    expect.objectContaining({ path: ['floor'], message: 'Floor exceeds total floors' }),
+    expect.objectContaining({ path: ['floor'], message: because('floorAboveTotal') }),
   );
 });

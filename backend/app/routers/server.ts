@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import { refuseInvalid } from '@kvartal/shared';
+import { refuseInvalid, WITH_REASONS } from '@kvartal/shared';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
@@ -53,7 +53,7 @@ export function buildServer(context: Context): FastifyInstance {
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input);
+    const { data, error } = schema.safeParse(input, WITH_REASONS);
     return error ? { error: refuseInvalid(error.issues) } : { value: data };
   });
   app.setSerializerCompiler(serializerCompiler);

@@ -29,7 +29,7 @@ onBothBackends((world) => {
   test.each([
     [{ email: 'anna' }, 'Enter a valid email address'],
     [{ password: 'short' }, 'Password must have at least 8 characters'],
-    [{ displayName: 'a\0b' }, 'displayName: must not contain a NUL character'],
+    [{ displayName: 'a\0b' }, 'displayName: Must not contain a NUL character'],
   ])('sign-up refuses %j', async (fault, message) => {
     const input = { email: newEmail(), password: PASSWORD, ...fault };
     await expectRefusal(world.guest.signUp(input), 'invalid', message);

@@ -52,7 +52,7 @@ test('exactly 10 MB is taken; too many pixels and cut-off pictures are not', asy
   expect((await upload(Buffer.concat([jpeg], MAX_PHOTO_BYTES))).photos).toHaveLength(1);
   for (const [oversized, message] of [
     [claiming(60_000, 60_000), 'A photo can have at most 52 megapixels'],
-    [claiming(16_385, 10), 'A photo can have at most 16384 pixels a side'],
+    [claiming(16_385, 10), 'A photo can have at most 16,384 pixels a side'],
     [
       claiming(6000, 4400, true),
       'A progressive or interlaced photo can have at most 26 megapixels',

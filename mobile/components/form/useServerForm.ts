@@ -1,11 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Refusal } from '@kvartal/shared';
+import { problemOf, problemText, Refusal, toMessage, WITH_REASONS } from '@kvartal/shared';
 import { useCallback, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
-
-/** For checks that have no sentence of their own: zod's defaults are written for programmers. */
-const PLAIN_WORDING = { error: () => 'Check this value' };
 
 /** A form checked by a shared schema. A refusal lands on its field, or else in `failure`. */
 export function useServerForm<Values extends FieldValues, Checked>(
@@ -13,7 +10,7 @@ export function useServerForm<Values extends FieldValues, Checked>(
   defaultValues: DefaultValues<Values>,
 ) {
   const form = useForm<Values, unknown, Checked>({
-    resolver: zodResolver(schema, PLAIN_WORDING),
+    resolver: zodResolver(schema, WITH_REASONS),
     defaultValues,
   });
   const [failure, setFailure] = useState<unknown>(null);
@@ -22,7 +19,9 @@ export function useServerForm<Values extends FieldValues, Checked>(
     const problem = error instanceof Refusal ? error.details[0] : undefined;
     const field = problem?.field as Path<Values>;
     if (problem?.field && form.getValues(field) !== undefined) {
-      form.setError(field, { message: problem.message }, { shouldFocus: true });
+      const why = problemOf(problem);
+      const message = problemText(why, 'en') ? toMessage(why) : problem.message;
+      form.setError(field, { message }, { shouldFocus: true });
     } else setFailure(error);
   }
 

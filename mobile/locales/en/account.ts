@@ -1,7 +1,6 @@
 export default {
   offline: 'Offline',
   offlineDetail: 'You are seeing what is saved on this device.',
-  serverBusy: 'The server is busy. Try again in a minute.',
   signIn: 'Sign in',
   signUp: 'Create account',
   title: { signIn: 'Sign in', signUp: 'Create account', reset: 'Reset password' },

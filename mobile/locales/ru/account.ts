@@ -4,7 +4,6 @@ import type { RussianOf } from '../translation';
 export default {
   offline: 'Нет сети',
   offlineDetail: 'Показано то, что сохранено на устройстве.',
-  serverBusy: 'Сервер занят. Повторите через минуту.',
   signIn: 'Войти',
   signUp: 'Создать аккаунт',
   title: { signIn: 'Вход', signUp: 'Регистрация', reset: 'Сброс пароля' },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { because } from '../problems/schema-messages.ts';
 import { MIN_PASSWORD_LENGTH } from '../rules/accounts/limits.ts';
 import { normalisePhone } from '../rules/accounts/phone.ts';
 import { instantSchema } from './history.ts';
@@ -7,18 +8,18 @@ import { typedText } from './typed-text.ts';
 export const phoneSchema = z
   .string()
   .transform(normalisePhone)
-  .pipe(z.string('Phone must be +7 and 10 digits'));
+  .pipe(z.string(because('badPhone')));
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254)
-  .pipe(z.email('Enter a valid email address'));
-const passwordSchema = z.string().min(1, 'Enter your password').max(200);
+  .pipe(z.email(because('badEmail')));
+const passwordSchema = z.string().min(1, because('noPassword')).max(200);
 const newPasswordSchema = z
   .string()
-  .min(MIN_PASSWORD_LENGTH, `Password must have at least ${MIN_PASSWORD_LENGTH} characters`)
+  .min(MIN_PASSWORD_LENGTH, because('shortPassword', { min: MIN_PASSWORD_LENGTH }))
   .max(200);
 const displayNameSchema = typedText(100);
 
@@ -62,7 +63,7 @@ export type PasswordChangeInput = z.input<typeof passwordChangeSchema>;
 
 export const passwordResetSchema = z.object({
   email: emailSchema,
-  code: z.string().trim().min(1, 'Enter the reset code').max(100),
+  code: z.string().trim().min(1, because('noResetCode')).max(100),
   newPassword: newPasswordSchema,
 });
 export type PasswordResetInput = z.input<typeof passwordResetSchema>;

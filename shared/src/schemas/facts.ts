@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { numberText } from '../format/numbers.ts';
+import { because } from '../problems/schema-messages.ts';
 import {
   FACT_NAMES,
   FACTS,
@@ -33,16 +33,13 @@ function storedSchema(fact: Fact): z.ZodType {
     case 'name':
       return z.string().trim().min(1).max(MAX_FACT_NAME_LENGTH);
     case 'fraction':
-      return z.string().regex(/^[1-9]\d{0,5}\/[1-9]\d{0,5}$/, 'Enter a fraction, such as 1/4');
+      return z.string().regex(/^[1-9]\d{0,5}\/[1-9]\d{0,5}$/, because('badFraction'));
   }
 }
 
 function boundedSchema(fact: Fact): z.ZodType {
   if (fact.kind !== 'number') return storedSchema(fact);
-  const [min, max] = [fact.min, fact.max].map((bound) =>
-    fact.unit === 'year' ? bound : numberText(bound, 'en', 1),
-  );
-  const message = `Must be ${fact.whole ? 'a whole number ' : ''}from ${min} to ${max}`;
+  const message = because(fact.whole ? 'wholeRange' : 'range', { min: fact.min, max: fact.max });
   return (fact.whole ? z.int(message) : z.number(message))
     .min(fact.min, message)
     .max(fact.max, message);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { because } from '../problems/schema-messages.ts';
 import { MAX_DESCRIPTION_LENGTH, MAX_PHOTOS } from '../rules/accounts/limits.ts';
 import { phoneSchema } from './account.ts';
 import { dealKindSchema, propertyKindSchema } from './enums.ts';
@@ -6,29 +7,29 @@ import { boundedFactsSchema } from './facts.ts';
 import { latitudeSchema, longitudeSchema } from './geo.ts';
 import { typedText } from './typed-text.ts';
 
-const PRICE = 'Price must be from 1 to 10,000,000,000';
-const AREA = 'Area must be from 1 to 100,000 m²';
-const LAND = 'Land must be from 1 to 10,000,000 m²';
-const ROOMS = 'Rooms must be from 0 to 20';
-const FLOOR = 'Floor must be from -3 to 200';
-const FLOORS = 'Total floors must be from 1 to 200';
+type RangeReason = `${'price' | 'area' | 'land' | 'rooms' | 'floor' | 'floors'}Range`;
+
+function ranged(kind: 'int' | 'number', reason: RangeReason, min: number, max: number) {
+  const message = because(reason, { min, max });
+  return z[kind](message).min(min, message).max(max, message);
+}
 
 const ownListingFields = z.object({
   dealType: dealKindSchema,
   propertyType: propertyKindSchema,
-  price: z.int(PRICE).min(1, PRICE).max(10_000_000_000, PRICE),
-  areaM2: z.number(AREA).min(1, AREA).max(100_000, AREA),
-  landM2: z.number(LAND).min(1, LAND).max(10_000_000, LAND).nullish(),
-  rooms: z.int(ROOMS).min(0, ROOMS).max(20, ROOMS).nullish(),
-  floor: z.int(FLOOR).min(-3, FLOOR).max(200, FLOOR).nullish(),
-  floorsTotal: z.int(FLOORS).min(1, FLOORS).max(200, FLOORS).nullish(),
+  price: ranged('int', 'priceRange', 1, 10_000_000_000),
+  areaM2: ranged('number', 'areaRange', 1, 100_000),
+  landM2: ranged('number', 'landRange', 1, 10_000_000).nullish(),
+  rooms: ranged('int', 'roomsRange', 0, 20).nullish(),
+  floor: ranged('int', 'floorRange', -3, 200).nullish(),
+  floorsTotal: ranged('int', 'floorsRange', 1, 200).nullish(),
   facts: boundedFactsSchema.optional(),
-  address: typedText(300).min(1, 'Enter the address'),
+  address: typedText(300).min(1, because('noAddress')),
   lat: latitudeSchema.nullish(),
   lng: longitudeSchema.nullish(),
   description: typedText(
     MAX_DESCRIPTION_LENGTH,
-    `Description must be at most ${MAX_DESCRIPTION_LENGTH} characters`,
+    because('longDescription', { max: MAX_DESCRIPTION_LENGTH }),
   ).optional(),
   contactPhone: phoneSchema,
   sellerType: z.enum(['owner', 'agency']),
@@ -43,7 +44,7 @@ export const ownListingSchema = ownListingFields
     ({ floor, floorsTotal }) => floor == null || floorsTotal == null || floor <= floorsTotal,
     {
       path: ['floor'],
-      message: 'Floor exceeds total floors',
+      message: because('floorAboveTotal'),
       // Otherwise zod would wait until every other field is valid.
       when: ({ value }) => bothFloors.safeParse(value).success,
     },

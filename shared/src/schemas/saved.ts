@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { because } from '../problems/schema-messages.ts';
 import { instantSchema } from './history.ts';
 import { listingSummarySchema } from './listing.ts';
 import { catalogueQuerySchema } from './search-query.ts';
@@ -13,7 +14,7 @@ export const favouriteSchema = z.object({
 export type Favourite = z.infer<typeof favouriteSchema>;
 
 export const searchToSaveSchema = z.object({
-  name: typedText(100).min(1, 'Name the search'),
+  name: typedText(100).min(1, because('noSearchName')),
   query: catalogueQuerySchema,
 });
 export type SearchToSave = z.infer<typeof searchToSaveSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { because } from '../problems/schema-messages.ts';
 
 /** Text that a user types and the database keeps. PostgreSQL cannot store a NUL. */
 export function typedText(maxLength: number, tooLong?: string) {
@@ -6,5 +7,5 @@ export function typedText(maxLength: number, tooLong?: string) {
     .string()
     .trim()
     .max(maxLength, tooLong)
-    .refine((text) => !text.includes('\0'), 'must not contain a NUL character');
+    .refine((text) => !text.includes('\0'), because('nulCharacter'));
 }

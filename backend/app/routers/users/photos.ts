@@ -1,6 +1,6 @@
 import { PassThrough, pipeline } from 'node:stream';
 import multipart from '@fastify/multipart';
-import { listingDetailSchema, MAX_PHOTO_BYTES, Refusal, refusal } from '@kvartal/shared';
+import { listingDetailSchema, MAX_PHOTO_BYTES, refusal } from '@kvartal/shared';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { addPhoto, readPhoto, sweepPhotos } from '../../services/photos/photos.ts';
@@ -11,9 +11,6 @@ import { idParams, whenCreated } from './shapes.ts';
 /** With room for the form's own boundaries, headers and a few stray fields. */
 const MAX_FORM_BYTES = MAX_PHOTO_BYTES + 64 * 1024;
 
-const notOneFile = () =>
-  new Refusal('invalid', 'Send one photo per request, as multipart/form-data');
-
 async function* chunksOfOnlyFile(request: FastifyRequest): AsyncGenerator<Buffer> {
   let hasFile = false;
   try {
@@ -22,9 +19,9 @@ async function* chunksOfOnlyFile(request: FastifyRequest): AsyncGenerator<Buffer
       yield* file as AsyncIterable<Buffer>;
     }
   } catch {
-    throw notOneFile();
+    throw refusal('notOnePhoto');
   }
-  if (!hasFile) throw notOneFile();
+  if (!hasFile) throw refusal('notOnePhoto');
 }
 
 function readUpload(request: FastifyRequest): AsyncIterable<Buffer> {

@@ -1,10 +1,4 @@
-import {
-  emailSchema,
-  Refusal,
-  refusal,
-  type AppleSignInInput,
-  type SignedIn,
-} from '@kvartal/shared';
+import { emailSchema, refusal, type AppleSignInInput, type SignedIn } from '@kvartal/shared';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { findUser } from '../../repositories/users/users.ts';
 import type { Context } from '../context.ts';
@@ -24,7 +18,7 @@ function appleKeys({ config, log }: Context): JWTVerifyGetKey {
         error instanceof errors.JWKSMultipleMatchingKeys;
       if (isUnknownKey) throw error;
       log.warn({ cause: error.message }, 'could not fetch the keys of Sign in with Apple');
-      throw new Refusal('unavailable', 'Apple cannot be reached. Try again shortly.');
+      throw refusal('appleUnreachable');
     });
 }
 
@@ -54,9 +48,7 @@ export function createAppleSignIn(context: Context) {
   const { audiences } = context.config.apple;
 
   return async (input: AppleSignInInput): Promise<SignedIn> => {
-    if (audiences.length === 0) {
-      throw new Refusal('forbidden', 'Sign in with Apple is not set up on this server');
-    }
+    if (audiences.length === 0) throw refusal('appleNotSetUp');
     const { subject, email } = await verifyIdentity(input, keys, audiences);
     const { displayName = '' } = input;
     return context.store.write(async ({ db }) => {

@@ -1,4 +1,4 @@
-import { Refusal } from '@kvartal/shared';
+import { refusal } from '@kvartal/shared';
 import type { Db } from '../../db/store.ts';
 import {
   countFailures,
@@ -23,8 +23,6 @@ export async function recordAttempt(db: Db, email: string, succeeded: boolean): 
   const now = Date.now();
   await deleteFailuresBefore(db, now - LOCK_MINUTES * 60_000);
   const failures = await countFailures(db, sha256(email));
-  if (failures >= MAX_FAILURES) {
-    throw new Refusal('lockedOut', `Too many wrong passwords. Wait ${LOCK_MINUTES} minutes.`);
-  }
+  if (failures >= MAX_FAILURES) throw refusal('lockedOut', { minutes: LOCK_MINUTES });
   await (succeeded ? liftLockOut(db, email) : saveFailures(db, sha256(email), failures + 1, now));
 }

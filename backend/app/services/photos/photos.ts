@@ -3,7 +3,7 @@ import {
   canOpen,
   ensureOwned,
   ensureRoomFor,
-  Refusal,
+  refusal,
   type ListingDetail,
   type Viewer,
 } from '@kvartal/shared';
@@ -69,7 +69,7 @@ export async function readPhoto(
     parseUrls(listing.photos).includes(urlOf(listing.id, name)) &&
     (listing.state !== 'hidden' || canOpen(viewer, listing)) &&
     (await photoFilesIn(config.dataDir).read(listing.id, name));
-  if (!photo) throw new Refusal('notFound', 'No such photo');
+  if (!photo) throw refusal('noPhoto');
   return photo;
 }
 

@@ -1,4 +1,4 @@
-import { ensurePhoto, Refusal, refusal, refuseInvalid } from '@kvartal/shared';
+import { ensurePhoto, Refusal, refusal } from '@kvartal/shared';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 
@@ -17,20 +17,17 @@ sharp.cache(false);
 /** One at a time: a large picture takes hundreds of megabytes to decode. */
 const inTurn = pLimit(1);
 
-function sizeComplaint({ width, height, isProgressive }: Metadata): string | null {
+function ensureSize({ width, height, isProgressive }: Metadata): void {
   const megapixels = (width * height) / 1e6;
-  if (megapixels > MAX_MEGAPIXELS) return `A photo can have at most ${MAX_MEGAPIXELS} megapixels`;
+  if (megapixels > MAX_MEGAPIXELS) throw refusal('photoMegapixels', { max: MAX_MEGAPIXELS });
   if (isProgressive && megapixels > MAX_PROGRESSIVE_MEGAPIXELS)
-    return `A progressive or interlaced photo can have at most ${MAX_PROGRESSIVE_MEGAPIXELS} megapixels`;
-  if (Math.max(width, height) > MAX_SIDE)
-    return `A photo can have at most ${MAX_SIDE} pixels a side`;
-  return null;
+    throw refusal('progressiveMegapixels', { max: MAX_PROGRESSIVE_MEGAPIXELS });
+  if (Math.max(width, height) > MAX_SIDE) throw refusal('photoSide', { max: MAX_SIDE });
 }
 
 async function convert(upload: Buffer): Promise<Buffer> {
   const picture = sharp(upload, { limitInputPixels: false, failOn: 'error' });
-  const message = sizeComplaint(await picture.metadata());
-  if (message) throw refuseInvalid([{ path: ['photo'], message }]);
+  ensureSize(await picture.metadata());
   return picture
     .autoOrient()
     .resize(STORED_SIDE, STORED_SIDE, { fit: 'inside', withoutEnlargement: true })

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES, Refusal, refusal } from '@kvartal/shared';
+import { MAX_PHOTO_BYTES, refusal } from '@kvartal/shared';
 
 const MAX_HELD_BYTES = 10 * MAX_PHOTO_BYTES;
 
@@ -14,12 +14,7 @@ export async function withUpload<Result>(
   try {
     for await (const chunk of chunks) {
       if (size + chunk.length > MAX_PHOTO_BYTES) throw refusal('photoTooLarge');
-      if (heldBytes + chunk.length > MAX_HELD_BYTES) {
-        throw new Refusal(
-          'rateLimited',
-          'The server is busy with other photos. Try again shortly.',
-        );
-      }
+      if (heldBytes + chunk.length > MAX_HELD_BYTES) throw refusal('photosBusy');
       received.push(chunk);
       size += chunk.length;
       heldBytes += chunk.length;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { fromMessage } from '../../problems/schema-messages.ts';
 import type { PageRequest } from '../../schemas/api.ts';
-import { Refusal, type FieldProblem } from '../../schemas/errors.ts';
+import { fieldProblem, Refusal, type FieldProblem } from '../../schemas/errors.ts';
 import { geoBoundsSchema, geoPointSchema } from '../../schemas/geo.ts';
 import {
   DEFAULT_QUERY,
@@ -81,7 +82,7 @@ function readValues<Table extends Record<string, Parameter>>(table: Table, param
     if (!issue) values[field] = data;
     else if (issue.code === 'invalid_type' && issue.expected === 'object')
       problems.push({ field, message: `must be ${parameter.about}` });
-    else problems.push({ field, message: issue.message });
+    else problems.push(fieldProblem(field, fromMessage(issue.message)));
   }
   refuse(problems);
   return values as Values<Table>;
