@@ -1,11 +1,11 @@
 import { greatCircleKm, type GeoPoint } from '@kvartal/shared';
-import { memoize } from '../core/memo.ts';
-import type { PlaceKind, PlaceRow, SpotRow } from '../db/tables/places.ts';
-import { localityKey, type Locality } from './address/compare.ts';
-import { parseAddress, type AddressReading } from './address/parse.ts';
-import { municipalitySeat, municipalityTitle, REGION_NAMES } from './address/regions.ts';
-import { streetWord } from './address/street.ts';
-import { nameKey, splitWords, typeOf } from './address/words.ts';
+import { memoize } from '../../core/memo.ts';
+import type { PlaceKind, PlaceRow, SpotRow } from '../../db/tables/places.ts';
+import { localityKey, type Locality } from '../address/compare.ts';
+import { parseAddress, type AddressReading } from '../address/parse.ts';
+import { municipalitySeat, municipalityTitle, REGION_NAMES } from '../address/regions.ts';
+import { streetWord } from '../address/street.ts';
+import { nameKey, splitWords, typeOf } from '../address/words.ts';
 
 /** A street, complex, station, settlement or district. Its locality is what lies around it. */
 export type Place = Omit<PlaceRow, 'revision'>;

@@ -2,7 +2,7 @@ import type { GeoPoint } from '@kvartal/shared';
 import { parse } from 'csv-parse/sync';
 import { OperatorError } from '../../core/operator-error.ts';
 import { capitalise, splitWords, typeOf } from '../address/words.ts';
-import type { PlaceInput } from '../save.ts';
+import type { PlaceInput } from './save.ts';
 
 const MAX_ROWS = 400_000;
 

@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { insertRows } from '../db/bulk.ts';
-import type { Store } from '../db/store.ts';
-import type { PlaceTables, SpotRow } from '../db/tables/places.ts';
-import { findPlaceRows, PLACE_EDITIONS } from '../repositories/places.ts';
-import type { Survey } from './survey.ts';
+import { insertRows } from '../../db/bulk.ts';
+import type { Store } from '../../db/store.ts';
+import type { PlaceTables, SpotRow } from '../../db/tables/places.ts';
+import { findPlaceRows, PLACE_EDITIONS } from '../../repositories/places.ts';
 
 export interface SaveCounts {
   added: number;
@@ -68,17 +67,4 @@ export async function writeRows<Table extends keyof PlaceTables>(
       );
     });
   }
-}
-
-export async function saveSurvey(
-  store: Store,
-  survey: Survey,
-  counts: SaveCounts = { added: 0, updated: 0, skipped: 0 },
-): Promise<void> {
-  const { buildings, places, doubted } = survey.results();
-  counts.skipped += doubted;
-  // In the order of the indexes, so that each write keeps to a few of their pages.
-  buildings.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
-  await writeRows(store, 'buildings', buildings, supersedes, counts);
-  await writeRows(store, 'places', places, supersedes, counts);
 }

@@ -2,9 +2,9 @@ import { open, readFile } from 'node:fs/promises';
 import { OperatorError } from '../../core/operator-error.ts';
 import type { ProgressListener } from '../../core/progress.ts';
 import type { Store } from '../../db/store.ts';
-import { openAtlas } from '../atlas.ts';
-import { savePlaces } from '../save.ts';
-import type { SaveCounts } from '../write-rows.ts';
+import { openPlaceCache } from '../gazetteer/place-cache.ts';
+import { savePlaces } from './save.ts';
+import type { SaveCounts } from '../gazetteer/write-rows.ts';
 import { readGeoJson } from './geojson.ts';
 import { readOsm } from './osm.ts';
 import { readPlaceTable, type PlaceFile } from './table.ts';
@@ -50,7 +50,7 @@ export async function importPlaceFiles(
   for (const format of FORMATS) {
     for (const path of paths.filter((_, index) => formats[index] === format)) {
       onProgress?.(path, outcomes.length, paths.length);
-      const { borders } = await openAtlas(store);
+      const { borders } = await openPlaceCache(store);
       const reading: Promise<PlaceFile> =
         format === 'osm'
           ? readOsm(path, borders)

@@ -1,6 +1,6 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
-import { STREET_TYPES } from './address/words.ts';
-import type { Atlas } from './atlas.ts';
+import { STREET_TYPES } from '../address/words.ts';
+import type { PlaceCache } from '../gazetteer/place-cache.ts';
 
 const MAX_WORDS = 8;
 const MIN_PREFIX_LENGTH = 2;
@@ -37,7 +37,7 @@ function swappedPairs(word: string): string[] {
   );
 }
 
-/** Finds the atlas's names by their words. Namesakes share one entry, which keeps it small. */
+/** Finds the cache's names by their words. Namesakes share one entry, which keeps it small. */
 export class NameSearch {
   private readonly index = new MiniSearch<{ id: string }>({
     fields: ['id'],
@@ -45,11 +45,11 @@ export class NameSearch {
     processTerm: (word) => word,
   });
 
-  /** Follows an atlas that has not loaded anything yet. */
-  constructor(atlas: Atlas) {
+  /** Follows an cache that has not loaded anything yet. */
+  constructor(cache: PlaceCache) {
     // So that a slip in a type word is forgiven too. No place has this name.
     this.index.add({ id: STREET_TYPES.join(' ') });
-    atlas.onNewName = (id) => this.index.add({ id });
+    cache.onNewName = (id) => this.index.add({ id });
   }
 
   /** The names that hold any of the words, and what each word matched. */

@@ -1,10 +1,10 @@
 import type { GeoPoint } from '@kvartal/shared';
 import { addressParts } from '../address/parts.ts';
-import { isNear } from '../place.ts';
+import { isNear } from '../gazetteer/place.ts';
 import { REGION_NAMES } from '../address/regions.ts';
-import type { Borders } from '../borders.ts';
-import { indexSpots } from '../nearby.ts';
-import type { PlaceInput } from '../save.ts';
+import type { Borders } from '../gazetteer/borders.ts';
+import { indexSpots } from '../gazetteer/nearby.ts';
+import type { PlaceInput } from './save.ts';
 import { visitOsm, type OsmTags } from './osm-reader.ts';
 import type { PlaceFile } from './table.ts';
 

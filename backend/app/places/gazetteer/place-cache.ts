@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import type { Store } from '../db/store.ts';
-import type { OutlineRow, PlaceKind } from '../db/tables/places.ts';
-import { outlinesAfter, placesAfter } from '../repositories/places.ts';
+import type { Store } from '../../db/store.ts';
+import type { OutlineRow, PlaceKind } from '../../db/tables/places.ts';
+import { outlinesAfter, placesAfter } from '../../repositories/places.ts';
 import { Borders } from './borders.ts';
 import { indexSpots, type NearbySearch } from './nearby.ts';
 import { byTrust, searchName, type Place } from './place.ts';
@@ -18,7 +18,7 @@ function file(shelves: Map<string, Place[]>, key: string, place: Place): void {
 }
 
 /** One process's copy of the named places and outlines. Buildings are many, and stay in the database. */
-export class Atlas {
+export class PlaceCache {
   /** By `searchName`, in the order in which the names first came. */
   readonly byName = new Map<string, Place[]>();
   readonly byBaseKey = new Map<string, Place[]>();
@@ -35,7 +35,7 @@ export class Atlas {
 
   constructor(private readonly store: Store) {}
 
-  /** Changes whenever the atlas does. */
+  /** Changes whenever the cache does. */
   get version(): string {
     return `${this.placesRevision}-${this.outlinesRevision}`;
   }
@@ -95,8 +95,8 @@ export class Atlas {
   }
 }
 
-export async function openAtlas(store: Store): Promise<Atlas> {
-  const atlas = new Atlas(store);
-  await atlas.refresh();
-  return atlas;
+export async function openPlaceCache(store: Store): Promise<PlaceCache> {
+  const cache = new PlaceCache(store);
+  await cache.refresh();
+  return cache;
 }

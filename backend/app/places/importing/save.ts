@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import { COVERED_BOUNDS, isWithin, MOSCOW_CENTRE, type GeoPoint } from '@kvartal/shared';
-import type { Store } from '../db/store.ts';
-import type { CoveredRegion, OutlineKind, OutlineRow, PlaceKind } from '../db/tables/places.ts';
-import { parseAddress } from './address/parse.ts';
-import { knownTown, municipalitySeat } from './address/regions.ts';
-import { nameKey } from './address/words.ts';
-import { openAtlas } from './atlas.ts';
-import type { Line } from './borders.ts';
+import type { Store } from '../../db/store.ts';
+import type { CoveredRegion, OutlineKind, OutlineRow, PlaceKind } from '../../db/tables/places.ts';
+import { parseAddress } from '../address/parse.ts';
+import { knownTown, municipalitySeat } from '../address/regions.ts';
+import { nameKey } from '../address/words.ts';
+import { openPlaceCache } from '../gazetteer/place-cache.ts';
+import type { Line } from '../gazetteer/borders.ts';
 import {
   isNear,
   MAX_PLACE_NAME_LENGTH,
@@ -14,17 +14,17 @@ import {
   sketchPlace,
   surroundingsOf,
   type Place,
-} from './place.ts';
-import { sightingOf } from './sighting.ts';
-import { Survey } from './survey.ts';
+} from '../gazetteer/place.ts';
+import { saveTally } from '../learning/save-tally.ts';
+import { sightingOf } from '../learning/sighting.ts';
+import { PinTally } from '../learning/pin-tally.ts';
 import {
   differs,
-  saveSurvey,
   supersedes,
   writeRows,
   type Draft,
   type SaveCounts,
-} from './write-rows.ts';
+} from '../gazetteer/write-rows.ts';
 
 interface NamedInput extends GeoPoint {
   kind: PlaceKind;
@@ -118,7 +118,7 @@ function outlineRow(input: OutlineInput): Omit<OutlineRow, 'revision'> {
 /** Stores an operator's places. They overrule learned ones, and saving them again changes nothing. */
 export async function savePlaces(store: Store, inputs: Iterable<PlaceInput>): Promise<SaveCounts> {
   const counts = { added: 0, updated: 0, skipped: 0 };
-  const survey = new Survey((await openAtlas(store)).borders, 1);
+  const tally = new PinTally((await openPlaceCache(store)).borders, 1);
   const outlines = new Map<string, Draft<'outlines'>>();
   const places = new Map<string, Place>();
   const keep = (place: Place | null) => {
@@ -128,7 +128,7 @@ export async function savePlaces(store: Store, inputs: Iterable<PlaceInput>): Pr
   for (const input of inputs) {
     if (input.kind === 'building') {
       const sighting = sightingOf({ ...input, district: input.district ?? null, metro: [] });
-      if (!sighting || !survey.add(sighting)) counts.skipped++;
+      if (!sighting || !tally.add(sighting)) counts.skipped++;
     } else if (input.kind === 'outline') {
       const row = outlineRow(input);
       outlines.set(row.id, row);
@@ -139,6 +139,6 @@ export async function savePlaces(store: Store, inputs: Iterable<PlaceInput>): Pr
   }
   await writeRows(store, 'outlines', [...outlines.values()], differs, counts);
   await writeRows(store, 'places', [...places.values()], supersedes, counts);
-  await saveSurvey(store, survey, counts);
+  await saveTally(store, tally, counts);
   return counts;
 }

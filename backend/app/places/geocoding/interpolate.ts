@@ -1,8 +1,8 @@
 import type { GeoPoint } from '@kvartal/shared';
-import type { BuildingRow } from '../db/tables/places.ts';
-import { houseNumberOf } from './address/house.ts';
-import { middlePoint } from './pins.ts';
-import { isNear } from './place.ts';
+import type { BuildingRow } from '../../db/tables/places.ts';
+import { houseNumberOf } from '../address/house.ts';
+import { middlePoint } from '../gazetteer/pins.ts';
+import { isNear } from '../gazetteer/place.ts';
 
 /** Odd and even numbers drift apart along a street. */
 const OTHER_SIDE_GAP = 6;
@@ -24,7 +24,7 @@ function between(from: GeoPoint, to: GeoPoint, share: number): GeoPoint {
 }
 
 /** The likely point of a house that is not known, from the other houses of its street. */
-export function guessPoint(house: string, neighbours: BuildingRow[]): GeoPoint | undefined {
+export function interpolatePoint(house: string, neighbours: BuildingRow[]): GeoPoint | undefined {
   if (neighbours.length === 0) return undefined;
   const itself = neighbours.find((row) => withoutSiteMark(row.house) === withoutSiteMark(house));
   if (itself) return itself;

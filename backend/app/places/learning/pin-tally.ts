@@ -1,10 +1,10 @@
-import { detached } from '../core/memo.ts';
-import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
-import { localityKey } from './address/compare.ts';
-import { districtName } from './address/district.ts';
-import { houseKey, parseAddress, type AddressReading } from './address/parse.ts';
-import type { Borders } from './borders.ts';
-import { consensus, unpackPin, type PackedPin } from './pins.ts';
+import { detached } from '../../core/memo.ts';
+import type { BuildingRow, PlaceKind } from '../../db/tables/places.ts';
+import { localityKey } from '../address/compare.ts';
+import { districtName } from '../address/district.ts';
+import { houseKey, parseAddress, type AddressReading } from '../address/parse.ts';
+import type { Borders } from '../gazetteer/borders.ts';
+import { consensus, unpackPin, type PackedPin } from '../gazetteer/pins.ts';
 import {
   MAX_PLACE_NAME_LENGTH,
   NOWHERE,
@@ -13,9 +13,9 @@ import {
   surroundingsOf,
   type Place,
   type PlaceSketch,
-} from './place.ts';
+} from '../gazetteer/place.ts';
 import type { Sighting } from './sighting.ts';
-import { sharedPins, withoutStrays } from './strays.ts';
+import { sharedPins, withoutOutliers } from './outliers.ts';
 
 const PINS_PER_HOUSE = 7;
 const PINS_PER_NAME = 63;
@@ -41,7 +41,7 @@ interface Stretch {
   loosePins: PackedPin[];
 }
 
-interface Tally {
+interface PlacePins {
   sketch: PlaceSketch;
   pins: PackedPin[];
 }
@@ -57,7 +57,7 @@ function addDistinct(pins: PackedPin[], pin: PackedPin): void {
  * Turns addresses with points into buildings and named places. The result depends on the points
  * and the borders alone, never on what was learned before, so repeating a run changes nothing.
  */
-export class Survey {
+export class PinTally {
   private readonly stretches = new Map<string, Stretch>();
   /** Districts and stations, by the text that offers give. */
   private readonly mentions = {
@@ -111,7 +111,7 @@ export class Survey {
 
     const buildings = new Map<string, BuildingRow>();
     let doubted = 0;
-    const tallies = new Map<string, Tally>();
+    const tallies = new Map<string, PlacePins>();
     const tally = (sketch: PlaceSketch, pins: PackedPin[]) => {
       const entry = tallies.get(sketch.id) ?? { sketch, pins: [] };
       for (const pin of pins) entry.pins.push(pin);
@@ -199,6 +199,6 @@ export class Survey {
         imported,
       });
     }
-    return address.street ? withoutStrays(rows) : rows;
+    return address.street ? withoutOutliers(rows) : rows;
   }
 }

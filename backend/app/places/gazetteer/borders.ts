@@ -1,8 +1,8 @@
 import { MOSCOW_CENTRE, type GeoPoint } from '@kvartal/shared';
 import whichPolygon from 'which-polygon';
-import type { CoveredRegion, OutlineRow } from '../db/tables/places.ts';
-import { municipalitySeat } from './address/regions.ts';
-import { nameKey } from './address/words.ts';
+import type { CoveredRegion, OutlineRow } from '../../db/tables/places.ts';
+import { municipalitySeat } from '../address/regions.ts';
+import { nameKey } from '../address/words.ts';
 import { isNear } from './place.ts';
 
 export type Line = [lng: number, lat: number][];

@@ -1,10 +1,10 @@
 import { greatCircleKm, MOSCOW_CENTRE } from '@kvartal/shared';
-import type { PlaceKind } from '../db/tables/places.ts';
-import { isQualifier } from './address/street.ts';
-import { nameKey } from './address/words.ts';
-import type { Atlas } from './atlas.ts';
+import type { PlaceKind } from '../../db/tables/places.ts';
+import { isQualifier } from '../address/street.ts';
+import { nameKey } from '../address/words.ts';
+import type { PlaceCache } from '../gazetteer/place-cache.ts';
 import type { NameSearch, Tolerance, WordMatches } from './name-search.ts';
-import { searchWords, type Place } from './place.ts';
+import { searchWords, type Place } from '../gazetteer/place.ts';
 
 export interface Suggestion {
   place: Place;
@@ -97,7 +97,7 @@ function hasType(place: Place, types: string[]): boolean {
 
 /** The places whose names fit, the best first. */
 export function suggestPlaces(
-  atlas: Atlas,
+  cache: PlaceCache,
   search: NameSearch,
   { name, kinds, types }: Wanted,
   tolerance: Tolerance,
@@ -107,7 +107,7 @@ export function suggestPlaces(
   for (const known of names) {
     const { cost, unmatched, doubtful } = fitName(known, matches);
     if (unmatched.length > MAX_CONTEXT_WORDS) continue;
-    for (const place of atlas.byName.get(known) ?? []) {
+    for (const place of cache.byName.get(known) ?? []) {
       const context = kinds.includes(place.kind) ? fitContext(place, unmatched) : 'none';
       if (context === 'none') continue;
       const otherType = types !== undefined && !hasType(place, types);

@@ -2,11 +2,11 @@ import type { Located } from '@kvartal/shared';
 import type { Store } from '../db/store.ts';
 import { readPlaceEdition } from '../repositories/places.ts';
 import type { AddressReading } from './address/parse.ts';
-import { openAtlas } from './atlas.ts';
-import { locateOffers, type Locatable } from './locate.ts';
-import type { Sighting } from './sighting.ts';
-import { Survey } from './survey.ts';
-import { saveSurvey } from './write-rows.ts';
+import { openPlaceCache } from './gazetteer/place-cache.ts';
+import { locateOffers, type Locatable } from './locating/locate.ts';
+import type { Sighting } from './learning/sighting.ts';
+import { PinTally } from './learning/pin-tally.ts';
+import { saveTally } from './learning/save-tally.ts';
 
 /** The gazetteer as one collector run uses it. */
 export interface Gazetteer {
@@ -26,16 +26,16 @@ export interface Gazetteer {
 export async function openGazetteer(store: Store): Promise<Gazetteer> {
   // Read first, so that an import which ends meanwhile counts as unseen.
   const edition = await readPlaceEdition(store.reader);
-  const atlas = await openAtlas(store);
-  let survey = new Survey(atlas.borders, 0);
+  const cache = await openPlaceCache(store);
+  let tally = new PinTally(cache.borders, 0);
   return {
     edition,
-    observe: (sighting) => void survey.add(sighting),
+    observe: (sighting) => void tally.add(sighting),
     async learn() {
-      await saveSurvey(store, survey);
-      survey = new Survey(atlas.borders, 0);
-      await atlas.refresh();
+      await saveTally(store, tally);
+      tally = new PinTally(cache.borders, 0);
+      await cache.refresh();
     },
-    locate: (offers, addresses) => locateOffers(store.reader, atlas, offers, addresses),
+    locate: (offers, addresses) => locateOffers(store.reader, cache, offers, addresses),
   };
 }

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { OperatorError } from '../../core/operator-error.ts';
 import { knownTown } from '../address/regions.ts';
 import { nameKey } from '../address/words.ts';
-import type { Line } from '../borders.ts';
-import type { PlaceInput } from '../save.ts';
+import type { Line } from '../gazetteer/borders.ts';
+import type { PlaceInput } from './save.ts';
 import type { PlaceFile } from './table.ts';
 
 const lineSchema = z

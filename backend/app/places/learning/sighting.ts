@@ -1,10 +1,10 @@
 import { COVERED_BOUNDS, isWithin, pointOf } from '@kvartal/shared';
-import { isMoscowKey, parseAddress, type AddressReading } from './address/parse.ts';
-import { ZELENOGRAD } from './address/regions.ts';
-import type { Locatable } from './locate.ts';
-import { packPin, type PackedPin } from './pins.ts';
-import { MAX_PLACE_NAME_LENGTH } from './place.ts';
-import { fitsZelenograd } from './strays.ts';
+import { isMoscowKey, parseAddress, type AddressReading } from '../address/parse.ts';
+import { ZELENOGRAD } from '../address/regions.ts';
+import type { Locatable } from '../locating/locate.ts';
+import { packPin, type PackedPin } from '../gazetteer/pins.ts';
+import { MAX_PLACE_NAME_LENGTH } from '../gazetteer/place.ts';
+import { fitsZelenograd } from './outliers.ts';
 
 /** What one address with a point can teach. It is small and flat, since it passes between threads. */
 export interface Sighting {

@@ -1,12 +1,18 @@
-import type { PlaceKind } from '../db/tables/places.ts';
-import { localitiesClash, sameLocality } from './address/compare.ts';
-import type { AddressReading } from './address/parse.ts';
-import { addressParts } from './address/parts.ts';
-import { nameKey, splitWords, typeOf } from './address/words.ts';
-import type { Atlas } from './atlas.ts';
+import type { PlaceKind } from '../../db/tables/places.ts';
+import { localitiesClash, sameLocality } from '../address/compare.ts';
+import type { AddressReading } from '../address/parse.ts';
+import { addressParts } from '../address/parts.ts';
+import { nameKey, splitWords, typeOf } from '../address/words.ts';
+import type { PlaceCache } from '../gazetteer/place-cache.ts';
 import { TOLERANCES, type NameSearch } from './name-search.ts';
-import { fitting, inRegionOf, reachOf, withMunicipality } from './namesakes.ts';
-import { isNear, localityWithin, PLACE_KINDS, SAME_PLACE_KM, type Place } from './place.ts';
+import { fitting, inRegionOf, reachOf, withMunicipality } from '../gazetteer/namesakes.ts';
+import {
+  isNear,
+  localityWithin,
+  PLACE_KINDS,
+  SAME_PLACE_KM,
+  type Place,
+} from '../gazetteer/place.ts';
 import { suggestPlaces, type Suggestion, type Wanted } from './suggest.ts';
 
 const MAX_CANDIDATES = 30;
@@ -36,7 +42,7 @@ function wantedStreet(text: string, { street, house }: AddressReading): Wanted |
 /** Finds the places that a typed address may mean. */
 export class Candidates {
   constructor(
-    private readonly atlas: Atlas,
+    private readonly cache: PlaceCache,
     private readonly search: NameSearch,
     private readonly address: AddressReading,
   ) {}
@@ -72,11 +78,11 @@ export class Candidates {
   }
 
   private withSameKey(): Suggestion[] {
-    const { atlas, address } = this;
+    const { cache, address } = this;
     const places = fitting(
-      atlas,
+      cache,
       address,
-      (address.baseKey && atlas.byBaseKey.get(address.baseKey)) || [],
+      (address.baseKey && cache.byBaseKey.get(address.baseKey)) || [],
     );
     const asWritten = places.find((place) => sameLocality(address, localityWithin(place)));
     return places.map((place, rank) => {
@@ -92,7 +98,7 @@ export class Candidates {
   }
 
   private suggest(wanted: Wanted, sameKey: Suggestion[], isInner: boolean): Suggestion[] {
-    const { atlas, address } = this;
+    const { cache, address } = this;
     // A whole address of a known street leaves nothing to suggest.
     if (sameKey.length > 0 && address.house && address.region !== 'unknown' && wanted.types)
       return sameKey;
@@ -102,14 +108,14 @@ export class Candidates {
     const led = new Set(leading.map(({ place }) => place));
     for (const tolerance of sameKey.length > 0 ? TOLERANCES.slice(0, 1) : TOLERANCES) {
       const found = [...leading];
-      for (const suggestion of suggestPlaces(atlas, this.search, wanted, tolerance)) {
+      for (const suggestion of suggestPlaces(cache, this.search, wanted, tolerance)) {
         if (
           found.length >= MAX_CANDIDATES ||
           suggestion.cost > (found[0]?.cost ?? Infinity) + MAX_COST_GAP
         )
           break;
         if (led.has(suggestion.place)) continue;
-        const place = withMunicipality(atlas, suggestion.place);
+        const place = withMunicipality(cache, suggestion.place);
         if (inRegionOf(address, place) && this.inMunicipality(place) && settlement.holds(place))
           found.push({
             ...suggestion,
@@ -150,7 +156,7 @@ export class Candidates {
     for (const tolerance of TOLERANCES) {
       if (found.length === 0)
         found = suggestPlaces(
-          this.atlas,
+          this.cache,
           this.search,
           { name, kinds: ['settlement', 'district'] },
           tolerance,

@@ -1,18 +1,18 @@
 import type { GeoPoint } from '@kvartal/shared';
-import type { BuildingRow, PlaceKind, SpotRow } from '../db/tables/places.ts';
-import { localitiesClash, sameLocality, type Locality } from './address/compare.ts';
-import type { AddressReading } from './address/parse.ts';
-import { knownTown } from './address/regions.ts';
-import { nameKey } from './address/words.ts';
-import type { Atlas } from './atlas.ts';
+import type { BuildingRow, PlaceKind, SpotRow } from '../../db/tables/places.ts';
+import { localitiesClash, sameLocality, type Locality } from '../address/compare.ts';
+import type { AddressReading } from '../address/parse.ts';
+import { knownTown } from '../address/regions.ts';
+import { nameKey } from '../address/words.ts';
+import type { PlaceCache } from './place-cache.ts';
 import { byTrust, isNear, localityWithin, SAME_PLACE_KM, searchName, type Place } from './place.ts';
 
 const VILLAGE_REACH_KM = 4;
 const TOWN_REACH_KM = 12;
 
 /** Every place of one of these kinds that has this very name. */
-export function placesCalled(atlas: Atlas, name: string, ...kinds: PlaceKind[]): Place[] {
-  return atlas.byName.get(searchName(name))?.filter(({ kind }) => kinds.includes(kind)) ?? [];
+export function placesCalled(cache: PlaceCache, name: string, ...kinds: PlaceKind[]): Place[] {
+  return cache.byName.get(searchName(name))?.filter(({ kind }) => kinds.includes(kind)) ?? [];
 }
 
 export const reachOf = (place: Place) =>
@@ -23,10 +23,10 @@ export function inRegionOf(address: AddressReading, place: Place): boolean {
 }
 
 /** A garden village is imported with no municipality, which its point can supply. */
-export function withMunicipality(atlas: Atlas, place: Place): Place {
+export function withMunicipality(cache: PlaceCache, place: Place): Place {
   const mayLackOne = place.kind === 'complex' || place.region === null;
   if (!mayLackOne || place.kind === 'station' || place.municipality !== null) return place;
-  const district = atlas.borders.districtAt(place);
+  const district = cache.borders.districtAt(place);
   if (!district || knownTown(nameKey(place.settlement ?? place.name))?.region === district.region)
     return place;
   const isNewMoscow = knownTown(nameKey(district.name))?.kind === 'municipality';
@@ -47,12 +47,15 @@ export function belongsTo(building: BuildingRow, place: Place): boolean {
  * Within Moscow the key leaves the locality out, so a building that is stored without one must at
  * least lie near the narrowest place that the address names.
  */
-function nearNamedLocality(atlas: Atlas, address: AddressReading): (point: GeoPoint) => boolean {
+function nearNamedLocality(
+  cache: PlaceCache,
+  address: AddressReading,
+): (point: GeoPoint) => boolean {
   const names =
     address.region === 'moscow' ? [address.settlement, address.municipality, address.district] : [];
   for (const name of names) {
     const anchors = name
-      ? placesCalled(atlas, name, 'settlement', 'district').filter(
+      ? placesCalled(cache, name, 'settlement', 'district').filter(
           ({ region }) => region === 'moscow',
         )
       : [];
@@ -67,12 +70,12 @@ const localityOf = (spot: SpotRow | Place): Locality =>
 
 /** Of spots with one name or key, those that the address may mean, the likeliest first. */
 export function fitting<Spot extends SpotRow>(
-  atlas: Atlas,
+  cache: PlaceCache,
   address: AddressReading,
   spots: Spot[],
 ): Spot[] {
   if (spots.length === 0) return spots;
-  const isNearLocality = nearNamedLocality(atlas, address);
+  const isNearLocality = nearNamedLocality(cache, address);
   const exact = (spot: Spot) => Number(sameLocality(address, localityOf(spot)));
   const hasOwnLocality = address.settlement !== null || address.municipality !== null;
   return spots
@@ -85,13 +88,13 @@ export function fitting<Spot extends SpotRow>(
 }
 
 /** The spot that the address means, unless it may as well mean another one, over `km` away. */
-export function theOne<Spot extends SpotRow>(
-  atlas: Atlas,
+export function uniqueMatch<Spot extends SpotRow>(
+  cache: PlaceCache,
   address: AddressReading,
   spots: Spot[],
   km: number,
 ): Spot | undefined {
-  const candidates = fitting(atlas, address, spots);
+  const candidates = fitting(cache, address, spots);
   const exact = candidates.filter((spot) => sameLocality(address, localityOf(spot)));
   const [first, ...others] = exact.length > 0 ? exact : candidates;
   if (!first) return undefined;

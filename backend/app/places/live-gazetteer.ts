@@ -13,10 +13,10 @@ import type { Logger } from 'pino';
 import type { Store } from '../db/store.ts';
 import { readSetting } from '../repositories/settings.ts';
 import { parseAddress } from './address/parse.ts';
-import { Atlas } from './atlas.ts';
-import { drawBasemap } from './basemap.ts';
-import { Geocoder } from './geocoder.ts';
-import { locateOffers } from './locate.ts';
+import { PlaceCache } from './gazetteer/place-cache.ts';
+import { drawBasemap } from './gazetteer/basemap.ts';
+import { Geocoder } from './geocoding/geocoder.ts';
+import { locateOffers } from './locating/locate.ts';
 
 const POLL_MS = 500;
 
@@ -33,7 +33,7 @@ export interface LiveGazetteer {
 
 interface View {
   restoredAt: number | null;
-  atlas: Atlas;
+  cache: PlaceCache;
   geocoder: Geocoder;
   drawn?: { version: string; basemap: Basemap; digest: string };
 }
@@ -43,10 +43,10 @@ async function loadView(store: Store, earlier?: View): Promise<View> {
   const restoredAt = await readSetting(store.reader, 'restoredAt');
   let view = earlier;
   if (!view || view.restoredAt !== restoredAt) {
-    const atlas = new Atlas(store);
-    view = { restoredAt, atlas, geocoder: new Geocoder(store.reader, atlas) };
+    const cache = new PlaceCache(store);
+    view = { restoredAt, cache, geocoder: new Geocoder(store.reader, cache) };
   }
-  await view.atlas.refresh();
+  await view.cache.refresh();
   return view;
 }
 
@@ -76,9 +76,9 @@ export async function openLiveGazetteer(store: Store, log: Logger): Promise<Live
       }),
     placeNames: (text) => view.geocoder.placeNames(text),
     basemap() {
-      const { version } = view.atlas;
+      const { version } = view.cache;
       if (view.drawn?.version !== version) {
-        const basemap = drawBasemap(view.atlas);
+        const basemap = drawBasemap(view.cache);
         const digest = createHash('sha256').update(JSON.stringify(basemap)).digest('base64url');
         view.drawn = { version, basemap, digest };
       }
@@ -92,7 +92,7 @@ export async function openLiveGazetteer(store: Store, log: Logger): Promise<Live
         district: null,
         metro: [],
       };
-      const [located] = await locateOffers(store.reader, view.atlas, [offer]);
+      const [located] = await locateOffers(store.reader, view.cache, [offer]);
       const outside =
         parseAddress(address).region === 'elsewhere' ||
         (pin !== null && !isWithin(pin, COVERED_BOUNDS));

@@ -1,16 +1,22 @@
 import { pointOf, type GeoPoint, type Located } from '@kvartal/shared';
-import { listAt } from '../core/lists.ts';
-import type { Db } from '../db/store.ts';
-import type { BuildingRow, PlaceKind } from '../db/tables/places.ts';
-import { findBuildings } from '../repositories/places.ts';
-import { sameLocality } from './address/compare.ts';
-import { districtName } from './address/district.ts';
-import { parseAddress, type AddressReading } from './address/parse.ts';
-import { REGION_NAMES } from './address/regions.ts';
-import { nameKey } from './address/words.ts';
-import type { Atlas } from './atlas.ts';
-import { belongsTo, inRegionOf, placesCalled, theOne, withMunicipality } from './namesakes.ts';
-import { SAME_PLACE_KM, surroundingsOf } from './place.ts';
+import { listAt } from '../../core/lists.ts';
+import type { Db } from '../../db/store.ts';
+import type { BuildingRow, PlaceKind } from '../../db/tables/places.ts';
+import { findBuildings } from '../../repositories/places.ts';
+import { sameLocality } from '../address/compare.ts';
+import { districtName } from '../address/district.ts';
+import { parseAddress, type AddressReading } from '../address/parse.ts';
+import { REGION_NAMES } from '../address/regions.ts';
+import { nameKey } from '../address/words.ts';
+import type { PlaceCache } from '../gazetteer/place-cache.ts';
+import {
+  belongsTo,
+  inRegionOf,
+  placesCalled,
+  uniqueMatch,
+  withMunicipality,
+} from '../gazetteer/namesakes.ts';
+import { SAME_PLACE_KM, surroundingsOf } from '../gazetteer/place.ts';
 
 /** What an offer says of where it is. */
 export interface Locatable {
@@ -32,18 +38,18 @@ const NEAREST_STATIONS = 3;
 const SETTLEMENT_EDGE_KM = 1.5;
 
 function derivePosition(
-  atlas: Atlas,
+  cache: PlaceCache,
   address: AddressReading,
   buildings: BuildingRow[],
 ): Position | null {
   if (address.region === 'elsewhere') return null;
-  const holders = (address.baseKey && atlas.byBaseKey.get(address.baseKey)) || [];
-  const holder = theOne(atlas, address, holders, SAME_PLACE_KM.street);
+  const holders = (address.baseKey && cache.byBaseKey.get(address.baseKey)) || [];
+  const holder = uniqueMatch(cache, address, holders, SAME_PLACE_KM.street);
   // That only one of several namesake streets is known to have the house does not make it the one.
   const onHolder = buildings.filter(
     (row) => row.weight > 0 && (sameLocality(address, row) || (holder && belongsTo(row, holder))),
   );
-  const building = theOne(atlas, address, onHolder, SAME_BUILDING_KM);
+  const building = uniqueMatch(cache, address, onHolder, SAME_BUILDING_KM);
   if (building)
     return {
       lat: building.lat,
@@ -55,8 +61,8 @@ function derivePosition(
   if (holder?.kind === 'street') return { lat: holder.lat, lng: holder.lng, precision: 'street' };
 
   const called = (name: string | null, kind: PlaceKind) =>
-    (name ? placesCalled(atlas, name, kind) : [])
-      .map((place) => withMunicipality(atlas, place))
+    (name ? placesCalled(cache, name, kind) : [])
+      .map((place) => withMunicipality(cache, place))
       .filter((place) => inRegionOf(address, place));
   const attempts = [
     ['complex', () => called(address.complex, 'complex')],
@@ -72,15 +78,15 @@ function derivePosition(
     ['settlement', () => called(address.settlement, 'settlement')],
   ] as const;
   for (const [precision, places] of attempts) {
-    const place = theOne(atlas, address, places(), SAME_PLACE_KM[precision]);
+    const place = uniqueMatch(cache, address, places(), SAME_PLACE_KM[precision]);
     if (place) return { lat: place.lat, lng: place.lng, precision };
   }
   return null;
 }
 
-function nearestStations(atlas: Atlas, point: GeoPoint): string[] {
+function nearestStations(cache: PlaceCache, point: GeoPoint): string[] {
   const names = new Map<string, string>();
-  for (const { name } of atlas.importedNear('station')(point, STATION_WALK_KM)) {
+  for (const { name } of cache.importedNear('station')(point, STATION_WALK_KM)) {
     // An interchange comes once for each line, and not always spelled alike.
     if (names.size < NEAREST_STATIONS && !names.has(nameKey(name))) names.set(nameKey(name), name);
   }
@@ -88,7 +94,7 @@ function nearestStations(atlas: Atlas, point: GeoPoint): string[] {
 }
 
 function describe(
-  atlas: Atlas,
+  cache: PlaceCache,
   offer: Locatable,
   address: AddressReading,
   position: Position | null,
@@ -98,11 +104,11 @@ function describe(
     position && position.precision !== 'street' && position.precision !== 'settlement'
       ? position
       : null;
-  const region = surroundingsOf(address).region ?? (position && atlas.borders.regionAt(position));
+  const region = surroundingsOf(address).region ?? (position && cache.borders.regionAt(position));
   const stations = offer.metro.length > 0 ? offer.metro : address.stations;
   const nearestSettlement = () =>
     spot && region === 'oblast'
-      ? atlas.importedNear('settlement')(spot, SETTLEMENT_EDGE_KM)[0]?.name
+      ? cache.importedNear('settlement')(spot, SETTLEMENT_EDGE_KM)[0]?.name
       : null;
   return {
     lat: position?.lat ?? null,
@@ -112,19 +118,19 @@ function describe(
     district:
       districtName(offer.district) ??
       address.district ??
-      (spot && atlas.borders.districtAt(spot)?.name) ??
+      (spot && cache.borders.districtAt(spot)?.name) ??
       spot?.district ??
       address.municipality,
     settlement: address.settlement ?? nearestSettlement() ?? null,
     street: address.street,
-    metro: stations.length === 0 && spot ? nearestStations(atlas, spot) : stations,
+    metro: stations.length === 0 && spot ? nearestStations(cache, spot) : stations,
   };
 }
 
 /** Fills in what offers leave out. Names must match exactly: nothing here guesses at a spelling. */
 export async function locateOffers(
   db: Db,
-  atlas: Atlas,
+  cache: PlaceCache,
   offers: readonly Locatable[],
   addresses: readonly AddressReading[] = [],
 ): Promise<Located[]> {
@@ -141,7 +147,7 @@ export async function locateOffers(
   return parsed.map(({ offer, pin, address }) => {
     const position = pin
       ? { lat: pin.lat, lng: pin.lng, precision: 'pin' as const }
-      : derivePosition(atlas, address, buildings.get(address.key) ?? []);
-    return describe(atlas, offer, address, position);
+      : derivePosition(cache, address, buildings.get(address.key) ?? []);
+    return describe(cache, offer, address, position);
   });
 }

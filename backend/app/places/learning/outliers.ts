@@ -1,16 +1,16 @@
 import type { GeoPoint } from '@kvartal/shared';
-import { listAt } from '../core/lists.ts';
-import type { BuildingRow } from '../db/tables/places.ts';
-import { houseNumberOf } from './address/house.ts';
-import type { PackedPin } from './pins.ts';
-import { isNear } from './place.ts';
+import { listAt } from '../../core/lists.ts';
+import type { BuildingRow } from '../../db/tables/places.ts';
+import { houseNumberOf } from '../address/house.ts';
+import type { PackedPin } from '../gazetteer/pins.ts';
+import { isNear } from '../gazetteer/place.ts';
 
 /** A corner house has two addresses. A point with more is a sales office or a geocoder's default. */
 const MAX_USES_OF_A_PIN = 2;
 const NEIGHBOURS_EACH_WAY = 2;
 const MIN_NEIGHBOURS = 3;
 const MAX_NUMBER_GAP = 12;
-const STRAY_KM = 1;
+const OUTLIER_KM = 1;
 
 const ZELENOGRAD_CENTRE: GeoPoint = { lat: 55.985, lng: 37.195 };
 const ZELENOGRAD_REACH_KM = 8;
@@ -31,7 +31,7 @@ export const fitsZelenograd = (point: GeoPoint) =>
   isNear(point, ZELENOGRAD_CENTRE, ZELENOGRAD_REACH_KM);
 
 /** Drops a house of one street whose only point is far from the houses numbered next to it. */
-export function withoutStrays(buildings: BuildingRow[]): BuildingRow[] {
+export function withoutOutliers(buildings: BuildingRow[]): BuildingRow[] {
   const numbered = buildings
     .map((row) => ({ row, number: houseNumberOf(row.house) }))
     .sort((a, b) => a.number - b.number);
@@ -43,11 +43,11 @@ export function withoutStrays(buildings: BuildingRow[]): BuildingRow[] {
       .map((other) => other.row);
     if (
       neighbours.length < MIN_NEIGHBOURS ||
-      neighbours.some((other) => isNear(row, other, STRAY_KM))
+      neighbours.some((other) => isNear(row, other, OUTLIER_KM))
     )
       return true;
     // Neighbours that disagree among themselves prove nothing.
-    return !neighbours.every((other) => isNear(other, neighbours[0] ?? other, STRAY_KM));
+    return !neighbours.every((other) => isNear(other, neighbours[0] ?? other, OUTLIER_KM));
   });
   return kept.map(({ row }) => row);
 }

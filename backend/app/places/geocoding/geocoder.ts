@@ -1,14 +1,14 @@
 import { MOSCOW_CENTRE, placeNameKey, type GeocodeMatch, type PlaceName } from '@kvartal/shared';
-import type { Db } from '../db/store.ts';
-import { findBuildings } from '../repositories/places.ts';
-import { parseAddress } from './address/parse.ts';
-import { REGION_NAMES } from './address/regions.ts';
-import type { Atlas } from './atlas.ts';
+import type { Db } from '../../db/store.ts';
+import { findBuildings } from '../../repositories/places.ts';
+import { parseAddress } from '../address/parse.ts';
+import { REGION_NAMES } from '../address/regions.ts';
+import type { PlaceCache } from '../gazetteer/place-cache.ts';
 import { Candidates } from './candidates.ts';
-import { guessPoint } from './guess.ts';
+import { interpolatePoint } from './interpolate.ts';
 import { inRussianLayout, NameSearch, TOLERANCES } from './name-search.ts';
-import { belongsTo } from './namesakes.ts';
-import { byTrust, isSamePlace, labelOf, type Place } from './place.ts';
+import { belongsTo } from '../gazetteer/namesakes.ts';
+import { byTrust, isSamePlace, labelOf, type Place } from '../gazetteer/place.ts';
 import { suggestPlaces, type Suggestion } from './suggest.ts';
 
 const MAX_MATCHES = 10;
@@ -34,9 +34,9 @@ export class Geocoder {
 
   constructor(
     private readonly db: Db,
-    private readonly atlas: Atlas,
+    private readonly cache: PlaceCache,
   ) {
-    this.search = new NameSearch(atlas);
+    this.search = new NameSearch(cache);
   }
 
   async geocode(text: string): Promise<GeocodeMatch[]> {
@@ -52,7 +52,7 @@ export class Geocoder {
     };
     const found = new Map<string, PlaceName>();
     for (const tolerance of TOLERANCES) {
-      for (const { place } of suggestPlaces(this.atlas, this.search, wanted, tolerance)) {
+      for (const { place } of suggestPlaces(this.cache, this.search, wanted, tolerance)) {
         if (found.size === MAX_MATCHES) break;
         // The filter takes a name, so a station and a district that share it are one choice.
         const key = placeNameKey(place.name);
@@ -67,7 +67,7 @@ export class Geocoder {
   private async geocodeAsTyped(text: string): Promise<GeocodeMatch[]> {
     const address = parseAddress(text);
     if (address.region === 'elsewhere') return [];
-    const found = new Candidates(this.atlas, this.search, address).find(text);
+    const found = new Candidates(this.cache, this.search, address).find(text);
     if (!found) {
       const isCityAlone = address.region === 'moscow' && address.house === null;
       return isCityAlone
@@ -89,7 +89,8 @@ export class Geocoder {
     const ranked = suggestions.map(({ place, cost, doubtful }) => {
       const neighbours = buildings.filter((row) => belongsTo(row, place));
       const building = neighbours.find((row) => row.house === house && row.weight > 0);
-      const { lat, lng } = building ?? (house ? guessPoint(house, neighbours) : undefined) ?? place;
+      const { lat, lng } =
+        building ?? (house ? interpolatePoint(house, neighbours) : undefined) ?? place;
       const precision = building && !doubtful ? 'house' : place.kind;
       const match: GeocodeMatch = {
         lat,
@@ -109,7 +110,7 @@ export class Geocoder {
 
   /** Tells apart two Горки of one municipality, or the two stations called Люблино. */
   private landmark(place: Place): string {
-    const neighbour = this.atlas
+    const neighbour = this.cache
       .importedNear(place.kind === 'station' ? 'station' : 'settlement')(place, LANDMARK_KM)
       .find(({ name }) => name !== place.name);
     return neighbour ? ` (близ: ${neighbour.name})` : '';

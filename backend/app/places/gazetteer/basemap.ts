@@ -1,6 +1,6 @@
 import type { Basemap } from '@kvartal/shared';
 import simplify from 'simplify-js';
-import type { Atlas } from './atlas.ts';
+import type { PlaceCache } from './place-cache.ts';
 import { linesOf, type Line } from './borders.ts';
 import { isSamePlace, type Place } from './place.ts';
 
@@ -21,8 +21,8 @@ function thinned(line: Line, tolerance: number): Line {
   ).map(({ x, y }) => [rounded(x), rounded(y)]);
 }
 
-function drawOutlines(atlas: Atlas): Basemap['outlines'] {
-  let outlines = [...atlas.outlines.values()]
+function drawOutlines(cache: PlaceCache): Basemap['outlines'] {
+  let outlines = [...cache.outlines.values()]
     .slice(0, MAX_OUTLINES)
     .map((row) => ({ name: row.name, kind: row.kind, lines: linesOf(row) }));
   for (let tolerance = FINEST_TOLERANCE; ; tolerance *= 2) {
@@ -42,14 +42,14 @@ function isFirstOfItsName(station: Place, index: number, stations: Place[]): boo
   return index === stations.findIndex((other) => isSamePlace(other, station));
 }
 
-export function drawBasemap(atlas: Atlas): Basemap {
+export function drawBasemap(cache: PlaceCache): Basemap {
   const label =
     (kind: 'station' | 'town') =>
     ({ name, lat, lng }: Place) => ({ name, kind, lat: rounded(lat), lng: rounded(lng) });
-  const stations = atlas.imported('station').slice(0, MAX_STATIONS).filter(isFirstOfItsName);
-  const towns = atlas.imported('settlement').filter(({ weight }) => weight >= MIN_TOWN_POPULATION);
+  const stations = cache.imported('station').slice(0, MAX_STATIONS).filter(isFirstOfItsName);
+  const towns = cache.imported('settlement').filter(({ weight }) => weight >= MIN_TOWN_POPULATION);
   return {
-    outlines: drawOutlines(atlas),
+    outlines: drawOutlines(cache),
     labels: [...towns.slice(0, MAX_TOWNS).map(label('town')), ...stations.map(label('station'))],
   };
 }
