@@ -1,10 +1,15 @@
 import type { Command } from 'commander';
+import pLimit from 'p-limit';
+import { sourceKey } from '../collector/sources/source-name.ts';
 import { loadSourcesFile, type SourcesFile } from '../collector/sources/sources-file.ts';
 import { OperatorError } from '../core/operator-error.ts';
-import { collectSource, dueSources } from '../tasks/collect.ts';
+import { collectIfDue, collectSource } from '../tasks/collect.ts';
 import { dataCommand, withRealStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
 import { printRunReport } from './run-report.ts';
+
+/** They are fetched side by side, and applied one at a time. */
+const SOURCES_AT_ONCE = 8;
 
 interface CollectFlags extends DataOption {
   sources: string;
@@ -16,7 +21,7 @@ interface CollectFlags extends DataOption {
 
 function narrowedTo(file: SourcesFile, name?: string): SourcesFile {
   if (name === undefined) return file;
-  const sources = file.sources.filter((source) => source.name === name);
+  const sources = file.sources.filter((source) => sourceKey(source.name) === sourceKey(name));
   if (sources.length > 0) return { ...file, sources };
   throw new OperatorError(
     `There is no source "${name}". The file has: ${file.sources.map((source) => source.name).join(', ')}`,
@@ -25,16 +30,23 @@ function narrowedTo(file: SourcesFile, name?: string): SourcesFile {
 
 async function collect(flags: CollectFlags): Promise<void> {
   const file = narrowedTo(await loadSourcesFile(flags.sources), flags.source);
+  const { acceptRemovals } = flags;
+  const limit = pLimit(SOURCES_AT_ONCE);
   await withRealStore(flags, async (store) => {
-    for (const source of flags.due ? await dueSources(store, file) : file.sources) {
-      const report = await withProgressBar((onProgress) =>
-        collectSource(store, store.location.dataDir, source, {
-          acceptRemovals: flags.acceptRemovals,
-          onProgress,
+    const outcomes = await Promise.allSettled(
+      file.sources.map((source) =>
+        limit(async () => {
+          const report = await withProgressBar((onProgress) =>
+            (flags.due ? collectIfDue : collectSource)(store, source, {
+              acceptRemovals,
+              onProgress,
+            }),
+          );
+          if (report) printRunReport(report, flags.json);
         }),
-      );
-      printRunReport(report, flags.json);
-    }
+      ),
+    );
+    for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
   });
 }
 

@@ -1,8 +1,8 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
-import { runSource } from '../collector/run/index.ts';
-import { feedInputs } from '../collector/sources/inputs.ts';
+import { fetchOnce } from '../collector/sources/inputs.ts';
 import { sourceNameSchema } from '../collector/sources/source-name.ts';
+import { fetchAndRun } from '../tasks/collect.ts';
 import { dataCommand, withRealStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
 import { addReadingOptions, readingOptionsOf, type ReadingFlags } from './reading-options.ts';
@@ -52,9 +52,8 @@ export function addImportCommand(program: Command): void {
     const reading = await readingOptionsOf(flags);
     const report = await withRealStore(flags, (store) =>
       withProgressBar((onProgress) =>
-        runSource(store, {
+        fetchAndRun(store, fetchOnce(locations), {
           source,
-          inputs: feedInputs(locations),
           reading,
           at,
           acceptRemovals,

@@ -7,7 +7,15 @@ interface Settings {
   /** When the data was last replaced by a backup, which voids every copy held in memory. */
   restoredAt: number;
   /** Kept so that every process can judge the collector's health, whichever one collects. */
-  schedule: { pattern: string; sources: string[]; since: number };
+  schedule: {
+    pattern: string;
+    sources: string[];
+    /** Each source's own, in the same order. */
+    patterns?: string[];
+    since: number;
+  };
+  /** Sites that refused their last fetch, or asked for a wait, by the source's key. */
+  refusals: Record<string, { blocked?: boolean; retryAt?: number } | undefined>;
 }
 
 export async function readSetting<Name extends keyof Settings>(

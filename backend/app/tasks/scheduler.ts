@@ -3,24 +3,23 @@ import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { SourcesFile } from '../collector/sources/sources-file.ts';
+import { loadSourcesFile, type SourcesFile } from '../collector/sources/sources-file.ts';
 import { writeSetting } from '../repositories/settings.ts';
 import type { Context } from '../services/context.ts';
-import { dueSources } from './collect.ts';
+import { dueSources, trySourceLock } from './collect.ts';
 
 const CHECK_EVERY_MS = 5000;
-const PAUSE_AFTER_FAILURE_MS = 60_000;
+/** A child has this long to take up a source, and one that crashes is started no more often. */
+const RESTART_AFTER_MS = 50_000;
+/** A child that waits for a slow source leaves the next due ones to another. */
+const MAX_CHILDREN = 4;
 
 /** In a process of its own, a run takes neither the API's event loop nor, afterwards, its memory. */
-async function collectInChild(
-  { config, log }: Context,
-  file: SourcesFile,
-  signal: AbortSignal,
-): Promise<void> {
+async function collectInChild({ config, log }: Context, path: string, signal: AbortSignal) {
   const command = [...process.execArgv, ...process.argv.slice(1, 2)];
   const child = spawn(
     process.execPath,
-    [...command, 'collect', '--due', '--json', '--sources', file.path, '--data', config.dataDir],
+    [...command, 'collect', '--due', '--json', '--sources', path, '--data', config.dataDir],
     { signal, stdio: ['ignore', 'pipe', 'pipe'] },
   );
   if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
@@ -31,37 +30,67 @@ async function collectInChild(
   if (exitCode !== 0) throw new Error('a source failed or was held; `kvartal runs` says which');
 }
 
-/** Keeps the sources collected on their schedule, until the function that it gives is called. */
+/** Keeps the sources collected on their schedules, until the function that it gives is called. */
 export async function startScheduler(
   context: Context,
-  file: SourcesFile,
+  firstRead: SourcesFile,
 ): Promise<() => Promise<void>> {
   const { store, log } = context;
-  const sources = file.sources.map(({ name }) => name);
-  await store.write(({ db }) =>
-    writeSetting(db, 'schedule', { pattern: file.schedule, sources, since: Date.now() }),
-  );
   const stopping = new AbortController();
   const { signal } = stopping;
+  const children = new Set<Promise<unknown>>();
+  const startedAt = new Map<string, number>();
+  let [published, lastComplaint] = ['', ''];
 
-  async function collectIfDue(): Promise<void> {
-    if ((await dueSources(store, file)).length === 0) return;
-    // Of several servers, one collects; its child looks again at what is due.
-    const release = await store.tryLock('schedule');
-    if (release) await collectInChild(context, file, signal).finally(release);
+  async function publishSchedule({ schedule, sources }: SourcesFile): Promise<void> {
+    const setting = {
+      pattern: schedule,
+      sources: sources.map(({ name }) => name),
+      patterns: sources.map((source) => source.schedule),
+    };
+    if (JSON.stringify(setting) === published) return;
+    await store.write(({ db }) => writeSetting(db, 'schedule', { ...setting, since: Date.now() }));
+    published = JSON.stringify(setting);
   }
 
+  function complain({ message }: Error): void {
+    if (!signal.aborted) log.error(`The scheduled run did not succeed: ${message}`);
+  }
+
+  async function startWhatIsDue(): Promise<void> {
+    // The child reads the file as it is now, and the two must agree on what is due.
+    const file = await loadSourcesFile(firstRead.path);
+    await publishSchedule(file);
+    if (children.size >= MAX_CHILDREN) return;
+    const now = performance.now();
+    let isAnyWaiting = false;
+    for (const source of await dueSources(store, file.sources)) {
+      if (now - (startedAt.get(source.name) ?? -Infinity) < RESTART_AFTER_MS) continue;
+      const release = await trySourceLock(store, source);
+      if (!release) continue;
+      await release();
+      startedAt.set(source.name, now);
+      isAnyWaiting = true;
+    }
+    if (!isAnyWaiting) return;
+    const child = collectInChild(context, file.path, signal).catch(complain);
+    children.add(child);
+    void child.then(() => children.delete(child));
+  }
+
+  await publishSchedule(firstRead);
   const running = (async () => {
     while (!signal.aborted) {
-      const pause = await collectIfDue().then(
-        () => CHECK_EVERY_MS,
-        ({ message }: Error) => {
-          if (!signal.aborted) log.error(`The scheduled run did not succeed: ${message}`);
-          return PAUSE_AFTER_FAILURE_MS;
+      lastComplaint = await startWhatIsDue().then(
+        () => '',
+        (error: Error) => {
+          if (error.message !== lastComplaint) complain(error);
+          return error.message;
         },
       );
-      await sleep(pause, undefined, { signal }).catch(() => undefined);
+      await sleep(CHECK_EVERY_MS, undefined, { signal }).catch(() => undefined);
     }
+    await Promise.all(children);
   })();
 
   return () => {

@@ -13,9 +13,22 @@ const WEB_PAGE = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype\s+html|html|head|body|h1|
 /** A bracket may also open a title above a table's header. */
 const JSON_START = /^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/;
 
+/** A table cut inside its last cell looks whole, with 10599000 as 105990. */
+async function* endingInLineEnd(texts: AsyncIterable<string>): AsyncGenerator<string> {
+  let last = '';
+  for await (const text of texts) {
+    last = text || last;
+    yield text;
+  }
+  if (/[\r\n]$/.test(last.slice(-1))) return;
+  throw new FileFault(
+    'may be cut off: it came with no length, and its last line has no end. Have the server send either',
+  );
+}
+
 /** The records of a file in any format, which its first characters tell. */
 export async function* readRecords<Aside>(
-  content: { head: Buffer; chunks: AsyncIterable<Buffer> },
+  content: { head: Buffer; chunks: AsyncIterable<Buffer>; mayBeCutOff?: boolean },
   { format: expected, mapping, encoding }: ReadingOptions & { encoding: string },
   fingerprints: Fingerprints,
   readAside?: ReadAside<LonePieces, Aside>,
@@ -56,7 +69,12 @@ export async function* readRecords<Aside>(
     const texts = textOf(limited(), decoding(encoding));
     if (!JSON_START.test(head)) {
       confirm('csv');
-      return readCsv(texts, fingerprints, findHeader(head, mapping), onRecord);
+      return readCsv(
+        content.mayBeCutOff ? endingInLineEnd(texts) : texts,
+        fingerprints,
+        findHeader(head, mapping),
+        onRecord,
+      );
     }
     const isLines = /^\s*\{/.test(head) && !mapping?.records;
     confirm(isLines ? 'jsonl' : 'json');

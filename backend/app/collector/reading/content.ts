@@ -39,10 +39,7 @@ async function peek<Item>(stream: AsyncGenerator<Item>) {
   return { first: first.done ? undefined : first.value, whole: whole() };
 }
 
-async function* unpacked(bytes: Bytes): AsyncGenerator<Buffer> {
-  const { first, whole } = await peek(inPieces(bytes));
-  if (first?.[0] !== 0x1f || first[1] !== 0x8b) return yield* whole;
-
+async function* gunzipped(whole: Bytes): AsyncGenerator<Buffer> {
   const gunzip = createGunzip({ chunkSize: PIECE_BYTES });
   let size = 0;
   try {
@@ -65,7 +62,9 @@ async function* unpacked(bytes: Bytes): AsyncGenerator<Buffer> {
 
 /** A file's bytes with any gzip undone, and their head. `close` lets the file go, read or not. */
 export async function openContent(bytes: Bytes) {
-  const stream = unpacked(bytes);
+  const { first, whole } = await peek(inPieces(bytes));
+  const wasPacked = first?.[0] === 0x1f && first[1] === 0x8b;
+  const stream = wasPacked ? gunzipped(whole) : whole;
   const { first: head = Buffer.alloc(0), whole: chunks } = await peek(stream);
-  return { head, chunks, close: () => stream.return(undefined) };
+  return { head, chunks, wasPacked, close: () => stream.return(undefined) };
 }

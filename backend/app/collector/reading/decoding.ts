@@ -4,9 +4,9 @@ import { FileFault, quoted } from './faults.ts';
 /** Decodes a file's chunks in turn. A call with none says that the file has ended. */
 export type Decode = (chunk?: Uint8Array) => string;
 
-/** The encoding of a file's BOM or XML declaration, else UTF-8. */
-export function declaredEncoding(head: Uint8Array): string {
-  return getEncoding(head, { defaultEncoding: 'utf-8' });
+/** The encoding of a file's BOM or XML declaration, else the one that it is said to have. */
+export function declaredEncoding(head: Uint8Array, defaultEncoding = 'utf-8'): string {
+  return getEncoding(head, { defaultEncoding });
 }
 
 function strictDecoder(encoding: string) {

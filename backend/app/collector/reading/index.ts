@@ -45,11 +45,16 @@ export async function* readOffers<Aside extends object>(
   let content;
   try {
     content = await openContent(await input.open());
-    const settings = { ...options, encoding: options.encoding ?? declaredEncoding(content.head) };
+    const encoding = options.encoding ?? declaredEncoding(content.head, input.encoding);
+    const settings = { ...options, encoding };
+    const mayBeCutOff = input.mayBeCutOff && !content.wasPacked;
     if (!decoding(settings.encoding)(content.head).trim())
       throw new EmptyFile(`${input.name}: is empty`);
-    const batches = readRecords(content, settings, fingerprintsFor(settings, isKnown), (lone) =>
-      readAside({ ...lone, settings }),
+    const batches = readRecords(
+      { ...content, mayBeCutOff },
+      settings,
+      fingerprintsFor(settings, isKnown),
+      (lone) => readAside({ ...lone, settings }),
     );
     for await (const batch of batches) {
       yield batch.map((record) => ('raw' in record ? normalise(record, options) : record));

@@ -8,6 +8,10 @@ export interface FeedInput {
   name: string;
   /** In bytes, when it is known. */
   size?: number;
+  /** As its server named it. The file's own BOM or declaration comes first. */
+  encoding?: string;
+  /** It was downloaded, and nothing but a closed connection marked its end. */
+  mayBeCutOff?: boolean;
   /** Its bytes, which may be gzipped. */
   open(): Promise<AsyncIterable<Uint8Array>> | AsyncIterable<Uint8Array>;
 }

@@ -1,28 +1,30 @@
 import { once } from 'node:events';
-import { createWriteStream, existsSync } from 'node:fs';
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createGunzip } from 'node:zlib';
 import { OperatorError } from '../../core/operator-error.ts';
+import type { DownloadCache, Receipt } from './download-cache.ts';
 import type { FetchSettings } from './fetch-settings.ts';
-import { headerOf, RetryableError, requestFeed, type Answer } from './request.ts';
+import { linkError, type Link } from './link.ts';
+import { charsetOf, headerOf, requestFeed, RetryableError, type Answer } from './request.ts';
+import { FetchRefused } from './snapshot.ts';
 
-const MAX_RETRY_AFTER_MINUTES = 5;
-
-/** What is kept beside a complete download, to ask next time whether it has changed. */
-export interface Receipt {
-  askedUrl: string;
-  answeredUrl: string;
-  conditions: Record<string, string>;
-  linkHeader?: string;
-}
+/** A longer wait is left to the scheduler. */
+const MAX_WAIT_MS = 5 * 60_000;
 
 export interface SizeLimit {
   bytes: number;
   /** Follows the link's name in the error. */
   complaint: string;
+}
+
+export interface Download extends Receipt {
+  path: string;
+  /** Where the redirects led. */
+  answeredUrl: URL;
 }
 
 /** By an error's code. */
@@ -35,42 +37,24 @@ const CAUSES: Record<string, string> = {
   [DOMException.TIMEOUT_ERR]: 'took over an hour to download',
 };
 
-/** A link without its query and password, which may be secret. */
-export function nameOfLink({ origin, pathname }: URL): string {
-  return origin + pathname;
-}
+const isPacked = (answer: Answer) => headerOf(answer, 'content-encoding') === 'gzip';
 
-export function linkError(url: URL, problem: string): OperatorError {
-  return new OperatorError(`${nameOfLink(url)} ${problem}`);
-}
-
-export const receiptPathOf = (path: string) => `${path}.json`;
-
-/** With neither an ETag nor a date, the next run has to download it again. */
-export const isWorthKeeping = ({ conditions }: Receipt) => Object.keys(conditions).length > 0;
-
-async function keptReceipt(url: URL, path: string): Promise<Receipt | null> {
-  const receiptPath = receiptPathOf(path);
-  // A power cut can leave the receipt empty.
-  const text = existsSync(path) && existsSync(receiptPath) && (await readFile(receiptPath, 'utf8'));
-  const receipt = text ? (JSON.parse(text) as Receipt) : null;
-  return receipt?.askedUrl === url.href ? receipt : null;
-}
-
-function receiptFor(url: URL, answer: Answer): Receipt {
+function receiptFor(answer: Answer): Receipt {
   const [tag, modified] = [headerOf(answer, 'etag'), headerOf(answer, 'last-modified')];
+  const isFramed = headerOf(answer, 'content-length') ?? headerOf(answer, 'transfer-encoding');
   return {
-    askedUrl: url.href,
-    answeredUrl: answer.url.href,
     conditions: {
       ...(tag && { 'if-none-match': tag }),
       ...(modified && { 'if-modified-since': modified }),
     },
     linkHeader: headerOf(answer, 'link'),
+    totalHeader: headerOf(answer, 'x-total-count'),
+    charset: charsetOf(answer),
+    mayBeCutOff: !isFramed && !isPacked(answer),
   };
 }
 
-async function saveBody(answer: Answer, path: string, limit: SizeLimit, flush: boolean) {
+export async function saveBody(answer: Answer, path: string, limit: SizeLimit, flush = false) {
   function check(bytes: number): void {
     if (bytes > limit.bytes) throw new OperatorError(limit.complaint);
   }
@@ -82,62 +66,70 @@ async function saveBody(answer: Answer, path: string, limit: SizeLimit, flush: b
       yield chunk;
     }
   }
-  const isPacked = headerOf(answer, 'content-encoding') === 'gzip';
-  const file = createWriteStream(path, { flush });
+  const file = createWriteStream(path, { flush, mode: 0o600 });
   try {
     // Or an early failure would delete the file before it is made.
     await once(file, 'open');
-    await pipeline(answer.body, isPacked ? createGunzip() : new PassThrough(), limited, file);
+    await pipeline(
+      answer.body,
+      isPacked(answer) ? createGunzip() : new PassThrough(),
+      limited,
+      file,
+    );
   } catch (error) {
     await rm(path, { force: true });
     throw error;
   }
 }
 
-async function downloadOnce(
-  url: URL,
-  path: string,
-  settings: FetchSettings,
-  limit: SizeLimit,
-): Promise<Receipt> {
-  const kept = await keptReceipt(url, path);
-  const answer = await requestFeed(url, settings, kept?.conditions ?? {});
-  if (kept && answer.statusCode === 304) return kept;
-
-  // Without its receipt, a half-written file is never taken for the source's stock.
-  await rm(receiptPathOf(path), { force: true });
-  const receipt = receiptFor(url, answer);
-  const keeps = isWorthKeeping(receipt);
-  await saveBody(answer, path, limit, keeps);
-  if (keeps) await writeFile(receiptPathOf(path), JSON.stringify(receipt), { mode: 0o600 });
-  return receipt;
-}
-
-/** Brings the whole of `url` to `path`, trying again after failures that may pass. */
-export async function download(
-  url: URL,
-  path: string,
-  settings: FetchSettings,
-  limit: SizeLimit,
-): Promise<Receipt> {
-  for (let attempt = 1; ; attempt++) {
+/** Tries `attempt` again after failures that may pass. Its error names the link and the cause. */
+export async function withRetries<Result>(
+  link: Link,
+  { attempts, backOffSeconds }: FetchSettings,
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries++) {
     try {
-      return await downloadOnce(url, path, settings, limit);
+      return await attempt();
     } catch (error) {
       const { code = '', message } = error as NodeJS.ErrnoException;
-      if (code === 'ENOSPC') throw error;
+      if (code === 'ENOSPC' || error instanceof FetchRefused) throw error;
       const cause = CAUSES[code] ?? (code ? `failed: ${message || code}` : message);
-      if (error instanceof OperatorError) throw linkError(url, cause);
-      if (attempt >= settings.attempts) throw linkError(url, `${cause} (attempts: ${attempt})`);
+      if (error instanceof OperatorError) throw linkError(link, cause);
       const askedMs = error instanceof RetryableError ? error.retryAfterMs : 0;
-      if (askedMs > MAX_RETRY_AFTER_MINUTES * 60_000) {
-        const wait = `a wait of ${Math.ceil(askedMs / 60_000)} minutes`;
-        throw linkError(
-          url,
-          `${cause} and asks for ${wait}, over the limit of ${MAX_RETRY_AFTER_MINUTES}`,
+      if (askedMs > MAX_WAIT_MS) {
+        throw new FetchRefused(
+          `${link.name} ${cause} and asks for a wait of ${Math.ceil(askedMs / 60_000)} minutes`,
+          { retryAt: Date.now() + askedMs },
         );
       }
-      await sleep(Math.max(askedMs, settings.backOffSeconds * 1000 * 2 ** (attempt - 1)));
+      if (tries >= attempts) throw linkError(link, `${cause} (attempts: ${tries})`);
+      await sleep(Math.max(askedMs, backOffSeconds * 1000 * 2 ** (tries - 1)));
     }
   }
+}
+
+/** Brings the whole of a link into the cache, unless the copy there is still good. */
+export function download(
+  link: Link,
+  cache: DownloadCache,
+  settings: FetchSettings,
+  limit: SizeLimit,
+): Promise<Download> {
+  const path = cache.pathOf(link.url);
+  return withRetries(link, settings, async () => {
+    const kept = await cache.receiptOf(path);
+    const answer = await requestFeed(link.url, settings, kept?.conditions ?? {});
+    let receipt = receiptFor(answer);
+    if (kept && answer.statusCode === 304) {
+      // The body is as it was, but there may now be a page after it.
+      const { linkHeader = kept.linkHeader, totalHeader = kept.totalHeader } = receipt;
+      receipt = { ...kept, linkHeader, totalHeader };
+    } else {
+      await cache.forget(path);
+      await saveBody(answer, path, limit, Object.keys(receipt.conditions).length > 0);
+    }
+    cache.add(path, receipt);
+    return { ...receipt, path, answeredUrl: answer.url };
+  });
 }

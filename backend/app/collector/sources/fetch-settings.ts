@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
+/** The path at which a page states how many offers there are in all. */
+const total = z.string().min(1).optional();
+
 const pagingSchema = z.union(
   [
-    z.strictObject({ next: z.string().min(1), parameter: z.string().min(1).optional() }),
-    z.strictObject({ parameter: z.string().min(1), records: z.string() }),
+    z.strictObject({ next: z.string().min(1), parameter: z.string().min(1).optional(), total }),
+    z.strictObject({ parameter: z.string().min(1), records: z.string(), total }),
   ],
   'must give "next", or "parameter" with "records"',
 );

@@ -1,18 +1,22 @@
-import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { mkdir, mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { OperatorError } from '../../core/operator-error.ts';
 import type { FeedInput } from '../reading/index.ts';
-import { download, isWorthKeeping, nameOfLink, receiptPathOf } from './download.ts';
+import { DownloadCache } from './download-cache.ts';
+import { download } from './download.ts';
 import { fetchSettingsSchema, type FetchSettings } from './fetch-settings.ts';
+import { isLink, parseLink, type Link } from './link.ts';
 import { PAGE_LIMIT, Pager } from './paging.ts';
+import type { Fetcher, Snapshot } from './snapshot.ts';
 
 const CHUNK_BYTES = 1 << 20;
 
-const isLink = (location: string) => /^https?:\/\//i.test(location);
+/** A file's path, or a link. */
+export type FeedLocation = string | Link;
 
-async function fileInput(path: string, name = path): Promise<FeedInput & { size: number }> {
+export async function fileInput(path: string, name = path): Promise<FeedInput & { size: number }> {
   const file = await stat(path).catch(({ code, message }: NodeJS.ErrnoException) => {
     throw new OperatorError(code === 'ENOENT' ? `${name}: no such file` : message);
   });
@@ -22,71 +26,76 @@ async function fileInput(path: string, name = path): Promise<FeedInput & { size:
   return { name, size: file.size, open: () => createReadStream(path, { highWaterMark }) };
 }
 
-/** Adds to `kept` the paths that the next run can use. */
-async function* pageInputs(
-  first: URL,
-  pathPrefix: string,
-  settings: FetchSettings,
-  kept: Set<string>,
-): AsyncGenerator<FeedInput> {
+/** An input for each of a link's pages. */
+async function downloadPages(first: Link, cache: DownloadCache, settings: FetchSettings) {
   const { paging, maxDownloadMb } = settings;
   const pager = new Pager(first, paging);
   const allowance = {
     bytes: maxDownloadMb * 2 ** 20,
     complaint: `is over the download limit of ${maxDownloadMb} MB (maxDownloadMb)`,
   };
-  let url: URL | null = first;
-  for (let number = 1; url; number++) {
-    const path = `${pathPrefix}-${number}`;
+  const inputs: FeedInput[] = [];
+  for (let url: URL | null = first.url; url;) {
+    const name = first.name + (inputs.length > 0 ? ` (page ${inputs.length + 1})` : '');
     const limit = paging && PAGE_LIMIT.bytes < allowance.bytes ? PAGE_LIMIT : allowance;
-    const receipt = await download(url, path, settings, limit);
+    const page = await download({ url, name }, cache, settings, limit);
+    const input = await fileInput(page.path, name);
+    inputs.push({ ...input, encoding: page.charset, mayBeCutOff: page.mayBeCutOff });
+    allowance.bytes -= input.size;
+    url = await pager.after(url, page, input.size);
+  }
+  return { inputs, statedTotal: pager.statedTotal };
+}
+
+/** The kind of source whose files and links are together its whole stock. */
+export function feedFetcher(locations: FeedLocation[], settings: FetchSettings): Fetcher {
+  return async ({ folder }) => {
+    const cache = new DownloadCache(folder);
+    const inputs: FeedInput[][] = [];
+    let statedTotal = 0;
     try {
-      const input = await fileInput(
-        path,
-        nameOfLink(url) + (number > 1 ? ` (page ${number})` : ''),
-      );
-      allowance.bytes -= input.size;
-      yield input;
-      url = await pager.after(receipt, path);
-    } finally {
-      if (isWorthKeeping(receipt)) kept.add(path).add(receiptPathOf(path));
-      else await rm(path);
+      for (const location of locations) {
+        if (typeof location === 'string') {
+          inputs.push([await fileInput(location)]);
+          continue;
+        }
+        await mkdir(folder, { recursive: true, mode: 0o700 });
+        const pages = await downloadPages(location, cache, settings);
+        inputs.push(pages.inputs);
+        statedTotal += pages.statedTotal;
+      }
+    } catch (error) {
+      await cache.keepEarlier();
+      throw error;
     }
+    return {
+      inputs: inputs.flat(),
+      whole: true,
+      statedTotal,
+      close: (applied) => (applied ? cache.keepFetched() : cache.keepNone()),
+    };
+  };
+}
+
+/** Files and links as a command line names them. No download is kept. */
+export async function fetchOnce(written: string[]): Promise<Snapshot> {
+  const locations = written.map((location) => (isLink(location) ? parseLink(location) : location));
+  const folder = await mkdtemp(join(tmpdir(), 'kvartal-download-'));
+  const close = () => rm(folder, { recursive: true, force: true });
+  try {
+    const fetch = feedFetcher(locations, fetchSettingsSchema.parse({}));
+    return { ...(await fetch({ folder, onProgress: () => undefined })), close };
+  } catch (error) {
+    await close();
+    throw error;
   }
 }
 
-/** Pages and links that the source no longer has would otherwise stay for ever. */
-async function deleteAllBut(kept: Set<string>, folder: string): Promise<void> {
-  for (const name of await readdir(folder)) {
-    if (!kept.has(join(folder, name))) await rm(join(folder, name));
+export async function* feedInputs(locations: string[]): AsyncGenerator<FeedInput> {
+  const snapshot = await fetchOnce(locations);
+  try {
+    yield* snapshot.inputs;
+  } finally {
+    await snapshot.close?.(false);
   }
-}
-
-interface Fetching {
-  settings?: FetchSettings;
-  /** Keeps the downloads, so that the next run can ask whether they have changed. */
-  keepIn?: string;
-}
-
-/** A source's files and links as inputs; a paged link gives one for each page. */
-export async function* feedInputs(
-  locations: string[],
-  { settings = fetchSettingsSchema.parse({}), keepIn }: Fetching = {},
-): AsyncGenerator<FeedInput> {
-  const kept = new Set<string>();
-  for (const [index, location] of locations.entries()) {
-    if (!isLink(location)) {
-      yield await fileInput(location);
-      continue;
-    }
-    if (!URL.canParse(location)) throw new OperatorError(`Link ${index + 1} is not a valid URL`);
-    const folder = keepIn ?? (await mkdtemp(join(tmpdir(), 'kvartal-download-')));
-    try {
-      await mkdir(folder, { recursive: true, mode: 0o700 });
-      yield* pageInputs(new URL(location), join(folder, String(index + 1)), settings, kept);
-    } finally {
-      if (!keepIn) await rm(folder, { recursive: true });
-    }
-  }
-  if (keepIn && existsSync(keepIn)) await deleteAllBut(kept, keepIn);
 }

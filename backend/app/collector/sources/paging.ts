@@ -1,11 +1,18 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import LinkHeader from 'http-link-header';
-import { linkError, type Receipt, type SizeLimit } from './download.ts';
+import type { Download, SizeLimit } from './download.ts';
 import type { Paging } from './fetch-settings.ts';
+import { linkError, type Link } from './link.ts';
+import { asLink } from './redirects.ts';
 
 const MAX_PAGES = 100_000;
 const MAX_PAGE_MB = 64;
+/** Without `paging`, a larger answer is a whole feed, which is not worth parsing twice. */
+const MAX_UNANNOUNCED_PAGE_BYTES = 4 * 2 ** 20;
+const USUAL_TOTALS = ['', 'meta.', 'pagination.', 'data.'].flatMap((holder) =>
+  ['total', 'totalCount', 'total_count'].map((key) => holder + key),
+);
 
 /** For a page that is parsed whole, to find the next one. */
 export const PAGE_LIMIT: SizeLimit = {
@@ -13,21 +20,22 @@ export const PAGE_LIMIT: SizeLimit = {
   complaint: `sent a page over ${MAX_PAGE_MB} MB`,
 };
 
-const digestOf = (text: string) => createHash('sha256').update(text).digest('base64');
+const digestOf = (text: string) => hash('sha256', text, 'base64');
 
-async function valueInPage(page: URL, path: string, keys: string): Promise<unknown> {
-  const text = new TextDecoder().decode(await readFile(path));
+async function jsonOf({ path, charset }: Download): Promise<unknown> {
+  const bytes = await readFile(path);
   try {
-    return keys
-      .split('.')
-      .filter(Boolean)
-      .reduce<unknown>(
-        (value, key) => (value as Record<string, unknown> | null)?.[key],
-        JSON.parse(text),
-      );
+    return JSON.parse(new TextDecoder(charset).decode(bytes));
   } catch {
-    throw linkError(page, 'sent a page that is not plain JSON, which "paging" needs');
+    return undefined;
   }
+}
+
+function valueAt(content: unknown, keys: string): unknown {
+  return keys
+    .split('.')
+    .filter(Boolean)
+    .reduce((value, key) => (value as Record<string, unknown> | null)?.[key], content);
 }
 
 function withParameter(page: URL, name: string, value: string | number): URL {
@@ -38,56 +46,70 @@ function withParameter(page: URL, name: string, value: string | number): URL {
 
 /** Leads from one page of a link to the next, and stops a link whose pages would never end. */
 export class Pager {
+  /** The most offers that any page has said that the link has. */
+  statedTotal = 0;
   /** As digests, since a link may be long. */
   private readonly visited = new Set<string>();
   private lastRecords = '';
 
   constructor(
-    private readonly first: URL,
+    private readonly first: Link,
     private readonly paging: Paging | undefined,
   ) {}
 
-  /** The page after the one saved at `path`; null after the last. */
-  async after(receipt: Receipt, path: string): Promise<URL | null> {
-    const { first, visited } = this;
-    visited.add(digestOf(receipt.askedUrl));
-    const next = await this.find(receipt, path);
+  /** The page after the one that `url` gave; null after the last. */
+  async after(url: URL, page: Download, bytes: number): Promise<URL | null> {
+    const { first, visited, paging } = this;
+    visited.add(digestOf(url.href));
+    const content = paging || bytes <= MAX_UNANNOUNCED_PAGE_BYTES ? await jsonOf(page) : undefined;
+    if (paging && content === undefined)
+      throw linkError(first, 'sent a page that is not plain JSON, which "paging" needs');
+    const totals = (paging?.total ? [paging.total] : USUAL_TOTALS).map((at) =>
+      valueAt(content, at),
+    );
+    this.statedTotal = Math.max(
+      this.statedTotal,
+      ...[page.totalHeader, ...totals].map(Number).filter(Number.isInteger),
+    );
+
+    const next = this.find(url, page, content);
     if (!next) return null;
-    if (next.origin !== first.origin)
+    if (next.origin !== first.url.origin)
       throw linkError(first, `has a next page on another site, ${next.origin}`);
+    Object.assign(next, { username: first.url.username, password: first.url.password });
     if (visited.has(digestOf(next.href))) throw linkError(first, 'has pages that run in a circle');
     if (visited.size >= MAX_PAGES) throw linkError(first, `has over ${MAX_PAGES} pages`);
     return next;
   }
 
-  private async find(receipt: Receipt, path: string): Promise<URL | null> {
-    const { paging } = this;
-    const page = new URL(receipt.askedUrl);
+  private find(url: URL, page: Download, content: unknown): URL | null {
+    const { first, paging } = this;
     if (!paging) {
-      const [link] = LinkHeader.parse(receipt.linkHeader ?? '').rel('next');
-      return link ? new URL(link.uri, receipt.answeredUrl) : null;
+      const [link] = LinkHeader.parse(asLink(page.linkHeader ?? '')).rel('next');
+      return link ? new URL(link.uri, page.answeredUrl) : null;
     }
     if ('records' in paging) {
-      const records = await valueInPage(page, path, paging.records);
-      if (!Array.isArray(records)) throw linkError(page, `has no list at "${paging.records}"`);
-      return records.length > 0 ? this.nextByNumber(page, paging.parameter, records) : null;
+      const records = valueAt(content, paging.records);
+      if (!Array.isArray(records)) throw linkError(first, `has no list at "${paging.records}"`);
+      return records.length > 0 ? this.nextByNumber(url, paging.parameter, records) : null;
     }
-    const next = await valueInPage(page, path, paging.next);
+    const next = valueAt(content, paging.next);
     if (!next) return null;
     if (typeof next !== 'string' && typeof next !== 'number')
-      throw linkError(page, `has neither a link nor a token at "${paging.next}"`);
+      throw linkError(first, `has neither a link nor a token at "${paging.next}"`);
     return paging.parameter
-      ? withParameter(page, paging.parameter, next)
-      : new URL(String(next), receipt.answeredUrl);
+      ? withParameter(url, paging.parameter, next)
+      : new URL(String(next), page.answeredUrl);
   }
 
-  private nextByNumber(page: URL, parameter: string, records: unknown[]): URL {
-    const number = Number(page.searchParams.get(parameter) ?? 1);
+  private nextByNumber(url: URL, parameter: string, records: unknown[]): URL {
+    const number = Number(url.searchParams.get(parameter) ?? 1);
     const digest = digestOf(JSON.stringify(records));
     if (digest === this.lastRecords) {
-      throw linkError(page, `sent the same offers for "${parameter}" ${number - 1} and ${number}`);
+      const pages = `"${parameter}" ${number - 1} and ${number}`;
+      throw linkError(this.first, `sent the same offers for ${pages}`);
     }
     this.lastRecords = digest;
-    return withParameter(page, parameter, number + 1);
+    return withParameter(url, parameter, number + 1);
   }
 }

@@ -1,11 +1,15 @@
 import { STATUS_CODES } from 'node:http';
+import { unescape } from 'node:querystring';
+import { MIMEType } from 'node:util';
 import type { Dispatcher } from 'undici';
 import { OperatorError } from '../../core/operator-error.ts';
 import type { FetchSettings } from './fetch-settings.ts';
+import { eachHop } from './redirects.ts';
 
 const MAX_REDIRECTS = 5;
 const MAX_DOWNLOAD_MS = 3_600_000;
-const REDIRECTS = [301, 302, 303, 307, 308];
+/** Servers say this when they have been told nothing, and it cannot hold Russian. */
+const SERVERS_DEFAULT_CHARSET = /^(iso-8859-1|us-ascii)$/i;
 
 /** A failure that another attempt may not meet. */
 export class RetryableError extends Error {
@@ -28,57 +32,79 @@ export function headerOf({ headers }: Dispatcher.ResponseData, name: string): st
 }
 
 /** Retry-After is a number of seconds or a date. */
-function retryAfterMs(answer: Answer): number {
+export function retryAfterMs(answer: Answer): number {
   const value = headerOf(answer, 'retry-after') ?? '0';
-  return (/^\d+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now()) || 0;
+  return (/^\d{1,9}$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now()) || 0;
 }
 
-function isOwnSite(target: URL, home: URL): boolean {
-  return target.origin === home.origin || (!home.port && target.origin === `https://${home.host}`);
+export function charsetOf(answer: Answer): string | undefined {
+  try {
+    const charset = new MIMEType(headerOf(answer, 'content-type') ?? '').params.get('charset');
+    return charset && !SERVERS_DEFAULT_CHARSET.test(charset) ? charset : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
-async function followRedirects(
+function basicAuthentication({ username, password }: URL): Record<string, string> {
+  if (!username && !password) return {};
+  const credentials = Buffer.from(`${unescape(username)}:${unescape(password)}`);
+  return { authorization: `Basic ${credentials.toString('base64')}` };
+}
+
+/** A source's requests share their connections. */
+const agents = new WeakMap<FetchSettings, Dispatcher>();
+
+function agentFor(settings: FetchSettings, undici: typeof import('undici')): Dispatcher {
+  try {
+    // Most proxies open a tunnel only for HTTPS.
+    const agent = agents.get(settings) ?? new undici.EnvHttpProxyAgent({ proxyTunnel: false });
+    agents.set(settings, agent);
+    return agent;
+  } catch {
+    throw new OperatorError('needs HTTPS_PROXY and HTTP_PROXY to be links, as in http://host:3128');
+  }
+}
+
+/** One GET, through any proxy and the allowed redirects. It gives an answer of any status. */
+export async function get(
   home: URL,
   settings: FetchSettings,
-  conditions: Record<string, string>,
+  headers: Record<string, string> = {},
 ): Promise<Answer> {
   // Loaded here, so that a run from files does not wait for it.
-  const { request } = await import('undici');
-  const silenceMs = Math.ceil(settings.timeoutSeconds * 1000);
-  let url = home;
-  for (let redirects = 0; redirects <= MAX_REDIRECTS; redirects++) {
-    const answer = await request(url, {
-      headers: {
-        'user-agent': 'Kvartal',
-        'accept-encoding': 'gzip',
-        ...conditions,
-        // The source's secrets go to the source alone.
-        ...(isOwnSite(url, home) && settings.headers),
+  const undici = await import('undici');
+  const hops: URL[] = [];
+  const dispatcher = agentFor(settings, undici).compose(
+    eachHop({
+      home,
+      mayRedirectTo: settings.mayRedirectTo,
+      headers: { 'user-agent': 'Kvartal', 'accept-encoding': 'gzip', ...headers },
+      secrets: { ...basicAuthentication(home), ...settings.headers },
+      onHop(url) {
+        if (hops.push(url) > MAX_REDIRECTS + 1)
+          throw new OperatorError(`redirects more than ${MAX_REDIRECTS} times`);
       },
-      headersTimeout: silenceMs,
-      bodyTimeout: silenceMs,
-      signal: AbortSignal.timeout(MAX_DOWNLOAD_MS),
-    });
-    const location = headerOf(answer, 'location');
-    if (!REDIRECTS.includes(answer.statusCode) || !location) return { ...answer, url };
-    await answer.body.dump();
-    url = new URL(location, url);
-    if (!isOwnSite(url, home) && !settings.mayRedirectTo.includes(url.origin)) {
-      throw new OperatorError(
-        `redirects to another site, ${url.origin}. Use that address, or list it under mayRedirectTo in the sources file`,
-      );
-    }
-  }
-  throw new OperatorError(`redirects more than ${MAX_REDIRECTS} times`);
+    }),
+    undici.interceptors.redirect({ maxRedirections: MAX_REDIRECTS + 1 }),
+  );
+  const silenceMs = Math.ceil(settings.timeoutSeconds * 1000);
+  const answer = await undici.request(home, {
+    dispatcher,
+    headersTimeout: silenceMs,
+    bodyTimeout: silenceMs,
+    signal: AbortSignal.timeout(MAX_DOWNLOAD_MS),
+  });
+  return { ...answer, url: hops.at(-1) ?? home };
 }
 
-/** One GET, which gives a 200, a 304 if `conditions` allow one, or an error that says why not. */
+/** Gives a 200, a 304 if `conditions` allow one, or an error that says why not. */
 export async function requestFeed(
   url: URL,
   settings: FetchSettings,
   conditions: Record<string, string>,
 ): Promise<Answer> {
-  const answer = await followRedirects(url, settings, conditions);
+  const answer = await get(url, settings, conditions);
   const status = answer.statusCode;
   if (status === 200 || (status === 304 && Object.keys(conditions).length > 0)) return answer;
   await answer.body.dump();

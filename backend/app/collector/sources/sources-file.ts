@@ -5,10 +5,14 @@ import { readJsonFile } from '../../core/json-file.ts';
 import { OperatorError } from '../../core/operator-error.ts';
 import { FEED_FORMATS, loadMapping, type ReadingOptions } from '../reading/index.ts';
 import { fetchSettingsSchema, type FetchSettings } from './fetch-settings.ts';
+import { feedFetcher } from './inputs.ts';
+import { parseLink } from './link.ts';
 import { lastDueTime } from './schedule.ts';
-import { sourceNameSchema } from './source-name.ts';
+import type { Fetcher } from './snapshot.ts';
+import { sourceKey, sourceNameSchema } from './source-name.ts';
 
 const VARIABLE = /\$\{(\w+)\}/g;
+const CREDENTIALS = /(?<=\/\/)[^/]*@/;
 
 function isSchedule(pattern: string): boolean {
   try {
@@ -18,9 +22,15 @@ function isSchedule(pattern: string): boolean {
   }
 }
 
+const scheduleSchema = z.string().refine(isSchedule, 'must be a cron pattern, such as "0 4 * * *"');
+
 const sourceSchema = fetchSettingsSchema
   .extend({
     name: sourceNameSchema,
+    site: sourceNameSchema.optional(),
+    schedule: scheduleSchema.optional(),
+    partial: z.boolean().optional(),
+    staleAfterDays: z.int().min(1).max(3650).optional(),
     files: z.array(z.string().min(1)).default([]),
     urls: z
       .array(z.string().regex(/^(https?:\/\/|\$\{)/i, 'must start with http:// or https://'))
@@ -36,73 +46,59 @@ const sourceSchema = fetchSettingsSchema
     pricesAreTotals: z.boolean().optional(),
   })
   .refine(({ files, urls }) => files.length + urls.length > 0, 'needs "files" or "urls"');
+type Entry = z.infer<typeof sourceSchema>;
 
 const sourcesFileSchema = z.strictObject({
-  schedule: z
-    .string()
-    .refine(isSchedule, 'must be a cron pattern, such as "0 4 * * *"')
-    .default('0 4 * * *'),
+  schedule: scheduleSchema.default('0 4 * * *'),
   sources: z
     .array(sourceSchema)
     .refine(
-      (sources) => new Set(sources.map(({ name }) => name)).size === sources.length,
+      (sources) => new Set(sources.map(({ name }) => sourceKey(name))).size === sources.length,
       'has two sources with one name',
     ),
 });
 
-export interface Source {
-  name: string;
-  locations: string[];
-  fetching: FetchSettings;
+export interface Source extends Pick<Entry, 'name' | 'site' | 'partial' | 'staleAfterDays'> {
+  /** A cron pattern. */
+  schedule: string;
+  fetch: Fetcher;
   reading: ReadingOptions;
 }
 
 export interface SourcesFile {
   path: string;
+  /** Of the sources that have none of their own. */
   schedule: string;
   sources: Source[];
 }
 
-async function prepare(
-  entry: z.infer<typeof sourceSchema>,
-  folder: string,
-  environment: NodeJS.ProcessEnv,
-): Promise<Source> {
-  const {
-    name,
-    files,
-    urls,
-    format,
-    mapping,
-    encoding,
-    linkTemplate,
-    defaultSellerType,
-    pricesAreTotals,
-    ...fetching
-  } = entry;
-  const withSecrets = (text: string) =>
+/** `folder` is the file's own, which its paths are relative to. */
+function fetcherOf(entry: Entry, folder: string, environment: NodeJS.ProcessEnv): Fetcher {
+  const withSecrets = (text: string, encode = (secret: string) => secret) =>
     text.replace(VARIABLE, (_, variable: string) => {
       const secret = environment[variable];
-      if (!secret)
-        throw new OperatorError(`source "${name}" needs the environment variable ${variable}`);
-      return secret;
+      if (secret) return encode(secret);
+      throw new OperatorError(`source "${entry.name}" needs the environment variable ${variable}`);
     });
-  const headers = Object.entries(fetching.headers).map(
+  const linkOf = (written: string) =>
+    parseLink(
+      withSecrets(written.replace(CREDENTIALS, (part) => withSecrets(part, encodeURIComponent))),
+      written,
+    );
+  const headers = Object.entries(entry.headers).map(
     ([header, value]) => [header.toLowerCase(), withSecrets(value)] as const,
   );
-  return {
-    name,
-    locations: [...files.map((file) => resolve(folder, file)), ...urls.map(withSecrets)],
-    fetching: { ...fetching, headers: Object.fromEntries(headers) },
-    reading: {
-      format,
-      encoding,
-      linkTemplate,
-      defaultSellerType,
-      pricesAreTotals,
-      mapping: mapping ? await loadMapping(resolve(folder, mapping)) : undefined,
-    },
-  };
+  const settings: FetchSettings = { ...entry, headers: Object.fromEntries(headers) };
+  return feedFetcher(
+    [...entry.files.map((file) => resolve(folder, file)), ...entry.urls.map(linkOf)],
+    settings,
+  );
+}
+
+async function readingOf(entry: Entry, folder: string): Promise<ReadingOptions> {
+  const { format, encoding, linkTemplate, defaultSellerType, pricesAreTotals } = entry;
+  const mapping = entry.mapping ? await loadMapping(resolve(folder, entry.mapping)) : undefined;
+  return { format, encoding, linkTemplate, defaultSellerType, pricesAreTotals, mapping };
 }
 
 /** Checks everything that can be checked before a run: the file, its mappings and its secrets. */
@@ -111,6 +107,15 @@ export async function loadSourcesFile(
   environment = process.env,
 ): Promise<SourcesFile> {
   const { schedule, sources } = await readJsonFile(path, sourcesFileSchema);
-  const prepared = sources.map((entry) => prepare(entry, dirname(path), environment));
+  const folder = dirname(path);
+  const prepared = sources.map(async (entry) => ({
+    name: entry.name,
+    site: entry.site,
+    partial: entry.partial,
+    staleAfterDays: entry.staleAfterDays,
+    schedule: entry.schedule ?? schedule,
+    fetch: fetcherOf(entry, folder, environment),
+    reading: await readingOf(entry, folder),
+  }));
   return { path: resolve(path), schedule, sources: await Promise.all(prepared) };
 }

@@ -1,8 +1,9 @@
 import { writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { isDue } from '../../../app/collector/sources/schedule.ts';
 import { loadSourcesFile } from '../../../app/collector/sources/sources-file.ts';
+import { mockPortal } from '../../support/mock-portal.ts';
 import { scratchDir } from '../../support/store.ts';
 
 function load(content, environment = {}) {
@@ -14,14 +15,19 @@ function load(content, environment = {}) {
 const source = { name: 'a', files: ['a.xml'] };
 
 test('paths are taken from the file’s folder, and secrets from the environment', async () => {
+  const portal = await mockPortal((_, response) => response.end());
   const entry = {
-    ...source,
-    urls: ['https://a.example/?key=${KEY}'],
+    name: 'a',
+    files: ['sources.json'],
+    urls: [`${portal.url}/?key=\${KEY}`],
     headers: { Authorization: 'Bearer ${KEY}' },
   };
   const { path, sources } = await load({ sources: [entry] }, { KEY: 'k' });
-  expect(sources[0].locations).toEqual([join(dirname(path), 'a.xml'), 'https://a.example/?key=k']);
-  expect(sources[0].fetching.headers).toEqual({ authorization: 'Bearer k' });
+  const { inputs } = await sources[0].fetch({ folder: scratchDir() });
+  expect(inputs.map(({ name }) => name)).toEqual([path, `${portal.url}/`]);
+  expect(portal.requests).toMatchObject([
+    { url: '/?key=k', headers: { authorization: 'Bearer k' } },
+  ]);
 });
 
 test('the documented example loads', async () => {
@@ -43,7 +49,7 @@ test.each([
     'needs the environment variable UNSET',
   ],
   [{ sources: [{ ...source, mapping: 'absent.json' }] }, 'absent.json'],
-  [{ sources: [source, source] }, 'two sources with one name'],
+  [{ sources: [source, { ...source, name: 'A' }] }, 'two sources with one name'],
   [{ schedule: 'daily', sources: [source] }, 'cron pattern'],
 ])('%j is refused with its cause', async (content, cause) => {
   await expect(load(content)).rejects.toThrow(cause);
