@@ -1,7 +1,11 @@
 import type { ImageSource } from 'expo-image';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { BACKEND_ADDRESS } from '@/services/backend-address';
 import { useSessionStore } from '@/stores/session';
+
+/** A phone's release build refuses plain HTTP. A browser makes this change by itself. */
+const secured = (url: string) => (Platform.OS === 'web' ? url : url.replace(/^http:/i, 'https:'));
 
 /**
  * Portals' photos come as absolute URLs, and uploaded ones as paths on the backend, which gives a
@@ -11,7 +15,7 @@ export function usePhotoSource(path: string | undefined, withSession = false): I
   const token = useSessionStore((session) => (withSession ? session.token : null));
   return useMemo(() => {
     if (!path) return null;
-    if (!path.startsWith('/')) return { uri: path };
+    if (!path.startsWith('/')) return { uri: secured(path) };
     const uri = BACKEND_ADDRESS + path;
     return token ? { uri, headers: { authorization: `Bearer ${token}` } } : { uri };
   }, [path, token]);

@@ -4,31 +4,40 @@ import { useSyncExternalStore } from 'react';
 import { BACKEND_ADDRESS } from './backend-address';
 
 const RECHECK_MS = 5000;
-
-// "Online" means that our backend answers. The library's default asks Google.
-NetInfo.configure({
-  reachabilityUrl: `${BACKEND_ADDRESS}/health`,
-  reachabilityMethod: 'GET',
-  reachabilityTest: (response) => Promise.resolve(response.ok),
-  useNativeReachability: false,
-});
-
-onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false) setOnline(false);
-    else if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
-  }),
-);
+const CHECK_TIMEOUT_MS = 15_000;
 
 let recheck: ReturnType<typeof setTimeout> | undefined;
 
-/** A request's fate is fresher news than the periodic check. */
+/** "Online" means that our backend answers. While it does not, it is asked again and again. */
 export function noteReachable(reachable: boolean): void {
-  if (reachable === onlineManager.isOnline()) return;
-  onlineManager.setOnline(reachable);
   clearTimeout(recheck);
-  if (!reachable) recheck = setTimeout(() => void NetInfo.refresh(), RECHECK_MS);
+  onlineManager.setOnline(reachable);
+  if (!reachable) recheck = setTimeout(() => void checkBackend(), RECHECK_MS);
 }
+
+async function checkBackend(): Promise<void> {
+  const signal = AbortSignal.timeout(CHECK_TIMEOUT_MS);
+  try {
+    noteReachable((await fetch(`${BACKEND_ADDRESS}/health`, { signal })).ok);
+  } catch {
+    if (!onlineManager.isOnline()) noteReachable(false);
+  }
+}
+
+// NetInfo tells only whether there is a link. Its `isInternetReachable` is Android's own verdict
+// whatever is configured, and that is false on a network that blocks Google but not us.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+let linked = true;
+
+onlineManager.setEventListener(() =>
+  NetInfo.addEventListener(({ isConnected }) => {
+    // Android also reports each change of signal strength, which says nothing of the backend.
+    if (isConnected === null || (isConnected && linked)) return;
+    linked = isConnected;
+    noteReachable(linked);
+  }),
+);
 
 const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
 

@@ -49,7 +49,9 @@ export function createHttpClient(baseUrl: string, readToken: TokenSource): AppAp
         signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
       });
       const text = await response.text();
-      return { ok: response.ok, body: text ? (JSON.parse(text) as unknown) : undefined };
+      // Android gives a reply that was cut as the text read so far, so only a 204 may be empty.
+      const body = response.status === 204 ? undefined : (JSON.parse(text) as unknown);
+      return { ok: response.ok, body };
     } catch (cause) {
       if (signal?.aborted) throw cause;
       throw new UnreachableError('The server did not answer', { cause });

@@ -1,16 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Animated,
   Easing,
   KeyboardAvoidingView,
   Modal,
   Platform,
   useWindowDimensions,
   View,
-  type ScrollViewProps,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Modalize } from 'react-native-modalize';
@@ -19,6 +17,7 @@ import { corner, size, space, themedStyles } from '@/constants';
 import type { Action } from './Banner';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { SheetScroller } from './SheetScroller';
 import { InsideSheet } from './Tappable';
 import { Text } from './Text';
 
@@ -35,6 +34,8 @@ interface Props {
   footer?: ReactNode;
   /** Takes the whole height, so that it keeps still while its content changes. */
   tall?: boolean;
+  /** Holds how far the content is scrolled, so that the next showing starts there. */
+  scrollRef?: RefObject<number>;
   children: ReactNode;
 }
 
@@ -46,23 +47,31 @@ export function Sheet(props: Props) {
   // A Modal covers every screen, and its own can go behind, as by the browser's Back.
   const open = useIsFocused() && props.open;
   const styles = useStyles();
-  const [onScreen, setOnScreen] = useState(open);
+  const [stage, setStage] = useState<'gone' | 'shown' | 'dismissing'>(open ? 'shown' : 'gone');
   // Each showing has its own panel, so a sheet that is opened while it closes comes back.
   const [showing, setShowing] = useState(0);
-  if (open && !onScreen) setOnScreen(true);
-  if (!onScreen) return null;
+  const presented = useRef(false);
+  if (open && stage === 'gone') setStage('shown');
+  if (stage === 'gone') return null;
 
   const leave = () => {
-    setOnScreen(false);
+    presented.current = false;
+    setStage('gone');
     setShowing((count) => count + 1);
     onClosed?.();
   };
+  // iOS cannot present a Modal while another is still being dismissed, and only iOS says when it is.
+  const dismiss = () =>
+    Platform.OS === 'ios' && presented.current ? setStage('dismissing') : leave();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      visible={stage === 'shown'}
+      onShow={() => (presented.current = true)}
+      onDismiss={stage === 'dismissing' ? leave : undefined}
       onRequestClose={onClose}
     >
       {/* On Android a Modal is a window of its own, which the app's gesture root does not reach. */}
@@ -70,7 +79,7 @@ export function Sheet(props: Props) {
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <InsideSheet value>
             <View style={styles.fill}>
-              <Panel key={showing} {...props} open={open} onClosed={leave} />
+              <Panel key={showing} {...props} open={open} onClosed={dismiss} />
             </View>
           </InsideSheet>
         </KeyboardAvoidingView>
@@ -79,7 +88,8 @@ export function Sheet(props: Props) {
   );
 }
 
-function Panel({ open, onClose, onClosed, title, action, footer, tall, children }: Props) {
+function Panel(props: Props) {
+  const { open, onClose, onClosed, title, action, footer, tall, scrollRef, children } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -119,7 +129,12 @@ function Panel({ open, onClose, onClosed, title, action, footer, tall, children 
       handleStyle={styles.handle}
       overlayStyle={[styles.scrim, { top: -top, height }]}
       customRenderer={
-        <Scroller contentContainerStyle={[styles.content, !footer && foot]}>{children}</Scroller>
+        <SheetScroller
+          scrollRef={scrollRef}
+          contentContainerStyle={[styles.content, !footer && foot]}
+        >
+          {children}
+        </SheetScroller>
       }
       HeaderComponent={
         <View style={styles.header}>
@@ -131,20 +146,6 @@ function Panel({ open, onClose, onClosed, title, action, footer, tall, children 
         </View>
       }
       FooterComponent={footer ? <View style={[styles.footer, foot]}>{footer}</View> : undefined}
-    />
-  );
-}
-
-/**
- * Modalize asks that a drag hide the keyboard. react-native-web takes any scroll for a drag, even
- * the one that brings a focused field into view, so there the field would lose its keyboard at once.
- */
-function Scroller({ keyboardDismissMode, ...rest }: ScrollViewProps) {
-  return (
-    <Animated.ScrollView
-      {...rest}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : keyboardDismissMode}
     />
   );
 }

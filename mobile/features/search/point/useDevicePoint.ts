@@ -5,6 +5,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
 type LocatingTrouble = 'denied' | 'slow' | 'failed';
 
@@ -15,10 +16,13 @@ const FRESH_ENOUGH = { accuracy: Accuracy.Balanced, maximumAge: 60_000 };
 /** To about 10 m: the point ends up in links and saved searches. */
 const coarse = (degrees: number) => Number(degrees.toFixed(4));
 
-async function findPoint(): Promise<GeoPoint | LocatingTrouble> {
+/** A browser's prompt can be left unanswered, and a phone's cannot, so there its time is not counted. */
+async function findPoint(startClock: () => void): Promise<GeoPoint | LocatingTrouble> {
   try {
+    if (Platform.OS === 'web') startClock();
     const { status, granted } = await requestForegroundPermissionsAsync();
     if (!granted) return String(status) === 'denied' ? 'denied' : 'failed';
+    if (Platform.OS !== 'web') startClock();
     const { coords } = await getCurrentPositionAsync(FRESH_ENOUGH);
     return { lat: coarse(coords.latitude), lng: coarse(coords.longitude) };
   } catch {
@@ -53,8 +57,10 @@ export function useDevicePoint({ onPoint, onTrouble }: Outcomes) {
     cancel();
     const own = attempt.current;
     setStatus('locating');
-    slowTimer.current = setTimeout(() => report('slow'), SLOW_AFTER_MS);
-    const outcome = await findPoint();
+    const outcome = await findPoint(() => {
+      if (own !== attempt.current) return;
+      slowTimer.current = setTimeout(() => report('slow'), SLOW_AFTER_MS);
+    });
     if (own !== attempt.current) return;
     clearTimeout(slowTimer.current);
     if (typeof outcome === 'string') return report(outcome);
