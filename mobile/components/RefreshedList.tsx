@@ -2,9 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
-import { useBackendReachable } from '@/services/connectivity';
-import { FormFailure } from './form';
-import { ConnectionBanner } from './ConnectionBanner';
+import { RefreshNotice } from './RefreshNotice';
 import { Loadable } from './ui';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
@@ -27,22 +25,19 @@ export function RefreshedList<Row>({
   empty,
 }: Props<Row>) {
   const [pulled, setPulled] = useState(false);
-  const online = useBackendReachable();
   useRefreshOnFocus(request.refetch);
 
   const refresh = () => {
     setPulled(true);
     void request.refetch().finally(() => setPulled(false));
   };
-  const hasRows = rows.length > 0;
   return (
     <>
-      <ConnectionBanner style={styles.notice} />
-      {online && hasRows && request.error && (
-        <View style={styles.notice}>
-          <FormFailure error={request.error} onRetry={refresh} />
-        </View>
-      )}
+      <RefreshNotice
+        request={request}
+        onRetry={() => void request.refetch()}
+        style={styles.notice}
+      />
       <FlatList
         data={rows}
         keyExtractor={keyOf}

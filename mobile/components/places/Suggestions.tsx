@@ -8,7 +8,7 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants';
-import { Banner, Icon, Tappable, Text } from '../ui';
+import { Banner, Icon, SlowNotice, Tappable, Text } from '../ui';
 import type { Suggested } from './useSuggestions';
 
 const MOST_SHOWN = 6;
@@ -30,10 +30,20 @@ interface Props<Match> {
 }
 
 /** The rows under a place field, or the reason why there are none. */
-export function Suggestions<Match>({ suggested, describe, noMatch, onPick }: Props<Match>) {
-  const { t } = useTranslation();
-  const { wanted, matches, pending, error, retry } = suggested;
+export function Suggestions<Match>(props: Props<Match>) {
+  const { wanted, pending, error, retry } = props.suggested;
   if (!wanted) return null;
+  return (
+    <>
+      {pending && !error && <SlowNotice onRetry={retry} />}
+      <Matches {...props} />
+    </>
+  );
+}
+
+function Matches<Match>({ suggested, describe, noMatch, onPick }: Props<Match>) {
+  const { t } = useTranslation();
+  const { matches, pending, error, retry } = suggested;
   if (error) {
     const action = { title: t('retry'), onPress: retry };
     return <Banner tone="warning" title={t('places.failed')} action={action} />;

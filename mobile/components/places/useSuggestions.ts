@@ -27,7 +27,8 @@ export function useSuggestions<Match>(resource: string, typed: string, lookUp: L
     /** The first match for the text as it is now. A failure shows through `error`. */
     best: async () =>
       wanted ? (await client.fetchQuery(optionsFor(text)).catch(() => []))[0] : undefined,
-    retry: () => void request.refetch(),
+    // A reset also abandons a request that hangs, which a refetch would join.
+    retry: () => void client.resetQueries({ queryKey: optionsFor(asked).queryKey }),
   };
 }
 

@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space, useAppTheme } from '@/constants';
 import { queryClient } from '@/services/query-cache';
 import { useErrorText } from '../useErrorText';
@@ -65,8 +65,13 @@ export function FailureNotice({ error, onRetry }: { error: Error | null; onRetry
   );
 }
 
+interface SlowProps {
+  onRetry: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Mount it when a wait starts: after five seconds it shows a spinner and Retry. */
-export function SlowNotice({ onRetry }: { onRetry: () => void }) {
+export function SlowNotice({ onRetry, style }: SlowProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [slow, setSlow] = useState(false);
@@ -78,7 +83,7 @@ export function SlowNotice({ onRetry }: { onRetry: () => void }) {
 
   if (!slow) return null;
   return (
-    <View role="status" style={styles.slow}>
+    <View role="status" style={[styles.slow, style]}>
       <ActivityIndicator aria-label={t('loading')} color={colors.accent} />
       <Text variant="small" style={styles.text}>
         {t('slow')}

@@ -19,7 +19,7 @@ import {
 import { useAction } from '@/components/useAction';
 import { space } from '@/constants';
 import { useLanguage } from '@/locales';
-import { changeQuery } from '@/stores/query';
+import { rerunSearch } from '@/stores/rerun';
 import { dropSearch, markSearchOpened, useSavedSearches } from './saved-searches';
 
 function SavedSearchRow({ search }: { search: StoredSearch }) {
@@ -28,10 +28,10 @@ function SavedSearchRow({ search }: { search: StoredSearch }) {
   const [confirming, setConfirming] = useState(false);
   const opening = useAction(markSearchOpened);
   const deletion = useAction(dropSearch);
-  const { id, name, query, newCount, lastRunAt } = search;
+  const { id, name, newCount, lastRunAt } = search;
 
   const rerun = () => {
-    changeQuery(query);
+    rerunSearch(search);
     router.navigate('/');
     opening.mutate(id);
   };

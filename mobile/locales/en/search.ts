@@ -21,17 +21,18 @@ export default {
     biggestCut: 'Biggest price cut',
   },
   results: {
-    stale: 'These results could not be refreshed',
+    new: 'New since you last ran this search',
     unplaced_one: '{{count, grouped}} listing without map position',
     unplaced_other: '{{count, grouped}} listings without map position',
     end: 'No more listings',
   },
   empty: {
     title: 'Nothing found',
-    loosen: 'Drop one filter to see more:',
+    loosen: 'Loosen the search to see more:',
     tooNarrow: 'No listing matches all of these filters.',
     noListings: 'The catalogue has no such listings yet. Try another type or deal.',
     drop: 'Drop “{{name}}”',
+    dropBoth: 'Drop “{{name}}” and “{{other}}”',
     clear: 'Clear all filters',
   },
   filters: {

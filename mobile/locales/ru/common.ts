@@ -11,7 +11,7 @@ export default {
     profile: 'Профиль',
   },
   deal: { sale: 'Купить', rent: 'Снять' },
-  seller: { owner: 'Собственник', agency: 'Агентство', unknown: 'Статус не указан' },
+  seller: { owner: 'Собственник', agency: 'Агентство', unknown: 'Тип продавца не указан' },
   back: 'Назад',
   close: 'Закрыть',
   cancel: 'Отмена',

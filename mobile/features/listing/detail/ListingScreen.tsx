@@ -12,7 +12,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { RefreshNotice } from '@/components/RefreshNotice';
 import { Banner, EmptyNotice, IconButton, Loadable, Screen, Skeleton } from '@/components/ui';
 import { corner } from '@/constants';
 import { HistoryCard } from '../history/HistoryCard';
@@ -57,7 +57,7 @@ export function ListingScreen({ id, actions }: Props) {
       }
       footer={phone ? <ContactBar phone={phone} /> : undefined}
     >
-      <ConnectionBanner />
+      <RefreshNotice request={request} onRetry={() => void request.refetch()} />
       {listing && <Overview listing={listing} />}
       <Loadable request={request} skeleton={<DetailSkeleton withPhoto={!listing} />}>
         {(detail) => (

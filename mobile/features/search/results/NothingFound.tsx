@@ -1,4 +1,3 @@
-import { useQueries } from '@tanstack/react-query';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +6,8 @@ import { Button, Card, EmptyNotice, Icon, Tappable, Text } from '@/components/ui
 import { space } from '@/constants';
 import { useLanguage } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
-import { constraintsOf, typesLabel } from '../query/constraints';
-import { totalOptions } from '../query/requests';
-
-const MOST_ADVICE = 3;
+import { constraintsOf } from '../query/constraints';
+import { useAdvice } from './useAdvice';
 
 /** An empty result, with the filters whose removal would find the most. */
 export function NothingFound() {
@@ -18,20 +15,7 @@ export function NothingFound() {
   const language = useLanguage();
   const query = useCatalogueQuery();
   const filters = constraintsOf(query, language);
-  const types = {
-    id: 'types',
-    label: typesLabel(query, language),
-    without: { ...query, types: [] },
-  };
-  const constraints = types.label ? [...filters, types] : filters;
-  const totals = useQueries({ queries: constraints.map(({ without }) => totalOptions(without)) });
-
-  // The rows wait for every count, so that they do not reorder under the finger.
-  const advice = (totals.some(({ isLoading }) => isLoading) ? [] : constraints)
-    .map((constraint, index) => ({ ...constraint, count: totals[index]?.data ?? 0 }))
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => b.count - a.count)
-    .slice(0, MOST_ADVICE);
+  const advice = useAdvice(query, language);
   const deadEnd = filters.length > 0 ? 'empty.tooNarrow' : 'empty.noListings';
 
   return (
@@ -40,11 +24,17 @@ export function NothingFound() {
       title={t('empty.title')}
       message={t(advice.length > 0 ? 'empty.loosen' : deadEnd)}
     >
-      {advice.map(({ id, label, count, without }) => (
-        <Tappable key={id} onPress={() => changeQuery(without)} style={styles.advice}>
+      {advice.map(({ labels: [name, other], count, query: loosened }) => (
+        <Tappable
+          key={`${name} ${other}`}
+          onPress={() => changeQuery(loosened)}
+          style={styles.advice}
+        >
           <Card style={styles.card}>
             <View style={styles.text}>
-              <Text variant="subheading">{t('empty.drop', { name: label })}</Text>
+              <Text variant="subheading">
+                {t(other ? 'empty.dropBoth' : 'empty.drop', { name, other })}
+              </Text>
               <Text variant="small" color="link">
                 {t('found', { count })}
               </Text>

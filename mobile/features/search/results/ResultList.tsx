@@ -1,11 +1,11 @@
-import { toQueryString } from '@kvartal/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Banner, Icon, Text } from '@/components/ui';
 import { size, space, themedStyles } from '@/constants';
 import { FavouriteButton } from '@/features/favourites';
 import { ListingCard } from '@/features/listing';
@@ -30,11 +30,11 @@ export function ResultList({ choice }: { choice: PointChoice }) {
   const gridWidth = Math.min(width, size.grid);
   const columns = Math.max(1, Math.floor(gridWidth / (LEAST_CARD_WIDTH * Math.max(1, fontScale))));
   const showPlotM2 = areaUnitOf(sent.types) === 'm2';
-  const searchKey = toQueryString(sent);
+  const { listKey } = results;
 
   const sortForReading = useReadingOrder(CELL_ID);
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
 
   return (
     <FlashList
@@ -52,11 +52,11 @@ export function ResultList({ choice }: { choice: PointChoice }) {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: (width - gridWidth) / 2 + space.sm }}
       ListHeaderComponent={<ResultsHeader results={results} choice={choice} />}
-      ListFooterComponent={<ResultsFooter key={searchKey} results={results} columns={columns} />}
+      ListFooterComponent={<ResultsFooter key={listKey} results={results} columns={columns} />}
       onCommitLayoutEffect={sortForReading}
       onEndReached={results.loadMore}
       onEndReachedThreshold={2}
-      refreshing={results.refreshing}
+      refreshing={results.pulled}
       onRefresh={results.refresh}
       style={styles.list}
     />
@@ -83,6 +83,7 @@ const Row = memo(function Row({ row, showPlotM2 }: { row: ResultRow; showPlotM2:
         listing={row.listing}
         showPlotM2={showPlotM2}
         action={<FavouriteButton listing={row.listing} />}
+        footer={row.isNew && <Banner tone="good" icon={Sparkles} title={t('results.new')} />}
       />
     </View>
   );

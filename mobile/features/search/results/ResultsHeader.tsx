@@ -2,10 +2,9 @@ import { resultOrderSchema } from '@kvartal/shared';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { Banner, Select, Skeleton, Text } from '@/components/ui';
+import { RefreshNotice } from '@/components/RefreshNotice';
+import { Select, Skeleton, Text } from '@/components/ui';
 import { space } from '@/constants';
-import { useBackendReachable } from '@/services/connectivity';
 import { useServerInfo } from '@/services/server-info';
 import { useCatalogueQuery } from '@/stores/query';
 import { PointRow } from '../point/PointRow';
@@ -15,10 +14,9 @@ import type { Results } from './useResults';
 
 /** The controls that scroll away with the cards. */
 export function ResultsHeader({ results, choice }: { results: Results; choice: PointChoice }) {
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation('search');
   const { sort } = useCatalogueQuery();
   const { total, request } = results;
-  const online = useBackendReachable();
   const demo = useServerInfo()?.demo;
   return (
     <View style={styles.header}>
@@ -51,14 +49,7 @@ export function ResultsHeader({ results, choice }: { results: Results; choice: P
           />
         </View>
         <PointRow choice={choice} />
-        {total !== undefined && <ConnectionBanner />}
-        {online && request.isRefetchError && (
-          <Banner
-            tone="warning"
-            title={t('results.stale')}
-            action={{ title: t('common:retry'), onPress: results.refresh }}
-          />
-        )}
+        {total !== undefined && <RefreshNotice request={request} onRetry={results.refresh} />}
       </View>
     </View>
   );

@@ -1,11 +1,15 @@
 import type { CatalogueQuery, ListingSummary, ResultPage } from '@kvartal/shared';
 
 export type ResultRow =
-  | { kind: 'listing'; key: string; listing: ListingSummary }
+  | { kind: 'listing'; key: string; listing: ListingSummary; isNew: boolean }
   | { kind: 'unplaced'; key: string; count: number };
 
 /** The pages as one list. By distance, a divider stands before the listings that have no point. */
-export function rowsOf(pages: readonly ResultPage[], { sort }: CatalogueQuery): ResultRow[] {
+export function rowsOf(
+  pages: readonly ResultPage[],
+  { sort }: CatalogueQuery,
+  lastRunAt?: string,
+): ResultRow[] {
   // A listing whose price changes during the scroll can come again on a later page.
   const rows = new Map<string, ResultRow>();
   for (const { items, withoutPosition } of pages) {
@@ -13,7 +17,8 @@ export function rowsOf(pages: readonly ResultPage[], { sort }: CatalogueQuery): 
       if (sort === 'distance' && listing.distanceKm === null) {
         rows.set('unplaced', { kind: 'unplaced', key: 'unplaced', count: withoutPosition });
       }
-      rows.set(listing.id, { kind: 'listing', key: listing.id, listing });
+      const isNew = lastRunAt !== undefined && listing.firstSeenAt > lastRunAt;
+      rows.set(listing.id, { kind: 'listing', key: listing.id, listing, isNew });
     }
   }
   return [...rows.values()];

@@ -1,50 +1,60 @@
-import type { CatalogueQuery } from '@kvartal/shared';
+import { toQueryString, type CatalogueQuery } from '@kvartal/shared';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useRerun, type Rerun } from '@/stores/rerun';
+import { sentQuery } from '../query/edits';
 import { RESULTS_KEY, resultsOptions } from '../query/requests';
 import { rowsOf } from './rows';
+import { useNextPage } from './useNextPage';
+
+/** When a saved search last ran, for as long as it is the search on screen, in any order. */
+function lastRunOf(sent: CatalogueQuery, rerun: Rerun | undefined): string | undefined {
+  const saved = rerun && toQueryString({ ...sentQuery(rerun.query), sort: sent.sort });
+  return saved === toQueryString(sent) ? rerun?.lastRunAt : undefined;
+}
 
 export function useResults(sent: CatalogueQuery) {
   const client = useQueryClient();
   const options = resultsOptions(sent);
-  const { queryKey } = options;
   const request = useInfiniteQuery(options);
-  const { data, hasNextPage, isFetching, isRefetching, isFetchNextPageError, fetchNextPage } =
-    request;
-  const rows = useMemo(() => rowsOf(data?.pages ?? [], sent), [data, sent]);
-  const [refreshing, setRefreshing] = useState(false);
+  const { data } = request;
+  const rerun = useRerun();
+  const rows = useMemo(
+    () => rowsOf(data?.pages ?? [], sent, lastRunOf(sent, rerun)),
+    [data, sent, rerun],
+  );
+  const listKey = `${toQueryString(sent)} ${rerun?.askedAt}`;
+  const loadMore = useNextPage(request, listKey);
+  const [pulled, setPulled] = useState(false);
 
   // Only the last answered search is kept: it is the one that shows offline.
   useEffect(() => {
     if (data) client.removeQueries({ queryKey: RESULTS_KEY, type: 'inactive' });
   }, [client, data]);
 
-  // The list says only once that its end is near. During a refresh, the next page waits its turn.
-  const waiting = useRef(false);
-  const loadMore = () => {
-    waiting.current = isRefetching;
-    if (hasNextPage && !isFetching && !isFetchNextPageError) void fetchNextPage();
-  };
-  useEffect(() => {
-    if (waiting.current) loadMore();
-  });
-
-  const refresh = async () => {
-    setRefreshing(true);
+  const refresh = () => {
     client.setQueryData(
-      queryKey,
+      options.queryKey,
       (old) => old && { pages: old.pages.slice(0, 1), pageParams: old.pageParams.slice(0, 1) },
     );
-    await request.refetch();
-    setRefreshing(false);
+    return request.refetch();
   };
+  const onRerun = useEffectEvent(() => void refresh());
+  useEffect(() => {
+    if (rerun) onRerun();
+  }, [rerun]);
 
   return {
     request,
     rows,
+    /** Changes when the list must start from the top. */
+    listKey,
     total: data?.pages[0]?.total,
-    refreshing,
-    refresh: () => void refresh(),
+    pulled,
+    refresh: () => {
+      setPulled(true);
+      void refresh().finally(() => setPulled(false));
+    },
     loadMore,
   };
 }
