@@ -1,13 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import {
-  hideAggregatedListing,
-  splitOffer,
-  unhideListing,
-} from '../../app/catalogue/corrections.ts';
+import { hideListing, splitOffer, unhideListing } from '../../app/catalogue/corrections.ts';
 import { emptyCatalogue, flat, flats, iso, timeline } from './support.ts';
 
 const hide = (store, { id }) =>
-  store.write((transaction) => hideAggregatedListing(transaction, Number(id)));
+  store.write((transaction) => hideListing(transaction, { id: Number(id), ownerUserId: null }));
 const offerId = (listings, externalId) =>
   listings.flatMap(({ sources }) => sources).find((offer) => offer.externalId === externalId).id;
 
