@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Command } from 'commander';
 import { toOwnLine } from '../collector/formats/own.ts';
 import { repeatedId, type Rejection, type RejectionReason } from '../collector/offer.ts';
-import { readOffers, type ReadingOptions } from '../collector/reading/index.ts';
+import { readOffers, type ReadingOptions } from '../collector/formats/index.ts';
 import { feedInputs } from '../collector/sources/inputs.ts';
 import { addReadingOptions, readingOptionsOf, type ReadingFlags } from './reading-options.ts';
 

@@ -1,6 +1,6 @@
 import { sellerKindSchema } from '@kvartal/shared';
 import { Option, type Command } from 'commander';
-import { FEED_FORMATS, loadMapping, type ReadingOptions } from '../collector/reading/index.ts';
+import { FEED_FORMATS, loadMapping, type ReadingOptions } from '../collector/formats/index.ts';
 
 export interface ReadingFlags extends Omit<ReadingOptions, 'mapping' | 'keepLocalPhotos'> {
   mapping?: string;

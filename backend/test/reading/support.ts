@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { readOffers } from '../../app/collector/reading/index.ts';
+import { readOffers } from '../../app/collector/formats/index.ts';
 
 export const ADDRESS = 'Москва, Лесная улица, 7';
 

@@ -5,7 +5,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { fetchSettingsSchema } from '../../app/collector/sources/fetch-settings.ts';
 import { feedFetcher } from '../../app/collector/sources/inputs.ts';
 import { parseLink } from '../../app/collector/sources/link.ts';
-import { mappingSchema } from '../../app/collector/reading/index.ts';
+import { mappingSchema } from '../../app/collector/formats/index.ts';
 import { collectSource } from '../../app/tasks/collect.ts';
 import { mockPortal } from '../support/mock-portal.ts';
 import { flats, jsonLines } from '../support/stock.ts';

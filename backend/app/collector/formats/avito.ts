@@ -1,6 +1,6 @@
-import { fractionNamedIn } from '../reading/fractions.ts';
-import { readTitle } from '../reading/titles.ts';
-import { dealNamed, propertyNamed, vocabulary } from '../reading/vocabulary.ts';
+import { fractionNamedIn } from '../normalise/fractions.ts';
+import { readTitle } from '../normalise/titles.ts';
+import { dealNamed, propertyNamed, vocabulary } from '../normalise/vocabulary.ts';
 import { addressText, listText, type XmlFormat, type XmlRecord } from './xml-record.ts';
 
 const broadCategory = vocabulary({

@@ -1,4 +1,4 @@
-import { isYes, propertyNamed, vocabulary } from '../reading/vocabulary.ts';
+import { isYes, propertyNamed, vocabulary } from '../normalise/vocabulary.ts';
 import { listText, type XmlFormat, type XmlRecord } from './xml-record.ts';
 
 const roomsCoded = vocabulary({ studio: '9', 'open plan': '7' });

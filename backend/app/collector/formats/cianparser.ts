@@ -1,5 +1,5 @@
-import type { Mapping } from '../reading/mapping.ts';
 import { columnKey, mappedReader, type Layout } from './layout.ts';
+import type { Mapping } from './mapping.ts';
 
 const COLUMNS: Mapping['columns'] = {
   url: 'url',

@@ -1,9 +1,10 @@
 import type { Options } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
-import { FileFault, quoted } from '../reading/faults.ts';
-import type { Mapping } from '../reading/mapping.ts';
+import { quoted } from '../normalise/faults.ts';
+import { FileFault } from './faults.ts';
 import { columnKey, type Layout } from './layout.ts';
 import { closestLayout, layoutsFor, missingColumnsFault } from './layouts.ts';
+import type { Mapping } from './mapping.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_LINES = 20;

@@ -1,9 +1,10 @@
 import { pipeline } from 'node:stream';
 import { CsvError, parse, type Info, type Options } from 'csv-parse';
 import { parse as parseWhole } from 'csv-parse/sync';
-import { FileFault, quoted } from '../reading/faults.ts';
-import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
+import { quoted } from '../normalise/faults.ts';
+import type { Fingerprints, RecordBatch } from './batches.ts';
 import type { CsvHeader } from './csv-header.ts';
+import { FileFault } from './faults.ts';
 import { cellValue, columnKey } from './layout.ts';
 
 const BATCH_ROWS = 200;

@@ -1,89 +1,75 @@
-import { decoding, textOf } from '../reading/decoding.ts';
-import { FileFault } from '../reading/faults.ts';
-import { MAX_RECORD_MB } from '../reading/limits.ts';
-import type { FeedFormat, ReadingOptions } from '../reading/options.ts';
-import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from '../reading/raw-offer.ts';
-import { findHeader } from './csv-header.ts';
-import { readCsv } from './csv.ts';
-import { readJsonLines } from './json-lines.ts';
-import { readJson } from './json.ts';
-import { readXml } from './xml.ts';
+import { OperatorError } from '../../core/operator-error.ts';
+import { normalise } from '../normalise/normalise.ts';
+import type { OfferReading, UnchangedRecord } from '../offer.ts';
+import type { LonePieces, ReadAside } from './batches.ts';
+import { openContent } from './content.ts';
+import { declaredEncoding, decoding } from './decoding.ts';
+import { EmptyFile, FileFault } from './faults.ts';
+import { fingerprintsFor } from './fingerprints.ts';
+import type { FeedInput, ReadingOptions } from './options.ts';
+import { readRecords } from './records.ts';
+import { parseLonePieces } from './xml.ts';
 
-const WEB_PAGE = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype\s+html|html|head|body|h1|br|title)\b/i;
-/** A bracket may also open a title above a table's header. */
-const JSON_START = /^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/;
+export { EmptyFile };
+export { loadMapping, mappingSchema, type Mapping } from './mapping.ts';
+export { FEED_FORMATS, type FeedInput, type ReadingOptions } from './options.ts';
 
-/** A table cut inside its last cell looks whole, with 10599000 as 105990. */
-async function* endingInLineEnd(texts: AsyncIterable<string>): AsyncGenerator<string> {
-  let last = '';
-  for await (const text of texts) {
-    last = text || last;
-    yield text;
-  }
-  if (/[\r\n]$/.test(last.slice(-1))) return;
-  throw new FileFault(
-    'may be cut off: it came with no length, and its last line has no end. Have the server send either',
-  );
+type IsKnown = (fingerprint: number) => boolean;
+
+/** All that another thread needs to read some of a file's offers. */
+export interface Excerpt extends LonePieces {
+  settings: ReadingOptions & { encoding: string };
 }
 
-/** The records of a file in any format, which its first characters tell. */
-export async function* readRecords<Aside>(
-  content: { head: Buffer; chunks: AsyncIterable<Buffer>; mayBeCutOff?: boolean },
-  { format: expected, mapping, encoding }: ReadingOptions & { encoding: string },
-  fingerprints: Fingerprints,
-  readAside?: ReadAside<LonePieces, Aside>,
-): AsyncGenerator<(RecordBatch[number] | Aside)[]> {
-  let sinceLastRecord = 0;
-  const onRecord = () => void (sinceLastRecord = 0);
-
-  function onChunk(size: number): void {
-    if (sinceLastRecord > MAX_RECORD_MB * 1024 ** 2) {
-      throw new FileFault(`one offer, or the text between two, is over ${MAX_RECORD_MB} MB`);
+/**
+ * Streams a file's offers and rejections in batches. A malformed or cut-off file throws an
+ * OperatorError, perhaps after some batches. A record whose fingerprint `isKnown` is not read,
+ * and one that `readAside` has read comes as whatever that made of it.
+ */
+export function readOffers(
+  input: FeedInput,
+  options: ReadingOptions,
+): AsyncIterable<OfferReading[]>;
+export function readOffers<Aside extends object>(
+  input: FeedInput,
+  options: ReadingOptions,
+  isKnown: IsKnown,
+  readAside: ReadAside<Excerpt, Aside>,
+): AsyncIterable<(OfferReading | UnchangedRecord | Aside)[]>;
+export async function* readOffers<Aside extends object>(
+  input: FeedInput,
+  options: ReadingOptions,
+  isKnown: IsKnown = () => false,
+  readAside: ReadAside<Excerpt, Aside> = () => null,
+): AsyncIterable<(OfferReading | UnchangedRecord | Aside)[]> {
+  let content;
+  try {
+    content = await openContent(await input.open());
+    const encoding = options.encoding ?? declaredEncoding(content.head, input.encoding);
+    const settings = { ...options, encoding };
+    const mayBeCutOff = input.mayBeCutOff && !content.wasPacked;
+    if (!decoding(settings.encoding)(content.head).trim())
+      throw new EmptyFile(`${input.name}: is empty`);
+    const batches = readRecords(
+      { ...content, mayBeCutOff },
+      settings,
+      fingerprintsFor(settings, isKnown),
+      (lone) => readAside({ ...lone, settings }),
+    );
+    for await (const batch of batches) {
+      yield batch.map((record) => ('raw' in record ? normalise(record, options) : record));
     }
-    sinceLastRecord += size;
+  } catch (error) {
+    throw error instanceof FileFault ? new OperatorError(`${input.name}: ${error.message}`) : error;
+  } finally {
+    await content?.close();
   }
+}
 
-  async function* limited() {
-    for await (const chunk of content.chunks) {
-      onChunk(chunk.length);
-      yield chunk;
-    }
-  }
-
-  function confirm(found: FeedFormat): void {
-    if (expected && expected !== found) throw new FileFault(`is ${found}, not ${expected}`);
-  }
-
-  function startReading(head: string) {
-    if (WEB_PAGE.test(head)) throw new FileFault('is an HTML page, not a feed of offers');
-    if (/^\s*</.test(head)) {
-      const decode = decoding(encoding);
-      return readXml(content.chunks, {
-        decode,
-        fingerprints,
-        readAside,
-        onFormat: confirm,
-        onChunk,
-      });
-    }
-    const texts = textOf(limited(), decoding(encoding));
-    if (!JSON_START.test(head)) {
-      confirm('csv');
-      return readCsv(
-        content.mayBeCutOff ? endingInLineEnd(texts) : texts,
-        fingerprints,
-        findHeader(head, mapping),
-        onRecord,
-      );
-    }
-    const isLines = /^\s*\{/.test(head) && !mapping?.records;
-    confirm(isLines ? 'jsonl' : 'json');
-    return (isLines ? readJsonLines : readJson)(texts, fingerprints, mapping);
-  }
-
-  for await (const batch of startReading(decoding(encoding)(content.head))) {
-    if (batch.length === 0) continue;
-    onRecord();
-    yield batch;
-  }
+/** Null stands for a piece that must be read in its place. Line numbers count from the excerpt. */
+export function readExcerpt(excerpt: Excerpt): (OfferReading | null)[] {
+  const { settings } = excerpt;
+  return parseLonePieces(excerpt, settings.encoding).map(
+    (record) => record && normalise(record, settings),
+  );
 }

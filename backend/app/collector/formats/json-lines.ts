@@ -1,7 +1,8 @@
-import { FileFault, quoted } from '../reading/faults.ts';
-import type { Mapping } from '../reading/mapping.ts';
-import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
+import { quoted } from '../normalise/faults.ts';
+import type { Fingerprints, RecordBatch } from './batches.ts';
+import { FileFault } from './faults.ts';
 import { JsonRecords } from './json-record.ts';
+import type { Mapping } from './mapping.ts';
 
 function parseLine(line: string, position: string): unknown {
   try {

@@ -1,9 +1,9 @@
-import { checkNesting } from '../reading/faults.ts';
-import { MAX_PATH_LENGTH } from '../reading/limits.ts';
-import type { Mapping } from '../reading/mapping.ts';
-import { LIST_SEPARATOR, type SourceRecord } from '../reading/raw-offer.ts';
+import { LIST_SEPARATOR, type SourceRecord } from '../normalise/raw-offer.ts';
+import { checkNesting } from './faults.ts';
 import { cellValue, columnKey, type Layout } from './layout.ts';
 import { closestLayout, layoutsFor, missingColumnsFault } from './layouts.ts';
+import { MAX_PATH_LENGTH } from './limits.ts';
+import type { Mapping } from './mapping.ts';
 
 /** An id and a price, which do not show that a file is in our own layout. */
 const KEYS_OF_ANY_TABLE = 2;

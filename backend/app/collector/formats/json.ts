@@ -1,8 +1,9 @@
 import { JSONParser, TokenType } from '@streamparser/json';
-import { checkNesting, FileFault, quoted } from '../reading/faults.ts';
-import type { Mapping } from '../reading/mapping.ts';
-import type { Fingerprints, RecordBatch } from '../reading/raw-offer.ts';
+import { quoted } from '../normalise/faults.ts';
+import type { Fingerprints, RecordBatch } from './batches.ts';
+import { checkNesting, FileFault } from './faults.ts';
 import { JsonRecords } from './json-record.ts';
+import type { Mapping } from './mapping.ts';
 
 const NESTING_STEPS: Partial<Record<TokenType, number>> = {
   [TokenType.LEFT_BRACE]: 1,

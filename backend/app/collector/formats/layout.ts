@@ -1,8 +1,8 @@
 import { foldText } from '@kvartal/shared';
 import { memoize } from '../../core/memo.ts';
-import type { ColumnRule, Mapping } from '../reading/mapping.ts';
-import { LIST_SEPARATOR, type OfferField, type RawOffer } from '../reading/raw-offer.ts';
-import { withTitleFacts } from '../reading/titles.ts';
+import { LIST_SEPARATOR, type OfferField, type RawOffer } from '../normalise/raw-offer.ts';
+import { withTitleFacts } from '../normalise/titles.ts';
+import type { ColumnRule, Mapping } from './mapping.ts';
 
 /** Gives a row's cell by its column's key; undefined when it is empty or unknown. */
 export type Row = (key: string) => string | undefined;

@@ -1,7 +1,8 @@
-import { FileFault, quoted } from '../reading/faults.ts';
-import type { Mapping } from '../reading/mapping.ts';
+import { quoted } from '../normalise/faults.ts';
 import { cianparserLayout } from './cianparser.ts';
+import { FileFault } from './faults.ts';
 import { columnKey, columnsOf, mappedReader, type Layout } from './layout.ts';
+import type { Mapping } from './mapping.ts';
 import { ownLayout } from './own.ts';
 
 const MAX_NAMED_COLUMNS = 8;

@@ -1,7 +1,7 @@
 import { toIsoTime, type Offer } from '@kvartal/shared';
-import type { Mapping } from '../reading/mapping.ts';
-import { OFFER_FIELDS } from '../reading/raw-offer.ts';
+import { OFFER_FIELDS } from '../normalise/raw-offer.ts';
 import { mappedReader, type Layout } from './layout.ts';
+import type { Mapping } from './mapping.ts';
 
 /** Our own format: each field in the column of its name. */
 export function ownLayout(constants: Mapping['constants'] = {}): Layout {

@@ -1,8 +1,9 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 import { detached } from '../../core/memo.ts';
-import { checkNesting, FileFault, quoted } from '../reading/faults.ts';
-import { MAX_PATH_LENGTH } from '../reading/limits.ts';
-import type { SourceRecord } from '../reading/raw-offer.ts';
+import { quoted } from '../normalise/faults.ts';
+import type { SourceRecord } from '../normalise/raw-offer.ts';
+import { checkNesting, FileFault } from './faults.ts';
+import { MAX_PATH_LENGTH } from './limits.ts';
 import { XmlRecord, type XmlFormat } from './xml-record.ts';
 
 const MAX_REMEMBERED_PATHS = 5000;

@@ -1,5 +1,5 @@
-import type { FeedFormat } from '../reading/options.ts';
-import { LIST_SEPARATOR, type RawOffer } from '../reading/raw-offer.ts';
+import { LIST_SEPARATOR, type RawOffer } from '../normalise/raw-offer.ts';
+import type { FeedFormat } from './options.ts';
 
 /** The values of one offer's element, by paths such as `price/value` and `Image/@url`. */
 export class XmlRecord {

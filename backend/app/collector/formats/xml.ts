@@ -1,15 +1,11 @@
-import { decoding, type Decode } from '../reading/decoding.ts';
-import { FileFault, quoted } from '../reading/faults.ts';
-import type { FeedFormat } from '../reading/options.ts';
-import type {
-  Fingerprints,
-  LonePieces,
-  ReadAside,
-  RecordBatch,
-  SourceRecord,
-} from '../reading/raw-offer.ts';
+import { quoted } from '../normalise/faults.ts';
+import type { SourceRecord } from '../normalise/raw-offer.ts';
 import { avito } from './avito.ts';
+import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from './batches.ts';
 import { cian } from './cian.ts';
+import { decoding, type Decode } from './decoding.ts';
+import { FileFault } from './faults.ts';
+import type { FeedFormat } from './options.ts';
 import { XmlFeedParser } from './xml-parser.ts';
 import type { XmlFormat } from './xml-record.ts';
 import { yrl } from './yrl.ts';

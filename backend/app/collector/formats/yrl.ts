@@ -1,6 +1,6 @@
-import { fractionNamedIn } from '../reading/fractions.ts';
-import { numberOf } from '../reading/quantities.ts';
-import { isYes, propertyNamed, vocabulary } from '../reading/vocabulary.ts';
+import { fractionNamedIn } from '../normalise/fractions.ts';
+import { numberOf } from '../normalise/quantities.ts';
+import { isYes, propertyNamed, vocabulary } from '../normalise/vocabulary.ts';
 import { addressText, listText, type XmlFormat, type XmlRecord } from './xml-record.ts';
 
 const hintNamed = vocabulary({

@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { OperatorError } from '../../core/operator-error.ts';
-import type { FeedInput } from '../reading/index.ts';
+import type { FeedInput } from '../formats/index.ts';
 import { DownloadCache } from './download-cache.ts';
 import { download } from './download.ts';
 import { fetchSettingsSchema, type FetchSettings } from './fetch-settings.ts';

@@ -1,7 +1,7 @@
 // A source is fetched to local files before its run waits for the lock, so a slow one holds up no other.
 import { OperatorError } from '../../core/operator-error.ts';
 import type { ProgressListener } from '../../core/progress.ts';
-import type { FeedInput } from '../reading/index.ts';
+import type { FeedInput } from '../formats/index.ts';
 
 /** Why a site should be left alone for a while. */
 export interface Refusal {

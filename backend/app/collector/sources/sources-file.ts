@@ -3,7 +3,7 @@ import { sellerKindSchema } from '@kvartal/shared';
 import { z } from 'zod';
 import { readJsonFile } from '../../core/json-file.ts';
 import { OperatorError } from '../../core/operator-error.ts';
-import { FEED_FORMATS, loadMapping, type ReadingOptions } from '../reading/index.ts';
+import { FEED_FORMATS, loadMapping, type ReadingOptions } from '../formats/index.ts';
 import { fetchSettingsSchema, type FetchSettings } from './fetch-settings.ts';
 import { feedFetcher } from './inputs.ts';
 import { parseLink } from './link.ts';

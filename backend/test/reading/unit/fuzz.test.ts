@@ -2,8 +2,8 @@ import { listingFactsSchema, propertyKindSchema } from '@kvartal/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { toOwnLine } from '../../../app/collector/formats/own.ts';
-import { mappingSchema } from '../../../app/collector/reading/index.ts';
-import { OFFER_FIELDS } from '../../../app/collector/reading/raw-offer.ts';
+import { mappingSchema } from '../../../app/collector/formats/index.ts';
+import { OFFER_FIELDS } from '../../../app/collector/normalise/raw-offer.ts';
 import { OperatorError } from '../../../app/core/operator-error.ts';
 import { inputOf, own, read, readAll } from '../support.ts';
 

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { loadMapping } from '../../../app/collector/reading/index.ts';
+import { loadMapping } from '../../../app/collector/formats/index.ts';
 import { scratchDir } from '../../support/store.ts';
 import { ADDRESS, own, read } from '../support.ts';
 

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
+import type { Fingerprints } from './batches.ts';
 import type { ReadingOptions } from './options.ts';
-import type { Fingerprints } from './raw-offer.ts';
 
 /** Raise it with any change to what a record is read as, so that stored offers are read again. */
 const READER_VERSION = 1;

@@ -13,7 +13,7 @@ import { OfferFault, quoted } from './faults.ts';
 import { readFraction } from './fractions.ts';
 import { MAX_ID_LENGTH, MAX_LIST_LENGTH } from './limits.ts';
 import { readLocation } from './location.ts';
-import type { ReadingOptions } from './options.ts';
+import type { NormaliseOptions } from './options.ts';
 import { plainDescription, plainLine, webUrl } from './plain-text.ts';
 import { readPrice } from './price.ts';
 import { readArea, readFloors, readRooms, toHundredths } from './quantities.ts';
@@ -75,7 +75,7 @@ function readCadastralNumber(text: string | undefined): string | null {
   return plainLine(text?.match(/(?<!\d)\d\d?:\d\d?:\d{1,7}:0{0,9}[1-9]\d{0,9}/)?.[0]);
 }
 
-function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOptions) {
+function toOffer(id: string, { raw, notation }: SourceRecord, options: NormaliseOptions) {
   const { dealType, propertyType } = readKinds(raw);
   const { address, parsed, point, unitNumber } = readLocation(raw, propertyType);
   const areaM2 = readOfferedArea(raw, propertyType, notation);
@@ -118,7 +118,7 @@ function toOffer(id: string, { raw, notation }: SourceRecord, options: ReadingOp
 }
 
 /** The one way from any format's record to an offer or a rejection. */
-export function normalise(record: SourceRecord, options: ReadingOptions): OfferReading {
+export function normalise(record: SourceRecord, options: NormaliseOptions): OfferReading {
   const written = plainLine(record.raw.id ?? record.raw.url, MAX_ID_LENGTH + 1);
   const id = written && written.length <= MAX_ID_LENGTH ? written : null;
   try {

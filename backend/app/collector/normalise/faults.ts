@@ -1,6 +1,4 @@
-import { OperatorError } from '../../core/operator-error.ts';
 import type { RejectionReason } from '../offer.ts';
-import { MAX_NESTING } from './limits.ts';
 
 const MAX_QUOTED_LENGTH = 60;
 
@@ -14,12 +12,6 @@ export class OfferFault extends Error {
   }
 }
 
-/** Refuses a whole file. The reader puts the file's name before the message. */
-export class FileFault extends Error {}
-
-/** Alone, it is how JSON Lines says "no offers". Beside files that hold some, it is a lost part. */
-export class EmptyFile extends OperatorError {}
-
 /** A source's text, short and free of line breaks and terminal codes. */
 export function quoted(text: string): string {
   const shown = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
@@ -28,8 +20,4 @@ export function quoted(text: string): string {
 
 export function unreadable(field: string, text: string, problem: string): OfferFault {
   return new OfferFault('unreadable-value', `${field} ${quoted(text)} ${problem}`);
-}
-
-export function checkNesting(depth: number): void {
-  if (depth > MAX_NESTING) throw new FileFault(`nested more than ${MAX_NESTING} levels deep`);
 }

@@ -8,10 +8,3 @@ export const MAX_UNPACKED_BYTES = 16 * 1024 ** 3;
 export const MAX_PACKING_RATIO = 200;
 /** A small file may pack as well as it likes. */
 export const PACKING_RATIO_FROM_BYTES = 16 * 1024 ** 2;
-
-export const MAX_ID_LENGTH = 500;
-export const MAX_URL_LENGTH = 2000;
-export const MAX_ADDRESS_LENGTH = 500;
-export const MAX_NAME_LENGTH = 200;
-export const MAX_FEED_DESCRIPTION_LENGTH = 10_000;
-export const MAX_LIST_LENGTH = 50;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readJsonFile } from '../../core/json-file.ts';
-import { OFFER_FIELDS } from './raw-offer.ts';
+import { OFFER_FIELDS } from '../normalise/raw-offer.ts';
 
 const fieldSchema = z.enum(OFFER_FIELDS);
 const columnNameSchema = z.string().trim().min(1);

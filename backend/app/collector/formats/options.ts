@@ -1,4 +1,4 @@
-import type { SellerKind } from '@kvartal/shared';
+import type { NormaliseOptions } from '../normalise/options.ts';
 import type { Mapping } from './mapping.ts';
 
 export const FEED_FORMATS = ['yrl', 'cian', 'avito', 'csv', 'json', 'jsonl'] as const;
@@ -16,15 +16,9 @@ export interface FeedInput {
   open(): Promise<AsyncIterable<Uint8Array>> | AsyncIterable<Uint8Array>;
 }
 
-export interface ReadingOptions {
+export interface ReadingOptions extends NormaliseOptions {
   /** Refuses a file in any other format. The content tells the format either way. */
   format?: FeedFormat;
   mapping?: Mapping;
   encoding?: string;
-  pricesAreTotals?: boolean;
-  defaultSellerType?: SellerKind;
-  /** The link of an offer that has none, with `{id}` for its id. */
-  linkTemplate?: string;
-  /** Keeps pictures under /demo/ on this server. Only the demo's own feeds may do that. */
-  keepLocalPhotos?: boolean;
 }

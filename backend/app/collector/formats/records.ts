@@ -1,0 +1,89 @@
+import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from './batches.ts';
+import { findHeader } from './csv-header.ts';
+import { readCsv } from './csv.ts';
+import { decoding, textOf } from './decoding.ts';
+import { FileFault } from './faults.ts';
+import { readJsonLines } from './json-lines.ts';
+import { readJson } from './json.ts';
+import { MAX_RECORD_MB } from './limits.ts';
+import type { FeedFormat, ReadingOptions } from './options.ts';
+import { readXml } from './xml.ts';
+
+const WEB_PAGE = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype\s+html|html|head|body|h1|br|title)\b/i;
+/** A bracket may also open a title above a table's header. */
+const JSON_START = /^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/;
+
+/** A table cut inside its last cell looks whole, with 10599000 as 105990. */
+async function* endingInLineEnd(texts: AsyncIterable<string>): AsyncGenerator<string> {
+  let last = '';
+  for await (const text of texts) {
+    last = text || last;
+    yield text;
+  }
+  if (/[\r\n]$/.test(last.slice(-1))) return;
+  throw new FileFault(
+    'may be cut off: it came with no length, and its last line has no end. Have the server send either',
+  );
+}
+
+/** The records of a file in any format, which its first characters tell. */
+export async function* readRecords<Aside>(
+  content: { head: Buffer; chunks: AsyncIterable<Buffer>; mayBeCutOff?: boolean },
+  { format: expected, mapping, encoding }: ReadingOptions & { encoding: string },
+  fingerprints: Fingerprints,
+  readAside?: ReadAside<LonePieces, Aside>,
+): AsyncGenerator<(RecordBatch[number] | Aside)[]> {
+  let sinceLastRecord = 0;
+  const onRecord = () => void (sinceLastRecord = 0);
+
+  function onChunk(size: number): void {
+    if (sinceLastRecord > MAX_RECORD_MB * 1024 ** 2) {
+      throw new FileFault(`one offer, or the text between two, is over ${MAX_RECORD_MB} MB`);
+    }
+    sinceLastRecord += size;
+  }
+
+  async function* limited() {
+    for await (const chunk of content.chunks) {
+      onChunk(chunk.length);
+      yield chunk;
+    }
+  }
+
+  function confirm(found: FeedFormat): void {
+    if (expected && expected !== found) throw new FileFault(`is ${found}, not ${expected}`);
+  }
+
+  function startReading(head: string) {
+    if (WEB_PAGE.test(head)) throw new FileFault('is an HTML page, not a feed of offers');
+    if (/^\s*</.test(head)) {
+      const decode = decoding(encoding);
+      return readXml(content.chunks, {
+        decode,
+        fingerprints,
+        readAside,
+        onFormat: confirm,
+        onChunk,
+      });
+    }
+    const texts = textOf(limited(), decoding(encoding));
+    if (!JSON_START.test(head)) {
+      confirm('csv');
+      return readCsv(
+        content.mayBeCutOff ? endingInLineEnd(texts) : texts,
+        fingerprints,
+        findHeader(head, mapping),
+        onRecord,
+      );
+    }
+    const isLines = /^\s*\{/.test(head) && !mapping?.records;
+    confirm(isLines ? 'jsonl' : 'json');
+    return (isLines ? readJsonLines : readJson)(texts, fingerprints, mapping);
+  }
+
+  for await (const batch of startReading(decoding(encoding)(content.head))) {
+    if (batch.length === 0) continue;
+    onRecord();
+    yield batch;
+  }
+}
