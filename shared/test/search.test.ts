@@ -179,5 +179,5 @@ test.each([
   [['house'], ['priceMax', 'landMin', 'rooms']],
 ])('the filters that fit %j', (types, names) => {
   const filters = { priceMax: 5, landMin: 600, floorMin: 2, rooms: [2] };
-  expect(Object.keys(filtersThatFit(filters, types))).toEqual(names);
+  expect(Object.keys(filtersThatFit(filters, { dealType: 'sale', types }))).toEqual(names);
 });

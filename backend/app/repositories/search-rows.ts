@@ -15,6 +15,7 @@ const INDEXED = new JsonFields<IndexedListing>({
   rooms: 'column',
   floor: 'column',
   floorsTotal: 'column',
+  facts: 'json',
   lat: 'column',
   lng: 'column',
   region: 'column',

@@ -2,11 +2,14 @@ import {
   CLUSTER_PARAMETERS,
   clusterPageSchema,
   errorEnvelopeSchema,
+  filterFacetsSchema,
   PAGE_PARAMETERS,
   parseClusterParams,
   parsePageParams,
-  resultCountsSchema,
+  parseScopeParams,
   resultPageSchema,
+  SCOPE_PARAMETERS,
+  searchCountsSchema,
   type Parameter,
   type QueryParams,
 } from '@kvartal/shared';
@@ -55,8 +58,14 @@ export const searchRouter: Router = async (app, { context: { index } }) => {
 
   app.get(
     '/listings/count',
-    route('The totals of a search', PAGE_PARAMETERS, resultCountsSchema),
-    (request) => index.count(parsePageParams(request.query as QueryParams).query),
+    route('The totals of a search', PAGE_PARAMETERS, searchCountsSchema),
+    (request) => index.countWithUnstated(parsePageParams(request.query as QueryParams).query),
+  );
+
+  app.get(
+    '/listings/facets',
+    route('The filters that the catalogue can meet', SCOPE_PARAMETERS, filterFacetsSchema),
+    (request) => index.facets(parseScopeParams(request.query as QueryParams)),
   );
 
   app.get(

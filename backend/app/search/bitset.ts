@@ -22,6 +22,10 @@ export function dropSlot(bits: Bitset, slot: number): void {
   bits[slot >>> 5]! &= ~(1 << slot);
 }
 
+export function flipSlot(bits: Bitset, slot: number): void {
+  bits[slot >>> 5]! ^= 1 << slot;
+}
+
 export function hasSlot(bits: Bitset, slot: number): boolean {
   return (bits[slot >>> 5]! & (1 << slot)) !== 0;
 }
@@ -48,6 +52,16 @@ export function keepBetween(target: Bitset, inner: Bitset, outer: Bitset): void 
 export function unite(target: Bitset, other: Bitset): void {
   const [all, added] = [inPairs(target), inPairs(other)];
   for (let pair = 0; pair < all.length; pair++) all[pair]! |= added[pair]!;
+}
+
+export function subtract(target: Bitset, other: Bitset): void {
+  const [kept, mask] = [inPairs(target), inPairs(other)];
+  for (let pair = 0; pair < kept.length; pair++) kept[pair]! ^= kept[pair]! & mask[pair]!;
+}
+
+export function flip(target: Bitset, other: Bitset): void {
+  const [all, flipped] = [inPairs(target), inPairs(other)];
+  for (let pair = 0; pair < all.length; pair++) all[pair]! ^= flipped[pair]!;
 }
 
 function countBits(bits: number): number {

@@ -1,13 +1,18 @@
 import {
   MEASURES,
   placeNamesOf,
+  SEARCHED_FACTS,
   TAGS,
+  type FactName,
   type Measure,
   type SearchableListing,
+  type SearchedFact,
   type Tag,
 } from '@kvartal/shared';
 import type { IndexedListing } from '../repositories/search-rows.ts';
 import { addSlot, emptyBitset, firstSlot, fullBitset, hasSlot, type Bitset } from './bitset.ts';
+import type { FactCodes } from './fact-codes.ts';
+import { FactColumn, type StatedFact } from './fact-column.ts';
 import { curvePosition } from './hilbert-curve.ts';
 import { yieldToEventLoop } from './pacing.ts';
 import type { PlaceNames } from './place-names.ts';
@@ -21,10 +26,12 @@ const NUMBERS = {
 };
 
 /** Listings by column, one slot each. Numbers keep all 64 bits, and NaN is a missing value. */
-export interface Columns {
+export interface Columns<Facts extends StatedFact = StatedFact> {
   ids: Uint32Array;
   numbers: Record<Measure | 'lat' | 'lng', Float64Array>;
   tags: Record<Tag, Bitset>;
+  /** Only the facts that some slot states. */
+  facts: Map<SearchedFact, Facts>;
   places: Postings;
   /** The only part that changes: a slot leaves it when its listing changes or goes. */
   live: Bitset;
@@ -42,7 +49,36 @@ export async function buildEach<Name extends string, Entry, Built>(
   return Object.fromEntries(built) as Record<Name, Built>;
 }
 
-export async function columnsOf(listings: IndexedListing[], names: PlaceNames): Promise<Columns> {
+/** Goes by what each listing states, which is far less than the whole table of facts. */
+function statedFactsOf(listings: IndexedListing[], factCodes: FactCodes) {
+  const stated = new Map(
+    SEARCHED_FACTS.map((fact) => [fact, { codes: [] as number[], slots: [] as number[] }]),
+  );
+  const storeys = stated.get('floorsTotal')!;
+  listings.forEach(({ facts, floorsTotal }, slot) => {
+    if (floorsTotal !== null) {
+      storeys.codes.push(floorsTotal);
+      storeys.slots.push(slot);
+    }
+    for (const name in facts) {
+      const fact = name as FactName;
+      const column = stated.get(fact);
+      column?.codes.push(factCodes.codeOf(fact, facts[fact]!));
+      column?.slots.push(slot);
+    }
+  });
+  const packed = new Map<SearchedFact, StatedFact>();
+  for (const [fact, { codes, slots }] of stated)
+    if (slots.length > 0)
+      packed.set(fact, { codes: new Float64Array(codes), slots: new Uint16Array(slots) });
+  return packed;
+}
+
+export async function columnsOf(
+  listings: IndexedListing[],
+  names: PlaceNames,
+  factCodes: FactCodes,
+): Promise<Columns> {
   const size = listings.length;
   const placeNumbers: number[] = [];
   const placeSlots: number[] = [];
@@ -64,6 +100,7 @@ export async function columnsOf(listings: IndexedListing[], names: PlaceNames): 
       for (let slot = 0; slot < size; slot++) if (applies(listings[slot]!)) addSlot(bits, slot);
       return bits;
     }),
+    facts: statedFactsOf(listings, factCodes),
     places: new Postings(new Uint32Array(placeNumbers), new Uint16Array(placeSlots)),
     live: fullBitset(size),
   };
@@ -95,7 +132,7 @@ async function slotsAlongCurve(parts: Columns[]): Promise<{ size: number; target
 }
 
 /** Joins the live slots so that neighbours on the map are neighbours here; those with no point go last. */
-export async function mergeColumns(parts: Columns[]): Promise<Columns> {
+export async function mergeColumns(parts: Columns[]): Promise<Columns<FactColumn>> {
   const { size, targets } = await slotsAlongCurve(parts);
 
   function mergeValues<Values extends Uint32Array | Float64Array>(
@@ -121,7 +158,15 @@ export async function mergeColumns(parts: Columns[]): Promise<Columns> {
     return merged;
   }
 
+  const facts = new Map<SearchedFact, FactColumn>();
+  for (const fact of new Set(parts.flatMap((part) => [...part.facts.keys()]))) {
+    const stated = parts.map((part) => part.facts.get(fact));
+    facts.set(fact, FactColumn.merge(stated, targets, size));
+    await yieldToEventLoop();
+  }
+
   return {
+    facts,
     ids: mergeValues<Uint32Array>(new Uint32Array(size), ({ ids }) => ids),
     numbers: await buildEach(NUMBERS, (name) =>
       mergeValues<Float64Array>(new Float64Array(size), ({ numbers }) => numbers[name]),

@@ -2,12 +2,16 @@ import {
   atLeast,
   clusterPlainly,
   countPlainly,
+  countWithUnstated,
   searchPlainly,
   type CatalogueQuery,
   type ClusterPage,
+  type FilterFacets,
   type PageRequest,
   type PlainListing,
   type ResultCounts,
+  type SearchCounts,
+  type SearchScope,
 } from '@kvartal/shared';
 import type { Logger } from 'pino';
 import type { Store } from '../db/store.ts';
@@ -21,6 +25,8 @@ export interface LiveIndex {
   /** Gives a `ResultPage` as JSON, ready to send. */
   search(query: CatalogueQuery, page: PageRequest): Promise<Buffer>;
   count(query: CatalogueQuery, only?: { firstSeenAfter?: number }): Promise<ResultCounts>;
+  countWithUnstated(query: CatalogueQuery): Promise<SearchCounts>;
+  facets(scope: SearchScope): Promise<FilterFacets>;
   clusters(query: CatalogueQuery, zoom: number): Promise<ClusterPage>;
   isReady(): boolean;
   close(): Promise<void>;
@@ -56,6 +62,15 @@ export function openLiveIndex(store: Store, log: Logger): LiveIndex {
       const further = firstSeenAfter === undefined ? [] : [atLeast('firstSeenAt', since)];
       return (await keeper.current()).index.count(query, Date.now(), further);
     },
+    async countWithUnstated(query) {
+      const linked = await linkedListings(store, query);
+      const { index } = await keeper.current();
+      const now = Date.now();
+      return countWithUnstated(query, (asked) =>
+        linked ? countPlainly(linked, asked, now) : index.count(asked, now),
+      );
+    },
+    facets: async (scope) => (await keeper.current()).index.facets(scope, Date.now()),
     async clusters(query, zoom) {
       const linked = await linkedListings(store, query);
       if (linked) return clusterPlainly(linked, query, zoom, Date.now());

@@ -1,19 +1,26 @@
 import {
   ClusterGrid,
+  facetsOf,
+  FACTS,
   propertyKindSchema,
   WHOLE_WORLD,
   type CatalogueQuery,
   type ClusterPage,
   type Condition,
   type DealKind,
+  type FactValue,
+  type FilteredFact,
+  type FilterFacets,
   type PropertyKind,
   type Rank,
   type ResultCounts,
+  type SearchScope,
 } from '@kvartal/shared';
 import { listAt } from '../core/lists.ts';
 import type { IndexedListing } from '../repositories/search-rows.ts';
 import { clusterMatches } from './clusters.ts';
 import { columnsOf, type Columns } from './columns.ts';
+import { FactCodes } from './fact-codes.ts';
 import { rankMatches } from './orders.ts';
 import { PlaceNames } from './place-names.ts';
 import { planOf } from './plan.ts';
@@ -38,6 +45,7 @@ export class ListingIndex {
     rent: emptyPartitions(),
   };
   private readonly allPartitions = Object.values(this.partitions).flatMap((of) => [...of.values()]);
+  private readonly factCodes = new FactCodes();
   readonly placeNames = new PlaceNames((place) =>
     this.allPartitions.some((segments) => segments.some((segment) => segment.carriesPlace(place))),
   );
@@ -57,7 +65,7 @@ export class ListingIndex {
         const parts = listAt(waiting, partition);
         const size = parts.reduce((sum, part) => sum + part.ids.length, listings.length);
         if (size > MAX_SEGMENT_SIZE) await pack(partition, parts);
-        parts.push(await columnsOf(listings, this.placeNames));
+        parts.push(await columnsOf(listings, this.placeNames, this.factCodes));
       }
     }
     for (const [partition, parts] of waiting) await pack(partition, parts);
@@ -83,24 +91,46 @@ export class ListingIndex {
     }
   }
 
+  private segmentsOf({ dealType, types }: SearchScope): Segment[] {
+    const segments: Segment[] = [];
+    for (const [type, partition] of this.partitions[dealType])
+      if (types.length === 0 || types.includes(type)) segments.push(...partition);
+    return segments;
+  }
+
   private match(query: CatalogueQuery, now: number, further?: Condition[]) {
-    const plan = planOf(query, now, this.placeNames, further);
+    const plan = planOf(query, now, this.placeNames, this.factCodes, further);
     const counts: ResultCounts = { total: 0, withoutPosition: 0 };
     const segments: Segment[] = [];
-    for (const [type, partition] of this.partitions[query.dealType]) {
-      if (query.types.length > 0 && !query.types.includes(type)) continue;
-      for (const segment of partition) {
-        const { total, withoutPosition } = segment.match(plan);
-        counts.total += total;
-        counts.withoutPosition += withoutPosition;
-        if (total > 0) segments.push(segment);
-      }
+    for (const segment of this.segmentsOf(query)) {
+      const { total, withoutPosition } = segment.match(plan);
+      counts.total += total;
+      counts.withoutPosition += withoutPosition;
+      if (total > 0) segments.push(segment);
     }
     return { counts, segments, plan };
   }
 
   count(query: CatalogueQuery, now: number, further?: Condition[]): ResultCounts {
     return this.match(query, now, further).counts;
+  }
+
+  facets(scope: SearchScope, now: number): FilterFacets {
+    return facetsOf(scope, {
+      count: (query) => this.count(query, now).total,
+      tally: (fact) => this.tally(scope, fact),
+    });
+  }
+
+  private tally(scope: SearchScope, fact: FilteredFact): Map<FactValue, number> {
+    const tally = new Map<FactValue, number>();
+    const enough = FACTS[fact].kind === 'name' ? Infinity : 1;
+    for (const { columns } of this.segmentsOf(scope))
+      columns.facts.get(fact)?.tally(columns.live, enough, (code, count) => {
+        const value = this.factCodes.valueOf(fact, code);
+        tally.set(value, (tally.get(value) ?? 0) + count);
+      });
+    return tally;
   }
 
   /** The counts, and the first `size` matches after a cursor. */

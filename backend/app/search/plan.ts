@@ -5,9 +5,16 @@ import {
   type GeoBounds,
   type GeoPoint,
   type Measure,
+  type SearchedFact,
   type Tag,
 } from '@kvartal/shared';
+import type { FactCodes } from './fact-codes.ts';
 import type { PlaceNames } from './place-names.ts';
+
+/** A fact must lie in a range, or have one of some codes. */
+export type FactTest = { fact: SearchedFact; orUnknown: boolean } & (
+  { min: number; max: number } | { codes: number[] }
+);
 
 /** A query's conditions in the terms of a segment. All of them must hold. */
 export interface Plan {
@@ -15,6 +22,7 @@ export interface Plan {
   /** A listing needs one member of each list. */
   tagChoices: Tag[][];
   placeChoices: number[][];
+  facts: FactTest[];
   bounds: GeoBounds | null;
   circle: { centre: GeoPoint; km: number } | null;
 }
@@ -23,10 +31,18 @@ export function planOf(
   query: CatalogueQuery,
   now: number,
   names: PlaceNames,
+  factCodes: FactCodes,
   further: Condition[] = [],
 ): Plan {
   const { bounds, near } = query;
-  const plan: Plan = { ranges: [], tagChoices: [], placeChoices: [], bounds, circle: null };
+  const plan: Plan = {
+    ranges: [],
+    tagChoices: [],
+    placeChoices: [],
+    facts: [],
+    bounds,
+    circle: null,
+  };
   for (const condition of [...conditionsOf(query.filters, now), ...further]) {
     switch (condition.kind) {
       case 'range': {
@@ -39,6 +55,14 @@ export function planOf(
       case 'anyTag':
         plan.tagChoices.push(condition.tags);
         break;
+      case 'factRange':
+        plan.facts.push(condition);
+        break;
+      case 'factIn': {
+        const { fact, values, orUnknown } = condition;
+        plan.facts.push({ fact, orUnknown, codes: factCodes.codesMeant(fact, values) });
+        break;
+      }
       case 'place':
         plan.placeChoices.push(names.numbersMeant(condition.text));
         break;

@@ -6,13 +6,15 @@ import {
   emptyBitset,
   hasSlot,
   intersect,
+  subtract,
   unite,
   type Bitset,
 } from './bitset.ts';
 import { buildEach, mergeColumns, type Columns } from './columns.ts';
+import type { FactColumn } from './fact-column.ts';
 import { yieldToEventLoop } from './pacing.ts';
 import { Patches } from './patches.ts';
-import type { Plan } from './plan.ts';
+import type { FactTest, Plan } from './plan.ts';
 import { SortedColumn } from './sorted-column.ts';
 import { partitionPoint, sortedPositions } from './sorting.ts';
 
@@ -40,7 +42,7 @@ export class Segment {
   }
 
   private constructor(
-    readonly columns: Columns,
+    readonly columns: Columns<FactColumn>,
     readonly sorted: Record<Measure, SortedColumn>,
     private readonly slotsByRisingId: Uint16Array,
   ) {
@@ -66,8 +68,20 @@ export class Segment {
     return places.slotsOf(place).some((slot) => hasSlot(live, slot));
   }
 
+  private keepPassing(test: FactTest): void {
+    const { matches, scratch } = this;
+    const column = this.columns.facts.get(test.fact);
+    scratch.fill(0);
+    if ('codes' in test) for (const code of test.codes) column?.flipRange(scratch, code, code);
+    else column?.flipRange(scratch, test.min, test.max);
+    if (!test.orUnknown) return intersect(matches, scratch);
+    // Flipping all that state the fact leaves those that state it and fail.
+    column?.flipRange(scratch, -Infinity, Infinity);
+    subtract(matches, scratch);
+  }
+
   /** Fills `matches`. */
-  match({ ranges, tagChoices, placeChoices, bounds, circle }: Plan): ResultCounts {
+  match({ ranges, tagChoices, placeChoices, facts, bounds, circle }: Plan): ResultCounts {
     const { matches, scratch, columns, sorted, patches } = this;
     matches.set(columns.live);
     for (const tags of tagChoices) {
@@ -83,6 +97,7 @@ export class Segment {
       }
       intersect(matches, scratch);
     }
+    for (const test of facts) this.keepPassing(test);
     for (const { measure, min, max } of ranges) sorted[measure].keepRange(matches, min, max);
     const withoutPosition = countSlots(matches, patches.located);
     if (bounds) patches.keepWithin(matches, bounds);

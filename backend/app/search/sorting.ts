@@ -31,7 +31,7 @@ export function sortedPositions(
 }
 
 /** The same for doubles, with NaN last: their bits sort as integers once negatives are inverted. */
-export function sortedPositionsOfDoubles(values: Float64Array, order: Uint16Array): Uint32Array {
+export function sortedPositionsOfDoubles(values: Float64Array, order?: Uint16Array): Uint32Array {
   const halves = new Uint32Array(values.buffer, values.byteOffset, values.length * 2);
   const highs = new Uint32Array(values.length);
   const lows = new Uint32Array(values.length);
@@ -45,7 +45,7 @@ export function sortedPositionsOfDoubles(values: Float64Array, order: Uint16Arra
     highs[at] = (halves[2 * at + HIGH_HALF]! | (1 << 31)) ^ inverse;
     lows[at] = halves[2 * at + 1 - HIGH_HALF]! ^ inverse;
   }
-  return sortedPositions(highs, sortedPositions(lows, new Uint32Array(order)));
+  return sortedPositions(highs, sortedPositions(lows, order && new Uint32Array(order)));
 }
 
 /** Binary search: how many of the first `length` positions pass a test that fails from some on. */

@@ -1,5 +1,12 @@
 import { deepStrictEqual } from 'node:assert';
-import { clusterPlainly, countPlainly, searchPlainly, toQueryString } from '@kvartal/shared';
+import {
+  clusterPlainly,
+  countPlainly,
+  countWithUnstated,
+  facetsPlainly,
+  searchPlainly,
+  toQueryString,
+} from '@kvartal/shared';
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Chance } from '../../app/demo/chance.ts';
@@ -76,6 +83,11 @@ test.each([
         expect(await index.count(query, { firstSeenAfter })).toEqual(
           countPlainly(newer, query, NOW),
         );
+      expect(await index.countWithUnstated(query)).toEqual(
+        countWithUnstated(query, (wider) => countPlainly(listings, wider, NOW)),
+      );
+      if (asked === 0)
+        expect(await index.facets(query)).toEqual(facetsPlainly(listings, query, NOW));
       if (total > 0) found++;
     }
   }

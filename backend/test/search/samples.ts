@@ -1,8 +1,12 @@
 import {
   DAY_MS,
+  FACTS,
   FILTER_NAMES,
+  FILTERED_FACTS,
+  FILTERS,
   parseQueryString,
   propertyKindSchema,
+  RANGES,
   resultOrderSchema,
 } from '@kvartal/shared';
 import { saveListings } from '../../app/repositories/listing-writes.ts';
@@ -66,6 +70,21 @@ function somePoint(chance) {
   return { lat: lumpy(chance, 55.5, 56), lng: lumpy(chance, 37.3, 37.9) };
 }
 
+const SPELLINGS = ['Каширское', 'каширское шоссе', 'ЖК «Весна»', 'Весна', 'B', 'B+', 'В +'];
+
+function someValue(chance, fact) {
+  const { kind, whole, options = SPELLINGS } = FACTS[fact];
+  if (kind === 'flag') return chance.odds(0.5);
+  if (kind !== 'number') return chance.pick(options);
+  return Math.round(lumpy(chance, 0, 4000)) / (whole ? 1 : 100);
+}
+
+/** Facts of any type, from the rarely stated to the nearly always. */
+function someFacts(chance) {
+  const stated = FILTERED_FACTS.filter((_, at) => chance.odds([0.95, 0.6, 0.3, 0.05][at % 4]));
+  return Object.fromEntries(stated.map((fact) => [fact, someValue(chance, fact)]));
+}
+
 export function someRow(chance, serial) {
   return listingRow(serial, {
     state: chance.odds(0.9) ? 'active' : chance.pick(['draft', 'paused', 'removed', 'hidden']),
@@ -77,6 +96,7 @@ export function someRow(chance, serial) {
     rooms: maybe(chance, chance.whole(0, 6)),
     floor: maybe(chance, chance.whole(-1, 9)),
     floorsTotal: maybe(chance, chance.whole(5, 9)),
+    facts: JSON.stringify(someFacts(chance)),
     district: maybe(chance, chance.pick(NAMES), 0.2),
     settlement: maybe(chance, chance.pick(NAMES), 0.2),
     street: maybe(chance, chance.pick(NAMES), 0.2),
@@ -99,6 +119,11 @@ const FILTER_SAMPLES = {
   landMax: someArea,
   floorMin: (chance) => chance.whole(-1, 9),
   floorMax: (chance) => chance.whole(-1, 9),
+  unitPriceMin: (chance) => lumpy(chance, 0, 5e7),
+  unitPriceMax: (chance) => lumpy(chance, 1e7, 1e8),
+  floorsTotalMin: (chance) => chance.whole(5, 9),
+  floorsTotalMax: (chance) => chance.whole(5, 9),
+  orUnknown: (chance) => FILTERED_FACTS.filter(() => chance.odds(0.5)),
   rooms: (chance) => [chance.whole(0, 4), chance.whole(0, 4)],
   seller: (chance) => chance.pick(['owner', 'agency', 'owner,unknown']),
   publishedWithin: (chance) => chance.pick([1, 7, 10, 30]),
@@ -106,6 +131,12 @@ const FILTER_SAMPLES = {
   place: (chance) => chance.pick(TERMS),
   radiusKm: (chance) => chance.pick([0.5, 5, 20, 9000]),
 };
+
+function someFactFilter(chance, name) {
+  const { fact } = FILTERS[name];
+  const isList = ['choice', 'name'].includes(FACTS[fact].kind);
+  return Array.from({ length: isList ? chance.whole(1, 3) : 1 }, () => someValue(chance, fact));
+}
 
 /** Any valid query. A filter with no sample above is sent as a flag, or fails to parse. */
 export function someQuery(chance) {
@@ -118,10 +149,13 @@ export function someQuery(chance) {
   if (chance.odds(0.4)) params.types = `flat,${chance.pick(propertyKindSchema.options)}`;
   if (chance.odds(0.3))
     params.bounds = `${lumpy(chance, 37.3, 37.6)},${lumpy(chance, 55.5, 55.75)},37.75,55.875`;
-  for (const name of FILTER_NAMES)
-    if (name !== 'url' && chance.odds(0.08))
+  for (const name of FILTER_NAMES) {
+    if (FILTERS[name].fact) {
+      if (chance.odds(0.025)) params[name] = String(someFactFilter(chance, name));
+    } else if (name !== 'url' && chance.odds(name === 'orUnknown' ? 0.7 : 0.05))
       params[name] = String(FILTER_SAMPLES[name]?.(chance) ?? true);
-  for (const range of ['price', 'area', 'land', 'floor'])
+  }
+  for (const range of RANGES)
     if (Number(params[`${range}Min`]) > Number(params[`${range}Max`])) delete params[`${range}Min`];
   return parseQueryString(params);
 }

@@ -30,6 +30,7 @@ const ROUTES = [
   ['GET /openapi.json', anyone(200)],
   ['GET /listings', anyone(200)],
   ['GET /listings/count', anyone(200)],
+  ['GET /listings/facets', anyone(200)],
   ['GET /clusters', anyone(200), { query: 'zoom=10' }],
   ['GET /geocode', anyone(200), { query: 'q=a' }],
   ['GET /places', anyone(200), { query: 'q=a' }],

@@ -4,7 +4,8 @@ export const M2_PER_SOTKA = 100;
 export const M2_PER_HECTARE = 10_000;
 
 /** What a property of some types has, and so can be filtered by, edited and compared on. */
-export type PropertyTrait = 'rooms' | 'floor' | 'notFirstOrLast' | 'newbuildOnly' | 'land';
+export type PropertyTrait =
+  'rooms' | 'floor' | 'storeys' | 'notFirstOrLast' | 'newbuildOnly' | 'land';
 
 export interface PropertyKindRules {
   /** How its title is built. */
@@ -16,7 +17,7 @@ export interface PropertyKindRules {
   traits: readonly PropertyTrait[];
 }
 
-const IN_A_BLOCK = ['rooms', 'floor', 'notFirstOrLast'] as const;
+const IN_A_BLOCK = ['rooms', 'floor', 'storeys', 'notFirstOrLast'] as const;
 const BY_THE_M2 = { areaUnit: 'm2', yearlyRate: false } as const;
 
 const FLAT: PropertyKindRules = {
@@ -28,7 +29,7 @@ const FLAT: PropertyKindRules = {
 const HOUSE: PropertyKindRules = {
   ...BY_THE_M2,
   title: 'house',
-  traits: ['rooms', 'land'],
+  traits: ['rooms', 'storeys', 'land'],
 };
 
 /** The one table that the filters, card, detail, editor and merge all read. */
@@ -41,7 +42,7 @@ export const PROPERTY_KIND_RULES: Record<PropertyKind, PropertyKindRules> = {
   cottage: HOUSE,
   townhouse: HOUSE,
   plot: { title: 'plot', areaUnit: 'sotka', yearlyRate: false, traits: [] },
-  office: { title: 'office', areaUnit: 'm2', yearlyRate: true, traits: ['floor'] },
+  office: { title: 'office', areaUnit: 'm2', yearlyRate: true, traits: ['floor', 'storeys'] },
 };
 
 export function hasTrait(kind: PropertyKind, trait: PropertyTrait): boolean {

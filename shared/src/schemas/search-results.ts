@@ -5,6 +5,24 @@ import { listingSummarySchema } from './listing.ts';
 export const resultCountsSchema = z.object({ total: z.int(), withoutPosition: z.int() });
 export type ResultCounts = z.infer<typeof resultCountsSchema>;
 
+export const searchCountsSchema = resultCountsSchema.extend({
+  unstated: z
+    .record(z.string(), z.int())
+    .optional()
+    .describe('For each fact filtered on, how many more listings `orUnknown` would add'),
+});
+export type SearchCounts = z.infer<typeof searchCountsSchema>;
+
+export const filterFacetsSchema = z.object({
+  switches: z
+    .array(z.string())
+    .describe('The filters such as `withPhotos` that some listing meets'),
+  facts: z
+    .record(z.string(), z.array(z.union([z.string(), z.number(), z.boolean()])))
+    .describe('The values of each fact that some listing states: of a number, the least and most'),
+});
+export type FilterFacets = z.infer<typeof filterFacetsSchema>;
+
 export const resultPageSchema = resultCountsSchema.extend({
   items: z.array(listingSummarySchema),
   nextCursor: z.string().nullable(),

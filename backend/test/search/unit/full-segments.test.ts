@@ -41,7 +41,7 @@ test('a partition beyond one full segment still equals the plain search', async 
         dealType: 'sale',
         types: [],
         sort,
-        filters: { floorMin: 2 },
+        filters: { floorMin: 2, kitchenM2Min: 10.5, repair: ['euro'], orUnknown: ['repair'] },
       };
       const { items, total } = searchPlainly(all.filter(isKept), query, { limit: 100 }, NOW);
       const { counts, ranks } = index.rank(query, NOW, null, 100);

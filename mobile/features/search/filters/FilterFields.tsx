@@ -16,7 +16,7 @@ export function FilterFields({ form }: { form: FilterForm }) {
   const { t } = useTranslation(['search', 'common']);
   const { picked, pick } = form;
   const { rooms = [], seller = [] } = picked;
-  const fits = (name: FilterName) => filterFits(name, form.query.types);
+  const fits = (name: FilterName) => filterFits(name, form.query);
 
   const toggle = (name: Flag, hint?: string) =>
     fits(name) && (

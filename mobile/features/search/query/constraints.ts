@@ -75,7 +75,7 @@ function otherLabels({ filters }: CatalogueQuery, language: Language) {
     minDaysOnMarket: t('chips.onMarket', { count: minDaysOnMarket ?? 0 }),
     radiusKm: t('chips.radius', { km: numberText(radiusKm, language, 2) }),
     url: t('chips.link'),
-  } satisfies Record<Exclude<FilterName, RangeEnd>, string>;
+  } satisfies Partial<Record<Exclude<FilterName, RangeEnd>, string>>;
 }
 
 /** Every filter that is sent, and the map's bounds. */

@@ -10,7 +10,7 @@ import {
 
 /** The query as it is sent. The rest of its filters wait in the store for their types to return. */
 export function sentQuery(query: CatalogueQuery): CatalogueQuery {
-  return { ...query, filters: filtersThatFit(query.filters, query.types) };
+  return { ...query, filters: filtersThatFit(query.filters, query) };
 }
 
 export function withoutFilters(query: CatalogueQuery, ...names: FilterName[]): CatalogueQuery {

@@ -1,4 +1,6 @@
+import type { FactValue } from '../../schemas/facts.ts';
 import type { ListingSummary } from '../../schemas/listing.ts';
+import type { FactName } from '../facts/table.ts';
 
 /** What search reads of a listing. A null is an unknown value, which fails every filter on it. */
 export interface SearchableListing extends Pick<
@@ -11,6 +13,7 @@ export interface SearchableListing extends Pick<
   | 'rooms'
   | 'floor'
   | 'floorsTotal'
+  | 'facts'
   | 'lat'
   | 'lng'
   | 'region'
@@ -30,7 +33,7 @@ export interface SearchableListing extends Pick<
 export const MEASURES = {
   price: ({ price }) => price,
   area: ({ areaM2 }) => areaM2 || null,
-  land: ({ landM2 }) => landM2 || null,
+  land: ({ propertyType, areaM2, landM2 }) => (propertyType === 'plot' ? areaM2 : landM2) || null,
   floor: ({ floor }) => floor,
   firstSeenAt: ({ firstSeenAt }) => firstSeenAt,
   unitPrice: ({ price, areaM2 }) => (areaM2 ? price / areaM2 : null),
@@ -38,7 +41,7 @@ export const MEASURES = {
 } satisfies Record<string, (listing: SearchableListing) => number | null>;
 export type Measure = keyof typeof MEASURES;
 
-/** The yes-or-no facts that filters ask for. */
+/** The yes-or-no questions that filters ask, besides those of the table of facts. */
 export const TAGS = {
   studio: ({ rooms }) => rooms === 0,
   oneRoom: ({ rooms }) => rooms === 1,
@@ -48,6 +51,8 @@ export const TAGS = {
   owner: ({ sellerType }) => sellerType === 'owner',
   agency: ({ sellerType }) => sellerType === 'agency',
   unknown: ({ sellerType }) => sellerType === 'unknown',
+  notAgency: ({ sellerType, facts }) =>
+    sellerType === 'owner' || (sellerType === 'unknown' && !facts.feePct),
   middleFloor: ({ floor, floorsTotal }) =>
     floor !== null && floorsTotal !== null && floor > 1 && floor < floorsTotal,
   newbuild: ({ propertyType }) => propertyType === 'newbuild',
@@ -56,3 +61,10 @@ export const TAGS = {
   dearerElsewhere: ({ hasSaving }) => hasSaving,
 } satisfies Record<string, (listing: SearchableListing) => boolean>;
 export type Tag = keyof typeof TAGS;
+
+/** The building's height is searched as a fact is, since no order needs it as a measure. */
+export type SearchedFact = FactName | 'floorsTotal';
+
+export function factOf(listing: SearchableListing, fact: SearchedFact): FactValue | undefined {
+  return fact === 'floorsTotal' ? (listing.floorsTotal ?? undefined) : listing.facts[fact];
+}

@@ -1,33 +1,58 @@
-import type { PropertyKind } from '../../schemas/enums.ts';
-import type { ListingFilters } from '../../schemas/search-query.ts';
+import type { CatalogueQuery, ListingFilters } from '../../schemas/search-query.ts';
+import { FACTS } from '../facts/table.ts';
 import { hasTrait } from '../property-types.ts';
-import { FILTER_NAMES, FILTERS, type Condition, type Filter, type FilterName } from './filters.ts';
+import { FILTERED_FACTS, filterNamesOf, type FilteredFact } from './fact-filters.ts';
+import type { Condition, Filter } from './filter-types.ts';
+import { FILTER_NAMES, FILTERS, type FilterName } from './filters.ts';
 
-/** The filters that narrow a search: `false`, an empty list and blank text do not. */
-export function activeFilterNames(filters: ListingFilters): FilterName[] {
-  return FILTER_NAMES.filter((name) => {
-    const value = filters[name];
-    return value !== undefined && FILTERS[name].spelling.write(value).trim() !== '';
-  });
+/** The deal and types of a search. No types means all of them. */
+export type SearchScope = Pick<CatalogueQuery, 'dealType' | 'types'>;
+
+function isActive(filters: ListingFilters, name: FilterName): boolean {
+  const value = filters[name];
+  return value !== undefined && FILTERS[name].spelling.write(value).trim() !== '';
 }
 
-export function conditionsOf(filters: ListingFilters, now: number): Condition[] {
-  return activeFilterNames(filters).map((name) =>
-    (FILTERS[name] as Filter<unknown>).condition(filters[name], now),
+/** The filters that are set: a switch that is off, an empty list and blank text are not. */
+export function activeFilterNames(filters: ListingFilters): FilterName[] {
+  return FILTER_NAMES.filter((name) => isActive(filters, name));
+}
+
+export function factsFilteredOn(filters: ListingFilters): FilteredFact[] {
+  return FILTERED_FACTS.filter((fact) =>
+    filterNamesOf(fact).some((name) => isActive(filters, name)),
   );
 }
 
-/** A filter fits when one of the types has what it asks about. No types means all of them. */
-export function filterFits(name: FilterName, types: readonly PropertyKind[]): boolean {
-  const { trait } = FILTERS[name];
-  return !trait || types.length === 0 || types.some((type) => hasTrait(type, trait));
+export function conditionsOf(filters: ListingFilters, now: number): Condition[] {
+  const lenient: string[] = filters.orUnknown ?? [];
+  return activeFilterNames(filters).flatMap((name) => {
+    const condition = (FILTERS[name] as Filter<unknown>).condition(filters[name], now);
+    if (!condition) return [];
+    return 'fact' in condition && lenient.includes(condition.fact)
+      ? { ...condition, orUnknown: true }
+      : condition;
+  });
 }
 
-/** The active filters without those that fit none of the types. */
-export function filtersThatFit(
-  filters: ListingFilters,
-  types: readonly PropertyKind[],
-): ListingFilters {
-  const names = activeFilterNames(filters).filter((name) => filterFits(name, types));
-  return Object.fromEntries(names.map((name) => [name, filters[name]]));
+/** A filter fits when the deal and one of the types have what it asks about. */
+export function filterFits(name: FilterName, { dealType, types }: SearchScope): boolean {
+  const { trait, fact, deal = fact && FACTS[fact].deal } = FILTERS[name];
+  if (deal && deal !== dealType) return false;
+  return (
+    types.length === 0 ||
+    types.some(
+      (type) => (!trait || hasTrait(type, trait)) && (!fact || FACTS[fact].types.includes(type)),
+    )
+  );
+}
+
+/** The active filters without those that do not fit, and `orUnknown` for only those that remain. */
+export function filtersThatFit(filters: ListingFilters, scope: SearchScope): ListingFilters {
+  const names = activeFilterNames(filters).filter((name) => filterFits(name, scope));
+  const { orUnknown = [], ...fitting }: ListingFilters = Object.fromEntries(
+    names.map((name) => [name, filters[name]]),
+  );
+  const lenient = factsFilteredOn(fitting).filter((fact) => orUnknown.includes(fact));
+  return lenient.length > 0 ? { ...fitting, orUnknown: lenient } : fitting;
 }

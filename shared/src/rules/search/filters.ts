@@ -3,24 +3,9 @@ import { sellerKindSchema } from '../../schemas/enums.ts';
 import type { PropertyTrait } from '../property-types.ts';
 import { DAY_MS } from '../time.ts';
 import type { Measure, Tag } from './attributes.ts';
-import { AS_FLAG, AS_NUMBER, AS_TEXT, asList, type Spelling } from './parameters.ts';
-
-/** What a filter asks of a listing, in the few forms that the plain search and the index know. */
-export type Condition =
-  | { kind: 'range'; measure: Measure; min: number; max: number }
-  | { kind: 'anyTag'; tags: Tag[] }
-  | { kind: 'place'; text: string }
-  | { kind: 'link'; url: string }
-  | { kind: 'radius'; km: number };
-
-export interface Filter<Value> {
-  schema: z.ZodType<Value, Value>;
-  spelling: Spelling;
-  about: string;
-  /** Without one, the filter fits every property type. */
-  trait?: PropertyTrait;
-  condition(value: Value, now: number): Condition;
-}
+import { FACT_FILTERS, FILTERED_FACTS } from './fact-filters.ts';
+import type { Condition, Filter } from './filter-types.ts';
+import { AS_FLAG, AS_NUMBER, AS_TEXT, asList } from './parameters.ts';
 
 const amount = z.number().min(0).max(1e13);
 const floor = z.int().min(-10).max(500);
@@ -35,6 +20,10 @@ export function atLeast(measure: Measure, min: number): Condition {
 
 function atMost(measure: Measure, max: number): Condition {
   return { kind: 'range', measure, min: -Infinity, max };
+}
+
+function storeys(min: number, max: number): Condition {
+  return { kind: 'factRange', fact: 'floorsTotal', min, max, orUnknown: false };
 }
 
 const filter = <Value>(entry: Filter<Value>) => entry;
@@ -59,10 +48,34 @@ export const FILTERS = {
   priceMax: number(amount, 'Roubles; a month for rent', (max) => atMost('price', max)),
   areaMin: number(amount, 'm² of what the price buys', (min) => atLeast('area', min)),
   areaMax: number(amount, 'm² of what the price buys', (max) => atMost('area', max)),
-  landMin: number(amount, 'm² of a house’s land', (min) => atLeast('land', min), 'land'),
-  landMax: number(amount, 'm² of a house’s land', (max) => atMost('land', max), 'land'),
+  landMin: number(
+    amount,
+    'm² of a plot or of a house’s land',
+    (min) => atLeast('land', min),
+    'land',
+  ),
+  landMax: number(
+    amount,
+    'm² of a plot or of a house’s land',
+    (max) => atMost('land', max),
+    'land',
+  ),
   floorMin: number(floor, 'The lowest floor', (min) => atLeast('floor', min), 'floor'),
   floorMax: number(floor, 'The highest floor', (max) => atMost('floor', max), 'floor'),
+  unitPriceMin: number(amount, 'Roubles for a m²', (min) => atLeast('unitPrice', min)),
+  unitPriceMax: number(amount, 'Roubles for a m²', (max) => atMost('unitPrice', max)),
+  floorsTotalMin: number(
+    floor,
+    'The building’s storeys',
+    (min) => storeys(min, Infinity),
+    'storeys',
+  ),
+  floorsTotalMax: number(
+    floor,
+    'The building’s storeys',
+    (max) => storeys(-Infinity, max),
+    'storeys',
+  ),
   rooms: filter({
     schema: z.array(z.int().min(0).max(4)).max(5),
     spelling: asList(AS_NUMBER),
@@ -76,12 +89,13 @@ export const FILTERS = {
     about: 'The seller type as shown',
     condition: (tags) => ({ kind: 'anyTag', tags }),
   }),
+  noAgencies: flag('notAgency', 'Leaves out agencies and probable agencies'),
   notFirstOrLast: flag(
     'middleFloor',
     'Known to be above floor 1 and below the top',
     'notFirstOrLast',
   ),
-  newbuildOnly: flag('newbuild', 'New-builds only', 'newbuildOnly'),
+  newbuildOnly: filter({ ...flag('newbuild', 'New-builds only', 'newbuildOnly'), deal: 'sale' }),
   withPhotos: flag('photographed', 'Has a photo'),
   priceCut: flag('discounted', 'Below its seller’s first price'),
   cheaperElsewhere: flag('dearerElsewhere', 'One site asks less for it than another'),
@@ -110,6 +124,13 @@ export const FILTERS = {
     kind: 'radius',
     km,
   })),
+  ...FACT_FILTERS,
+  orUnknown: filter({
+    schema: z.array(z.enum(FILTERED_FACTS)).max(FILTERED_FACTS.length),
+    spelling: asList(AS_TEXT),
+    about: 'Facts whose filters also pass the listings that do not state them',
+    condition: () => null,
+  }),
 };
 
 export type FilterName = keyof typeof FILTERS;

@@ -18,6 +18,12 @@ export const AS_FLAG: Spelling = {
   write: (value) => (value ? 'true' : ''),
 };
 
+/** Unlike a switch, it asks for something when it is `false`. */
+export const AS_YES_OR_NO: Spelling = { read: AS_FLAG.read, write: String };
+
+/** A plus that was not escaped, as in `officeClass=B+`, arrives as a space. */
+export const AS_NAME: Spelling = { read: (text) => text.replace(/^(\S) $/, '$1+'), write: String };
+
 /** The members are sorted, so that one query has one spelling. */
 export function asList(member: Spelling): Spelling {
   return {

@@ -1,10 +1,11 @@
 import type { PageRequest } from '../../schemas/api.ts';
 import type { CatalogueQuery } from '../../schemas/search-query.ts';
 import type { ResultCounts, ResultPage } from '../../schemas/search-results.ts';
+import { comparedAs } from '../facts/names.ts';
 import { greatCircleKm, isWithin, pointOf } from '../geo.ts';
-import { MEASURES, TAGS, type SearchableListing } from './attributes.ts';
+import { factOf, MEASURES, TAGS, type SearchableListing } from './attributes.ts';
 import { conditionsOf } from './conditions.ts';
-import type { Condition } from './filters.ts';
+import type { Condition } from './filter-types.ts';
 import { cursorAfter, MEASURED_ORDERS, rankOfCursor, type Rank } from './order.ts';
 import { placeKeysMeant, placeNameKey, placeNamesOf, type PlaceVocabulary } from './place-match.ts';
 import { DEFAULT_PAGE_SIZE } from './query-string.ts';
@@ -44,6 +45,18 @@ function testOf(
       };
     case 'anyTag':
       return (listing) => condition.tags.some((tag) => TAGS[tag](listing));
+    case 'factRange':
+      return (listing) => {
+        const value = factOf(listing, condition.fact) as number | undefined;
+        if (value === undefined) return condition.orUnknown;
+        return value >= condition.min && value <= condition.max;
+      };
+    case 'factIn': {
+      const { fact, values, orUnknown } = condition;
+      const wanted: unknown[] = values.map((value) => comparedAs(fact, value));
+      return ({ facts }) =>
+        facts[fact] === undefined ? orUnknown : wanted.includes(comparedAs(fact, facts[fact]));
+    }
     case 'place': {
       const meant = placeKeysMeant(condition.text, vocabulary());
       return (listing) => placeKeysOf(listing).some((key) => meant.has(key));

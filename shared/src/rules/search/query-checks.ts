@@ -1,7 +1,18 @@
 import type { FieldProblem } from '../../schemas/errors.ts';
 import type { CatalogueQuery, ListingFilters } from '../../schemas/search-query.ts';
+import { RANGE_FACTS } from './fact-filters.ts';
 
-const RANGES = ['price', 'area', 'land', 'floor'] as const;
+/** Each has the filters `…Min` and `…Max`. */
+export const RANGES = [
+  'price',
+  'unitPrice',
+  'area',
+  'land',
+  'floor',
+  'floorsTotal',
+  ...RANGE_FACTS,
+] as const;
+export type RangeName = (typeof RANGES)[number];
 
 /** One problem for each minimum that is above its maximum, on the minimum's field. */
 export function rangeProblems(filters: ListingFilters): FieldProblem[] {

@@ -10,7 +10,8 @@ import {
   type CatalogueQuery,
 } from '../../schemas/search-query.ts';
 import { activeFilterNames } from './conditions.ts';
-import { FILTERS, type Filter } from './filters.ts';
+import type { Filter } from './filter-types.ts';
+import { FILTERS } from './filters.ts';
 import { AS_NUMBER, AS_TEXT, asCoordinates, asList } from './parameters.ts';
 import { queryProblems } from './query-checks.ts';
 
@@ -35,6 +36,8 @@ export const QUERY_PARAMETERS = {
   nearLabel: { schema: pointLabelSchema, spelling: AS_TEXT, about: 'Names `near`; has no effect' },
   sort: { schema: sort, spelling: AS_TEXT, about: 'Missing values go last, and ties go by id' },
 } satisfies Record<string, Parameter>;
+
+export const SCOPE_PARAMETERS = { deal: QUERY_PARAMETERS.deal, types: QUERY_PARAMETERS.types };
 
 export const PAGE_PARAMETERS = {
   ...QUERY_PARAMETERS,
@@ -102,9 +105,13 @@ function assemble(values: Values<typeof QUERY_PARAMETERS>): CatalogueQuery {
   return query;
 }
 
-/** Like the two below, it throws a Refusal that names each bad or unknown parameter. */
+/** Like those below, it throws a Refusal that names each bad or unknown parameter. */
 export function parseQueryString(params: QueryParams): CatalogueQuery {
   return assemble(readValues(QUERY_PARAMETERS, params));
+}
+
+export function parseScopeParams(params: QueryParams): CatalogueQuery {
+  return assemble(readValues(SCOPE_PARAMETERS, params));
 }
 
 export function parsePageParams(params: QueryParams): { query: CatalogueQuery; page: PageRequest } {

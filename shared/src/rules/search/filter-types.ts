@@ -1,0 +1,28 @@
+import type { z } from 'zod';
+import type { DealKind } from '../../schemas/enums.ts';
+import type { FactName } from '../facts/table.ts';
+import type { PropertyTrait } from '../property-types.ts';
+import type { Measure, SearchedFact, Tag } from './attributes.ts';
+import type { Spelling } from './parameters.ts';
+
+/** What a filter asks of a listing, in the few forms that the plain search and the index know. */
+export type Condition =
+  | { kind: 'range'; measure: Measure; min: number; max: number }
+  | { kind: 'anyTag'; tags: Tag[] }
+  | { kind: 'factRange'; fact: SearchedFact; min: number; max: number; orUnknown: boolean }
+  | { kind: 'factIn'; fact: FactName; values: (string | boolean)[]; orUnknown: boolean }
+  | { kind: 'place'; text: string }
+  | { kind: 'link'; url: string }
+  | { kind: 'radius'; km: number };
+
+export interface Filter<Value> {
+  schema: z.ZodType<Value, Value>;
+  spelling: Spelling;
+  about: string;
+  /** With no trait, deal or fact, the filter fits every search. */
+  trait?: PropertyTrait;
+  deal?: DealKind;
+  fact?: FactName;
+  /** Null from a parameter that only changes how the others are applied. */
+  condition(value: Value, now: number): Condition | null;
+}
