@@ -9,13 +9,11 @@ import { restore } from '../tasks/restore.ts';
 import { dataCommand, withStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
 
-type TransferOptions = DataOption & { overwrite: boolean };
+type TransferOptions = DataOption & { overwrite: boolean; skipMissingPhotos?: boolean };
 
 function transfer(move: typeof backUp, file: string, options: TransferOptions): Promise<number> {
   return withStore(options, (store) =>
-    withProgressBar((onProgress) =>
-      move(store, { file, overwrite: options.overwrite, onProgress }),
-    ),
+    withProgressBar((onProgress) => move(store, { ...options, file, onProgress })),
   );
 }
 
@@ -23,6 +21,7 @@ export function addBackupCommand(program: Command): void {
   dataCommand(program, 'backup <file>')
     .description('write the whole catalogue, accounts and photos to one file')
     .option('--overwrite', 'replace the file if it exists', false)
+    .option('--skip-missing-photos', 'back up although some photo files are lost')
     .action(async (file: string, options: TransferOptions) => {
       // A mistyped folder must not give a good-looking backup of nothing.
       const { databaseUrl, dataDir } = readConfig(options.data);

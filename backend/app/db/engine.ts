@@ -13,9 +13,14 @@ export interface Engine {
   deferSyncing(): void;
   /** Moves the log into the database. For the `whole` of it, it waits briefly for readers and starts it afresh. */
   checkpoint(options: { whole: boolean }): void;
+  /** Leaves no copy of deleted rows in an embedded database's files, at once or when its readers allow. */
+  purgeDeleted(): Promise<void>;
   /** Runs `work` on one unchanging view of the data, without holding up writers. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
-  /** Takes a lock that dies with its holder. Gives its release, or null if someone has it. */
+  /**
+   * Takes a lock that dies with its holder. Gives its release, or null if someone has it.
+   * If it is lost meanwhile, every write fails until it is released.
+   */
   tryLock(name: string): Promise<(() => Promise<void>) | null>;
   close(): Promise<void>;
 }

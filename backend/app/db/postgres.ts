@@ -12,6 +12,16 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 /** A lost connection fails its next query too, which is where it is reported. */
 const ignoreLostConnection = () => undefined;
 
+/** The server ends a lock with its connection, and the holder may not have noticed. */
+async function confirmLocks(db: Db, holders: number[]): Promise<void> {
+  if (holders.length === 0) return;
+  const { rows } = await sql`
+    select from pg_locks where locktype = 'advisory' and granted and pid = any(${holders})
+  `.execute(db);
+  if (rows.length < holders.length)
+    throw new Error('Connection terminated that held the lock, so the work stopped. Repeat it');
+}
+
 export function openPostgres(connectionString: string): Engine {
   const settings = {
     connectionString,
@@ -28,6 +38,8 @@ export function openPostgres(connectionString: string): Engine {
   // Writers queue here, where they neither starve readers nor meet the pool's time-out.
   const writer = connect(1);
   const inTurn = pLimit(1);
+  /** The server's process for each lock that is held here. */
+  const lockHolders = new Set<number>();
 
   return {
     kind: 'postgres',
@@ -36,12 +48,15 @@ export function openPostgres(connectionString: string): Engine {
       inTurn(() =>
         writer.transaction().execute(async (db) => {
           await sql`select pg_advisory_xact_lock(hashtext('kvartal:write'))`.execute(db);
+          await confirmLocks(db, [...lockHolders]);
           return work(db);
         }),
       ),
     // The server has processes of its own for writing to disk.
     deferSyncing: () => undefined,
     checkpoint: () => undefined,
+    // Autovacuum reuses the space; the server's files are its operator's to protect.
+    purgeDeleted: () => Promise.resolve(),
     snapshot: (work) =>
       reader
         .transaction()
@@ -53,12 +68,16 @@ export function openPostgres(connectionString: string): Engine {
       await client.connect();
       let taken = false;
       try {
-        const { rows } = await client.query<{ taken: boolean }>(
-          'select pg_try_advisory_lock(hashtext($1)) as taken',
+        const { rows } = await client.query<{ taken: boolean; pid: number }>(
+          'select pg_try_advisory_lock(hashtext($1)) as taken, pg_backend_pid() as pid',
           [`kvartal:${name}`],
         );
-        taken = rows[0]?.taken ?? false;
-        return taken ? () => client.end() : null;
+        const [row] = rows;
+        if (!row?.taken) return null;
+        taken = true;
+        lockHolders.add(row.pid);
+        // In turn, so that no write under way finds it gone.
+        return () => inTurn(() => lockHolders.delete(row.pid)).then(() => client.end());
       } finally {
         if (!taken) await client.end();
       }

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { chmodSync, mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -12,6 +12,7 @@ export const SQLITE_FILE = 'kvartal.sqlite';
 const WRITE_WAIT_MS = 60_000;
 const RETRY_MS = 2;
 const READERS_WAIT_MS = 200;
+const PURGE_RETRY_MS = 1000;
 const CACHED_STATEMENTS = 300;
 
 const WRITER_SETTINGS = `
@@ -20,6 +21,8 @@ const WRITER_SETTINGS = `
   pragma journal_mode = wal;
   pragma synchronous = full;
   pragma foreign_keys = on;
+  -- A deleted account must not stay in free pages.
+  pragma secure_delete = on;
   -- For runs: a many-row insert keeps a journal of its own, and batches rewrite the same pages.
   pragma temp_store = memory;
   pragma cache_size = -64000;
@@ -89,10 +92,32 @@ function withKysely(connection: Sqlite.Database): Db {
   });
 }
 
+/** The operating system frees a database file's lock when its process ends. */
+export function tryFileLock(path: string): (() => void) | null {
+  const lock = new Sqlite(path, { timeout: 0 });
+  try {
+    lock.exec('pragma journal_mode = memory; begin exclusive');
+    return () => void lock.close();
+  } catch (error) {
+    lock.close();
+    if (isBusy(error)) return null;
+    throw error;
+  }
+}
+
+/** The files hold password hashes and phones. SQLite gives a new log the database's mode. */
+function keepPrivate(file: string): void {
+  for (const path of [file, `${file}-wal`, `${file}-shm`]) {
+    const found = statSync(path, { throwIfNoEntry: false });
+    if (found && found.uid === process.getuid?.() && found.mode & 0o077) chmodSync(path, 0o600);
+  }
+}
+
 export async function openSqlite(dataDir: string): Promise<Engine> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = join(dataDir, SQLITE_FILE);
   const writing = new Sqlite(file, { timeout: 0 });
+  keepPrivate(file);
   await whenFree(() => writing.exec(WRITER_SETTINGS));
   const writer = withKysely(writing);
   const reading = new Sqlite(file, { readonly: true });
@@ -108,6 +133,18 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
       if (writing.inTransaction) writing.exec('rollback');
     }
   }
+
+  /** The log keeps earlier versions of each page, and cannot be emptied while it is in use. */
+  let nextPurge: NodeJS.Timeout | undefined;
+  const purgeDeleted = (): Promise<void> =>
+    inTurn(() => {
+      clearTimeout(nextPurge);
+      if (!writing.open) return;
+      writing.pragma('busy_timeout = 0');
+      if (writing.pragma('wal_checkpoint(truncate)', { simple: true }) === 0) return;
+      nextPurge = setTimeout(() => void purgeDeleted().catch(() => undefined), PURGE_RETRY_MS);
+      nextPurge.unref();
+    });
 
   return {
     kind: 'sqlite',
@@ -126,19 +163,13 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
         connection.close();
       }
     },
-    tryLock(name) {
-      // The operating system frees a database file's lock when its process ends.
-      const lock = new Sqlite(join(dataDir, `${name}.lock`), { timeout: 0 });
-      try {
-        lock.exec('pragma journal_mode = memory; begin exclusive');
-        return Promise.resolve(() => Promise.resolve(void lock.close()));
-      } catch (error) {
-        lock.close();
-        if (isBusy(error)) return Promise.resolve(null);
-        throw error;
-      }
+    purgeDeleted,
+    async tryLock(name) {
+      const release = tryFileLock(join(dataDir, `${name}.lock`));
+      return release && (async () => release());
     },
     async close() {
+      clearTimeout(nextPurge);
       reading.close();
       await inTurn(() => writing.close());
     },

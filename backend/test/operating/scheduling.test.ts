@@ -28,3 +28,26 @@ test('two servers make up a missed run once, and a failing source does not stop 
   expect(portal.requests.map(({ url }) => url).sort()).toEqual(['/bad', '/good']);
   expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
 });
+
+test('the file is read afresh, and a source added to it does not wait for a slow one', async () => {
+  const config = await emptyConfig();
+  const portal = await mockPortal(({ url }, response) => {
+    if (url === '/added') response.end(jsonLines(flats(3)));
+  });
+  const file = join(config.dataDir, 'sources.json');
+  function list(name) {
+    const sources = [{ name, urls: [`${portal.url}/${name}`], timeoutSeconds: 600 }];
+    writeFileSync(file, JSON.stringify({ sources }));
+  }
+  list('slow');
+  const server = await spawnServer(config, 'serve', '--sources', file);
+  onTestFinished(() => server.stop());
+  const patiently = { timeout: 90_000, interval: 200 };
+  await expect.poll(() => portal.requests, patiently).toHaveLength(1);
+
+  list('added');
+  const health = async () => (await (await fetch(`${server.url}/health/collector`)).json()).sources;
+  await expect.poll(health, patiently).toMatchObject([{ source: 'added', state: 'ok' }]);
+  expect(portal.requests.map(({ url }) => url)).toEqual(['/slow', '/added']);
+  expect(await server.stop()).toBe(0);
+});

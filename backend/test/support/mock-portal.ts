@@ -10,6 +10,7 @@ export async function mockPortal(answer) {
     portal.answer(request, response);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
+  portal.server = server;
   portal.url = `http://127.0.0.1:${server.address().port}`;
   onTestFinished(() => {
     server.closeAllConnections();

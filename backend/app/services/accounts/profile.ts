@@ -37,4 +37,5 @@ export async function deleteAccount(context: Context, caller: Caller): Promise<v
     await deleteUser(db, user.id);
   });
   await sweepPhotos(context);
+  await context.store.purgeDeleted();
 }

@@ -30,6 +30,12 @@ test('paths are taken from the file’s folder, and secrets from the environment
   ]);
 });
 
+test('a source may have its own schedule', async () => {
+  const sources = [source, { ...source, name: 'b', schedule: '0 * * * *' }];
+  const file = await load({ schedule: '0 5 * * *', sources });
+  expect(file.sources.map(({ schedule }) => schedule)).toEqual(['0 5 * * *', '0 * * * *']);
+});
+
 test('the documented example loads', async () => {
   const { sources } = await loadSourcesFile('docs/examples/sources.json', { PORTAL_TOKEN: 'k' });
   expect(sources).toHaveLength(3);
@@ -67,6 +73,7 @@ test.each([
   ['run yesterday', ['applied', '10T04:05'], '11T04:01', true],
   ['missed for days', ['applied', '03T04:05'], '10T01:00', true],
   ['held this morning', ['held', '10T04:05'], '10T12:00', false],
+  ['run while the clock was ahead', ['applied', '25T04:05'], '10T12:00', true],
   ['failed just now', ['failed', '10T04:05'], '10T04:30', false],
   ['failed an hour ago', ['failed', '10T04:05'], '10T05:05', true],
 ])('a source %s: due is judged in Moscow time', (_, run, now, due) => {
