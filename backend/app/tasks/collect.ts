@@ -48,7 +48,8 @@ export async function fetchAndRun(
   request: Omit<RunRequest, 'inputs'>,
 ): Promise<RunRecord> {
   const snapshot = await fetching.catch(failedSnapshot);
-  const { inputs, whole, blocked } = snapshot;
+  const { whole, blocked, held } = snapshot;
+  const { inputs } = held ? failedSnapshot(new Error(held)) : snapshot;
   let applied = false;
   try {
     await noteRefusal(store, request.source, snapshot);

@@ -52,6 +52,9 @@ function basicAuthentication({ username, password }: URL): Record<string, string
   return { authorization: `Basic ${credentials.toString('base64')}` };
 }
 
+/** Loaded late, so that a run from files does not wait for it. */
+const loadUndici = () => import('undici');
+
 /** A source's requests share their connections. */
 const agents = new WeakMap<FetchSettings, Dispatcher>();
 
@@ -66,14 +69,30 @@ function agentFor(settings: FetchSettings, undici: typeof import('undici')): Dis
   }
 }
 
+function limitsOf({ timeoutSeconds }: FetchSettings) {
+  const silenceMs = Math.ceil(timeoutSeconds * 1000);
+  const signal = AbortSignal.timeout(MAX_DOWNLOAD_MS);
+  return { headersTimeout: silenceMs, bodyTimeout: silenceMs, signal };
+}
+
+/** One GET through any proxy, with only these headers. It gives any status, a redirect too. */
+export async function getOneHop(
+  url: URL,
+  settings: FetchSettings,
+  headers: Record<string, string>,
+): Promise<Answer> {
+  const undici = await loadUndici();
+  const dispatcher = agentFor(settings, undici);
+  return { ...(await undici.request(url, { dispatcher, headers, ...limitsOf(settings) })), url };
+}
+
 /** One GET, through any proxy and the allowed redirects. It gives an answer of any status. */
-export async function get(
+async function get(
   home: URL,
   settings: FetchSettings,
   headers: Record<string, string> = {},
 ): Promise<Answer> {
-  // Loaded here, so that a run from files does not wait for it.
-  const undici = await import('undici');
+  const undici = await loadUndici();
   const hops: URL[] = [];
   const dispatcher = agentFor(settings, undici).compose(
     eachHop({
@@ -88,13 +107,7 @@ export async function get(
     }),
     undici.interceptors.redirect({ maxRedirections: MAX_REDIRECTS + 1 }),
   );
-  const silenceMs = Math.ceil(settings.timeoutSeconds * 1000);
-  const answer = await undici.request(home, {
-    dispatcher,
-    headersTimeout: silenceMs,
-    bodyTimeout: silenceMs,
-    signal: AbortSignal.timeout(MAX_DOWNLOAD_MS),
-  });
+  const answer = await undici.request(home, { dispatcher, ...limitsOf(settings) });
   return { ...answer, url: hops.at(-1) ?? home };
 }
 

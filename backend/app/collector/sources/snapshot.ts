@@ -21,6 +21,8 @@ export interface Snapshot {
   /** Why fetching stopped early, if the site refused the collector. The inputs still apply. */
   blocked?: string;
   retryAt?: Refusal['retryAt'];
+  /** Why nothing of it may be applied, if the fetcher itself doubts it. */
+  held?: string;
   /** Called once the run is over, to delete or keep the files. */
   close?(applied: boolean): Promise<void>;
 }
