@@ -1,5 +1,5 @@
 import type { DealKind, PropertyKind, SellerKind } from '../../schemas/enums.ts';
-import type { ListingFacts } from '../../schemas/listing.ts';
+import type { ListingFacts } from '../../schemas/facts.ts';
 
 /** One offer of one source, normalised: whole roubles (monthly for rent), m², null if unknown. */
 export interface Offer {
