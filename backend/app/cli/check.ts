@@ -1,36 +1,46 @@
 import { pipeline } from 'node:stream/promises';
 import type { Command } from 'commander';
 import { toOwnLine } from '../collector/formats/own.ts';
-import { repeatedId, type Rejection, type RejectionReason } from '../collector/offer.ts';
+import { repeatedId, type Rejection } from '../collector/offer.ts';
 import { readOffers, type ReadingOptions } from '../collector/formats/index.ts';
 import { feedInputs } from '../collector/sources/inputs.ts';
+import { notesOf, qualityLines, ReadingTally } from '../collector/tally.ts';
 import { addReadingOptions, readingOptionsOf, type ReadingFlags } from './reading-options.ts';
 
-/** Yields the accepted offers as text, and prints rejections and totals on stderr. */
+/** Yields the accepted offers as text, and prints rejections and the tally on stderr. */
 async function* checkedLines(locations: string[], options: ReadingOptions): AsyncGenerator<string> {
   const acceptedIds = new Set<string>();
-  const rejected = new Map<RejectionReason, number>();
+  const tally = new ReadingTally();
 
-  function reject({ id, reason, detail }: Rejection): void {
-    rejected.set(reason, (rejected.get(reason) ?? 0) + 1);
+  function reject(rejection: Rejection): void {
+    const { id, reason, detail } = rejection;
+    tally.addRejection(rejection);
     console.error(`rejected ${id ?? 'an offer'}: ${reason}: ${detail}`);
   }
 
   for await (const input of feedInputs(locations)) {
-    for await (const batch of readOffers(input, options)) {
+    for await (const batch of readOffers(
+      { ...input, onUnusedColumn: tally.addUnusedColumn },
+      options,
+    )) {
       let lines = '';
       for (const reading of batch) {
         if ('rejection' in reading) reject(reading.rejection);
         else if (acceptedIds.has(reading.offer.id)) reject(repeatedId(reading.offer.id));
         else {
           acceptedIds.add(reading.offer.id);
+          tally.addOffer(notesOf(reading));
           lines += `${toOwnLine(reading.offer)}\n`;
         }
       }
       yield lines;
     }
   }
-  const reasons = [...rejected].map(([reason, count]) => `${count} ${reason}`);
+  const quality = tally.quality();
+  for (const line of qualityLines(quality)) console.error(line);
+  const reasons = Object.entries(quality.rejected).map(
+    ([reason, { count }]) => `${count} ${reason}`,
+  );
   console.error(`accepted ${acceptedIds.size}, rejected ${reasons.join(', ') || 'none'}`);
 }
 

@@ -4,6 +4,7 @@ import type { AddressReading } from '../places/index.ts';
 export type RejectionReason =
   | 'no-id'
   | 'repeated-id'
+  | 'not-on-offer'
   | 'no-price'
   | 'doubtful-price'
   | 'foreign-currency'
@@ -22,12 +23,25 @@ export interface Rejection {
   detail: string;
 }
 
-/**
- * A fingerprint is a 52-bit hash of a record's text, the reading options and the reader's version.
- * It is null for a record whose text cannot be told from its neighbours'.
- */
-export type OfferReading =
-  { offer: Offer; address: AddressReading; fingerprint: number | null } | { rejection: Rejection };
+/** An optional value that could not be read or believed. Its offer stays, without it. */
+export interface DroppedValue {
+  field: string;
+  /** The value and where it stands, for a person. */
+  detail: string;
+}
+
+export interface AcceptedReading {
+  offer: Offer;
+  address: AddressReading;
+  /**
+   * A 52-bit hash of the record's text and the reading options. It is null for a record that must
+   * be read on every run: its text cannot be told from its neighbours', or it will expire.
+   */
+  fingerprint: number | null;
+  dropped: DroppedValue[];
+}
+
+export type OfferReading = AcceptedReading | { rejection: Rejection };
 
 /** A record whose fingerprint the caller knows, so it was not read again. */
 export interface UnchangedRecord {

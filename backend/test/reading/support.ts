@@ -1,7 +1,13 @@
 import { Readable } from 'node:stream';
+import { expect } from 'vitest';
 import { readOffers } from '../../app/collector/formats/index.ts';
 
 export const ADDRESS = 'Москва, Лесная улица, 7';
+
+/** What an offer shows when one value of it was dropped. */
+export const dropped = (field, cause = '') => ({
+  dropped: [{ field, detail: expect.stringContaining(cause) }],
+});
 
 export function inputOf(content, chunkBytes = Infinity) {
   const bytes = Buffer.from(content);
@@ -13,14 +19,17 @@ export function inputOf(content, chunkBytes = Infinity) {
 
 export async function readAll(input, options = {}, isKnown?) {
   const readings = [];
-  for await (const batch of readOffers(input, options, isKnown)) readings.push(...batch);
+  for await (const batch of readOffers(input, options, isKnown && { isKnown }))
+    readings.push(...batch);
   return readings;
 }
 
-/** Each record as its offer, with the facts spread in, or as its rejection. */
+/** Each record as its offer, with the facts and dropped values spread in, or as its rejection. */
 export async function read(content, options = {}) {
   const readings = await readAll(inputOf(content), options);
-  return readings.map(({ offer, rejection }) => rejection ?? { ...offer, ...offer.facts });
+  return readings.map(
+    ({ offer, rejection, dropped }) => rejection ?? { ...offer, ...offer.facts, dropped },
+  );
 }
 
 /** Elements from an object: a list repeats its element, and undefined leaves it out. */

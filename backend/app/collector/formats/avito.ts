@@ -8,18 +8,31 @@ const broadCategory = vocabulary({
   commercial: 'Коммерческая недвижимость',
 });
 
-function propertyType(ad: XmlRecord): string | undefined {
-  const category = ad.text('Category');
-  const broad = broadCategory(category?.replaceAll(',', ''));
-  const type = broad
-    ? (ad.text('ObjectType') ?? (broad === 'houses' ? 'house' : category))
-    : category;
-  // The format has no category for a share: only the title tells.
+/** An element that holds `Option` elements or, in some exports, the options themselves. */
+function options(ad: XmlRecord, name: string): string | undefined {
+  return ad.list(`${name}/Option`, name);
+}
+
+/** What only the title and the terms of sale tell. Most say nothing of the kind. */
+function hints(ad: XmlRecord) {
   const title = ad.text('Title');
-  const isShare =
-    title && /дол[яию]|част[ьи]/i.test(title) && readTitle(title).propertyType === 'share';
-  const kind = propertyNamed(type);
-  return isShare && (kind === 'flat' || broad === 'houses') ? 'share' : type;
+  const terms = options(ad, 'SaleOptions') ?? '';
+  const inTitle = title && /дол[яию]|част[ьи]|аукцион|торгов/i.test(title) ? readTitle(title) : {};
+  const namesPart = propertyNamed(inTitle.propertyType) === 'share';
+  return {
+    part: namesPart ? inTitle.propertyType : /продажа доли/i.test(terms) ? 'share' : undefined,
+    isAuction: /аукцион/i.test(terms) ? 'true' : inTitle.isAuction,
+    mortgageAllowed: /ипотек/i.test(terms) ? 'true' : undefined,
+  };
+}
+
+/** The format has no category for a share. */
+function propertyType(ad: XmlRecord, part: string | undefined): string | undefined {
+  const category = ad.text('Category');
+  const objectType = ad.text('ObjectType');
+  const broad = broadCategory(category?.replaceAll(',', ''));
+  const type = broad ? (objectType ?? (broad === 'houses' ? 'house' : category)) : category;
+  return part && (propertyNamed(type) === 'flat' || broad === 'houses') ? part : type;
 }
 
 /** Avito's Autoload format, version 3. */
@@ -29,7 +42,11 @@ export const avito: XmlFormat = {
   item: 'Ad',
   prose: 'Description',
   toRawOffer(ad) {
-    const type = propertyType(ad);
+    const { part, isAuction, mortgageAllowed } = hints(ad);
+    const type = propertyType(ad, part);
+    const square = ad.text('Square');
+    const roomArea = ad.text('RoomArea');
+    const highway = ad.text('DirectionRoad');
     const kind = propertyNamed(type);
     const description = ad.text('Description');
     return {
@@ -40,10 +57,9 @@ export const avito: XmlFormat = {
       isNewbuild: ad.text('MarketType'),
       price: ad.text('Price'),
       priceUnit: ad.text('PriceType'),
-      areaM2: kind === 'room' ? ad.text('Square') : undefined,
-      wholeAreaM2: kind === 'room' ? undefined : ad.text('Square'),
+      areaM2: kind === 'room' ? (roomArea ?? square) : undefined,
+      wholeAreaM2: kind === 'room' && !roomArea ? undefined : square,
       landM2: ad.quantity('LandArea', 'sotka'),
-      kitchenM2: ad.text('KitchenSpace'),
       shareFraction:
         kind === 'share'
           ? (fractionNamedIn(ad.text('Title')) ?? fractionNamedIn(description))
@@ -51,11 +67,35 @@ export const avito: XmlFormat = {
       rooms: ad.text('Rooms'),
       floor: ad.text('Floor'),
       floorsTotal: ad.text('Floors'),
-      isApartments: String(ad.text('Status') === 'Апартаменты'),
-      landStatus: kind === 'plot' ? ad.text('ObjectType') : ad.text('LandStatus'),
+      isApartments: ad.text('Status'),
+      status: ad.text('Status'),
+      isAuction,
+      kitchenM2: ad.text('KitchenSpace'),
+      livingM2: ad.text('LivingSpace'),
+      ceilingM: ad.text('CeilingHeight'),
+      repair: ad.text('Renovation') ?? ad.text('Decoration'),
+      bathroom: options(ad, 'BathroomMulti') ?? ad.text('Bathroom'),
+      hasBalcony: options(ad, 'BalconyOrLoggiaMulti') ?? ad.text('BalconyOrLoggia'),
+      furnished: options(ad, 'Furniture'),
       officeClass: ad.text('BuildingClass'),
-      deposit: ad.text('DepositAmount') ?? ad.text('LeaseDeposit'),
+      yearBuilt: ad.text('BuiltYear'),
+      material: ad.text('HouseType') ?? ad.text('WallsType'),
+      hasLift: ad.list('PassengerElevator', 'FreightElevator'),
+      hasParking: options(ad, 'Parking') ?? options(ad, 'ParkingType'),
+      highway,
+      // The distance is to the nearest town, which is Moscow when a highway is named.
+      mkadKm: highway && ad.text('DistanceToCity'),
+      landStatus: kind === 'plot' ? ad.text('ObjectType') : ad.text('LandStatus'),
+      hasGas: ad.text('GasSupply'),
+      hasWater: ad.text('WaterSupply'),
+      hasElectricity: ad.text('Electricity'),
+      hasSewer: ad.text('Sewerage'),
+      mortgageAllowed,
       feePct: ad.text('LeaseCommissionSize'),
+      deposit: ad.text('DepositAmount') ?? ad.text('LeaseDeposit'),
+      utilitiesIncluded: ad.text('OtherUtilities'),
+      petsAllowed: ad.text('PetsAllowed'),
+      childrenAllowed: ad.text('ChildrenAllowed'),
       address:
         ad.text('Address') ?? addressText([ad.text('Region'), ad.text('City'), ad.text('Street')]),
       lat: ad.text('Latitude'),
@@ -70,6 +110,8 @@ export const avito: XmlFormat = {
       sellerName: ad.text('ManagerName') ?? ad.text('CompanyName'),
       phone: ad.text('ContactPhone'),
       publishedAt: ad.text('DateBegin'),
+      validFrom: ad.text('DateBegin'),
+      validUntil: ad.text('DateEnd'),
     };
   },
 };

@@ -18,5 +18,6 @@ export type ReadAside<Pieces, Result> = (lone: Pieces) => Promise<(Result | null
 
 export interface Fingerprints {
   of(record: string | Uint8Array): number;
-  isKnown(fingerprint: number): boolean;
+  /** Null unless an earlier run has read the record with this fingerprint. */
+  unchanged(fingerprint: number): UnchangedRecord | null;
 }

@@ -1,23 +1,14 @@
 import { isYes, propertyNamed, vocabulary } from '../normalise/vocabulary.ts';
+import {
+  bathroomsCounted,
+  landStatusCoded,
+  officeClassCoded,
+  quarterCoded,
+  splitCategory,
+} from './cian-codes.ts';
 import { listText, type XmlFormat, type XmlRecord } from './xml-record.ts';
 
 const roomsCoded = vocabulary({ studio: '9', 'open plan': '7' });
-const quarterCoded = vocabulary({ 1: 'first', 2: 'second', 3: 'third', 4: 'fourth' });
-const officeClassCoded = vocabulary({
-  'A+': 'aPlus',
-  A: 'a',
-  'B+': 'bPlus',
-  B: 'b',
-  'B-': 'bMinus',
-  C: 'c',
-});
-const landStatusCoded = vocabulary({
-  ИЖС: 'individualHousingConstruction',
-  Садоводство: 'gardening',
-  ДНП: 'suburbanNonProfitPartnership',
-  ЛПХ: 'privateFarm',
-  'Фермерское хозяйство': 'farm',
-});
 
 function photos(object: XmlRecord): string | undefined {
   const urls = object.all('Photos/PhotoSchema/FullUrl');
@@ -35,36 +26,54 @@ export const cian: XmlFormat = {
   item: 'object',
   prose: 'Description',
   toRawOffer(object) {
-    const category = object.text('Category');
-    const [, daily, type = category, deal] =
-      /^(daily)?(.+)(Sale|Rent)$/i.exec(category ?? '') ?? [];
-    const rooms = object.text('FlatRoomsCount') ?? object.text('RoomsCount');
+    const { dealType, propertyType } = splitCategory(object.text('Category'));
+    const flatRooms = object.text('FlatRoomsCount');
     const names = [...object.all('SubAgent/FirstName'), ...object.all('SubAgent/LastName')];
     return {
       id: object.text('ExternalId'),
-      dealType: daily ? 'nightly' : deal,
-      propertyType: type,
+      dealType,
+      propertyType,
       price: object.text('BargainTerms/Price'),
       priceUnit: object.text('BargainTerms/PriceType'),
       pricePeriod: object.text('BargainTerms/PaymentPeriod'),
       currency: object.text('BargainTerms/Currency'),
-      areaM2: propertyNamed(type) === 'room' ? object.text('RoomArea') : undefined,
+      areaM2: propertyNamed(propertyType) === 'room' ? object.text('RoomArea') : undefined,
       wholeAreaM2: object.text('TotalArea'),
       landM2: object.quantity('Land/Area', object.text('Land/AreaUnitType') ?? 'sotka'),
-      kitchenM2: object.text('KitchenArea'),
       shareFraction: object.text('ShareAmount'),
-      rooms: roomsCoded(rooms) ?? rooms,
+      rooms: roomsCoded(flatRooms) ?? flatRooms ?? object.text('RoomsCount'),
       floor: object.text('FloorNumber'),
       floorsTotal: object.text('Building/FloorsCount'),
       isApartments: object.text('IsApartments'),
+      vatExcluded: object.text('BargainTerms/VatType'),
+      kitchenM2: object.text('KitchenArea'),
+      livingM2: object.text('LivingArea'),
+      ceilingM: object.text('Building/CeilingHeight') ?? object.text('CeilingHeight'),
+      repair: object.text('RepairType') ?? object.text('Decoration'),
+      bathroom: bathroomsCounted(object.text('CombinedWcsCount'), object.text('SeparateWcsCount')),
+      hasBalcony: object.list('BalconiesCount', 'LoggiasCount'),
+      furnished: object.text('HasFurniture'),
       complex: object.text('JKSchema/Name'),
       completionYear: object.text('Building/Deadline/Year'),
       completionQuarter: quarterCoded(object.text('Building/Deadline/Quarter')),
-      landStatus: landStatusCoded(object.text('Land/Status')),
-      mkadKm: object.text('Highway/Distance'),
       officeClass: officeClassCoded(object.text('Building/ClassType')),
-      deposit: object.text('BargainTerms/Deposit') ?? object.text('BargainTerms/SecurityDeposit'),
+      yearBuilt: object.text('Building/BuildYear'),
+      material: object.text('Building/MaterialType'),
+      hasLift: object.list('Building/PassengerLiftsCount', 'Building/CargoLiftsCount'),
+      hasParking: object.text('Building/Parking/Type'),
+      mkadKm: object.text('Highway/Distance') ?? object.text('Highways/HighwayInfoSchema/Distance'),
+      landStatus: landStatusCoded(object.text('Land/Status')),
+      hasGas: object.text('HasGas'),
+      hasWater: object.text('HasWater'),
+      hasElectricity: object.text('HasElectricity'),
+      hasSewer: object.text('HasDrainage'),
+      mortgageAllowed: object.text('BargainTerms/MortgageAllowed'),
       feePct: object.text('BargainTerms/ClientFee'),
+      deposit: object.text('BargainTerms/Deposit') ?? object.text('BargainTerms/SecurityDeposit'),
+      utilitiesIncluded: object.text('BargainTerms/UtilitiesTerms/IncludedInPrice'),
+      shortTerm: object.text('BargainTerms/LeaseTermType'),
+      petsAllowed: object.text('PetsAllowed'),
+      childrenAllowed: object.text('ChildrenAllowed'),
       address: object.text('Address') ?? object.text('SettlementName'),
       lat: object.text('Coordinates/Lat'),
       lng: object.text('Coordinates/Lng'),
@@ -74,6 +83,7 @@ export const cian: XmlFormat = {
       photos: photos(object),
       sellerName: names.join(' ') || undefined,
       phone: listText(object.all('Phones/PhoneSchema/Number')),
+      status: isYes(object.text('IsInHiddenBase')) ? 'hidden' : undefined,
     };
   },
 };

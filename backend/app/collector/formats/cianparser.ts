@@ -6,9 +6,18 @@ const COLUMNS: Mapping['columns'] = {
   dealType: 'deal_type',
   propertyType: 'accommodation_type',
   isNewbuild: 'object_type',
+  isApartments: 'object_type',
   price: 'price',
   wholeAreaM2: 'total_meters',
   kitchenM2: 'kitchen_meters',
+  livingM2: 'living_meters',
+  repair: 'finish_type',
+  bathroom: 'bathroom',
+  yearBuilt: 'year_of_construction',
+  material: 'house_material_type',
+  hasGas: 'gas_type',
+  hasWater: 'water_supply_type',
+  hasSewer: 'sewage_system',
   landM2: { column: 'land_plot', unit: 'sotka' },
   landStatus: 'land_plot_status',
   rooms: 'rooms_count',
@@ -38,9 +47,11 @@ export function cianparserLayout(constants: Mapping['constants']): Layout {
       if (suburbanType) {
         raw.propertyType = suburbanType;
         // Suburban tables keep the building's total area in this column.
-        raw.wholeAreaM2 ??= cell('living_meters');
+        raw.wholeAreaM2 ??= raw.livingM2;
+        raw.livingM2 = undefined;
       }
-      if (/rent/i.test(raw.dealType ?? '')) raw.price = cell('price_per_month') ?? raw.price;
+      const rent = cell('price_per_month');
+      if (rent && /rent/i.test(raw.dealType ?? '')) raw.price = rent;
       if (cell('price_per_day')) raw.dealType = 'nightly';
       // A house number says nothing without its street.
       if (!cell('street')) raw.address = cell('location');

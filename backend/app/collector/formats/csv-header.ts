@@ -2,7 +2,7 @@ import type { Options } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
 import { quoted } from '../normalise/faults.ts';
 import { FileFault } from './faults.ts';
-import { columnKey, type Layout } from './layout.ts';
+import { columnKey, usedKeys, type Layout } from './layout.ts';
 import { closestLayout, layoutsFor, missingColumnsFault } from './layouts.ts';
 import type { Mapping } from './mapping.ts';
 
@@ -12,6 +12,7 @@ const MAX_TITLE_LINES = 20;
 export interface CsvHeader {
   line: number;
   dialect: Options;
+  names: string[];
   keys: string[];
   layout: Layout;
 }
@@ -29,11 +30,15 @@ function dialectWith(delimiter: string): Options {
 }
 
 function refuseRepeatedColumns({ keys, layout }: CsvHeader): void {
-  // Reading an empty row asks for each column that the layout uses.
-  layout.toRawOffer((key) => {
-    if (keys.indexOf(key) === keys.lastIndexOf(key)) return undefined;
+  for (const key of usedKeys(layout)) {
+    if (keys.indexOf(key) === keys.lastIndexOf(key)) continue;
     throw new FileFault(`has two columns named ${quoted(key)}; remove or rename one`);
-  });
+  }
+}
+
+export function unusedColumns({ names, layout }: CsvHeader): string[] {
+  const used = usedKeys(layout);
+  return names.filter((name) => name.trim() && !used.has(columnKey(name)));
 }
 
 /** The first line that has a layout's columns, under whichever delimiter gives them. */
@@ -47,7 +52,7 @@ export function findHeader(head: string, mapping: Mapping | undefined): CsvHeade
       const keys = names.map((name) => columnKey(name));
       const { layout, missing } = closestLayout(layouts, (key) => keys.includes(key));
       if (missing.length === 0) {
-        const header = { line: index + 1, dialect, keys, layout };
+        const header = { line: index + 1, dialect, names, keys, layout };
         refuseRepeatedColumns(header);
         return header;
       }

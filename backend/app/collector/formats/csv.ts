@@ -72,17 +72,13 @@ export async function* readCsv(
     const cell = (key: string) =>
       cellValue(cells[indexes.get(key) ?? cells.length])?.replace(WHOLE_NUMBER, '$1');
     batch.push(
-      fingerprints.isKnown(fingerprint)
-        ? { unchanged: fingerprint }
-        : {
-            raw: layout.toRawOffer(cell),
-            notation: 'table',
-            position: `line ${line}`,
-            fingerprint,
-            flaw: fits
-              ? undefined
-              : `the row has ${cells.length} cells and the header ${keys.length}`,
-          },
+      fingerprints.unchanged(fingerprint) ?? {
+        raw: layout.toRawOffer(cell),
+        notation: 'table',
+        position: `line ${line}`,
+        fingerprint,
+        flaw: fits ? undefined : `the row has ${cells.length} cells and the header ${keys.length}`,
+      },
     );
     if (batch.length < BATCH_ROWS) continue;
     yield batch;

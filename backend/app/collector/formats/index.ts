@@ -5,25 +5,24 @@ import type { LonePieces, ReadAside } from './batches.ts';
 import { openContent } from './content.ts';
 import { declaredEncoding, decoding } from './decoding.ts';
 import { EmptyFile, FileFault } from './faults.ts';
-import { fingerprintsFor } from './fingerprints.ts';
+import { fingerprintsFor, type KnownRecords } from './fingerprints.ts';
 import type { FeedInput, ReadingOptions } from './options.ts';
 import { readRecords } from './records.ts';
 import { parseLonePieces } from './xml.ts';
 
 export { EmptyFile };
+export { READER_VERSION, type KnownRecords } from './fingerprints.ts';
 export { loadMapping, mappingSchema, type Mapping } from './mapping.ts';
 export { FEED_FORMATS, type FeedInput, type ReadingOptions } from './options.ts';
 
-type IsKnown = (fingerprint: number) => boolean;
-
 /** All that another thread needs to read some of a file's offers. */
 export interface Excerpt extends LonePieces {
-  settings: ReadingOptions & { encoding: string };
+  settings: ReadingOptions & { encoding: string; at: number };
 }
 
 /**
  * Streams a file's offers and rejections in batches. A malformed or cut-off file throws an
- * OperatorError, perhaps after some batches. A record whose fingerprint `isKnown` is not read,
+ * OperatorError, perhaps after some batches. A known record is not read,
  * and one that `readAside` has read comes as whatever that made of it.
  */
 export function readOffers(
@@ -33,31 +32,31 @@ export function readOffers(
 export function readOffers<Aside extends object>(
   input: FeedInput,
   options: ReadingOptions,
-  isKnown: IsKnown,
+  known: KnownRecords,
   readAside: ReadAside<Excerpt, Aside>,
 ): AsyncIterable<(OfferReading | UnchangedRecord | Aside)[]>;
 export async function* readOffers<Aside extends object>(
   input: FeedInput,
   options: ReadingOptions,
-  isKnown: IsKnown = () => false,
+  { isKnown, saltedWith = options }: KnownRecords = { isKnown: () => false },
   readAside: ReadAside<Excerpt, Aside> = () => null,
 ): AsyncIterable<(OfferReading | UnchangedRecord | Aside)[]> {
   let content;
   try {
     content = await openContent(await input.open());
     const encoding = options.encoding ?? declaredEncoding(content.head, input.encoding);
-    const settings = { ...options, encoding };
+    const settings = { ...options, encoding, at: options.at ?? Date.now() };
     const mayBeCutOff = input.mayBeCutOff && !content.wasPacked;
     if (!decoding(settings.encoding)(content.head).trim())
       throw new EmptyFile(`${input.name}: is empty`);
     const batches = readRecords(
-      { ...content, mayBeCutOff },
+      { ...content, mayBeCutOff, onUnusedColumn: input.onUnusedColumn },
       settings,
-      fingerprintsFor(settings, isKnown),
+      fingerprintsFor({ ...saltedWith, encoding }, isKnown),
       (lone) => readAside({ ...lone, settings }),
     );
     for await (const batch of batches) {
-      yield batch.map((record) => ('raw' in record ? normalise(record, options) : record));
+      yield batch.map((record) => ('raw' in record ? normalise(record, settings) : record));
     }
   } catch (error) {
     throw error instanceof FileFault ? new OperatorError(`${input.name}: ${error.message}`) : error;

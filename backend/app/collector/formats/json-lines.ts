@@ -1,8 +1,7 @@
 import { quoted } from '../normalise/faults.ts';
-import type { Fingerprints, RecordBatch } from './batches.ts';
+import type { RecordBatch } from './batches.ts';
 import { FileFault } from './faults.ts';
-import { JsonRecords } from './json-record.ts';
-import type { Mapping } from './mapping.ts';
+import type { JsonRecords } from './json-record.ts';
 
 function parseLine(line: string, position: string): unknown {
   try {
@@ -17,22 +16,14 @@ function parseLine(line: string, position: string): unknown {
 
 export async function* readJsonLines(
   texts: AsyncIterable<string>,
-  fingerprints: Fingerprints,
-  mapping: Mapping | undefined,
+  records: JsonRecords,
 ): AsyncGenerator<RecordBatch> {
-  const records = new JsonRecords(mapping);
   let lineNumber = 0;
 
   function readLine(written: string): RecordBatch {
     const position = `line ${++lineNumber}`;
     const line = written.trim();
-    if (!line) return [];
-    const fingerprint = fingerprints.of(line);
-    if (!fingerprints.isKnown(fingerprint)) {
-      return [records.read(parseLine(line, position), position, fingerprint)];
-    }
-    records.skip();
-    return [{ unchanged: fingerprint }];
+    return line ? records.read(line, position, () => parseLine(line, position)) : [];
   }
 
   let unfinished = '';

@@ -1,9 +1,8 @@
 import { JSONParser, TokenType } from '@streamparser/json';
 import { quoted } from '../normalise/faults.ts';
-import type { Fingerprints, RecordBatch } from './batches.ts';
+import type { RecordBatch } from './batches.ts';
 import { checkNesting, FileFault } from './faults.ts';
-import { JsonRecords } from './json-record.ts';
-import type { Mapping } from './mapping.ts';
+import type { JsonRecords } from './json-record.ts';
 
 const NESTING_STEPS: Partial<Record<TokenType, number>> = {
   [TokenType.LEFT_BRACE]: 1,
@@ -15,18 +14,17 @@ const NESTING_STEPS: Partial<Record<TokenType, number>> = {
 /** A JSON list of offers: the whole document, or the one at the mapping's `records` path. */
 export async function* readJson(
   texts: AsyncIterable<string>,
-  fingerprints: Fingerprints,
-  mapping: Mapping | undefined,
+  records: JsonRecords,
+  path: string | undefined,
 ): AsyncGenerator<RecordBatch> {
-  const listPath = ['$', ...(mapping?.records?.split('.') ?? [])];
+  const listPath = ['$', ...(path?.split('.') ?? [])];
   const paths = [listPath.join('.'), [...listPath, '*'].join('.')];
   const parser = new JSONParser({ paths, keepStack: false });
-  const records = new JsonRecords(mapping);
   let batch: RecordBatch = [];
   let count = 0;
   let depth = 0;
   let hasList = false;
-  const noList = () => new FileFault(`has no list of offers at ${quoted(mapping?.records ?? '')}`);
+  const noList = () => new FileFault(`has no list of offers at ${quoted(path ?? '')}`);
 
   parser.onToken = ({ token }) => checkNesting((depth += NESTING_STEPS[token] ?? 0));
   parser.onValue = ({ value, parent, stack }) => {
@@ -38,11 +36,7 @@ export async function* readJson(
     // The parser keeps the items of a list that is itself asked for.
     parent.length = 0;
     count += 1;
-    const fingerprint = fingerprints.of(JSON.stringify(value));
-    if (fingerprints.isKnown(fingerprint)) {
-      records.skip();
-      batch.push({ unchanged: fingerprint });
-    } else batch.push(records.read(value, `record ${count}`, fingerprint));
+    batch.push(...records.read(JSON.stringify(value), `record ${count}`, () => value));
   };
   parser.onError = (error) => {
     if (error instanceof FileFault) throw error;

@@ -23,8 +23,15 @@ export const columnKey = memoize((name) => foldText(name).replace(/[ _-]/g, ''))
 
 /** A cell's text, unless it is empty or one of the ways in which tables say "unknown". */
 export function cellValue(cell: string | undefined): string | undefined {
-  const text = cell?.trim() ?? '';
-  return UNKNOWN.test(text) ? undefined : text;
+  const text = cell?.trim();
+  return !text || UNKNOWN.test(text) ? undefined : text;
+}
+
+/** The keys of the columns that a layout reads, which it asks even of an empty row. */
+export function usedKeys(layout: Layout): Set<string> {
+  const keys = new Set<string>();
+  layout.toRawOffer((key) => void keys.add(key));
+  return keys;
 }
 
 type FieldSource = string | string[] | ColumnRule;

@@ -12,6 +12,8 @@ export interface FeedInput {
   encoding?: string;
   /** It was downloaded, and nothing but a closed connection marked its end. */
   mayBeCutOff?: boolean;
+  /** Told the name of each column of a table that no field is read from. */
+  onUnusedColumn?: (name: string) => void;
   /** Its bytes, which may be gzipped. */
   open(): Promise<AsyncIterable<Uint8Array>> | AsyncIterable<Uint8Array>;
 }

@@ -1,12 +1,14 @@
+import { quoted } from '../normalise/faults.ts';
 import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from './batches.ts';
-import { findHeader } from './csv-header.ts';
+import { findHeader, unusedColumns } from './csv-header.ts';
 import { readCsv } from './csv.ts';
 import { decoding, textOf } from './decoding.ts';
 import { FileFault } from './faults.ts';
 import { readJsonLines } from './json-lines.ts';
+import { JsonRecords } from './json-record.ts';
 import { readJson } from './json.ts';
 import { MAX_RECORD_MB } from './limits.ts';
-import type { FeedFormat, ReadingOptions } from './options.ts';
+import type { FeedFormat, FeedInput, ReadingOptions } from './options.ts';
 import { readXml } from './xml.ts';
 
 const WEB_PAGE = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype\s+html|html|head|body|h1|br|title)\b/i;
@@ -28,7 +30,10 @@ async function* endingInLineEnd(texts: AsyncIterable<string>): AsyncGenerator<st
 
 /** The records of a file in any format, which its first characters tell. */
 export async function* readRecords<Aside>(
-  content: { head: Buffer; chunks: AsyncIterable<Buffer>; mayBeCutOff?: boolean },
+  content: { head: Buffer; chunks: AsyncIterable<Buffer> } & Pick<
+    FeedInput,
+    'mayBeCutOff' | 'onUnusedColumn'
+  >,
   { format: expected, mapping, encoding }: ReadingOptions & { encoding: string },
   fingerprints: Fingerprints,
   readAside?: ReadAside<LonePieces, Aside>,
@@ -50,6 +55,8 @@ export async function* readRecords<Aside>(
     }
   }
 
+  const onUnusedColumn = (name: string) => content.onUnusedColumn?.(quoted(name.trim()));
+
   function confirm(found: FeedFormat): void {
     if (expected && expected !== found) throw new FileFault(`is ${found}, not ${expected}`);
   }
@@ -69,16 +76,19 @@ export async function* readRecords<Aside>(
     const texts = textOf(limited(), decoding(encoding));
     if (!JSON_START.test(head)) {
       confirm('csv');
+      const header = findHeader(head, mapping);
+      unusedColumns(header).forEach(onUnusedColumn);
       return readCsv(
         content.mayBeCutOff ? endingInLineEnd(texts) : texts,
         fingerprints,
-        findHeader(head, mapping),
+        header,
         onRecord,
       );
     }
     const isLines = /^\s*\{/.test(head) && !mapping?.records;
     confirm(isLines ? 'jsonl' : 'json');
-    return (isLines ? readJsonLines : readJson)(texts, fingerprints, mapping);
+    const records = new JsonRecords(fingerprints, mapping, onUnusedColumn);
+    return isLines ? readJsonLines(texts, records) : readJson(texts, records, mapping?.records);
   }
 
   for await (const batch of startReading(decoding(encoding)(content.head))) {

@@ -21,6 +21,16 @@ export class XmlRecord {
     return this.values.get(path) ?? [];
   }
 
+  /** Every value at these paths, as one list. */
+  list(...paths: string[]): string | undefined {
+    let list: string | undefined;
+    for (const path of paths) {
+      const values = this.values.get(path);
+      if (values) list = (list ? list + LIST_SEPARATOR : '') + values.join(LIST_SEPARATOR);
+    }
+    return list;
+  }
+
   /** A number followed by its unit, as a person would write it. */
   quantity(valuePath: string, unit: string | undefined): string | undefined {
     const value = this.text(valuePath);

@@ -1,5 +1,6 @@
 import { quoted } from '../normalise/faults.ts';
 import type { SourceRecord } from '../normalise/raw-offer.ts';
+import type { UnchangedRecord } from '../offer.ts';
 import { avito } from './avito.ts';
 import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from './batches.ts';
 import { cian } from './cian.ts';
@@ -24,7 +25,7 @@ interface Piece {
   bytes: Buffer;
   /** Null for bytes that do not end on an offer's end tag. */
   fingerprint: number | null;
-  isKnown: boolean;
+  known: UnchangedRecord | null;
 }
 
 interface CutChunk<Aside> {
@@ -87,21 +88,21 @@ export async function* readXml<Aside>(
       const bytes = joined.subarray(from, end);
       if (endTag) {
         const fingerprint = fingerprints.of(bytes);
-        pieces.push({ bytes, fingerprint, isKnown: fingerprints.isKnown(fingerprint) });
+        pieces.push({ bytes, fingerprint, known: fingerprints.unchanged(fingerprint) });
       } else {
         headRecords.push(...parser.write(decode(bytes), null));
       }
     }
     heldBack = joined.subarray(from);
     if (heldBack.length > MAX_HELD_BACK) {
-      pieces.push({ bytes: heldBack, fingerprint: null, isKnown: false });
+      pieces.push({ bytes: heldBack, fingerprint: null, known: null });
       heldBack = Buffer.alloc(0);
     }
     return pieces;
   }
 
   function sendAside(pieces: Piece[]): CutChunk<Aside>['aside'] {
-    const fresh = pieces.filter(({ fingerprint, isKnown }) => fingerprint !== null && !isKnown);
+    const fresh = pieces.filter(({ fingerprint, known }) => fingerprint !== null && !known);
     if (fresh.length < MIN_PIECES_ASIDE) return undefined;
     const results = readAside?.({ opening: parser.opening, pieces: fresh })?.then(
       (answers) => new Map(fresh.map((piece, index) => [piece, answers[index]])),
@@ -119,9 +120,8 @@ export async function* readXml<Aside>(
     for (const piece of pieces) {
       const fingerprint = parser.isBetweenOffers ? piece.fingerprint : null;
       const ready =
-        fingerprint !== null && piece.isKnown
-          ? { unchanged: fingerprint }
-          : parser.isDirectlyUnderRoot && results?.get(piece);
+        (fingerprint !== null && piece.known) ||
+        (parser.isDirectlyUnderRoot && results?.get(piece));
       if (ready) {
         parser.skip(piece.bytes);
         batch.push(ready);

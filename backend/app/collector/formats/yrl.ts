@@ -27,6 +27,12 @@ function offeredRoomsArea(offer: XmlRecord): string | undefined {
   return String(rooms.reduce((sum, room) => sum + (numberOf(room, 'feed') ?? NaN), 0));
 }
 
+/** The total that a buyer pays. Exporters with no discount to give write 0. */
+function discountedPrice(offer: XmlRecord): string | undefined {
+  const price = offer.text('discount/final-price');
+  return price && /[1-9]/.test(price) ? price : undefined;
+}
+
 /** Yandex Realty Language. */
 export const yrl: XmlFormat = {
   name: 'yrl',
@@ -37,6 +43,7 @@ export const yrl: XmlFormat = {
     const type = propertyType(offer);
     const kind = propertyNamed(type);
     const description = offer.text('description');
+    const discounted = discountedPrice(offer);
     const isFirstSale = hintNamed(offer.text('deal-status')) === 'newbuild';
     return {
       id: offer.text('@internal-id'),
@@ -44,28 +51,45 @@ export const yrl: XmlFormat = {
       dealType: offer.text('type'),
       propertyType: type,
       isNewbuild: offer.text('new-flat') ?? String(isFirstSale),
-      price: offer.text('price/value'),
-      priceUnit: offer.text('price/unit'),
+      price: discounted ?? offer.text('price/value'),
+      priceUnit: discounted ? undefined : offer.text('price/unit'),
       pricePeriod: offer.text('price/period'),
       currency: offer.text('price/currency'),
       areaM2: kind === 'room' ? offeredRoomsArea(offer) : undefined,
       wholeAreaM2: offer.quantity('area/value', offer.text('area/unit')),
       landM2: offer.quantity('lot-area/value', offer.text('lot-area/unit') ?? 'sotka'),
-      kitchenM2: offer.text('kitchen-space/value'),
       shareFraction: kind === 'share' ? fractionNamedIn(description) : undefined,
       rooms: isYes(offer.text('studio')) ? '0' : offer.text('rooms'),
       floor: offer.text('floor'),
       floorsTotal: offer.text('floors-total'),
       isApartments: offer.text('apartments'),
+      kitchenM2: offer.text('kitchen-space/value'),
+      livingM2: offer.text('living-space/value'),
+      ceilingM: offer.text('ceiling-height'),
+      repair: offer.text('renovation') ?? offer.text('decoration-type'),
+      bathroom: offer.text('bathroom-unit'),
+      hasBalcony: offer.text('balcony'),
+      furnished: offer.text('room-furniture'),
       complex: offer.text('building-name'),
-      completionYear: offer.text('built-year'),
       completionQuarter: offer.text('ready-quarter'),
-      landStatus: offer.text('lot-type'),
+      officeClass: offer.text('office-class'),
+      yearBuilt: offer.text('built-year'),
+      material: offer.text('building-type'),
+      hasLift: offer.text('lift'),
+      hasParking: offer.list('parking', 'parking-type'),
       highway: offer.text('location/direction'),
       mkadKm: offer.text('location/distance'),
-      officeClass: offer.text('office-class'),
-      deposit: offer.text('rent-deposit'),
+      landStatus: offer.text('lot-type'),
+      hasGas: offer.text('gas-supply'),
+      hasWater: offer.text('water-supply'),
+      hasElectricity: offer.text('electricity-supply'),
+      hasSewer: offer.text('sewerage-supply'),
+      mortgageAllowed: offer.text('mortgage'),
       feePct: offer.text('agent-fee') ?? offer.text('commission'),
+      deposit: offer.text('rent-deposit'),
+      utilitiesIncluded: offer.text('utilities-included'),
+      petsAllowed: offer.text('with-pets'),
+      childrenAllowed: offer.text('with-children'),
       country: offer.text('location/country'),
       address: addressText([
         offer.text('location/region'),
@@ -86,6 +110,8 @@ export const yrl: XmlFormat = {
       // A `phone` directly under the offer only says whether the flat has a landline.
       phone: listText(offer.all('sales-agent/phone')),
       publishedAt: offer.text('creation-date'),
+      status: offer.text('status'),
+      validUntil: offer.text('expire-date'),
     };
   },
 };

@@ -1,6 +1,6 @@
 import { DAY_MS, foldText, MOSCOW_OFFSET_MS } from '@kvartal/shared';
-import { unreadable } from './faults.ts';
-import type { Notation } from './raw-offer.ts';
+import type { ValueContext } from './context.ts';
+import type { OfferField } from './raw-offer.ts';
 
 const MAX_DATE_LENGTH = 60;
 /** A spreadsheet cell that has lost its date format counts days from here. */
@@ -63,14 +63,15 @@ function instantOf(written: string): number | 'ambiguous' | null {
   return day + ((hours * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 - offsetMs(zone);
 }
 
-/**
- * Epoch milliseconds; a time with no zone is Moscow's. Feeds fill required dates with junk, which
- * counts as unknown. In a table the operator can mend the column, so it is reported.
- */
-export function readDate(text: string | undefined, notation: Notation): number | null {
-  const at = text ? instantOf(text) : null;
+/** Epoch milliseconds; a time with no zone is Moscow's. */
+export function readDate(
+  field: OfferField,
+  text: string | undefined,
+  context: ValueContext,
+): number | null {
+  if (!text || NO_DATE.test(text)) return null;
+  const at = instantOf(text);
   if (typeof at === 'number') return at;
-  if (!text || notation === 'feed' || NO_DATE.test(text)) return null;
   const problem = at ? 'is ambiguous between day and month' : 'is not a full date';
-  throw unreadable('publishedAt', text, `${problem}: write it as 2025-04-30 or 30.04.2025`);
+  return context.drop(field, text, `${problem}: write it as 2025-04-30 or 30.04.2025`);
 }

@@ -1,69 +1,56 @@
 import {
+  FACT_NAMES,
   factNamesOf,
   FACTS,
-  type DealKind,
+  type Fact,
+  type FactName,
+  type FactValue,
   type ListingFacts,
-  type PropertyKind,
+  type Offer,
 } from '@kvartal/shared';
-import { readFraction } from './fractions.ts';
-import { plainLine } from './plain-text.ts';
-import { splitAmount } from './price.ts';
-import { areaOf, numberWithin, toHundredths } from './quantities.ts';
-import type { Notation, RawOffer } from './raw-offer.ts';
-import { isYes } from './vocabulary.ts';
+import type { ValueContext } from './context.ts';
+import { factReader, type FactReader } from './fact-values.ts';
+import type { RawOffer } from './raw-offer.ts';
 
-const MAX_MKAD_KM = 500;
-const MAX_FEE_PCT = FACTS.feePct.max;
-const MAX_DEPOSIT_MONTHS = 24;
+type Home = Pick<Offer, 'dealType' | 'propertyType' | 'price' | 'areaM2'>;
 
-interface Terms {
-  dealType: DealKind;
-  propertyType: PropertyKind;
-  price: number;
-}
+const READERS = Object.fromEntries(FACT_NAMES.map((name) => [name, factReader(name)])) as Record<
+  FactName,
+  FactReader
+>;
 
-type FactReader<Value> = (text: string, notation: Notation, price: number) => Value | null;
-
-function upTo(max: number, value: number | null): number | null {
-  return value !== null && value >= 0 && value <= max ? toHundredths(value) : null;
-}
-
-const isNone = (text: string) => /^(?:без |нет$)/i.test(text);
-const name = (text: string) => plainLine(text);
-const area = (text: string, notation: Notation) => areaOf(text, notation) || null;
-
-/** «залог 80 000 ₽», «1,5 месяца» or «без залога». */
-function deposit(text: string, _notation: Notation, price: number): number | null {
-  if (isNone(text)) return 0;
-  const written = splitAmount(text.replace(/^[^\d−-]+/, ''));
-  if (!written || /[%$€]/.test(text)) return null;
-  const roubles = /^\s*мес/i.test(written.words) ? written.amount * price : written.amount;
-  return roubles <= price * MAX_DEPOSIT_MONTHS ? Math.round(roubles) : null;
-}
-
-const FACT_READERS: { [Fact in keyof ListingFacts]?: FactReader<ListingFacts[Fact]> } = {
-  kitchenM2: area,
-  wholeAreaM2: area,
-  isApartments: (text) => isYes(text) || null,
-  complex: name,
-  completionYear: (text) => Number(/(?<!\d)(?:19|20)\d\d(?!\d)/.exec(text)?.[0]) || null,
-  completionQuarter: (text) => Number(/(?<!\d)[1-4](?=$|\.0$| ?кв)/i.exec(text)?.[0]) || null,
-  shareFraction: (text) => readFraction(text)?.text,
-  landStatus: name,
-  highway: name,
-  mkadKm: (text, notation) => upTo(MAX_MKAD_KM, numberWithin(text, notation)),
-  officeClass: name,
-  deposit,
-  feePct: (text, notation) => (isNone(text) ? 0 : upTo(MAX_FEE_PCT, numberWithin(text, notation))),
-};
-
-/** The facts that fit the type. One that cannot be read is left out: no offer is lost over it. */
-export function readFacts(raw: RawOffer, notation: Notation, terms: Terms): ListingFacts {
-  const facts: Record<string, unknown> = {};
-  for (const fact of factNamesOf(terms.propertyType, terms.dealType)) {
-    const text = raw[fact];
-    const value = text ? FACT_READERS[fact]?.(text, notation, terms.price) : null;
-    if (value !== null && value !== undefined) facts[fact] = value;
+function expected(fact: Fact): string {
+  switch (fact.kind) {
+    case 'number':
+      return `a number from ${fact.min} to ${fact.max}`;
+    case 'flag':
+      return 'a yes or a no';
+    case 'choice':
+      return `one of ${fact.options.join(', ')}`;
+    case 'name':
+      return 'a name';
+    case 'fraction':
+      return 'a fraction below 1, such as 1/4';
   }
-  return facts;
+}
+
+/** The facts that fit the type. One that cannot be read is dropped: no offer is lost over it. */
+export function readFacts(raw: RawOffer, home: Home, context: ValueContext): ListingFacts {
+  const facts: Partial<Record<FactName, FactValue>> = {};
+  const isPart = home.propertyType === 'room' || home.propertyType === 'share';
+  for (const name of factNamesOf(home.propertyType, home.dealType)) {
+    // Tables have one column for the year of any building, standing or to come.
+    const text = name === 'completionYear' ? (raw[name] ?? raw.yearBuilt) : raw[name];
+    if (!text) continue;
+    const fact: Fact = FACTS[name];
+    const value = READERS[name](text, context.notation, home.price);
+    const wholeM2 = (isPart ? facts.wholeAreaM2 : home.areaM2) ?? Infinity;
+    if (value === undefined) context.drop(name, text, `is not ${expected(fact)}`);
+    else if (fact.kind === 'number' && fact.withinArea && Number(value) > Number(wholeM2)) {
+      context.drop(name, text, 'is larger than the home');
+    } else if (value !== null && (value || fact.kind !== 'flag' || !fact.warning)) {
+      facts[name] = value;
+    }
+  }
+  return facts as ListingFacts;
 }

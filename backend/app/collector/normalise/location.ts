@@ -6,7 +6,8 @@ import {
   type PropertyKind,
 } from '@kvartal/shared';
 import { parseAddress } from '../../places/index.ts';
-import { OfferFault, quoted, unreadable } from './faults.ts';
+import type { ValueContext } from './context.ts';
+import { OfferFault, quoted } from './faults.ts';
 import { MAX_ADDRESS_LENGTH } from './limits.ts';
 import { plainLine } from './plain-text.ts';
 import type { RawOffer } from './raw-offer.ts';
@@ -28,7 +29,7 @@ function writtenPoint(raw: RawOffer): GeoPoint | null {
 }
 
 /** The address and point of an offer in Moscow or its oblast. Any other offer is rejected. */
-export function readLocation(raw: RawOffer, type: PropertyKind) {
+export function readLocation(raw: RawOffer, type: PropertyKind, context: ValueContext) {
   if (raw.country && !countryNamed(raw.country)) {
     throw new OfferFault('outside-region', `the country is ${quoted(raw.country)}`);
   }
@@ -39,11 +40,14 @@ export function readLocation(raw: RawOffer, type: PropertyKind) {
   }
   const written = writtenPoint(raw);
   const point = written && isWithin(written, COVERED_BOUNDS) ? written : null;
-  if (written && !point && parsed.region === 'unknown') {
+  if (written && !point) {
     const text = `${written.lat}, ${written.lng}`;
-    throw isWithin({ lat: written.lng, lng: written.lat }, COVERED_BOUNDS)
-      ? unreadable('point', text, 'has its latitude and longitude swapped')
-      : new OfferFault('outside-region', `the point is ${text}`);
+    const isSwapped = isWithin({ lat: written.lng, lng: written.lat }, COVERED_BOUNDS);
+    if (!isSwapped && parsed.region === 'unknown') {
+      throw new OfferFault('outside-region', `the point is ${text}`);
+    }
+    const problem = isSwapped ? 'has its latitude and longitude swapped' : 'is outside the region';
+    context.drop('point', text, problem);
   }
   // In a flat's address, «з/у 12» numbers the land under the whole block.
   const inAddress = hasTrait(type, 'floor') ? parsed.flatNumber : parsed.plotNumber;

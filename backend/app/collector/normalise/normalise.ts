@@ -1,30 +1,23 @@
-import {
-  hasTrait,
-  normalisePhone,
-  PROPERTY_KIND_RULES,
-  type Offer,
-  type PropertyKind,
-} from '@kvartal/shared';
+import { hasTrait, PROPERTY_KIND_RULES, type Offer } from '@kvartal/shared';
 import { detached } from '../../core/memo.ts';
 import type { OfferReading } from '../offer.ts';
+import { readAreas, withAreasInPlace } from './areas.ts';
+import { checkIsOnOffer } from './availability.ts';
+import { checkPriceIsPossible } from './bounds.ts';
+import { ValueContext } from './context.ts';
 import { readDate } from './dates.ts';
 import { readFacts } from './facts.ts';
 import { OfferFault, quoted } from './faults.ts';
-import { readFraction } from './fractions.ts';
-import { MAX_ID_LENGTH, MAX_LIST_LENGTH } from './limits.ts';
+import { readId } from './ids.ts';
+import { readPhotos, readStations } from './lists.ts';
 import { readLocation } from './location.ts';
 import type { NormaliseOptions } from './options.ts';
+import { readPhone } from './phones.ts';
 import { plainDescription, plainLine, webUrl } from './plain-text.ts';
 import { readPrice } from './price.ts';
-import { readArea, readFloors, readRooms, toHundredths } from './quantities.ts';
-import { LIST_SEPARATOR, type Notation, type RawOffer, type SourceRecord } from './raw-offer.ts';
+import { readFloors, readRooms } from './quantities.ts';
+import type { RawOffer, SourceRecord } from './raw-offer.ts';
 import { dealNamed, isYes, propertyNamed, sellerNamed } from './vocabulary.ts';
-
-const LOCAL_PHOTO = /^\/demo\/[!-~]{1,200}$/;
-/** Agents write a flat's total, living and kitchen areas as 54/32/9. */
-const LIVING_AND_KITCHEN = /(?:\/[\d.,]{1,8}){2}/;
-/** What follows a number: another one, or its extension. */
-const AFTER_PHONE = /[,;|]|доб|ext/i;
 
 function named(what: string, text: string | undefined): string {
   return `the ${what} is ${text ? quoted(text) : 'missing'}`;
@@ -42,49 +35,26 @@ function readKinds(raw: RawOffer) {
   return { dealType, propertyType: isNewbuild ? 'newbuild' : type } as const;
 }
 
-/** The area of the thing that the price buys. */
-function readOfferedArea(raw: RawOffer, type: PropertyKind, notation: Notation): number | null {
-  const area = (text: string | undefined) => readArea('area', text, notation);
-  if (type === 'room') return area(raw.areaM2);
-  if (type === 'plot') return area(raw.landM2) ?? area(raw.areaM2 ?? raw.wholeAreaM2);
-  if (type !== 'share') {
-    const total = (text: string | undefined) => area(text?.replace(LIVING_AND_KITCHEN, ''));
-    return total(raw.areaM2) ?? total(raw.wholeAreaM2);
-  }
-
-  const whole = area(raw.wholeAreaM2);
-  if (whole === null) return area(raw.areaM2);
-  const fraction = readFraction(raw.shareFraction);
-  return fraction && (toHundredths(whole * fraction.value) || null);
-}
-
-function readList(text: string | undefined, readItem: (item: string) => string | null): string[] {
-  const items: string[] = [];
-  for (const written of text?.split(LIST_SEPARATOR) ?? []) {
-    const item = readItem(written.trim());
-    if (item && !items.includes(item) && items.push(item) === MAX_LIST_LENGTH) break;
-  }
-  return items;
-}
-
-const stationName = (text: string) => plainLine(text.replace(/^(?:м\.|метро )/i, ''));
-const demoPhoto = (text: string) => (LOCAL_PHOTO.test(text) ? detached(text) : webUrl(text));
-
 function readCadastralNumber(text: string | undefined): string | null {
   // Feeds fill the field with zeros, which would make strangers look like one property.
   return plainLine(text?.match(/(?<!\d)\d\d?:\d\d?:\d{1,7}:0{0,9}[1-9]\d{0,9}/)?.[0]);
 }
 
-function toOffer(id: string, { raw, notation }: SourceRecord, options: NormaliseOptions) {
+function toReading(id: string, record: SourceRecord, options: NormaliseOptions): OfferReading {
+  const raw = withAreasInPlace(record.raw);
+  const context = new ValueContext(record);
   const { dealType, propertyType } = readKinds(raw);
-  const { address, parsed, point, unitNumber } = readLocation(raw, propertyType);
-  const areaM2 = readOfferedArea(raw, propertyType, notation);
-  const landM2 = hasTrait(propertyType, 'land') ? readArea('land', raw.landM2, notation) : null;
+  const { address, parsed, point, unitNumber } = readLocation(raw, propertyType, context);
+  const { willExpire } = checkIsOnOffer(raw, options.at ?? Date.now(), context);
+  const { areaM2, landM2 } = readAreas(raw, propertyType, context);
   const price = readPrice(raw, { dealType, propertyType, areaM2, landM2 }, options.pricesAreTotals);
-  const rooms = hasTrait(propertyType, 'rooms') ? readRooms(raw.rooms) : null;
+  const priced = { dealType, propertyType, price, areaM2 };
+  checkPriceIsPossible(priced, parsed.region === 'moscow');
+  const rooms = hasTrait(propertyType, 'rooms') ? readRooms(raw.rooms, context) : null;
   const { floor, floorsTotal } = readFloors(
     hasTrait(propertyType, 'floor') ? raw.floor : undefined,
     propertyType === 'plot' ? undefined : raw.floorsTotal,
+    context,
   );
   const offer: Offer = {
     id,
@@ -99,37 +69,36 @@ function toOffer(id: string, { raw, notation }: SourceRecord, options: Normalise
     rooms: rooms === 0 && PROPERTY_KIND_RULES[propertyType].title === 'house' ? null : rooms,
     floor,
     floorsTotal,
-    facts: readFacts(raw, notation, { dealType, propertyType, price }),
+    facts: readFacts(raw, priced, context),
     address,
     lat: point?.lat ?? null,
     lng: point?.lng ?? null,
     district: plainLine(raw.district),
-    metro: readList(raw.metro, stationName),
+    metro: readStations(raw.metro),
     unitNumber,
     cadastralNumber: readCadastralNumber(raw.cadastralNumber),
     description: plainDescription(raw.description),
-    photos: readList(raw.photos, options.keepLocalPhotos ? demoPhoto : webUrl),
+    photos: readPhotos(raw.photos, options.keepLocalPhotos, context),
     sellerType: sellerNamed(raw.sellerType) ?? options.defaultSellerType ?? 'unknown',
     sellerName: plainLine(raw.sellerName),
-    phone: raw.phone?.split(AFTER_PHONE).map(normalisePhone).find(Boolean) ?? null,
-    publishedAt: readDate(raw.publishedAt, notation),
+    phone: readPhone(raw.phone, context),
+    publishedAt: readDate('publishedAt', raw.publishedAt, context),
   };
-  return { offer, address: parsed };
+  // A record with a known fingerprint is not read, so its expiry would pass unseen.
+  const fingerprint = willExpire ? null : record.fingerprint;
+  return { offer, address: parsed, fingerprint, dropped: context.dropped };
 }
 
 /** The one way from any format's record to an offer or a rejection. */
 export function normalise(record: SourceRecord, options: NormaliseOptions): OfferReading {
-  const written = plainLine(record.raw.id ?? record.raw.url, MAX_ID_LENGTH + 1);
-  const id = written && written.length <= MAX_ID_LENGTH ? written : null;
+  const id = readId(record.raw);
   try {
     if (record.flaw) throw new OfferFault('unreadable-value', record.flaw);
-    if (!written) throw new OfferFault('no-id', 'it has neither an id nor a URL');
-    if (!id) throw new OfferFault('no-id', `its id is over ${MAX_ID_LENGTH} characters long`);
-    const { offer, address } = toOffer(id, record, options);
-    return { offer, address, fingerprint: record.fingerprint };
+    if (id instanceof OfferFault) throw id;
+    return toReading(id, record, options);
   } catch (error) {
     if (!(error instanceof OfferFault)) throw error;
     const detail = detached(`${record.position}: ${error.message}`);
-    return { rejection: { id, reason: error.reason, detail } };
+    return { rejection: { id: typeof id === 'string' ? id : null, reason: error.reason, detail } };
   }
 }

@@ -25,7 +25,7 @@ const termNamed = vocabulary({
   month: 'мес, месяц, monthly, mo',
   year: 'год, annual, yearly',
   night: 'день, сут, сутки, посуточно, day, daily',
-  filler: 'за, в, все, кв, all, per, sq, a',
+  filler: 'за, в, все, кв, all, per, sq, a, торг, без, торга, возможен, уместен',
 });
 
 interface Terms {
@@ -38,7 +38,7 @@ interface Terms {
 /** What words such as «₽ в год за м²» say about an amount. */
 const termsOf = memoize((words): Terms => {
   const terms: Terms = {};
-  for (const word of foldText(words.replace(/sq\.? ?m\b/i, 'm2')).match(/[^\s./,]+/g) ?? []) {
+  for (const word of foldText(words.replace(/sq\.? ?m\b/i, 'm2')).match(/[^\s./,()!]+/g) ?? []) {
     const term = termNamed(word);
     const unit = areaUnitNamed(word);
     if (unit) terms.unit = unit;
@@ -66,6 +66,17 @@ export function splitAmount(text: string): { amount: number; words: string } | n
   if (roubles === null) return null;
   const amount = roubles + Number(`0.${kopecks?.[1] ?? 0}`);
   return { amount, words: `${sign} ${words.slice(multiplier.length)}` };
+}
+
+/** Pages put the size of a discount after the price that it has led to. */
+const DISCOUNT_BADGE = / ?\(?[-−–] ?\d\d?(?:[.,]\d)? ?%\)?$/;
+
+/** Also «8 млн 500 тыс», whose second part is less than a million. */
+function splitPrice(text: string): ReturnType<typeof splitAmount> {
+  const first = splitAmount(text.replace(DISCOUNT_BADGE, ''));
+  const rest = first && /^[\s.]*(\d{1,3} ?тыс.*)$/i.exec(first.words)?.[1];
+  const second = rest && first.amount % 1e6 === 0 ? splitAmount(rest) : null;
+  return first && second ? { ...second, amount: first.amount + second.amount } : first;
 }
 
 interface Priced {
@@ -109,7 +120,7 @@ export function readPrice(raw: RawOffer, offer: Priced, pricesAreTotals = false)
       text ? `the price is ${quoted(text)}` : 'the price is missing',
     );
   }
-  const written = splitAmount(text);
+  const written = splitPrice(text);
   if (!written) throw unreadable('price', text, 'is not one exact amount, such as 8500000');
 
   // Exporters fill the period's field on sales too.

@@ -1,11 +1,10 @@
 import { foldText, M2_PER_HECTARE, M2_PER_SOTKA, parseTypedNumber } from '@kvartal/shared';
 import { memoize } from '../../core/memo.ts';
-import { unreadable } from './faults.ts';
-import type { Notation } from './raw-offer.ts';
+import type { ValueContext } from './context.ts';
+import type { Notation, OfferField } from './raw-offer.ts';
 import { vocabulary } from './vocabulary.ts';
 
 const MAX_QUANTITY_LENGTH = 100;
-const MAX_AREA_M2 = 1e9;
 const MAX_ROOMS = 100;
 const LOWEST_FLOOR = -10;
 const HIGHEST_FLOOR = 200;
@@ -59,40 +58,41 @@ export function areaOf(text: string, notation: Notation): number | null {
   const unit = quantity?.words ? areaUnitNamed(quantity.words) : 'm2';
   const value = quantity && numberOf(quantity.digits, notation);
   if (value === null || !unit) return null;
-  const areaM2 = toHundredths(value * M2_PER_UNIT[unit]);
-  return areaM2 >= 0 && areaM2 <= MAX_AREA_M2 ? areaM2 : null;
+  return value >= 0 && value < Infinity ? toHundredths(value * M2_PER_UNIT[unit]) : null;
 }
 
-/** An area that merging and sorting rely on: one that cannot be read rejects the offer. */
-export function readArea(name: string, text: string | undefined, notation: Notation) {
-  if (!text) return null;
-  const areaM2 = areaOf(text, notation);
-  if (areaM2 !== null) return areaM2 || null;
-  throw unreadable(
-    name,
-    text,
-    TWO_READINGS.test(splitQuantity(text)?.digits ?? '')
-      ? 'is ambiguous: write it with no thousands separator and at most two decimals'
-      : 'is not a number of m², sotki or hectares',
-  );
+export function hasTwoReadings(text: string): boolean {
+  return TWO_READINGS.test(splitQuantity(text)?.digits ?? '');
 }
 
-function readCount(name: string, text: string, pattern: RegExp, min: number, max: number): number {
+/** A spreadsheet shows a long number as 3,12E+08, and saves what it shows. */
+export function isRoundedBySpreadsheet(text: string): boolean {
+  return /^\d(?:[.,]\d+)?E\+\d+$/i.test(text);
+}
+
+export const ROUNDED_BY_SPREADSHEET =
+  'has lost its digits in a spreadsheet: format the column as text, and export it again';
+
+function countOf(text: string, pattern: RegExp, min: number, max: number): number | null {
   const count = /^\d+$/.test(text) ? Number(text) : Number(pattern.exec(foldText(text))?.[1]);
-  if (count >= min && count <= max) return count;
-  throw unreadable(name, text, `is not a whole number from ${min} to ${max}`);
+  // Adding zero turns -0 into 0.
+  return count >= min && count <= max ? count + 0 : null;
 }
+
+const noCount = (min: number, max: number) => `is not a whole number from ${min} to ${max}`;
 
 const layoutNamed = vocabulary({
   studio: 'студия, квартира-студия',
   'open plan': 'своб. планировка, свободная планировка, многокомнатная',
 });
 
-export function readRooms(text: string | undefined): number | null {
+const ROOMS = /^(\d+)(?:[.,]0+|\+| и более|[- ]?к[а-я.]*)?$/;
+
+export function readRooms(text: string | undefined, context: ValueContext): number | null {
   if (!text) return null;
   const layout = layoutNamed(text);
   if (layout) return layout === 'studio' ? 0 : null;
-  return readCount('rooms', text, /^(\d+)(?:[.,]0+|\+| и более|[- ]?к[а-я.]*)?$/, 0, MAX_ROOMS);
+  return countOf(text, ROOMS, 0, MAX_ROOMS) ?? context.drop('rooms', text, noCount(0, MAX_ROOMS));
 }
 
 const FLOOR = /^(-?\d+)(?:[.,]0+)?(?: ?эт[а-я.]*)?$/;
@@ -100,18 +100,23 @@ const FLOOR_OF_TOTAL = /^([^/]{1,20}?) ?(?:\/|из|of) ?(\d.*)$/i;
 
 const basementNamed = vocabulary({ '0': 'цокольный, цоколь', '-1': 'подвальный, подвал' });
 
-function readFloor(name: string, text: string | undefined): number | null {
+function readFloor(field: OfferField, text: string | undefined, context: ValueContext) {
   if (!text) return null;
-  const digits = basementNamed(text) ?? text.replace('−', '-');
-  // Adding zero turns -0 into 0.
-  return readCount(name, digits, FLOOR, LOWEST_FLOOR, HIGHEST_FLOOR) + 0;
+  return (
+    countOf(basementNamed(text) ?? text.replace('−', '-'), FLOOR, LOWEST_FLOOR, HIGHEST_FLOOR) ??
+    context.drop(field, text, noCount(LOWEST_FLOOR, HIGHEST_FLOOR))
+  );
 }
 
 /** The floor may carry the total, as in «16 из 16». */
-export function readFloors(floorText: string | undefined, totalText: string | undefined) {
+export function readFloors(
+  floorText: string | undefined,
+  totalText: string | undefined,
+  context: ValueContext,
+) {
   const [, floorPart = floorText, totalPart] = FLOOR_OF_TOTAL.exec(floorText ?? '') ?? [];
-  const floor = readFloor('floor', floorPart?.trim());
-  const total = readFloor('total floors', totalText ?? totalPart);
+  const floor = readFloor('floor', floorPart?.trim(), context);
+  const total = readFloor('floorsTotal', totalText ?? totalPart, context);
   // Feeds fill a required total with 0 or 1 when they do not know it.
   return { floor, floorsTotal: total !== null && total >= Math.max(floor ?? 1, 1) ? total : null };
 }

@@ -1,4 +1,4 @@
-import { listingFactsSchema } from '@kvartal/shared';
+import { FACT_NAMES } from '@kvartal/shared';
 
 /** The columns of our own format, which are also the fields that a mapping can fill. */
 export const OFFER_FIELDS = [
@@ -33,7 +33,10 @@ export const OFFER_FIELDS = [
   'sellerName',
   'phone',
   'publishedAt',
-  ...listingFactsSchema.keyof().options,
+  'status',
+  'validFrom',
+  'validUntil',
+  ...FACT_NAMES,
 ] as const;
 export type OfferField = (typeof OFFER_FIELDS)[number];
 

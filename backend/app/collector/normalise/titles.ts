@@ -8,7 +8,8 @@ const NIGHTLY = 'посуточно';
 
 /** The word that comes first names the type: «комната в квартире», «дом на участке». */
 const PROPERTY_PATTERNS = Object.entries({
-  share: 'дол[яию](?![а-я])|част[ьи] дома|\\d+/\\d+ (?:квартиры|дома)',
+  'house-part': 'част[ьи] дома',
+  share: 'дол[яию](?![а-я])|\\d+/\\d+ (?:квартиры|дома)',
   bed: 'койко',
   room: 'комнат[аыу](?![а-я])',
   flat: 'квартир|апарт|студи|своб[а-я.]* планировк|\\d+-?к(?![в])',
@@ -24,6 +25,7 @@ const PROPERTY_PATTERNS = Object.entries({
 const NUMBER = String.raw`(?<![\d.,/])(?:\d{1,3}(?: \d{3})+|\d+)(?:[.,]\d+)?`;
 const AREA = new RegExp(String.raw`${NUMBER} ?(?:м²|м2|кв\.? ?м)`, 'g');
 const LAND = new RegExp(String.raw`${NUMBER} ?(?:сот|га(?![а-я]))`);
+const AUCTION = /(?<!не |без )аукцион|с торгов(?![а-я])/;
 const FLOORS =
   /(?<![\d/])(-?\d{1,3}) ?(?:\/|из) ?(\d{1,3}) ?эт|этаж:? (-?\d{1,3}) ?(?:\/|из) ?(\d{1,3})/;
 
@@ -57,6 +59,7 @@ export function readTitle(written: string): RawOffer {
     floorsTotal: floors?.[2] ?? floors?.[4] ?? /(?<!\d)(\d\d?)-этажн/.exec(title)?.[1],
     shareFraction: fractionNamedIn(title),
     isApartments: title.includes('апарт') ? 'true' : undefined,
+    isAuction: AUCTION.test(title) ? 'true' : undefined,
   };
 }
 
@@ -68,11 +71,12 @@ export function withTitleFacts(raw: RawOffer, title: string): RawOffer {
     if (text) offer[field] ??= text;
   }
   if (facts.dealType === NIGHTLY && dealNamed(raw.dealType) === 'rent') offer.dealType = NIGHTLY;
+  if (facts.isAuction) offer.isAuction = facts.isAuction;
 
   // Portals file a part under the whole one's type, so its price would pass for the whole one's.
   const stated = propertyNamed(raw.propertyType);
   const part = facts.propertyType;
-  if (part === 'share' && stated !== 'share' && (stated || !raw.propertyType)) {
+  if (propertyNamed(part) === 'share' && stated !== 'share' && (stated || !raw.propertyType)) {
     return { ...offer, propertyType: part, wholeAreaM2: offer.wholeAreaM2 ?? raw.areaM2 };
   }
   if ((part === 'room' || part === 'bed') && stated === 'flat') {

@@ -22,11 +22,13 @@ export const dealNamed = vocabulary<DealKind | 'nightly'>({
   nightly: 'посуточно, rent_short',
 });
 
+const HOUSE_PART = 'часть дома, house-part, houseShare';
+
 export const propertyNamed = vocabulary<PropertyKind | 'bed'>({
   flat: 'квартира, квартиры, апартаменты, студия, apartment',
   newbuild: 'новостройка, newBuildingFlat',
   room: 'комната, комнаты',
-  share: 'доля, часть дома, house-part, flatShare, houseShare',
+  share: `доля, flatShare, ${HOUSE_PART}`,
   house: 'дом, дом с участком, house with lot, дача',
   cottage: 'коттедж',
   townhouse: 'таунхаус, дуплекс, duplex',
@@ -35,6 +37,12 @@ export const propertyNamed = vocabulary<PropertyKind | 'bed'>({
   bed: 'койко-место',
 });
 
+const partNamed = vocabulary({ 'house-part': HOUSE_PART });
+
+export function isHousePart(word: string | undefined): boolean {
+  return partNamed(word) !== undefined;
+}
+
 export const sellerNamed = vocabulary<Exclude<SellerKind, 'unknown'>>({
   owner: 'собственник, владелец, хозяин, homeowner',
   agency: `агентство, агент, риелтор, риэлтор, посредник, застройщик, представитель, agent, realtor,
@@ -42,7 +50,7 @@ export const sellerNamed = vocabulary<Exclude<SellerKind, 'unknown'>>({
 });
 
 const answerNamed = vocabulary({
-  yes: 'да, true, истина, 1, 1.0, +, новостройка',
+  yes: 'да, true, истина, 1, 1.0, +, новостройка, новостройка апартаменты, новостройка пентхаус',
   no: 'нет, false, ложь, 0, 0.0, -',
 });
 

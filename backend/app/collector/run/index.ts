@@ -11,7 +11,7 @@ import {
   type RunCounts,
   type RunRecord,
 } from '../../repositories/runs.ts';
-import type { FeedInput, ReadingOptions } from '../reading/index.ts';
+import type { FeedInput, ReadingOptions } from '../formats/index.ts';
 import { settleArrivals } from './arrivals.ts';
 import { reviveOffers, updateLiveOffers } from './known-offers.ts';
 import { withRunLock } from '../../catalogue/lock.ts';

@@ -7,7 +7,7 @@ import {
   type Excerpt,
   type FeedInput,
   type ReadingOptions,
-} from '../reading/index.ts';
+} from '../formats/index.ts';
 import { digest, type Digest, type Digested } from './digest.ts';
 import type { Run } from './run.ts';
 import type { Spooled } from './spool.ts';
@@ -82,7 +82,12 @@ export async function readSource(
   const emptyFiles: EmptyFile[] = [];
   async function* batchesOf(input: FeedInput) {
     try {
-      yield* readOffers(withProgress(run, input), reading, isKnown, readAside);
+      yield* readOffers(
+        withProgress(run, input),
+        { ...reading, at: run.at },
+        { isKnown },
+        readAside,
+      );
     } catch (error) {
       if (!(error instanceof EmptyFile)) throw error;
       emptyFiles.push(error);

@@ -1,7 +1,7 @@
 // What a run's threads do. It is an entry of the bundle: see threads.ts.
 import { openStore, type Store, type StoreLocation } from '../../db/store.ts';
 import { openGazetteer, type Gazetteer } from '../../places/index.ts';
-import { readExcerpt, type Excerpt } from '../reading/index.ts';
+import { readExcerpt, type Excerpt } from '../formats/index.ts';
 import { digest } from './digest.ts';
 import { Lane, type LaneBatch, type LaneRun } from './lane.ts';
 import { Spool } from './spool.ts';

@@ -19,6 +19,7 @@ test('check prints offers that can be imported, reports the rest, and writes not
   expect(stderr.trim().split('\n')).toEqual([
     'rejected 1: repeated-id: an earlier offer has this id',
     'rejected 3: no-price: line 1: the price is missing',
+    'filled: areaM2 100%, address 100%',
     'accepted 1, rejected 1 repeated-id, 1 no-price',
   ]);
   expect(status).toBe(0);

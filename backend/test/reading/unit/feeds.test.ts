@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { toOwnLine } from '../../../app/collector/formats/own.ts';
-import { ADDRESS, avito, cian, inputOf, read, readAll, yrl } from '../support.ts';
+import { ADDRESS, avito, cian, dropped, inputOf, read, readAll, yrl } from '../support.ts';
 
 const m2 = (value) => ({ value, unit: 'кв. м' });
 const HOUSES = 'Дома, дачи, коттеджи';
@@ -73,10 +73,10 @@ const SAME_IN_EVERY_FORMAT = [
     { Title: 'Доля 1/4 в 2-к. квартире', Square: 60 },
   ],
   [
-    { propertyType: 'share', areaM2: null, wholeAreaM2: 60 },
-    { category: 'часть дома', area: m2(60) },
-    { Category: 'houseShareSale', TotalArea: 60 },
-    { Title: 'Доля в 2-к. квартире, 60 м², 1/4 эт.', Square: 60 },
+    { propertyType: 'share', areaM2: 60, landM2: 300 },
+    { category: 'часть дома', area: m2(60), 'lot-area': { value: 3, unit: 'сотка' } },
+    { Category: 'houseShareSale', TotalArea: 60, Land: { Area: 3 } },
+    { Category: HOUSES, Title: 'Часть дома 60 м² на участке 3 сот.', Square: 60, LandArea: 3 },
   ],
   ...[
     ['house', 'дача', 'Дача'],
@@ -248,7 +248,12 @@ const PARTICULAR = [
   ],
   ['YRL', { reason: 'foreign-currency' }, yrl({ price: { value: 100_000, currency: 'USD' } })],
   ['YRL', { reason: 'no-price' }, yrl({ price: { value: 200_000, unit: 'кв. м' } })],
-  ['YRL', { reason: 'unreadable-value' }, yrl({ area: { value: 500, unit: 'кв. футов' } })],
+  [
+    'Avito',
+    { areaM2: null, wholeAreaM2: 60 },
+    avito({ Title: 'Доля в 2-к. квартире, 60 м², 1/4 эт.', Square: 60 }),
+  ],
+  ['YRL', { areaM2: null, ...dropped('areaM2') }, yrl({ area: { value: 500, unit: 'кв. футов' } })],
   [
     'CIAN',
     { complex: 'Свет', completionQuarter: 3, unitNumber: '649' },
@@ -325,11 +330,7 @@ describe('faults that other collectors have had', () => {
     [
       'one bad value does not end the run',
       cian({ TotalArea: 40 }, { TotalArea: '- 60' }, { TotalArea: 55 }),
-      [
-        { areaM2: 40 },
-        { id: '2', reason: 'unreadable-value', detail: expect.stringContaining('area "- 60"') },
-        { areaM2: 55 },
-      ],
+      [{ areaM2: 40 }, { id: '2', areaM2: null, ...dropped('areaM2', '"- 60"') }, { areaM2: 55 }],
     ],
     [
       'land area is not lost',

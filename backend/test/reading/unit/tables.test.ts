@@ -103,7 +103,7 @@ describe('the cianparser layout', () => {
         lng: 36.8,
       },
       { propertyType: 'plot', areaM2: 270 },
-      { propertyType: 'share', areaM2: null, wholeAreaM2: 145 },
+      { propertyType: 'share', areaM2: 145, landM2: 270 },
     ]);
   });
 });

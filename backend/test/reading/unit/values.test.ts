@@ -1,9 +1,8 @@
 import { expect, test } from 'vitest';
-import { own, read } from '../support.ts';
+import { dropped, own, read } from '../support.ts';
 
 const RENT = { dealType: 'rent' };
 const UNREADABLE = { reason: 'unreadable-value' };
-const ambiguous = { ...UNREADABLE, detail: expect.stringContaining('ambiguous') };
 const at = (iso) => ({ publishedAt: Date.parse(iso) });
 
 test.each([
@@ -20,7 +19,7 @@ test.each([
   [{ ...RENT, price: '45.000' }, { price: 45_000 }],
   [{ ...RENT, price: '80 000 ₽/мес.' }, { price: 80_000 }],
   [{ ...RENT, price: '1 000,50 ₽/м² в месяц', areaM2: 100 }, { price: 100_050 }],
-  [{ ...RENT, price: 500 }, { price: 500 }],
+  [{ ...RENT, propertyType: 'plot', price: 500 }, { price: 500 }],
   [{ ...RENT, price: 499 }, { reason: 'no-price' }],
   [{ ...RENT, price: '3 500 ₽/сутки' }, { reason: 'nightly-or-bed-rent' }],
   ...['по запросу', '', -1, 0, 9999].map((price) => [{ price }, { reason: 'no-price' }]),
@@ -44,7 +43,10 @@ test.each([
   [{ areaM2: '54/32/9' }, { areaM2: 54 }],
   [{ areaM2: 54.125 }, { areaM2: 54.13 }],
   ...['-1', -1, 0, 'n/a', null].map((areaM2) => [{ areaM2 }, { areaM2: null }]),
-  ...['1,200', '1.200'].map((areaM2) => [{ areaM2 }, ambiguous]),
+  ...['1,200', '1.200'].map((areaM2) => [
+    { areaM2 },
+    { areaM2: null, ...dropped('areaM2', 'ambiguous') },
+  ]),
   [
     { propertyType: 'house', landM2: '2,7 сот.', rooms: 0 },
     { landM2: 270, rooms: null },
@@ -64,7 +66,13 @@ test.each([
   [{ floor: '16 из 16' }, { floor: 16, floorsTotal: 16 }],
   [{ floor: '5/12 эт.' }, { floor: 5, floorsTotal: 12 }],
   [{ rooms: '10 и более' }, { rooms: 10 }],
-  ...[{ floor: 2.5 }, { floor: 2 ** 31 }, { rooms: '2-3' }].map((fields) => [fields, UNREADABLE]),
+  ...[
+    ['floor', 2.5],
+    ['floor', 2 ** 31],
+    ['floor', 'Мансарда'],
+    ['floorsTotal', '4 и более'],
+    ['rooms', '2-3'],
+  ].map(([field, value]) => [{ [field]: value }, { [field]: null, ...dropped(field) }]),
 
   ...[
     '2025-04-30',
@@ -84,9 +92,12 @@ test.each([
     '2025-04-03T19:05+0300',
     1743696300,
   ].map((publishedAt) => [{ publishedAt }, at('2025-04-03T16:05Z')]),
-  [{ publishedAt: '03/04/2025' }, ambiguous],
+  [{ publishedAt: '03/04/2025' }, { publishedAt: null, ...dropped('publishedAt', 'ambiguous') }],
   [{ publishedAt: '0000-00-00 00:00:00' }, { publishedAt: null }],
-  ...['7 мая 19:01', '31.02.2025'].map((publishedAt) => [{ publishedAt }, UNREADABLE]),
+  ...['вчера', '7 мая 19:01', '31.02.2025'].map((publishedAt) => [
+    { publishedAt },
+    { publishedAt: null, ...dropped('publishedAt') },
+  ]),
 
   [
     { lat: '55,75', lng: '37,61' },
@@ -94,7 +105,10 @@ test.each([
   ],
   [{ latLng: '(55.75, 37.61)' }, { lat: 55.75, lng: 37.61 }],
   [{ lngLat: '37.61,55.75' }, { lat: 55.75, lng: 37.61 }],
-  [{ lat: 37.61, lng: 55.75 }, { detail: expect.stringContaining('swapped') }],
+  [
+    { lat: 37.61, lng: 55.75 },
+    { lat: null, ...dropped('point', 'swapped') },
+  ],
 
   [
     { ...RENT, deposit: 'залог 80 000 ₽', feePct: 'комиссия 50%', price: 80_000 },
