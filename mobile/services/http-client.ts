@@ -1,4 +1,5 @@
 import {
+  DEFAULT_QUERY,
   errorEnvelopeSchema,
   Refusal,
   toQueryString,
@@ -73,6 +74,8 @@ export function createHttpClient(baseUrl: string, readToken: TokenSource): AppAp
     info: (signal) => get('/info', signal),
     search: (query, page, signal) => get(withQuery('/listings', query, { ...page }), signal),
     count: (query, signal) => get(withQuery('/listings/count', query), signal),
+    facets: ({ dealType, types }, signal) =>
+      get(withQuery('/listings/facets', { ...DEFAULT_QUERY, dealType, types }), signal),
     clusters: (query, zoom, signal) => get(withQuery('/clusters', query, { zoom }), signal),
     listing: (id, signal) => get(`/listings/${escape(id)}`, signal),
     geocode: (text, signal) => get(`/geocode?q=${escape(text)}`, signal),

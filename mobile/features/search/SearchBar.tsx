@@ -1,4 +1,5 @@
 import { dealKindSchema, type CatalogueQuery } from '@kvartal/shared';
+import { usePrefetchQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
@@ -12,7 +13,8 @@ import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import type { FilterDraft } from './filters/draft';
 import { FiltersSheet, type FilterScope } from './filters/FiltersSheet';
 import { constraintsOf } from './query/constraints';
-import { placesOf, withDeal } from './query/edits';
+import { placesOf, sentQuery, withDeal } from './query/edits';
+import { facetsOptions } from './query/requests';
 
 const LEAST_WIDTH_FOR_TEXT = 340;
 
@@ -23,6 +25,8 @@ export function SearchBar() {
   const styles = useStyles();
   const { t } = useTranslation(['search', 'common']);
   const query = useCatalogueQuery();
+  // So that the sheet opens with its rows, and none appears or goes under a finger.
+  usePrefetchQuery(facetsOptions(sentQuery(query)));
   const count = constraintsOf(query, useLanguage()).length;
   const places = placesOf(query.filters).join(', ');
   const { width, fontScale } = useWindowDimensions();

@@ -6,14 +6,15 @@ import { Chip, ChipRow } from '@/components/ui';
 import { size } from '@/constants';
 import { useLanguage } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
-import { toggled } from './query/edits';
+import { sentQuery, withTypeToggled } from './query/edits';
 
 const TYPES = propertyKindSchema.options;
 
 export function TypeChips() {
   const { t } = useTranslation('search');
   const language = useLanguage();
-  const { types } = useCatalogueQuery();
+  const query = useCatalogueQuery();
+  const { types } = sentQuery(query);
   const { width } = useWindowDimensions();
   const row = useRef<ScrollView>(null);
   const scrolled = useRef(0);
@@ -41,7 +42,7 @@ export function TypeChips() {
           <Chip
             label={propertyKindText(type, language)}
             selected={types.includes(type)}
-            onPress={() => changeQuery({ types: toggled(types, type) })}
+            onPress={() => changeQuery(withTypeToggled(query, type))}
           />
         </View>
       ))}

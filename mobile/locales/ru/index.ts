@@ -1,5 +1,6 @@
 import account from './account';
 import common from './common';
+import facts from './facts';
 import favourites from './favourites';
 import listing from './listing';
 import map from './map';
@@ -7,4 +8,4 @@ import moderation from './moderation';
 import myListings from './myListings';
 import search from './search';
 
-export default { account, common, favourites, listing, map, moderation, myListings, search };
+export default { account, common, facts, favourites, listing, map, moderation, myListings, search };

@@ -1,4 +1,5 @@
 import type { OwnerMove } from '../rules/accounts/listing-state.ts';
+import type { SearchScope } from '../rules/search/conditions.ts';
 import type {
   AppleSignInInput,
   DeviceRegistration,
@@ -16,7 +17,7 @@ import type { OwnListingChange, OwnListingInput } from './own-listing.ts';
 import type { Basemap, GeocodeMatch, PlaceName } from './places.ts';
 import type { Favourite, SearchToSave, StoredSearch } from './saved.ts';
 import type { CatalogueQuery } from './search-query.ts';
-import type { ClusterPage, ResultCounts, ResultPage } from './search-results.ts';
+import type { ClusterPage, FilterFacets, ResultPage, SearchCounts } from './search-results.ts';
 import type { ServerInfo } from './server-info.ts';
 
 export interface PageRequest {
@@ -34,7 +35,9 @@ export interface CatalogueApi<Signal, Photo> {
   /** GET /listings */
   search(query: CatalogueQuery, page?: PageRequest, signal?: Signal): Promise<ResultPage>;
   /** GET /listings/count */
-  count(query: CatalogueQuery, signal?: Signal): Promise<ResultCounts>;
+  count(query: CatalogueQuery, signal?: Signal): Promise<SearchCounts>;
+  /** GET /listings/facets */
+  facets(scope: SearchScope, signal?: Signal): Promise<FilterFacets>;
   /** GET /clusters */
   clusters(query: CatalogueQuery, zoom: number, signal?: Signal): Promise<ClusterPage>;
   /** GET /listings/:id */

@@ -1,8 +1,9 @@
-import { listingTitle, type ListingSummary } from '@kvartal/shared';
+import { listingTitle, type FactName, type ListingSummary } from '@kvartal/shared';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Skeleton, Tappable, Text } from '@/components/ui';
 import { corner, size, space, themedStyles } from '@/constants';
+import { FactWarnings, FilteredFacts } from './CardFacts';
 import { openListing } from '../queries';
 import { useListingWords } from '../useListingWords';
 import { AskingPrice } from './AskingPrice';
@@ -21,6 +22,8 @@ interface Props {
   /** A thumbnail beside the price, in place of the wide photo. */
   compact?: boolean;
   showPlotM2?: boolean;
+  /** The facts that the search asked for. */
+  filteredOn?: readonly FactName[];
   /** Replaces opening the listing. */
   onPress?: (listing: ListingSummary) => void;
 }
@@ -28,7 +31,7 @@ interface Props {
 const PHOTO_RATIO = 16 / 9;
 
 export const ListingCard = memo(function ListingCard(props: Props) {
-  const { listing, action, footer, compact, showPlotM2, onPress = openListing } = props;
+  const { listing, action, footer, compact, showPlotM2, filteredOn, onPress = openListing } = props;
   const styles = useStyles();
   const words = useListingWords();
   const [cover] = listing.photos;
@@ -68,6 +71,8 @@ export const ListingCard = memo(function ListingCard(props: Props) {
         )}
         <View style={styles.body}>
           {!compact && heading}
+          <FactWarnings listing={listing} />
+          {filteredOn && <FilteredFacts listing={listing} filteredOn={filteredOn} />}
           <Whereabouts listing={listing} />
           <Findings listing={listing} withDiscount />
           <MarketBadges listing={listing} />

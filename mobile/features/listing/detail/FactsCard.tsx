@@ -11,10 +11,11 @@ export function FactsCard({ listing }: { listing: ListingSummary }) {
     <Card>
       <Section title={words.t('facts.title')}>
         <View role="list" aria-label={words.t('facts.title')} style={styles.grid}>
-          {factRows(listing, words).map(({ label, value }) => (
+          {factRows(listing, words).map(({ label, value, note }) => (
             <View key={label} accessible role="listitem" style={styles.fact}>
               <Text variant="caption">{label}</Text>
               <Text variant="subheading">{value}</Text>
+              {note ? <Text variant="caption">{note}</Text> : null}
             </View>
           ))}
         </View>

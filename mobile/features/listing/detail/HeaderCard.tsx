@@ -7,6 +7,7 @@ import { termsText } from '../card/card-texts';
 import { Findings } from '../card/Findings';
 import { MarketBadges } from '../card/MarketBadges';
 import { Whereabouts } from '../card/Whereabouts';
+import { FactWarnings } from '../card/CardFacts';
 import { useListingWords } from '../useListingWords';
 
 export function HeaderCard({ listing }: { listing: ListingSummary }) {
@@ -16,6 +17,7 @@ export function HeaderCard({ listing }: { listing: ListingSummary }) {
     <Card style={styles.card} testID="listing-header">
       <AskingPrice listing={listing} variant="display" testID="headline-price" />
       {terms !== '' && <Text variant="small">{terms}</Text>}
+      <FactWarnings listing={listing} />
       <Findings listing={listing} />
       <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
         {listingTitle(listing, words.language)}

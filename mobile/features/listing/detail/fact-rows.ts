@@ -1,20 +1,20 @@
 import {
   areaText,
+  FACTS,
+  factNamesOf,
   hasTrait,
   landText,
-  moneyText,
   numberText,
-  percentText,
   PROPERTY_KIND_RULES,
   propertyKindText,
-  factNamesOf,
-  type ListingFacts,
+  type FactName,
   type ListingSummary,
 } from '@kvartal/shared';
 import { completionText } from '../card/card-texts';
+import { factLabel, factValueText, factWord } from '@/locales/fact-texts';
 import { dotted, type ListingWords } from '../useListingWords';
 
-type Row = [label: string, value: string | false | 0 | null | undefined];
+type Row = [label: string, value: string | false | 0 | null | undefined, note?: string];
 
 function measureRows(listing: ListingSummary, { t, language }: ListingWords): Row[] {
   const { propertyType, areaM2, landM2, rooms, floor, floorsTotal } = listing;
@@ -38,39 +38,31 @@ function measureRows(listing: ListingSummary, { t, language }: ListingWords): Ro
   ];
 }
 
-function extraValues(facts: ListingFacts, words: ListingWords) {
+function factRow(fact: FactName, { facts }: ListingSummary, words: ListingWords): Row {
   const { t, language } = words;
-  const { mkadKm, deposit, feePct } = facts;
-  return {
-    kitchenM2: facts.kitchenM2 && areaText(facts.kitchenM2, language),
-    isApartments: facts.isApartments && t('facts.apartments'),
-    complex: facts.complex,
-    completionYear: completionText(facts, words),
-    wholeAreaM2: facts.wholeAreaM2 && areaText(facts.wholeAreaM2, language),
-    shareFraction: facts.shareFraction,
-    landStatus: facts.landStatus,
-    highway: facts.highway,
-    mkadKm: mkadKm !== undefined && t('facts.km', { km: numberText(mkadKm, language, 1) }),
-    officeClass: facts.officeClass,
-    deposit: deposit === 0 ? t('facts.none') : deposit && moneyText(deposit, language),
-    feePct: feePct === 0 ? t('facts.none') : feePct && percentText(feePct, language),
-  };
+  const row = FACTS[fact];
+  const label = factLabel(fact, language);
+  const value = facts[fact];
+  if (value === undefined || fact === 'completionQuarter') return [label, null];
+  if (fact === 'completionYear') return [label, completionText(facts, words)];
+  if (row.kind === 'flag' && !row.warning) return [label, t(value ? 'facts.yes' : 'facts.no')];
+  const isNone = value === 0 && factWord(fact, 'zero', language);
+  const text = isNone ? t('facts.none') : factValueText(fact, value, language);
+  return row.kind === 'flag'
+    ? [label, value === true && text, factWord(fact, 'hint', language)]
+    : [label, text];
 }
 
-/** The known facts that matter for this type of property, in the type table's order. */
+/** The known facts that matter for this type of property, in the order of the table of facts. */
 export function factRows(listing: ListingSummary, words: ListingWords) {
   const { t, language } = words;
   const { dealType, propertyType } = listing;
-  const extras = extraValues(listing.facts, words);
-  const names = factNamesOf(propertyType, dealType).filter(
-    (name): name is keyof typeof extras => name in extras,
-  );
   const rows: Row[] = [
     [t('facts.deal'), t(`deal.${dealType}`)],
     [t('facts.type'), propertyKindText(propertyType, language)],
     ...measureRows(listing, words),
-    ...names.map((name): Row => [t(`facts.${name}`), extras[name]]),
+    ...factNamesOf(propertyType, dealType).map((fact) => factRow(fact, listing, words)),
     [t('facts.district'), listing.district],
   ];
-  return rows.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+  return rows.flatMap(([label, value, note]) => (value ? [{ label, value, note }] : []));
 }

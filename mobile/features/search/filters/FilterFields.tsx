@@ -1,32 +1,26 @@
-import { filterFits, sellerKindSchema, type FilterName } from '@kvartal/shared';
+import { activeFilterNames, filterNamesOf, sellerKindSchema } from '@kvartal/shared';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, ChipGroup, Labelled, Section, Toggle } from '@/components/ui';
-import { roomsLabel } from '../query/constraints';
+import { StyleSheet, View } from 'react-native';
+import { Button, Section } from '@/components/ui';
+import { space } from '@/constants';
 import { including, toggled } from '../query/edits';
-import { FloorRow } from './FloorRow';
+import { Choices } from './Choices';
 import type { FilterForm } from './form';
-import { TypedRangeRow } from './TypedRangeRow';
+import { isFact, sheetLayout, type SheetRow } from './layout';
+import { SheetRows } from './SheetRows';
+import { SwitchRow } from './SwitchRow';
 
-const ROOM_COUNTS = [0, 1, 2, 3, 4];
 const DAY_COUNTS = { publishedWithin: [1, 7, 30], minDaysOnMarket: [30, 60, 90] };
 
-/** Every filter but the place, of those that fit the chosen types. */
+/** Every filter but the place, of those that fit the chosen types and that some listing can meet. */
 export function FilterFields({ form }: { form: FilterForm }) {
   const { t } = useTranslation(['search', 'common']);
-  const { picked, pick } = form;
-  const { rooms = [], seller = [] } = picked;
-  const fits = (name: FilterName) => filterFits(name, form.query);
-
-  const toggle = (name: Flag, hint?: string) =>
-    fits(name) && (
-      <Toggle
-        label={t(`filters.${name}`)}
-        hint={hint}
-        value={picked[name] ?? false}
-        onChange={(on) => pick({ [name]: on })}
-      />
-    );
+  const { picked, pick, offered } = form;
+  const { seller = [] } = picked;
+  const isOffered = (row: SheetRow) => !isFact(row) || offered.hasFact(row);
+  const { first, more } = sheetLayout(form.query);
 
   const days = (name: keyof typeof DAY_COUNTS, label: string) => (
     <Choices
@@ -38,31 +32,9 @@ export function FilterFields({ form }: { form: FilterForm }) {
     />
   );
 
-  // Most searches are for flats, so land follows their filters where both fit.
-  const hasFloor = fits('floorMin');
-  const land = fits('landMin') && <TypedRangeRow range="land" form={form} />;
-
   return (
     <>
-      <TypedRangeRow range="price" form={form} />
-      {fits('rooms') && (
-        <Choices
-          label={t('filters.rooms')}
-          values={ROOM_COUNTS}
-          labelOf={(count) => (count === 0 ? t('filters.studio') : roomsLabel(count))}
-          isChosen={(count) => rooms.includes(count)}
-          onPress={(count) => pick({ rooms: toggled(rooms, count) })}
-        />
-      )}
-      <TypedRangeRow range="area" form={form} />
-      {!hasFloor && land}
-      {hasFloor && <FloorRow form={form} />}
-      <View>
-        {toggle('notFirstOrLast')}
-        {toggle('newbuildOnly')}
-        {toggle('withPhotos')}
-      </View>
-      {hasFloor && land}
+      <SheetRows rows={first.filter(isOffered)} form={form} />
       <Choices
         label={t('filters.seller')}
         values={sellerKindSchema.options}
@@ -70,40 +42,47 @@ export function FilterFields({ form }: { form: FilterForm }) {
         isChosen={(kind) => seller.includes(kind)}
         onPress={(kind) => pick({ seller: toggled(seller, kind) })}
       />
+      <View>
+        <SwitchRow name="noAgencies" hint={t('filters.noAgenciesHint')} form={form} />
+        <SwitchRow name="newbuildOnly" form={form} />
+        <SwitchRow name="withPhotos" form={form} />
+      </View>
       {days('publishedWithin', t('filters.published'))}
       <Section title={t('filters.history')}>
-        {toggle('priceCut', t('filters.priceCutHint'))}
-        {toggle('cheaperElsewhere', t('filters.cheaperElsewhereHint'))}
+        <SwitchRow name="priceCut" hint={t('filters.priceCutHint')} form={form} />
+        <SwitchRow name="cheaperElsewhere" hint={t('filters.cheaperElsewhereHint')} form={form} />
         {days('minDaysOnMarket', t('filters.onMarket'))}
       </Section>
+      <MoreFilters rows={more.filter(isOffered)} form={form} />
     </>
   );
 }
 
-type Flag = 'notFirstOrLast' | 'newbuildOnly' | 'withPhotos' | 'priceCut' | 'cheaperElsewhere';
-
-interface ChoicesProps<Value> {
-  label: string;
-  values: readonly Value[];
-  labelOf: (value: Value) => string;
-  isChosen: (value: Value) => boolean;
-  onPress: (value: Value) => void;
-}
-
-function Choices<Value extends string | number>(props: ChoicesProps<Value>) {
-  const { label, values, labelOf, isChosen, onPress } = props;
-  return (
-    <Labelled label={label}>
-      <ChipGroup label={label}>
-        {values.map((value) => (
-          <Chip
-            key={value}
-            label={labelOf(value)}
-            selected={isChosen(value)}
-            onPress={() => onPress(value)}
-          />
-        ))}
-      </ChipGroup>
-    </Labelled>
+/** It starts open if one of its filters is set or wrong, so that none narrows the search unseen. */
+function MoreFilters({ rows, form }: { rows: SheetRow[]; form: FilterForm }) {
+  const { t } = useTranslation('search');
+  const [open, setOpen] = useState(() => {
+    const inUse = new Set<string>([...activeFilterNames(form.meant), ...Object.keys(form.typed)]);
+    return rows
+      .flatMap((row) => (isFact(row) ? filterNamesOf(row) : [`${row}Min`, `${row}Max`]))
+      .some((name) => inUse.has(name));
+  });
+  if (rows.length === 0) return null;
+  return open ? (
+    <Section title={t('filters.more')}>
+      <View style={styles.rows}>
+        <SheetRows rows={rows} form={form} />
+      </View>
+    </Section>
+  ) : (
+    <Button
+      small
+      variant="secondary"
+      icon={ChevronDown}
+      title={t('filters.more')}
+      onPress={() => setOpen(true)}
+    />
   );
 }
+
+const styles = StyleSheet.create({ rows: { gap: space.md } });

@@ -5,10 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet, useSettled } from '@/components/ui';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
-import { totalOptions } from '../query/requests';
-import { emptyDraft, readDraft, type FilterDraft } from './draft';
+import { sentQuery } from '../query/edits';
+import { countsOptions, facetsOptions } from '../query/requests';
+import { EMPTY_DRAFT, readDraft, type FilterDraft } from './draft';
 import { FilterFields } from './FilterFields';
 import type { FilterForm } from './form';
+import { offeredBy } from './offered';
 import { PlaceField } from './PlaceField';
 
 /** `place` leaves out every other filter. */
@@ -33,9 +35,17 @@ export function FiltersSheet({ scope, resumed, onClosed }: Props) {
   const { query, problems } = readDraft(draft, current);
 
   const valid = Object.keys(problems).length === 0;
+  const counts = useLiveCounts(query, valid);
+  // The rows follow the search on screen, so that none comes or goes while the sheet is open.
+  const shown = sentQuery(current);
+  const { data: facets } = useQuery(facetsOptions(shown));
+  const meant = sentQuery(query).filters;
   const form: FilterForm = {
     ...draft,
-    query: current,
+    query: shown,
+    meant,
+    offered: offeredBy(facets, [shown.filters, meant]),
+    unstated: counts?.unstated,
     problems,
     pick: (change) => setDraft((old) => ({ ...old, picked: { ...old.picked, ...change } })),
     type: (change) => setDraft((old) => ({ ...old, typed: { ...old.typed, ...change } })),
@@ -53,7 +63,7 @@ export function FiltersSheet({ scope, resumed, onClosed }: Props) {
     setDraft(untouched);
     setAnnounced(false);
   };
-  const reset = { title: t('filters.reset'), onPress: () => setDraft(emptyDraft(current)) };
+  const reset = { title: t('filters.reset'), onPress: () => setDraft(EMPTY_DRAFT) };
 
   return (
     <Sheet
@@ -63,7 +73,7 @@ export function FiltersSheet({ scope, resumed, onClosed }: Props) {
       action={scope === 'all' ? reset : undefined}
       onClose={() => setDismissed(true)}
       onClosed={leave}
-      footer={<ApplyButton query={query} valid={valid} onPress={apply} />}
+      footer={<ApplyButton count={counts?.total} valid={valid} onPress={apply} />}
     >
       {announced && (
         <Banner
@@ -77,17 +87,20 @@ export function FiltersSheet({ scope, resumed, onClosed }: Props) {
   );
 }
 
+function useLiveCounts(query: CatalogueQuery, valid: boolean) {
+  const key = toQueryString(query);
+  const settled = useSettled(key) === key;
+  return useQuery({ ...countsOptions(query), enabled: valid && settled }).data;
+}
+
 interface ApplyProps {
-  query: CatalogueQuery;
+  count: number | undefined;
   valid: boolean;
   onPress: () => void;
 }
 
-function ApplyButton({ query, valid, onPress }: ApplyProps) {
+function ApplyButton({ count, valid, onPress }: ApplyProps) {
   const { t } = useTranslation('search');
-  const key = toQueryString(query);
-  const settled = useSettled(key) === key;
-  const { data: count } = useQuery({ ...totalOptions(query), enabled: valid && settled });
   const counted = count === undefined ? t('filters.apply') : t('filters.applyCounted', { count });
   return (
     <Button title={valid ? counted : t('filters.fixFirst')} disabled={!valid} onPress={onPress} />

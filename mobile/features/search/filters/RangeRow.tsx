@@ -11,18 +11,33 @@ const ERROR_AFTER_MS = 700;
 interface Props {
   label: string;
   problem?: DraftProblem;
+  /** Both, unless given. */
+  ends?: readonly ('Min' | 'Max')[];
   renderEnd: (end: 'Min' | 'Max', invalid: boolean) => ReactNode;
+  /** Stands in the row, after the fields. */
+  beside?: ReactNode;
   children?: ReactNode;
 }
 
-export function RangeRow({ label, problem, renderEnd, children }: Props) {
+export function RangeRow({
+  label,
+  problem,
+  ends = ['Min', 'Max'],
+  renderEnd,
+  beside,
+  children,
+}: Props) {
   const { t } = useTranslation('search');
   const shown = useSettled(problem, ERROR_AFTER_MS) && problem;
   return (
     <Labelled label={label} error={shown && t(`problems.${shown}`)}>
       <View style={styles.row}>
-        <View style={styles.end}>{renderEnd('Min', Boolean(shown))}</View>
-        <View style={styles.end}>{renderEnd('Max', Boolean(shown))}</View>
+        {ends.map((end) => (
+          <View key={end} style={styles.end}>
+            {renderEnd(end, Boolean(shown))}
+          </View>
+        ))}
+        {beside}
       </View>
       {children}
     </Labelled>
@@ -30,6 +45,6 @@ export function RangeRow({ label, problem, renderEnd, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   end: { flex: 1 },
 });

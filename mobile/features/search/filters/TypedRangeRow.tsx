@@ -1,41 +1,70 @@
-import { numberText, parseTypedAmount, shortAmountText } from '@kvartal/shared';
+import {
+  FACTS,
+  numberText,
+  parseTypedAmount,
+  shortAmountText,
+  type ListingFilters,
+} from '@kvartal/shared';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup, Field } from '@/components/ui';
+import { factWord } from '@/locales/fact-texts';
 import { useLanguage } from '@/locales';
-import { fieldText, unitOf, type TypedField, type TypedRange } from './draft';
+import { isMoney, isRangeFact, rangeWordsOf } from '../query/ranges';
+import { fieldText, type TypedField, type TypedRange } from './draft';
 import type { FilterForm } from './form';
 import { RangeRow } from './RangeRow';
 
 const SHORTHAND = /^\d{1,3}([.,]\d{1,2})?$/;
 
+/** A kitchen is asked only for its least size, unless a link or a saved search has set its most. */
+function endsOf(range: TypedRange, set: ListingFilters) {
+  const asked = isRangeFact(range) ? FACTS[range].filter : 'range';
+  return (['Min', 'Max'] as const).filter(
+    (end) =>
+      asked === 'range' || asked === end.toLowerCase() || set[`${range}${end}`] !== undefined,
+  );
+}
+
 export function TypedRangeRow({ range, form }: { range: TypedRange; form: FilterForm }) {
   const { t } = useTranslation('search');
   const language = useLanguage();
   const { query, typed, problems, type } = form;
-  const name = t(`filters.${range}`);
-  const priceUnit = query.dealType === 'rent' ? t('filters.perMonth') : '₽';
-  const unit = range === 'price' ? priceUnit : t(`filters.${unitOf(range, query.types)}`);
+  const { name, unit } = rangeWordsOf(range, query, language);
+  const ends = endsOf(range, query.filters);
+  const endLabels = ends.length > 1 ? (['min', 'max'] as const) : (['atLeast', 'atMost'] as const);
+  const zero = isRangeFact(range) && factWord(range, 'zero', language);
+  const isZero = form.meant[`${range}Max`] === 0;
 
   /** Shows how "18 млн" was read. */
   const spellOut = (field: TypedField) => {
-    const roubles = range === 'price' ? parseTypedAmount(typed[field] ?? '') : null;
+    const roubles = isMoney(range) ? parseTypedAmount(typed[field] ?? '') : null;
     if (roubles !== null) type({ [field]: numberText(roubles, language) });
   };
 
   return (
     <RangeRow
-      label={`${name}, ${unit}`}
+      label={unit ? `${name}, ${unit}` : name}
+      ends={ends}
+      beside={
+        zero && (
+          <Chip
+            label={zero}
+            selected={isZero}
+            onPress={() => type({ [`${range}Max`]: isZero ? '' : '0' })}
+          />
+        )
+      }
       problem={problems[range]}
       renderEnd={(end, invalid) => (
         <Field
           labelHidden
-          label={t(end === 'Min' ? 'filters.min' : 'filters.max', { name })}
+          label={t(`filters.${endLabels[end === 'Min' ? 0 : 1]}`, { name })}
           placeholder={t(end === 'Min' ? 'filters.from' : 'filters.to')}
           inputMode="decimal"
           autoComplete="off"
           maxLength={24}
           invalid={invalid}
-          value={fieldText(form, { range, field: `${range}${end}` }, query.types, language)}
+          value={fieldText(form, { range, field: `${range}${end}` }, query, language)}
           onChangeText={(text) => type({ [`${range}${end}`]: text })}
           onBlur={() => spellOut(`${range}${end}`)}
         />

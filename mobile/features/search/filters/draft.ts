@@ -1,22 +1,24 @@
 import {
+  factsFilteredOn,
   FILTERS,
-  M2_PER_SOTKA,
   numberText,
   parseTypedAmount,
   parseTypedNumber,
   rangeProblems,
+  RANGES,
   type CatalogueQuery,
   type Language,
   type ListingFilters,
-  type PropertyKind,
+  type RangeName,
+  type SearchScope,
 } from '@kvartal/shared';
-import { RANGES, type RangeName } from '../query/constraints';
-import { areaUnitOf, placesOf, sentQuery, withPlaces } from '../query/edits';
+import { placesOf, sentQuery, withPlaces } from '../query/edits';
+import { isMoney, scaleOf } from '../query/ranges';
 
-const TYPED_RANGES = ['price', 'area', 'land'] as const;
-export type TypedRange = (typeof TYPED_RANGES)[number];
+export type TypedRange = Exclude<RangeName, 'floor'>;
 export type TypedField = `${TypedRange}${'Min' | 'Max'}`;
 
+const TYPED_RANGES = RANGES.filter((range) => range !== 'floor');
 const TYPED_FIELDS = TYPED_RANGES.flatMap((range) =>
   (['Min', 'Max'] as const).map((end) => ({ range, field: `${range}${end}` as const })),
 );
@@ -30,13 +32,6 @@ export interface FilterDraft {
 export type DraftProblem = 'amount' | 'number' | 'order' | 'places';
 export type DraftProblems = Partial<Record<RangeName | 'place', DraftProblem>>;
 
-export function unitOf(range: 'area' | 'land', types: readonly PropertyKind[]) {
-  return range === 'land' ? 'sotka' : areaUnitOf(types);
-}
-
-const m2PerUnit = (range: 'area' | 'land', types: readonly PropertyKind[]) =>
-  unitOf(range, types) === 'sotka' ? M2_PER_SOTKA : 1;
-
 const DECIMAL_MARK = { en: '.', ru: ',' };
 
 /** Drops the binary dust of a change of unit: 8.2 × 100 is 819.9999999999999. */
@@ -46,25 +41,33 @@ const tidy = (value: number) => Number(value.toPrecision(14));
 export function fieldText(
   { picked, typed }: FilterDraft,
   { range, field }: (typeof TYPED_FIELDS)[number],
-  types: readonly PropertyKind[],
+  scope: SearchScope,
   language: Language,
 ): string {
   const value = picked[field];
   if (typed[field] !== undefined || value === undefined) return typed[field] ?? '';
-  if (range === 'price') return numberText(value, language);
+  const shown = tidy(value / scaleOf(range, scope));
+  if (isMoney(range)) return numberText(shown, language);
   // Not grouped: an edited "1,200" could be read in two ways.
-  return String(tidy(value / m2PerUnit(range, types))).replace('.', DECIMAL_MARK[language]);
+  return String(shown).replace('.', DECIMAL_MARK[language]);
 }
 
-/** Reset clears what the sheet shows, and the radius is not in the sheet. */
-export function emptyDraft({ filters }: CatalogueQuery): FilterDraft {
-  return { picked: { radiusKm: filters.radiusKm }, typed: {} };
-}
+export const EMPTY_DRAFT: FilterDraft = { picked: {}, typed: {} };
 
-function readTyped(range: TypedRange, text: string, types: readonly PropertyKind[]) {
-  if (range === 'price') return parseTypedAmount(text);
-  const units = parseTypedNumber(text);
-  return units === null ? null : tidy(units * m2PerUnit(range, types));
+/** Cards round a yearly rate or a sotka's price to a rouble, and a limit takes in all that shows as it. */
+const ROUNDING_ROUBLES = 0.49;
+
+function readTyped(
+  { range, field }: (typeof TYPED_FIELDS)[number],
+  text: string,
+  scope: SearchScope,
+) {
+  const units = isMoney(range) ? parseTypedAmount(text) : parseTypedNumber(text);
+  if (units === null) return null;
+  const scale = scaleOf(range, scope);
+  if (range !== 'unitPrice' || scale === 1) return tidy(units * scale);
+  const widened = units + (field === 'unitPriceMax' ? ROUNDING_ROUBLES : -ROUNDING_ROUBLES);
+  return Number((Math.max(0, widened) * scale).toFixed(4));
 }
 
 /** The link in a pasted text. Apps share an advert as a sentence with its link. */
@@ -83,10 +86,10 @@ export function readDraft({ picked, typed }: FilterDraft, query: CatalogueQuery)
     const text = typed[field]?.trim();
     if (text === undefined) continue;
     filters[field] = text
-      ? FILTERS[field].schema.safeParse(readTyped(range, text, query.types)).data
+      ? FILTERS[field].schema.safeParse(readTyped({ range, field }, text, query)).data
       : undefined;
     if (text && filters[field] === undefined) {
-      problems[range] = range === 'price' ? 'amount' : 'number';
+      problems[range] = isMoney(range) ? 'amount' : 'number';
     }
   }
 
@@ -94,11 +97,7 @@ export function readDraft({ picked, typed }: FilterDraft, query: CatalogueQuery)
   for (const range of RANGES) {
     if (reversed.some(({ field }) => field === `${range}Min`)) problems[range] = 'order';
   }
-  return { query: { ...query, filters, types: typesFor(filters, query.types) }, problems };
-}
-
-/** "New-build only" among flats alone could never find anything, so it brings its own type. */
-function typesFor({ newbuildOnly }: ListingFilters, types: PropertyKind[]): PropertyKind[] {
-  const missing = newbuildOnly && types.includes('flat') && !types.includes('newbuild');
-  return missing ? [...types, 'newbuild'] : types;
+  if (picked.orUnknown)
+    filters.orUnknown = factsFilteredOn(filters).filter((fact) => picked.orUnknown?.includes(fact));
+  return { query: { ...query, filters }, problems };
 }

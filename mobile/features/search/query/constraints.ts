@@ -1,16 +1,22 @@
 import {
   activeFilterNames,
-  areaText,
-  landText,
+  FACTS,
+  factsFilteredOn,
   numberText,
   propertyKindText,
-  shortAmountText,
+  RANGES,
   type CatalogueQuery,
+  type FactFilterName,
+  type FactValue,
+  type FilteredFact,
   type FilterName,
   type Language,
+  type RangeName,
 } from '@kvartal/shared';
+import { factLabel, factValueText, factWord } from '@/locales/fact-texts';
 import { i18n } from '@/locales';
-import { areaUnitOf, placesOf, sentQuery, withoutFilters } from './edits';
+import { placesOf, sentQuery, withoutFact, withoutFilters } from './edits';
+import { isRangeFact, rangeWordsOf } from './ranges';
 
 /** One thing that narrows a search, in words, with the query that is left when it is dropped. */
 interface Constraint {
@@ -18,9 +24,6 @@ interface Constraint {
   label: string;
   without: CatalogueQuery;
 }
-
-export const RANGES = ['price', 'area', 'land', 'floor'] as const;
-export type RangeName = (typeof RANGES)[number];
 
 type RangeEnd = `${RangeName}${'Min' | 'Max'}`;
 type Words = ReturnType<typeof wordsOf>;
@@ -41,18 +44,25 @@ function rangeText(t: Words, write: (value: number) => string, min?: number, max
   return `${sharesUnit ? low.slice(0, low.length - unitOf(low).length) : low}–${high}`;
 }
 
-function rangeLabel(name: RangeName, { filters, types }: CatalogueQuery, language: Language) {
-  const t = wordsOf(language);
-  const write = {
-    price: shortAmountText,
-    area: areaUnitOf(types) === 'sotka' ? landText : areaText,
-    land: landText,
-    floor: numberText,
-  }[name];
-  const ends = [filters[`${name}Min`], filters[`${name}Max`]] as const;
-  const range = rangeText(t, (value) => write(value, language), ...ends);
-  if (range === null || name === 'area') return range;
-  return name === 'price' ? `${range} ₽` : t(`chips.${name}`, { range });
+function rangeLabel(range: RangeName, query: CatalogueQuery, language: Language) {
+  const { name, write } = rangeWordsOf(range, query, language);
+  const { [`${range}Min` as const]: min, [`${range}Max` as const]: max } = query.filters;
+  const zero = isRangeFact(range) && max === 0 && factWord(range, 'zero', language);
+  const text = rangeText(wordsOf(language), write, min, max);
+  if (text === null || range === 'area') return text;
+  return range === 'price' ? `${text} ₽` : zero || `${name} ${text}`;
+}
+
+/** "Kitchen from 10 m²", "No apartments", "Brick, Monolith, or not stated", "Class: A". */
+function factFilterLabel(fact: FilteredFact, query: CatalogueQuery, language: Language) {
+  const chosen = () => {
+    const values = [query.filters[fact as FactFilterName]].flat() as FactValue[];
+    const text = values.map((value) => factValueText(fact, value, language)).join(', ');
+    return FACTS[fact].kind === 'name' ? `${factLabel(fact, language)}: ${text}` : text;
+  };
+  const filter = isRangeFact(fact) ? rangeLabel(fact, query, language) : chosen();
+  const isLenient = query.filters.orUnknown?.includes(fact);
+  return isLenient ? wordsOf(language)('chips.orUnstated', { filter }) : filter;
 }
 
 function otherLabels({ filters }: CatalogueQuery, language: Language) {
@@ -67,6 +77,7 @@ function otherLabels({ filters }: CatalogueQuery, language: Language) {
       .join(', '),
     seller: seller.map((kind) => i18n.getFixedT(language)(`seller.${kind}`)).join(', '),
     notFirstOrLast: t('filters.notFirstOrLast'),
+    noAgencies: t('filters.noAgencies'),
     newbuildOnly: t('filters.newbuildOnly'),
     withPhotos: t('filters.withPhotos'),
     priceCut: t('filters.priceCut'),
@@ -75,7 +86,7 @@ function otherLabels({ filters }: CatalogueQuery, language: Language) {
     minDaysOnMarket: t('chips.onMarket', { count: minDaysOnMarket ?? 0 }),
     radiusKm: t('chips.radius', { km: numberText(radiusKm, language, 2) }),
     url: t('chips.link'),
-  } satisfies Partial<Record<Exclude<FilterName, RangeEnd>, string>>;
+  } satisfies Record<Exclude<FilterName, RangeEnd | FactFilterName | 'orUnknown'>, string>;
 }
 
 /** Every filter that is sent, and the map's bounds. */
@@ -87,17 +98,22 @@ export function constraintsOf(query: CatalogueQuery, language: Language): Constr
     label: labels[name],
     without: withoutFilters(query, name),
   }));
-  const ranges = RANGES.map((name) => ({
+  const ranges = RANGES.filter((range) => !isRangeFact(range)).map((name) => ({
     id: name,
     label: rangeLabel(name, sent, language),
     without: withoutFilters(query, `${name}Min`, `${name}Max`),
+  }));
+  const facts = factsFilteredOn(sent.filters).map((fact) => ({
+    id: fact,
+    label: factFilterLabel(fact, sent, language),
+    without: withoutFact(query, fact),
   }));
   const bounds = {
     id: 'bounds',
     label: query.bounds && wordsOf(language)('chips.bounds'),
     without: { ...query, bounds: null },
   };
-  return [bounds, ...ranges, ...others].flatMap(({ label, ...rest }) =>
+  return [bounds, ...ranges, ...others, ...facts].flatMap(({ label, ...rest }) =>
     label ? [{ label, ...rest }] : [],
   );
 }

@@ -1,9 +1,15 @@
-import { DEFAULT_QUERY, toQueryString, type CatalogueQuery } from '@kvartal/shared';
+import {
+  DEFAULT_QUERY,
+  toQueryString,
+  type CatalogueQuery,
+  type SearchScope,
+} from '@kvartal/shared';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { sentQuery } from './edits';
 
 export const RESULTS_KEY = ['search', 'results'] as const;
+const FACETS_FRESH_MS = 5 * 60_000;
 
 export function resultsOptions(sent: CatalogueQuery) {
   return infiniteQueryOptions({
@@ -20,11 +26,25 @@ export function resultsOptions(sent: CatalogueQuery) {
   });
 }
 
-export function totalOptions(query: CatalogueQuery) {
+export function countsOptions(query: CatalogueQuery) {
   const sent = sentQuery(query);
   return queryOptions({
-    queryKey: ['search', 'total', toQueryString(sent)],
-    queryFn: async ({ signal }) => (await api.count(sent, signal)).total,
+    queryKey: ['search', 'counts', toQueryString(sent)],
+    queryFn: ({ signal }) => api.count(sent, signal),
+  });
+}
+
+export function totalOptions(query: CatalogueQuery) {
+  return queryOptions({ ...countsOptions(query), select: ({ total }) => total });
+}
+
+/** What the filters sheet offers for a deal and types. */
+export function facetsOptions({ dealType, types }: SearchScope) {
+  const scope = { dealType, types: [...types].sort() };
+  return queryOptions({
+    queryKey: ['search', 'facets', scope],
+    queryFn: ({ signal }) => api.facets(scope, signal),
+    staleTime: FACETS_FRESH_MS,
   });
 }
 

@@ -10,7 +10,8 @@ import { size, space, themedStyles } from '@/constants';
 import { FavouriteButton } from '@/features/favourites';
 import { ListingCard } from '@/features/listing';
 import type { PointChoice } from '../point/usePointChoice';
-import { areaUnitOf } from '../query/edits';
+import { areaUnitOf } from '../query/ranges';
+import { useFilteredFacts } from '../query/useFilteredFacts';
 import { useSentQuery } from '../query/useSentQuery';
 import { ResultsFooter } from './ResultsFooter';
 import { ResultsHeader } from './ResultsHeader';
@@ -66,6 +67,7 @@ export function ResultList({ choice }: { choice: PointChoice }) {
 const Row = memo(function Row({ row, showPlotM2 }: { row: ResultRow; showPlotM2: boolean }) {
   const styles = useStyles();
   const { t } = useTranslation('search');
+  const filteredOn = useFilteredFacts();
   if (row.kind === 'unplaced') {
     return (
       <View style={styles.divider}>
@@ -82,6 +84,7 @@ const Row = memo(function Row({ row, showPlotM2 }: { row: ResultRow; showPlotM2:
       <ListingCard
         listing={row.listing}
         showPlotM2={showPlotM2}
+        filteredOn={filteredOn}
         action={<FavouriteButton listing={row.listing} />}
         footer={row.isNew && <Banner tone="good" icon={Sparkles} title={t('results.new')} />}
       />

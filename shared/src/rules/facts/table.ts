@@ -26,6 +26,8 @@ export interface FlagFact extends Scope {
   kind: 'flag';
   /** Cards always say it. Sources mention it only when it holds, so silence counts as no. */
   warning?: true;
+  /** The sheet asks for a no as well as a yes. The API always takes both. */
+  filter?: 'either';
 }
 
 /** One of a fixed list. */
@@ -76,7 +78,7 @@ const TABLE = {
   repair: { kind: 'choice', types: BUILDINGS, options: ['none', 'cosmetic', 'euro', 'designer'] },
   bathroom: { kind: 'choice', types: HOMES, options: ['combined', 'separate', 'several'] },
   hasBalcony: { kind: 'flag', types: [...FLATS, ...PARTS] },
-  furnished: { kind: 'flag', types: BUILDINGS },
+  furnished: { kind: 'flag', types: BUILDINGS, filter: 'either' },
 
   complex: { kind: 'name', types: FLATS },
   completionYear: { ...YEAR, types: ['newbuild'], min: 1900, filter: 'max' },
@@ -99,7 +101,7 @@ const TABLE = {
   feePct: { kind: 'number', types: ANY, ...RENT_TERM, unit: 'percent', min: 0, max: 300, filter: 'max' },
   deposit: { kind: 'number', types: ANY, ...RENT_TERM, unit: 'roubles', min: 0, max: 10_000_000_000, whole: true, filter: 'max' },
   utilitiesIncluded: { kind: 'flag', types: BUILDINGS, ...RENT_TERM },
-  shortTerm: { kind: 'flag', types: BUILDINGS, ...RENT_TERM },
+  shortTerm: { kind: 'flag', types: BUILDINGS, ...RENT_TERM, filter: 'either' },
   petsAllowed: { kind: 'flag', types: HOMES, deal: 'rent' },
   childrenAllowed: { kind: 'flag', types: HOMES, deal: 'rent' },
 } as const satisfies Record<string, Fact>;

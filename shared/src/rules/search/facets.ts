@@ -5,7 +5,7 @@ import { factNameKey } from '../facts/names.ts';
 import { FACTS } from '../facts/table.ts';
 import { conditionsOf, factsFilteredOn, type SearchScope } from './conditions.ts';
 import { FILTERED_FACTS, type FilteredFact } from './fact-filters.ts';
-import { FILTER_NAMES, FILTERS } from './filters.ts';
+import { FILTER_NAMES, FILTERS, type FilterName } from './filters.ts';
 import { AS_FLAG } from './parameters.ts';
 import { matchPlainly, type PlainListing } from './plain-search.ts';
 
@@ -77,10 +77,15 @@ export function facetsOf({ dealType, types }: SearchScope, source: FacetSource):
   const facts = FILTERED_FACTS.map(
     (fact) => [fact, valuesOffered(fact, source.tally(fact))] as const,
   );
+  const isMet = (name: FilterName) => {
+    // "New-build only" is a choice of type, so the other types have no say in it.
+    const among = name === 'newbuildOnly' ? [] : types;
+    return (
+      source.count({ ...DEFAULT_QUERY, dealType, types: among, filters: { [name]: true } }) > 0
+    );
+  };
   return {
-    switches: SWITCHES.filter(
-      (name) => source.count({ ...DEFAULT_QUERY, dealType, types, filters: { [name]: true } }) > 0,
-    ),
+    switches: SWITCHES.filter(isMet),
     facts: Object.fromEntries(facts.filter(([, values]) => values.length > 0)),
   };
 }
@@ -94,7 +99,7 @@ export function facetsPlainly(
   return facetsOf(
     { dealType, types },
     {
-      count: (query) => matchPlainly(matches, query, now).matches.length,
+      count: (query) => matchPlainly(listings, query, now).matches.length,
       tally(fact) {
         const tally = new Map<FactValue, number>();
         for (const value of matches.map(({ facts }) => facts[fact]))
