@@ -1,79 +1,55 @@
-import type { GeoBounds } from '@kvartal/shared';
-import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import MapView, { Marker, type Region } from 'react-native-maps';
-import { useAppTheme } from '@/constants';
-import type { CanvasProps } from './canvas-props';
-import { boundsAround, centreOf, WORLD_POINTS } from './viewport';
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { useIsFocused } from 'expo-router';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { EmptyNotice } from '@/components/ui';
+import type { CanvasHandle, CanvasProps } from './canvas-props';
+import { DeviceMap } from './DeviceMap';
+import { MapToolbar } from './MapToolbar';
 
-const MOVE_MS = 300;
-const MIDDLE = { x: 0.5, y: 0.5 };
-
-function regionOf(bounds: GeoBounds): Region {
-  const { lat, lng } = centreOf(bounds);
-  return {
-    latitude: lat,
-    longitude: lng,
-    latitudeDelta: bounds.north - bounds.south,
-    longitudeDelta: bounds.east - bounds.west,
-  };
+/** Google's map is blank in Expo Go, and crashes a build that has no key for it. */
+function whyNoMap() {
+  if (Platform.OS !== 'android') return null;
+  if (isRunningInExpoGo()) return 'expoGo';
+  return Constants.expoConfig?.extra?.hasAndroidMapsKey ? null : 'noKey';
 }
 
-/** The device's own map: Apple's on iOS, Google's on Android. */
-export function MapCanvas({ ref, initialBounds, pins, onSettle, onPress }: CanvasProps) {
-  const { scheme } = useAppTheme();
-  const { width } = useWindowDimensions();
-  const map = useRef<MapView>(null);
-  const settled = useRef(false);
+/** The phone's map with its bar, or the reason why this build has none. */
+export function MapCanvas({ ref, initialBounds, onSettle, toolbar, ...rest }: CanvasProps) {
+  const { t } = useTranslation('map');
+  // On Android, pins that change behind another screen come back as ghosts. So the map is mounted
+  // only while its screen is in front, and starts again from where it was.
+  const mounted = useIsFocused() || Platform.OS !== 'android';
+  const [bounds, setBounds] = useState(initialBounds);
+  const map = useRef<CanvasHandle>(null);
   useImperativeHandle(ref, () => ({
-    show: (bounds) => map.current?.animateToRegion(regionOf(bounds), MOVE_MS),
+    show: (wanted) => (map.current ? map.current.show(wanted) : setBounds(wanted)),
   }));
 
-  const settle = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Region) => {
-    // A map with no size yet, or one across the 180th meridian, has no usable width.
-    if (!(longitudeDelta > 0)) return;
-    settled.current = true;
-    onSettle({
-      bounds: boundsAround({ lat: latitude, lng: longitude }, latitudeDelta, longitudeDelta),
-      zoom: Math.max(0, Math.log2((360 * width) / (WORLD_POINTS * longitudeDelta))),
-    });
-  };
-
+  const reason = whyNoMap();
+  if (reason) {
+    return <EmptyNotice icon={MapIcon} title={t('noMap.title')} message={t(`noMap.${reason}`)} />;
+  }
   return (
-    <MapView
-      ref={map}
-      testID="map"
-      style={styles.fill}
-      initialRegion={regionOf(initialBounds)}
-      userInterfaceStyle={scheme}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      showsPointsOfInterests={false}
-      // Showing the initial region does not always count as a change of region.
-      onMapReady={() => settled.current || settle(regionOf(initialBounds))}
-      onRegionChangeComplete={settle}
-      onPress={({ nativeEvent: { action, coordinate } }) => {
-        if (action !== 'marker-press')
-          onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
-      }}
-    >
-      {pins.map(({ key, lat, lng, label, face, onPress: onPinPress }) => (
-        <Marker
-          key={`${scheme} ${key}`}
-          coordinate={{ latitude: lat, longitude: lng }}
-          anchor={MIDDLE}
-          accessible
-          accessibilityRole={onPinPress ? 'button' : 'image'}
-          accessibilityLabel={label}
-          onPress={onPinPress}
-        >
-          {/* Android sizes the bitmap by this view, so it must not be flattened away. */}
-          <View collapsable={false}>{face}</View>
-        </Marker>
-      ))}
-    </MapView>
+    <View style={styles.fill}>
+      <View style={styles.fill}>
+        {mounted && (
+          <DeviceMap
+            {...rest}
+            ref={map}
+            initialBounds={bounds}
+            onSettle={(viewport) => {
+              setBounds(viewport.bounds);
+              onSettle(viewport);
+            }}
+          />
+        )}
+      </View>
+      <MapToolbar>{toolbar}</MapToolbar>
+    </View>
   );
 }
 

@@ -7,10 +7,11 @@ import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useState }
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
-import { space, useAppTheme } from '@/constants';
+import { useAppTheme } from '@/constants';
 import type { CanvasProps } from './canvas-props';
 import { Backdrop } from './leaflet/Backdrop';
 import { LeafletPin } from './leaflet/LeafletPin';
+import { MapToolbar } from './MapToolbar';
 import { boundsAround, centreOf, MAX_ZOOM, MIN_ZOOM, type Viewport } from './viewport';
 
 const toLeaflet = ({ west, south, east, north }: GeoBounds) =>
@@ -64,7 +65,7 @@ function useLeaflet(initialBounds: GeoBounds) {
 }
 
 /** react-native-maps has no web build, so the browser gets Leaflet. */
-export function MapCanvas({ ref, initialBounds, pins, onSettle, onPress }: CanvasProps) {
+export function MapCanvas({ ref, initialBounds, pins, onSettle, onPress, toolbar }: CanvasProps) {
   const { t } = useTranslation('map');
   const { colors } = useAppTheme();
   const { map, attach } = useLeaflet(initialBounds);
@@ -84,29 +85,24 @@ export function MapCanvas({ ref, initialBounds, pins, onSettle, onPress }: Canva
 
   return (
     <View style={styles.fill}>
-      <div
-        ref={attach}
-        role="region"
-        aria-label={t('label')}
-        data-testid="map"
-        style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.page }}
-      />
-      {map && viewport && <Backdrop map={map} viewport={viewport} />}
-      {map && pins.map((pin) => <LeafletPin key={pin.key} map={map} pin={pin} />)}
-      <View style={styles.zoom}>
-        <IconButton icon={Plus} label={t('zoomIn')} ground="raised" onPress={() => map?.zoomIn()} />
-        <IconButton
-          icon={Minus}
-          label={t('zoomOut')}
-          ground="raised"
-          onPress={() => map?.zoomOut()}
+      <View style={styles.fill}>
+        <div
+          ref={attach}
+          role="region"
+          aria-label={t('label')}
+          data-testid="map"
+          style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.page }}
         />
+        {map && viewport && <Backdrop map={map} viewport={viewport} />}
+        {map && pins.map((pin) => <LeafletPin key={pin.key} map={map} pin={pin} />)}
       </View>
+      <MapToolbar>
+        {toolbar}
+        <IconButton icon={Minus} label={t('zoomOut')} onPress={() => map?.zoomOut()} />
+        <IconButton icon={Plus} label={t('zoomIn')} onPress={() => map?.zoomIn()} />
+      </MapToolbar>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  zoom: { position: 'absolute', right: space.sm, bottom: space.lg, gap: space.sm },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

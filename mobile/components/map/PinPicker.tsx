@@ -33,21 +33,22 @@ export function PinPicker({ value, onChange }: Props) {
 
   const pin = { key: 'placed', label: t('placedPin'), face: <View style={styles.pin} /> };
   return (
-    <View>
-      <View style={styles.frame}>
-        <MapCanvas
-          ref={canvas}
-          initialBounds={bounds}
-          pins={value ? [{ ...pin, lat: value.lat, lng: value.lng }] : []}
-          onSettle={(viewport) => setBounds(viewport.bounds)}
-          onPress={onChange}
-        />
-      </View>
-      <Button
-        small
-        variant="ghost"
-        title={t('placeAtCentre')}
-        onPress={() => onChange(centreOf(bounds))}
+    <View style={styles.frame}>
+      <MapCanvas
+        ref={canvas}
+        initialBounds={bounds}
+        pins={value ? [{ ...pin, lat: value.lat, lng: value.lng }] : []}
+        onSettle={(viewport) => setBounds(viewport.bounds)}
+        onPress={onChange}
+        toolbar={
+          <Button
+            small
+            variant="ghost"
+            title={t('placeAtCentre')}
+            onPress={() => onChange(centreOf(bounds))}
+            style={styles.place}
+          />
+        }
       />
     </View>
   );
@@ -55,12 +56,13 @@ export function PinPicker({ value, onChange }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   frame: {
-    height: 300,
+    height: 352,
     overflow: 'hidden',
     borderRadius: corner.md,
     borderWidth: 1,
     borderColor: colors.inputBorder,
   },
+  place: { flex: 1 },
   pin: {
     width: 24,
     height: 24,

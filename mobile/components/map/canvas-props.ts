@@ -23,4 +23,6 @@ export interface CanvasProps {
   /** Called once the map is laid out, and after every move. */
   onSettle: (viewport: Viewport) => void;
   onPress?: (point: GeoPoint) => void;
+  /** Buttons for the bar under the map. On the map itself they would cover pins. */
+  toolbar?: ReactNode;
 }

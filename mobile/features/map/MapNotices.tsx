@@ -1,22 +1,22 @@
 import type { ClusterPage } from '@kvartal/shared';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge, Banner, SlowNotice } from '@/components/ui';
+import { Banner, SlowNotice } from '@/components/ui';
 import { useErrorText } from '@/components/useErrorText';
 import { corner, themedStyles } from '@/constants';
 import { useBackendReachable } from '@/services/connectivity';
 
 interface Props {
   request: UseQueryResult<ClusterPage>;
+  /** The map may be about to move to the results. */
+  mayFit: boolean;
   onRetry: () => void;
   onShowAll: () => void;
 }
 
-/** What the pins cannot say: that they are slow, failed, absent or incomplete. */
-export function MapNotices({ request, onRetry, onShowAll }: Props) {
+/** What the pins cannot say: that they are slow, failed or absent. */
+export function MapNotices({ request, mayFit, onRetry, onShowAll }: Props) {
   const styles = useStyles();
   const { t } = useTranslation(['map', 'common']);
   const errorText = useErrorText();
@@ -37,21 +37,8 @@ export function MapNotices({ request, onRetry, onShowAll }: Props) {
   }
   return (
     <>
-      {data && data.withoutPosition > 0 && (
-        <View role="status" style={styles.badge}>
-          <Badge
-            tone="plate"
-            icon={MapPinOff}
-            label={t('withoutPosition', { count: data.withoutPosition })}
-          />
-        </View>
-      )}
-      {isFetching && (
-        <View style={[styles.banner, styles.slow]}>
-          <SlowNotice onRetry={onRetry} />
-        </View>
-      )}
-      {data?.total === 0 && !isFetching && (
+      {isFetching && <SlowNotice onRetry={onRetry} style={[styles.banner, styles.slow]} />}
+      {data?.total === 0 && !isFetching && !mayFit && (
         <Banner
           title={t('nothingHere')}
           action={{ title: t('showAll'), onPress: onShowAll }}
@@ -64,6 +51,5 @@ export function MapNotices({ request, onRetry, onShowAll }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   banner: { width: '100%', maxWidth: 420 },
-  badge: { maxWidth: '100%', pointerEvents: 'none' },
   slow: { paddingHorizontal: 12, borderRadius: corner.md, backgroundColor: colors.card },
 }));

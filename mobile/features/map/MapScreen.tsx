@@ -7,21 +7,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MapCanvas, type CanvasHandle, type CanvasPin } from '@/components/map';
 import { CITY_BOUNDS, type Viewport } from '@/components/map/viewport';
-import { Button, PageTitle, toast } from '@/components/ui';
+import { Button, PageTitle, Text, toast } from '@/components/ui';
 import { size, space, themedStyles } from '@/constants';
-import { QueryBar } from '@/features/search';
+import { QueryBar, useQueryInUrl } from '@/features/search';
 import { useLanguage } from '@/locales';
-import { api } from '@/services/api';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import { MapNotices } from './MapNotices';
 import { PinFace } from './PinFace';
 import { frameOf, isOnePlace } from './pins';
 import { PinSheet, type TappedPin } from './PinSheet';
 import { useClusterPins } from './useClusterPins';
+import { useFitToResults } from './useFitToResults';
 
 export function MapScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
+  useQueryInUrl();
   return (
     <View style={styles.page}>
       <PageTitle title={t('tabs.map')} />
@@ -38,7 +39,8 @@ function ListingsMap() {
   const { t } = useTranslation('map');
   const language = useLanguage();
   const area = useCatalogueQuery().bounds;
-  const { filters, request, retry, view, moved, followView, searchView } = useClusterPins();
+  const pins = useClusterPins();
+  const { filters, request, retry, view, moved, followView, searchView } = pins;
   const [tapped, setTapped] = useState<TappedPin>();
   const canvas = useRef<CanvasHandle>(null);
   /** Handles the end of a move that the app began. */
@@ -62,13 +64,16 @@ function ListingsMap() {
     searchView(viewport);
     changeQuery({ bounds: viewport.bounds });
   };
+  const fit = (results: MapCluster) => {
+    onArrival.current = searchView;
+    canvas.current?.show(frameOf(results, WHOLE_WORLD));
+  };
+  const { mayFit, findEverything } = useFitToResults(pins, fit);
   const showAll = async () => {
-    // At zoom 0 the whole region is one cluster.
-    const [everything] = (await api.clusters(filters, 0)).clusters;
+    const everything = await findEverything();
     if (!everything) return toast(t('nothingAnywhere'));
     changeQuery({ bounds: null });
-    onArrival.current = searchView;
-    canvas.current?.show(frameOf(everything, WHOLE_WORLD));
+    fit(everything);
   };
   const pinOf = (cluster: MapCluster): CanvasPin => {
     const { lat, lng, count, minPrice, bounds } = cluster;
@@ -93,10 +98,12 @@ function ListingsMap() {
         initialBounds={area ?? CITY_BOUNDS}
         pins={request.data?.clusters.map(pinOf) ?? []}
         onSettle={settle}
+        toolbar={<Tools withoutPosition={request.data?.withoutPosition} />}
       />
-      <View style={[styles.overlay, styles.top]}>
+      <View style={styles.overlay}>
         <MapNotices
           request={request}
+          mayFit={mayFit}
           onRetry={retry}
           onShowAll={() => void showAll().catch(() => toast(t('failed')))}
         />
@@ -110,18 +117,27 @@ function ListingsMap() {
           />
         )}
       </View>
-      <View style={[styles.overlay, styles.bottom]}>
-        <Button
-          small
-          variant="secondary"
-          icon={List}
-          title={t('list')}
-          onPress={() => router.navigate('/')}
-          style={[styles.floating, styles.onCard]}
-        />
-      </View>
       {tapped && <PinSheet pin={tapped} onGone={() => setTapped(undefined)} />}
     </View>
+  );
+}
+
+function Tools({ withoutPosition: count }: { withoutPosition?: number }) {
+  const styles = useStyles();
+  const { t } = useTranslation('map');
+  return (
+    <>
+      <Text role="status" variant="caption" style={styles.unplaced}>
+        {count ? t('withoutPosition', { count }) : ''}
+      </Text>
+      <Button
+        small
+        variant="secondary"
+        icon={List}
+        title={t('list')}
+        onPress={() => router.navigate('/')}
+      />
+    </>
   );
 }
 
@@ -131,14 +147,13 @@ const useStyles = themedStyles((colors) => ({
   map: { flex: 1, borderTopWidth: 1, borderColor: colors.divider },
   overlay: {
     position: 'absolute',
+    top: space.sm,
     left: space.md,
     right: space.md,
     alignItems: 'center',
     gap: space.sm,
     pointerEvents: 'box-none',
   },
-  top: { top: space.sm },
-  bottom: { bottom: space.lg },
   floating: { boxShadow: colors.floatingShadow },
-  onCard: { backgroundColor: colors.card },
+  unplaced: { flex: 1, paddingLeft: space.sm },
 }));

@@ -1,8 +1,9 @@
 import { toQueryString, type CatalogueQuery, type ListingSummary } from '@kvartal/shared';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Loadable, Sheet, Text } from '@/components/ui';
+import { Button, Loadable, Sheet, SlowNotice, Text } from '@/components/ui';
 import { ListingCard, ListingCardSkeleton, openListing } from '@/features/listing';
 import { api } from '@/services/api';
 
@@ -16,7 +17,10 @@ export interface TappedPin {
 export function PinSheet({ pin, onGone }: { pin: TappedPin; onGone: () => void }) {
   const { t } = useTranslation('map');
   const [open, setOpen] = useState(true);
-  const [chosen, setChosen] = useState<ListingSummary>();
+  const chosen = useRef<ListingSummary>(undefined);
+  const scrollRef = useRef(0);
+  // Back from one of its listings, the list opens again where it was.
+  useFocusEffect(useCallback(() => setOpen(true), []));
   const request = useInfiniteQuery({
     queryKey: ['pinListings', toQueryString(pin.query)],
     queryFn: ({ pageParam, signal }) => api.search(pin.query, { cursor: pageParam }, signal),
@@ -26,18 +30,23 @@ export function PinSheet({ pin, onGone }: { pin: TappedPin; onGone: () => void }
   });
   const compact = pin.count > 1;
   const choose = (listing: ListingSummary) => {
-    setChosen(listing);
+    chosen.current = listing;
     setOpen(false);
   };
+  const leave = () => {
+    const listing = chosen.current;
+    chosen.current = undefined;
+    if (!listing || !compact) onGone();
+    if (listing) openListing(listing);
+  };
+  const loadMore = () => void request.fetchNextPage();
   return (
     <Sheet
       open={open}
       title={t('listings', { count: pin.count })}
       onClose={() => setOpen(false)}
-      onClosed={() => {
-        onGone();
-        if (chosen) openListing(chosen);
-      }}
+      onClosed={leave}
+      scrollRef={scrollRef}
     >
       <Loadable request={request} skeleton={<ListingCardSkeleton compact={compact} />}>
         {(listings) =>
@@ -50,12 +59,13 @@ export function PinSheet({ pin, onGone }: { pin: TappedPin; onGone: () => void }
           )
         }
       </Loadable>
+      {request.isFetchingNextPage && <SlowNotice onRetry={loadMore} />}
       {request.hasNextPage && (
         <Button
           variant="secondary"
           title={t(request.isFetchNextPageError ? 'moreFailed' : 'more')}
           loading={request.isFetchingNextPage}
-          onPress={() => void request.fetchNextPage()}
+          onPress={loadMore}
         />
       )}
     </Sheet>

@@ -1,10 +1,12 @@
 import { toQueryString, type CatalogueQuery } from '@kvartal/shared';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { areWithinRoom, centreOf, type Viewport } from '@/components/map/viewport';
 import { useSentQuery } from '@/features/search';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-cache';
+import { useRerun } from '@/stores/rerun';
 import { withoutOverlaps } from './pins';
 
 /** A resized map keeps its centre and zoom, give or take these, and that is no move. */
@@ -31,7 +33,8 @@ function useFilters(): CatalogueQuery {
 export function useClusterPins() {
   const filters = useFilters();
   const [views, setViews] = useState<Views>();
-  const filtersKey = toQueryString(filters);
+  const focused = useIsFocused();
+  const filtersKey = `${toQueryString(filters)} ${useRerun()?.askedAt}`;
   const [pinnedFilters, setPinnedFilters] = useState(filtersKey);
   if (filtersKey !== pinnedFilters) {
     setPinnedFilters(filtersKey);
@@ -42,6 +45,7 @@ export function useClusterPins() {
   const queryKey = ['clusters', filtersKey, pinned];
   const request = useQuery({
     queryKey,
+    enabled: focused,
     queryFn: pinned
       ? async ({ signal }) => {
           const page = await api.clusters(
@@ -59,6 +63,7 @@ export function useClusterPins() {
 
   return {
     filters,
+    filtersKey,
     request,
     // A reset also abandons a request that hangs, which a refetch would join.
     retry: () => void queryClient.resetQueries({ queryKey }),

@@ -14,6 +14,11 @@ export default {
   pinGone: 'These listings have just left the search.',
   more: 'Show more',
   moreFailed: 'Could not load more. Retry',
+  noMap: {
+    title: 'The map is not available',
+    expoGo: 'Expo Go cannot draw maps on Android. Use a build of the app.',
+    noKey: 'This build of the app has no Google Maps key.',
+  },
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   placedPin: 'The chosen position',
