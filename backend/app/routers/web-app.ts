@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
-import { extname } from 'node:path';
 import staticFiles from '@fastify/static';
 import { Refusal } from '@kvartal/shared';
 import type { FastifyInstance } from 'fastify';
 
 /** Expo names these by their content, so they never change. */
 const FINGERPRINTED = /[.-][0-9a-f]{32}\./;
+/** A missing file is no page. A link with a sentence's full stop after it is one. */
+const FILE_NAME = /^[^?]*\.\w+(\?|$)/;
 
 const firstSegment = (url: string) => url.split(/[/?]/)[1];
 
@@ -30,8 +31,7 @@ export function serveWebApp(app: FastifyInstance, webDir: string): void {
   }
 
   app.setNotFoundHandler(({ method, url }, reply) => {
-    const isPage =
-      method === 'GET' && !apiPrefixes.has(firstSegment(url)) && !extname(url.replace(/\?.*/, ''));
+    const isPage = method === 'GET' && !apiPrefixes.has(firstSegment(url)) && !FILE_NAME.test(url);
     if (!isBuilt || !isPage) throw new Refusal('notFound', 'No such path');
     return reply.sendFile('index.html');
   });

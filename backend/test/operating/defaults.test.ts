@@ -25,7 +25,7 @@ test('the web app takes page addresses, and the API keeps its prefixes', async (
   mkdirSync(webDir);
   writeFileSync(join(webDir, 'index.html'), '<p>app</p>');
   const app = await serverWith({ KVARTAL_WEB_DIR: webDir });
-  for (const url of ['/', '/listing/7', '/queue', '/?near=55.7,37.6']) {
+  for (const url of ['/', '/listing/7', '/listing/7.', '/queue', '/?near=55.7,37.6']) {
     const { body, headers } = await app.inject(url);
     expect([url, body]).toEqual([url, '<p>app</p>']);
     expect(headers['content-security-policy']).toContain("default-src 'self'");

@@ -4,7 +4,9 @@ import { ListingScreen } from '@/features/listing';
 import { ReportButton } from '@/features/moderation';
 
 export default function ListingRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  // Messengers take the full stop or bracket after a link for a part of it.
+  const { id: linked } = useLocalSearchParams<{ id: string }>();
+  const id = /^[\w-]+/.exec(linked)?.[0] ?? linked;
   return (
     <ListingScreen
       key={id}
