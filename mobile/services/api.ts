@@ -48,9 +48,14 @@ async function call(name: keyof AppApi, args: unknown[]): Promise<unknown> {
   }
 }
 
-export const api = Object.fromEntries(
-  (Object.keys(transport) as (keyof AppApi)[]).map((name) => [
-    name,
-    (...args: unknown[]) => call(name, args),
-  ]),
-) as unknown as AppApi;
+function apiOver(run: typeof call): AppApi {
+  const names = Object.keys(transport) as (keyof AppApi)[];
+  return Object.fromEntries(
+    names.map((name) => [name, (...args: unknown[]) => run(name, args)]),
+  ) as unknown as AppApi;
+}
+
+export const api = apiOver(call);
+
+/** For work with nobody at the screen: an expired session fails instead of waiting for Sign in. */
+export const unattendedApi = apiOver(attempt);

@@ -1,31 +1,48 @@
 import type { DeviceRegistration } from '@kvartal/shared';
 import { isRunningInExpoGo } from 'expo';
+import type * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { i18n } from '@/locales';
 
-const CHANNEL_ID = 'saved-searches';
+const CHANNEL_ID = 'new-matches';
+/** Release 1.0.0 made it too quiet for a banner, and an app cannot raise a channel's importance. */
+const QUIET_CHANNEL_ID = 'saved-searches';
 
-async function loadLibrary() {
+type Library = typeof Notifications;
+
+async function loadLibrary(): Promise<Library | null> {
   // In Expo Go on Android, importing the library throws.
   if (Platform.OS === 'android' && isRunningInExpoGo()) return null;
   return import('expo-notifications');
 }
 
+async function createChannel(library: Library): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await library.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('favourites:searches'),
+    importance: library.AndroidImportance.HIGH,
+  });
+  await library.deleteNotificationChannelAsync(QUIET_CHANNEL_ID);
+}
+
 /** Asks for the system's permission, unless it is already given or refused for good. */
-export async function allowAlerts(channelName: string): Promise<boolean> {
+export async function allowAlerts(): Promise<boolean> {
   const library = await loadLibrary();
   if (!library) return false;
   // Android 13 shows its prompt only once a channel exists.
-  if (Platform.OS === 'android') {
-    const importance = library.AndroidImportance.DEFAULT;
-    await library.setNotificationChannelAsync(CHANNEL_ID, { name: channelName, importance });
-  }
+  await createChannel(library);
   return (await library.requestPermissionsAsync()).granted;
+}
+
+export async function areAlertsAllowed(): Promise<boolean> {
+  const library = await loadLibrary();
+  return library !== null && (await library.getPermissionsAsync()).granted;
 }
 
 /** The APNs or FCM token. Expo's own token would register the device with Expo's relay. */
 export async function readDeviceToken(): Promise<DeviceRegistration | null> {
   const library = await loadLibrary();
-  if (!library || !(await library.getPermissionsAsync()).granted) return null;
+  if (!library || !(await areAlertsAllowed())) return null;
   const token = String((await library.getDevicePushTokenAsync()).data);
   return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token };
 }
@@ -33,7 +50,8 @@ export async function readDeviceToken(): Promise<DeviceRegistration | null> {
 /** A later alert with the same id replaces the earlier one. */
 export async function raiseAlert(id: string, title: string, body: string): Promise<void> {
   const library = await loadLibrary();
-  if (!library || !(await library.getPermissionsAsync()).granted) return;
+  if (!library || !(await areAlertsAllowed())) return;
+  await createChannel(library);
   // Counts refresh while the app is in front, where an alert is dropped unless a handler shows it.
   library.setNotificationHandler({
     handleNotification: () =>
@@ -52,9 +70,16 @@ export async function raiseAlert(id: string, title: string, body: string): Promi
   });
 }
 
+/** Also reports the tap that launched the app, which came before any listener. */
 export function onAlertOpened(listener: () => void): () => void {
-  const listening = loadLibrary().then((library) =>
-    library?.addNotificationResponseReceivedListener(listener),
-  );
+  const listening = loadLibrary().then((library) => {
+    if (!library) return;
+    const open = () => {
+      library.clearLastNotificationResponse();
+      listener();
+    };
+    if (library.getLastNotificationResponse()) open();
+    return library.addNotificationResponseReceivedListener(open);
+  });
   return () => void listening.then((subscription) => subscription?.remove());
 }

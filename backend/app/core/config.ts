@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { OperatorError } from './operator-error.ts';
 
 const list = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+const webUrl = z.url({ protocol: /^https?$/ });
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
@@ -10,7 +11,7 @@ const environmentSchema = z.object({
   KVARTAL_TRUSTED_PROXIES: list
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
     .default([]),
-  KVARTAL_CORS_ORIGINS: list.pipe(z.array(z.url({ protocol: /^https?$/ }))).default([]),
+  KVARTAL_CORS_ORIGINS: list.pipe(z.array(webUrl)).default([]),
   KVARTAL_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   KVARTAL_APPLE_AUDIENCES: list.default([]),
   KVARTAL_APPLE_KEYS_URL: z.url().default('https://appleid.apple.com/auth/keys'),
@@ -19,6 +20,24 @@ const environmentSchema = z.object({
     .regex(/^https?:\/\/.*\{z\}/, 'must be a URL with {z}, {x} and {y}')
     .optional(),
   KVARTAL_TILE_ATTRIBUTION: z.string().default(''),
+  KVARTAL_PRIVACY_URL: webUrl.optional(),
+  KVARTAL_TERMS_URL: webUrl.optional(),
+  KVARTAL_CONTACT_URL: z.url({ protocol: /^(https?|mailto)$/ }).optional(),
+  KVARTAL_APP_ID: z.string().default('app.kvartal'),
+  KVARTAL_APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'must be 10 capitals and digits')
+    .optional(),
+  KVARTAL_ANDROID_CERTIFICATES: list
+    .pipe(
+      z.array(
+        z
+          .string()
+          .toUpperCase()
+          .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be SHA-256 fingerprints, with colons'),
+      ),
+    )
+    .default([]),
   // The build puts the web app beside the bundled backend.
   KVARTAL_WEB_DIR: z.string().default(join(import.meta.dirname, 'web')),
 });
@@ -42,6 +61,16 @@ export function readConfig(dataDir: string, environment: NodeJS.ProcessEnv = pro
     corsOrigins: env.KVARTAL_CORS_ORIGINS,
     logLevel: env.KVARTAL_LOG_LEVEL,
     apple: { audiences: env.KVARTAL_APPLE_AUDIENCES, keysUrl: env.KVARTAL_APPLE_KEYS_URL },
+    phoneApp: {
+      id: env.KVARTAL_APP_ID,
+      appleTeamId: env.KVARTAL_APPLE_TEAM_ID,
+      androidCertificates: env.KVARTAL_ANDROID_CERTIFICATES,
+    },
+    operatorLinks: {
+      privacyUrl: env.KVARTAL_PRIVACY_URL,
+      termsUrl: env.KVARTAL_TERMS_URL,
+      contactUrl: env.KVARTAL_CONTACT_URL,
+    },
     tiles: env.KVARTAL_TILE_URL
       ? { url: env.KVARTAL_TILE_URL, attribution: env.KVARTAL_TILE_ATTRIBUTION }
       : null,

@@ -9,7 +9,7 @@ async function isDemo(store: Store): Promise<boolean> {
 }
 
 export async function describeServer({ store, config }: Context): Promise<ServerInfo> {
-  return { demo: await isDemo(store), tiles: config.tiles };
+  return { demo: await isDemo(store), tiles: config.tiles, ...config.operatorLinks };
 }
 
 export async function refuseDemoCatalogue(store: Store): Promise<void> {

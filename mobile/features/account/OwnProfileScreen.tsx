@@ -9,32 +9,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionRow } from '@/components/ActionRow';
-import { Card, ConfirmPrompt, Screen, Section, Text, toast, Toggle } from '@/components/ui';
+import { Card, ConfirmPrompt, Screen, Section, Text, toast } from '@/components/ui';
 import { useAction } from '@/components/useAction';
 import { useRefreshOnFocus } from '@/components/useRefreshOnFocus';
 import { space } from '@/constants';
 import { useSignedInUser } from '@/stores/session';
+import { AlertsToggle } from './AlertsToggle';
 import { NewPasswordPrompt } from './NewPasswordPrompt';
-import { eraseAccount, saveProfile, signOut, turnOnAlerts, useProfileRefresh } from './profile';
+import { eraseAccount, signOut, useProfileRefresh } from './profile';
+import { OperatorLinks } from './OperatorLinks';
 import { ProfileForm } from './ProfileForm';
 import { SignInInvitation } from './SignInInvitation';
-
-function AlertsToggle({ user }: { user: UserProfile }) {
-  const { t } = useTranslation('account');
-  const { mutate, isPending, variables } = useAction(async (notifySavedSearches: boolean) => {
-    await saveProfile({ notifySavedSearches });
-    if (notifySavedSearches && !(await turnOnAlerts())) toast(t('alertsBlocked'));
-  });
-  return (
-    <Toggle
-      label={t('alerts')}
-      hint={t('alertsHint')}
-      value={isPending ? variables : user.notifySavedSearches}
-      disabled={isPending}
-      onChange={mutate}
-    />
-  );
-}
 
 function AccountActions({ user }: { user: UserProfile }) {
   const { t } = useTranslation(['account', 'common', 'moderation']);
@@ -99,6 +84,7 @@ function OwnProfile({ user }: { user: UserProfile }) {
       <Section title={t('account')}>
         <AccountActions user={user} />
       </Section>
+      <OperatorLinks />
     </>
   );
 }
@@ -111,7 +97,9 @@ export function OwnProfileScreen() {
       {user ? (
         <OwnProfile key={user.id} user={user} />
       ) : (
-        <SignInInvitation icon={UserRound} title={t('guest')} message={t('intro.signIn')} />
+        <SignInInvitation icon={UserRound} title={t('guest')} message={t('intro.signIn')}>
+          <OperatorLinks />
+        </SignInInvitation>
       )}
     </Screen>
   );

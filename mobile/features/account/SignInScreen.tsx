@@ -5,6 +5,7 @@ import { Button, leaveScreen, Screen, Text } from '@/components/ui';
 import { noteSignInClosed, useSessionStore, useSignedInUser } from '@/stores/session';
 import { AppleButton } from './AppleButton';
 import { CredentialsForm, type SignInMode } from './CredentialsForm';
+import { OperatorLinks } from './OperatorLinks';
 
 export function SignInScreen() {
   const { t } = useTranslation('account');
@@ -35,6 +36,7 @@ export function SignInScreen() {
           />
         ))}
       </View>
+      <OperatorLinks />
     </Screen>
   );
 }

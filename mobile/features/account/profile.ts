@@ -1,8 +1,6 @@
 import type { ProfileChange } from '@kvartal/shared';
 import { useQuery } from '@tanstack/react-query';
-import { i18n } from '@/locales';
 import { api } from '@/services/api';
-import { allowAlerts, readDeviceToken } from '@/services/device-alerts';
 import { queryClient } from '@/services/query-cache';
 import { discardDrafts } from '@/stores/drafts';
 import { endSession, rememberProfile, useSignedInUser } from '@/stores/session';
@@ -26,18 +24,6 @@ export async function saveProfile(change: ProfileChange): Promise<void> {
   const profile = await api.changeProfile(change);
   await queryClient.cancelQueries({ queryKey: profileKeys.own });
   rememberProfile(profile);
-}
-
-/** Alerts are local and work without the token, which an Android build without Firebase lacks. */
-export async function sendDeviceToken(): Promise<void> {
-  const device = await readDeviceToken().catch(() => null);
-  if (device) await api.registerDevice(device).catch(() => undefined);
-}
-
-export async function turnOnAlerts(): Promise<boolean> {
-  const allowed = await allowAlerts(i18n.t('favourites:searches')).catch(() => false);
-  if (allowed) void sendDeviceToken();
-  return allowed;
 }
 
 /** Works offline too: the device forgets the token whether or not the server hears of it. */

@@ -1,10 +1,10 @@
-import type { Favourite, StoredSearch } from '@kvartal/shared';
+import type { Favourite } from '@kvartal/shared';
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { listingDetailOptions } from '@/features/listing';
-import { i18n } from '@/locales';
+import { scheduleBackgroundCheck } from '@/services/background-check';
 import { useBackendReachable } from '@/services/connectivity';
-import { onAlertOpened, raiseAlert } from '@/services/device-alerts';
+import { onAlertOpened } from '@/services/device-alerts';
 import { pinToDisk, queryClient } from '@/services/query-cache';
 import { useSignedInUser } from '@/stores/session';
 import { useFavourites } from './favourites';
@@ -39,25 +39,11 @@ function useOfflineDetails(): void {
   }, [favourites, online]);
 }
 
-function announceRises(before: StoredSearch[], now: StoredSearch[]): void {
-  for (const { id, name, newCount } of now) {
-    const earlier = before.find((search) => search.id === id);
-    if (!earlier || newCount <= earlier.newCount) continue;
-    const body = i18n.t('favourites:alert', { count: newCount });
-    // The count is in Favourites whether or not the system shows the alert.
-    raiseAlert(id, name, body).catch(() => undefined);
-  }
-}
-
+/** Each recount announces its own rises. The system recounts while the app is closed. */
 function useNewMatchAlerts(): void {
-  const alerting = useSignedInUser()?.notifySavedSearches;
-  const { data: searches } = useSavedSearches(RECOUNT_MS);
-  // It starts as the counts restored from disk, so a rise since the last run is announced too.
-  const seen = useRef(searches);
-  useEffect(() => {
-    if (alerting) announceRises(seen.current ?? [], searches ?? []);
-    seen.current = searches;
-  }, [alerting, searches]);
+  const alerting = useSignedInUser()?.notifySavedSearches ?? false;
+  useSavedSearches(RECOUNT_MS);
+  useEffect(() => void scheduleBackgroundCheck(alerting).catch(() => undefined), [alerting]);
   useEffect(() => onAlertOpened(() => router.navigate('/favourites?show=searches')), []);
 }
 

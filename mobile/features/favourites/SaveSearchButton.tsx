@@ -3,7 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 import { FormFailure, FormField, useServerForm } from '@/components/form';
 import { ConfirmPrompt, IconButton, toast } from '@/components/ui';
-import { turnOnAlerts, useGatedDialog } from '@/features/account';
+import { useGatedDialog } from '@/features/account';
 import { useSignedInUser } from '@/stores/session';
 import { keepSearch, useSavedSearches } from './saved-searches';
 
@@ -34,7 +34,6 @@ export function SaveSearchButton({ query, defaultName }: Props) {
     await keepSearch({ name, query });
     dialog.hide();
     toast(t('searchSaved'));
-    if (user?.notifySavedSearches) void turnOnAlerts();
   });
   return (
     <>

@@ -2,11 +2,17 @@ import type { SearchToSave, StoredSearch } from '@kvartal/shared';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-cache';
-import { useSignedInUser } from '@/stores/session';
+import { useSessionStore, useSignedInUser } from '@/stores/session';
+import { announceNewMatches } from './new-matches';
 
 const searchesOptions = queryOptions({
   queryKey: ['saved-searches'],
-  queryFn: async ({ signal }) => (await api.savedSearches(signal)).items,
+  async queryFn({ signal }) {
+    const { items } = await api.savedSearches(signal);
+    const { user } = useSessionStore.getState();
+    if (user) void announceNewMatches(user, items);
+    return items;
+  },
   meta: { offline: true },
 });
 

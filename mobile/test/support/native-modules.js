@@ -13,21 +13,28 @@ jest.mock('react-native-modalize/lib/utils/libraries', () => ({
   isRNGH2: () => true,
 }));
 
-jest.mock('react-native-maps', () => {
-  const { View } = require('react-native');
-  return { __esModule: true, default: View, Marker: View };
+jest.mock('react-native-maps', () => require('./phone/maps'));
+jest.mock('expo-secure-store', () => require('./phone/keychain').library);
+jest.mock('expo-location', () => require('./phone/location').library);
+jest.mock('expo-notifications', () => require('./phone/notifications').library);
+
+// These two libraries run as they are, over stand-ins for their native halves.
+jest.mock(
+  'expo-background-task/build/ExpoBackgroundTaskModule',
+  () => require('./phone/tasks').scheduler,
+);
+jest.mock('expo-task-manager/build/ExpoTaskManager', () => require('./phone/tasks').manager);
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { ...actual.default.expoConfig, extra: { hasAndroidMapsKey: true } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-    deleteItemAsync: async (key) => void keychain.delete(key),
-  };
-});
-
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: jest.fn(() => false),
+}));
 
 jest.mock('expo-crypto', () => {
   const { hash, randomBytes, randomUUID } = require('node:crypto');
@@ -38,11 +45,6 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
-
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: async () => ({ status: 'denied', granted: false }),
-}));
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -57,16 +59,4 @@ jest.mock('expo-apple-authentication', () => ({
   },
   isAvailableAsync: async () => true,
   signInAsync: jest.fn(),
-}));
-
-// It has no getExpoPushTokenAsync, so a call to that would fail.
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  getPermissionsAsync: async () => ({ granted: true }),
-  requestPermissionsAsync: async () => ({ granted: true }),
-  getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
-  setNotificationChannelAsync: async () => null,
-  setNotificationHandler: () => undefined,
-  scheduleNotificationAsync: jest.fn(async () => 'id'),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => undefined })),
 }));

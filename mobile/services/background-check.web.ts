@@ -1,0 +1,3 @@
+// A closed page runs nothing.
+export const defineBackgroundCheck = () => undefined;
+export const scheduleBackgroundCheck = () => Promise.resolve();
