@@ -2,6 +2,7 @@ export * from './format/index.ts';
 export * from './problems/index.ts';
 export * from './rules/accounts/index.ts';
 export * from './rules/facts/index.ts';
+export * from './rules/derive/index.ts';
 export * from './rules/geo.ts';
 export * from './rules/history/index.ts';
 export * from './rules/listing/index.ts';

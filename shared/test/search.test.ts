@@ -19,7 +19,8 @@ const USUAL = {
   ...{ state: 'active', dealType: 'sale', propertyType: 'flat', price: 100, sellerType: 'owner' },
   ...{ areaM2: 50, landM2: null, rooms: 2, floor: 3, floorsTotal: 9, lat: 55.75, lng: 37.6 },
   ...{ region: null, district: null, settlement: null, street: null, metro: [], photos: [] },
-  ...{ firstSeenAt: NOW, updatedAt: NOW, endedAt: null, links: [] },
+  ...{ firstSeenAt: NOW, listedAt: NOW, marketStartAt: NOW, enteredAt: NOW, updatedAt: NOW },
+  ...{ lastCheckedAt: NOW, lapsed: false, ownerPrice: null, endedAt: null, links: [] },
   ...{ priceChangePct: null, lastMove: null, saving: null },
 };
 
@@ -28,7 +29,8 @@ const paramsOf = (text) => Object.fromEntries(new URLSearchParams(text));
 const catalogue = (changes) =>
   changes.map((change, at) => ({ ...USUAL, id: 'abcdefgh'[at], ...change }));
 const vary = (field, ...values) => values.map((value) => ({ [field]: value }));
-const daysAgo = (...days) => days.map((count) => ({ firstSeenAt: NOW - count * DAY_MS }));
+const daysAgo = (...days) =>
+  days.map((count) => ({ listedAt: NOW - count * DAY_MS, marketStartAt: NOW - count * DAY_MS }));
 
 /** The ids of all pages joined, fetched two at a time. */
 function found(text, changes) {

@@ -1,13 +1,62 @@
-import {
-  currentOffers,
-  describeHome,
-  describeSeller,
-  priceStanding,
-  savingOf,
-} from '@kvartal/shared';
+import { deriveCollected, type ListedOffer } from '@kvartal/shared';
 import type { EventRow, ListingRow } from '../db/tables/catalogue.ts';
-import { standingColumns } from '../repositories/listings.ts';
 import { listedOffers, type StoredOffer } from './stored-offer.ts';
+
+export const flag = (holds: boolean) => (holds ? 1 : 0);
+export const jsonOrNull = (value: object | null) => value && JSON.stringify(value);
+
+/** A collected listing's row. `agencyPhones` are those of its phones that are on five listings. */
+export function deriveListingRow(
+  id: number,
+  offers: readonly ListedOffer[],
+  { hidden, agencyPhones }: { hidden: boolean; agencyPhones: ReadonlySet<string> },
+): Omit<ListingRow, 'enteredAt'> {
+  const card = deriveCollected(offers, agencyPhones);
+  const shownBy = offers.filter(({ live, stillShown }) => live && stillShown);
+  return {
+    id,
+    origin: 'aggregated',
+    state: hidden ? 'hidden' : card.state,
+    ownerUserId: null,
+    dealType: card.dealType,
+    propertyType: card.propertyType,
+    price: card.price,
+    areaM2: card.areaM2,
+    landM2: card.landM2,
+    rooms: card.rooms,
+    floor: card.floor,
+    floorsTotal: card.floorsTotal,
+    facts: JSON.stringify(card.facts),
+    address: card.address,
+    region: card.region,
+    district: card.district,
+    settlement: card.settlement,
+    street: card.street,
+    metro: JSON.stringify(card.metro),
+    lat: card.lat,
+    lng: card.lng,
+    photos: JSON.stringify(card.photos),
+    sellerType: card.sellerType,
+    sellerName: card.sellerName,
+    contactPhone: card.contactPhone,
+    sourceCount: card.sourceCount,
+    firstSeenAt: card.firstSeenAt,
+    listedAt: card.listedAt,
+    marketStartAt: card.marketStartAt,
+    updatedAt: card.updatedAt,
+    checkedAt: card.lastCheckedAt,
+    shownBy: JSON.stringify([...new Set(shownBy.map(({ source }) => source))].sort()),
+    lapsed: flag(card.lapsed),
+    unsettled: flag(card.unsettled),
+    endedAt: card.endedAt,
+    priceChangePct: card.priceChangePct,
+    lastMove: jsonOrNull(card.lastMove),
+    saving: jsonOrNull(card.saving),
+    ownerAlsoAdvertises: flag(card.ownerAlsoAdvertises),
+    ownerPrice: card.ownerPrice,
+    lastAskedPrice: null,
+  };
+}
 
 /** All that an aggregated listing is derived from, oldest first. */
 export interface ListingRecord {
@@ -16,66 +65,11 @@ export interface ListingRecord {
   events: EventRow[];
 }
 
-/** The listing's row, but for what can change outside a run: its seller, and whether it is hidden. */
-export function draftListingRow({ id, offers, events }: ListingRecord): ListingRow {
-  const standing = priceStanding(events);
-  const [oldest] = currentOffers(offers);
-  if (!standing || !oldest) throw new Error(`Listing ${id} has no offers or no history`);
-  const { price, endedAt, priceChangePct, lastMove } = standingColumns(standing);
-  const listed = listedOffers(offers, events);
-  const home = describeHome(listed);
-  const saving = savingOf(listed);
-  return {
-    id,
-    origin: 'aggregated',
-    state: oldest.live ? 'active' : 'removed',
-    ownerUserId: null,
-    dealType: oldest.offer.dealType,
-    propertyType: oldest.offer.propertyType,
-    price,
-    areaM2: home.areaM2,
-    landM2: home.landM2,
-    rooms: home.rooms,
-    floor: home.floor,
-    floorsTotal: home.floorsTotal,
-    facts: JSON.stringify(home.facts),
-    address: home.address,
-    region: home.region,
-    district: home.district,
-    settlement: home.settlement,
-    street: home.street,
-    metro: JSON.stringify(home.metro),
-    lat: home.lat,
-    lng: home.lng,
-    photos: JSON.stringify(home.photos),
-    sellerType: 'unknown',
-    sellerName: null,
-    contactPhone: null,
-    sourceCount: new Set(offers.filter(({ live }) => live).map(({ source }) => source)).size,
-    firstSeenAt: Math.min(...offers.map(({ row }) => row.firstSeenAt)),
-    updatedAt: Math.max(...offers.map(({ row }) => row.updatedAt)),
-    endedAt,
-    priceChangePct,
-    lastMove,
-    saving: saving && JSON.stringify(saving),
-    ownerAlsoAdvertises: 0,
-  };
-}
-
-export function completeListingRow(
-  draft: ListingRow,
+export function rowOfRecord(
   { id, offers, events }: ListingRecord,
   hidden: boolean,
   agencyPhones: ReadonlySet<string>,
 ): ListingRow {
-  const { ownerAlsoAdvertises, ...seller } = describeSeller(
-    listedOffers(offers, events),
-    agencyPhones,
-  );
-  const state = hidden ? 'hidden' : draft.state;
-  return Object.assign(draft, seller, {
-    id,
-    state,
-    ownerAlsoAdvertises: Number(ownerAlsoAdvertises),
-  });
+  const row = deriveListingRow(id, listedOffers(offers, events), { hidden, agencyPhones });
+  return Object.assign(row, { enteredAt: 0 });
 }

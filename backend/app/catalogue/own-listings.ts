@@ -1,26 +1,29 @@
 import {
+  deriveOwn,
   greatCircleKm,
   OWNER_MOVES,
   ownHistoryEntry,
   ownSellerBadge,
   pointOf,
-  priceStanding,
   refusal,
+  unpublished,
   type GeoPoint,
   type HistoryEntry,
   type ListingState,
   type ListingStatement,
   type OwnerMove,
 } from '@kvartal/shared';
-import type { Transaction } from '../db/store.ts';
+import type { Db, Transaction } from '../db/store.ts';
 import type { ListingRow } from '../db/tables/catalogue.ts';
 import type { LiveGazetteer } from '../places/index.ts';
 import { appendEvent } from '../repositories/events.ts';
 import { deleteListings, saveListings, updateListing } from '../repositories/listing-writes.ts';
-import { saveDescription, standingColumns } from '../repositories/listings.ts';
+import { saveDescription } from '../repositories/listings.ts';
+import { countListingsWithPhone } from '../repositories/offer-phones.ts';
 import { listOwnedListings } from '../repositories/users/own-listings.ts';
 import { queuePhotoSweep } from '../repositories/users/photo-sweeps.ts';
 import { findUser } from '../repositories/users/users.ts';
+import { jsonOrNull } from './derive.ts';
 
 const SAME_HOUSE_KM = 0.1;
 
@@ -53,7 +56,6 @@ function splitStatement({ description, facts, ...rest }: ListingStatement) {
 }
 
 function blankDraft(id: number, ownerUserId: string) {
-  const now = Date.now();
   return {
     id,
     origin: 'user',
@@ -61,12 +63,11 @@ function blankDraft(id: number, ownerUserId: string) {
     ownerUserId,
     photos: '[]',
     sellerName: null,
-    sourceCount: 0,
-    firstSeenAt: now,
-    endedAt: now,
-    priceChangePct: null,
-    lastMove: null,
-    saving: null,
+    ...unpublished(Date.now()),
+    checkedAt: null,
+    shownBy: null,
+    lapsed: 0,
+    unsettled: 0,
     ownerAlsoAdvertises: 0,
   } satisfies Partial<ListingRow>;
 }
@@ -120,16 +121,25 @@ export async function recordHistory(
   kind: HistoryEntry['kind'],
 ): Promise<void> {
   const now = Date.now();
-  const standing = priceStanding(
-    await appendEvent(transaction.db, id, ownHistoryEntry(kind, price, now)),
-  );
+  const own = deriveOwn(await appendEvent(transaction.db, id, ownHistoryEntry(kind, price, now)));
   await updateListing(transaction, id, {
-    ...(standing && standingColumns(standing)),
-    ...(kind === 'published' && { firstSeenAt: now }),
-    // While paused, the history stands at the last price asked, but the publisher's own may move on.
-    price,
+    ...own,
+    lastMove: jsonOrNull(own.lastMove),
     updatedAt: now,
   });
+}
+
+type OwnedListing = Awaited<ReturnType<typeof listOwnedListings>>[number];
+
+/** `owned` are all the listings of its account. */
+export async function badgeOf(db: Db, listing: OwnedListing, owned: OwnedListing[]) {
+  const { contactPhone, declaredSellerType } = listing;
+  const matters = contactPhone !== null && declaredSellerType !== 'agency';
+  return ownSellerBadge(
+    listing,
+    owned,
+    matters ? await countListingsWithPhone(db, contactPhone) : 0,
+  );
 }
 
 /** One listing's change can change the badge on the account's others. */
@@ -137,7 +147,7 @@ export async function refreshSeller(transaction: Transaction, userId: string): P
   const owned = await listOwnedListings(transaction.db, userId);
   const sellerName = (await findUser(transaction.db, 'id', userId))?.displayName || null;
   for (const listing of owned) {
-    const { sellerType } = ownSellerBadge(listing, owned);
+    const { sellerType } = await badgeOf(transaction.db, listing, owned);
     if (sellerType === listing.sellerType && sellerName === listing.sellerName) continue;
     await updateListing(transaction, listing.id, { sellerType, sellerName });
   }

@@ -1,13 +1,18 @@
 import {
+  priceShownTo,
   summariseListing,
   type ListingFacts,
   type ListingSummary,
   type StoredListing,
+  type Viewer,
 } from '@kvartal/shared';
+import type { Db } from '../db/store.ts';
 import type { ListingRow } from '../db/tables/catalogue.ts';
+import { findReadTimes, lastCheckedAt } from '../repositories/read-times.ts';
 
 const parseOrNull = <Value>(json: string | null) => (json ? (JSON.parse(json) as Value) : null);
 
+/** The row as it was written: later runs may have checked the listing since. */
 export function toStoredListing(row: ListingRow): StoredListing {
   return {
     ...row,
@@ -15,12 +20,25 @@ export function toStoredListing(row: ListingRow): StoredListing {
     facts: JSON.parse(row.facts) as ListingFacts,
     metro: JSON.parse(row.metro) as string[],
     photos: JSON.parse(row.photos) as string[],
+    lastCheckedAt: row.checkedAt,
+    lapsed: row.lapsed === 1,
     lastMove: parseOrNull(row.lastMove),
     saving: parseOrNull(row.saving),
     ownerAlsoAdvertises: row.ownerAlsoAdvertises === 1,
   };
 }
 
-export function toListingSummary(row: ListingRow, now: number): ListingSummary {
-  return summariseListing(toStoredListing(row), now);
+export type Summariser = (row: ListingRow) => ListingSummary;
+
+/** Gives a function that makes this viewer's card of a row. */
+export async function summariserFor(db: Db, viewer: Viewer): Promise<Summariser> {
+  const readAt = await findReadTimes(db);
+  return (row) =>
+    summariseListing(
+      Object.assign(toStoredListing(row), {
+        price: priceShownTo(viewer, row),
+        lastCheckedAt: lastCheckedAt(row.checkedAt, parseOrNull(row.shownBy), readAt),
+      }),
+      Date.now(),
+    );
 }

@@ -1,6 +1,6 @@
 import { AGENCY_PHONE_LISTINGS, type HistoryEntry } from '@kvartal/shared';
 import type { Db, Transaction } from '../db/store.ts';
-import type { EventRow, ListingRow, OfferContentRow } from '../db/tables/catalogue.ts';
+import type { EventRow, OfferContentRow } from '../db/tables/catalogue.ts';
 import { findEvents, insertEvents } from '../repositories/events.ts';
 import { saveListings } from '../repositories/listing-writes.ts';
 import { findHiddenListings } from '../repositories/listings.ts';
@@ -11,7 +11,7 @@ import {
   findListingsByPrivatePhones,
 } from '../repositories/offer-phones.ts';
 import { findOffersWithContent, saveOffers } from '../repositories/offers.ts';
-import { completeListingRow, draftListingRow, type ListingRecord } from './derive.ts';
+import { rowOfRecord, type ListingRecord } from './derive.ts';
 import { StoredOffer } from './stored-offer.ts';
 
 function phonesOn(dossiers: Iterable<ListingRecord>): string[] {
@@ -29,7 +29,6 @@ export class CatalogueWriter {
   private readonly newEvents: EventRow[] = [];
   private readonly changedListings = new Set<ListingRecord>();
   private readonly startedListings: ListingRecord[] = [];
-  private readonly drafts = new Map<ListingRecord, ListingRow>();
   private readonly phonesThatGained = new Set<string>();
   private readonly phonesThatLost = new Set<string>();
 
@@ -119,11 +118,6 @@ export class CatalogueWriter {
     }
   }
 
-  /** Does most of saving's own work beforehand. Nothing may change between the two. */
-  draftListings(): void {
-    for (const dossier of this.changedListings) this.drafts.set(dossier, draftListingRow(dossier));
-  }
-
   async save(transaction: Transaction): Promise<void> {
     const { db } = transaction;
     await this.numberStartedListings(transaction);
@@ -150,10 +144,7 @@ export class CatalogueWriter {
     );
     await saveListings(
       transaction,
-      dossiers.map((dossier) => {
-        const draft = this.drafts.get(dossier) ?? draftListingRow(dossier);
-        return completeListingRow(draft, dossier, hidden.has(dossier.id), agencyPhones);
-      }),
+      dossiers.map((dossier) => rowOfRecord(dossier, hidden.has(dossier.id), agencyPhones)),
     );
   }
 

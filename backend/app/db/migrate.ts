@@ -5,6 +5,7 @@ import * as bookkeeping from './migrations/0001-bookkeeping.ts';
 import * as catalogue from './migrations/0002-catalogue.ts';
 import * as places from './migrations/0003-places.ts';
 import * as accounts from './migrations/0004-accounts.ts';
+import * as marketTime from './migrations/0006-market-time.ts';
 
 /** In order. A released migration never changes: add a new one. */
 const MIGRATIONS = {
@@ -12,6 +13,7 @@ const MIGRATIONS = {
   '0002-catalogue': catalogue,
   '0003-places': places,
   '0004-accounts': accounts,
+  '0006-market-time': marketTime,
 };
 
 type Ledger = Kysely<{ migrations: { name: string; appliedAt: number } }>;

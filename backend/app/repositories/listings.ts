@@ -1,4 +1,3 @@
-import type { PriceStanding } from '@kvartal/shared';
 import { sql } from 'kysely';
 import { insertRows, numberList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
@@ -26,10 +25,6 @@ export async function findHiddenListings(db: Db, among: number[]): Promise<Set<n
     db,
   );
   return new Set(rows.map(({ value }) => value));
-}
-
-export function standingColumns({ price, endedAt, lastMove, priceChangePct }: PriceStanding) {
-  return { price, endedAt, priceChangePct, lastMove: lastMove && JSON.stringify(lastMove) };
 }
 
 export function saveDescription(db: Db, listingId: number, text: string): Promise<void> {

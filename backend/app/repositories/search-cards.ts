@@ -3,6 +3,7 @@ import type { PlainListing, SummaryBasis, SummaryCopies } from '@kvartal/shared'
 import { CompiledQuery } from 'kysely';
 import { forEachEngine, JSON_SQL, JsonFields } from '../db/json-sql.ts';
 import type { Store } from '../db/store.ts';
+import { lastCheckedAt, type SourceReadTimes } from './read-times.ts';
 
 /** A listing in two parts, since most of a card goes to the client unread. */
 export interface StoredCard {
@@ -11,14 +12,19 @@ export interface StoredCard {
   copies: Buffer;
 }
 
-const BASIS = new JsonFields<StoredCard['basis']>({
+const BASIS = new JsonFields<StoredCard['basis'] & { shownBy: string[] | null }>({
   id: { sql: 'cast(id as text)' },
   price: 'column',
   areaM2: 'column',
   lat: 'column',
   lng: 'column',
   firstSeenAt: 'column',
+  listedAt: 'column',
+  marketStartAt: 'column',
+  enteredAt: 'column',
   updatedAt: 'column',
+  lastCheckedAt: { sql: '"checkedAt"' },
+  shownBy: 'json',
   endedAt: 'column',
   lastMove: 'json',
   settlement: 'column',
@@ -46,6 +52,8 @@ const COPIES = new JsonFields<SummaryCopies>({
   sourceCount: 'column',
   priceChangePct: 'column',
   saving: 'json',
+  ownerPrice: 'column',
+  lapsed: { holds: 'lapsed = 1' },
   ownerAlsoAdvertises: { holds: '"ownerAlsoAdvertises" = 1' },
 });
 
@@ -56,16 +64,18 @@ const END = '\x1e';
 const SELECT_CARDS = forEachEngine((dialect) => {
   const card = `concat(${BASIS.asArray(dialect)}, '${END}', ${COPIES.asObject(dialect)}, '${END}')`;
   return `select ${dialect.bytes(`coalesce(string_agg(${card}, ''), '')`)} as bytes,
-    coalesce((select value from counters where name = 'changes'), 0) as version
+    coalesce((select value from counters where name = 'changes'), 0) as version,
+    (select cast(${dialect.arrayOfRows(dialect.array('name, "readAt"'))} as text) from sources) as runs
     from listings where ${dialect.amongIds}`;
 });
 
-function splitCards(bytes: Buffer): StoredCard[] {
+function splitCards(bytes: Buffer, readAt: SourceReadTimes): StoredCard[] {
   const cards: StoredCard[] = [];
   for (let start = 0; start < bytes.length;) {
     const middle = bytes.indexOf(END.charCodeAt(0), start);
     const end = bytes.indexOf(END.charCodeAt(0), middle + 1);
     const basis = BASIS.rowOf(JSON.parse(bytes.toString('utf8', start, middle)));
+    basis.lastCheckedAt = lastCheckedAt(basis.lastCheckedAt, basis.shownBy, readAt);
     cards.push({ basis, copies: bytes.subarray(middle + 1, end) });
     start = end + 1;
   }
@@ -74,12 +84,18 @@ function splitCards(bytes: Buffer): StoredCard[] {
 
 /** The listings with these ids, in no order, and the change log's version as they were read. */
 export async function findCards(store: Store, ids: readonly number[]) {
-  const { rows } = await store.reader.executeQuery<{ bytes: Buffer; version: number }>(
-    CompiledQuery.raw(SELECT_CARDS[store.kind], [JSON_SQL[store.kind].idList(ids)]),
-  );
-  const { bytes, version } = rows[0]!;
+  const { rows } = await store.reader.executeQuery<{
+    bytes: Buffer;
+    version: number;
+    runs: string;
+  }>(CompiledQuery.raw(SELECT_CARDS[store.kind], [JSON_SQL[store.kind].idList(ids)]));
+  const { bytes, version, runs } = rows[0]!;
+  const readAt = new Map(JSON.parse(runs) as [string, number | null][]);
   // SQLite keeps half a surrogate pair as bytes that strict clients refuse.
-  return { cards: splitCards(isUtf8(bytes) ? bytes : Buffer.from(bytes.toString())), version };
+  return {
+    cards: splitCards(isUtf8(bytes) ? bytes : Buffer.from(bytes.toString()), readAt),
+    version,
+  };
 }
 
 export function listingOfCard({ basis, copies }: StoredCard): PlainListing {

@@ -25,10 +25,15 @@ const INDEXED = new JsonFields<IndexedListing>({
   metro: 'json',
   sellerType: 'column',
   firstSeenAt: 'column',
+  listedAt: 'column',
+  marketStartAt: 'column',
+  enteredAt: 'column',
   priceChangePct: 'column',
   hasPhotos: { holds: `photos <> '[]'` },
   hasSaving: { holds: 'saving is not null' },
 });
+
+const IN_SEARCH = `state = 'active' and lapsed = 0`;
 
 const selectIndexed = (dialect: JsonSql, from: string) =>
   `select cast(${dialect.arrayOfRows(INDEXED.asArray(dialect))} as text) as json from ${from}`;
@@ -42,12 +47,12 @@ async function readIndexed({ reader }: Store, sql: string, parameter: unknown) {
 export function activeListingsAfter(store: Store, id: number, limit: number) {
   const dialect = JSON_SQL[store.kind];
   const next = `select * from listings
-    where id > ${dialect.parameter} and state = 'active' order by id limit ${limit}`;
+    where id > ${dialect.parameter} and ${IN_SEARCH} order by id limit ${limit}`;
   return readIndexed(store, selectIndexed(dialect, `(${next}) as next`), id);
 }
 
 export function activeListingsAmong(store: Store, ids: readonly number[]) {
   const dialect = JSON_SQL[store.kind];
-  const from = `listings where ${dialect.amongIds} and state = 'active'`;
+  const from = `listings where ${dialect.amongIds} and ${IN_SEARCH}`;
   return readIndexed(store, selectIndexed(dialect, from), dialect.idList(ids));
 }

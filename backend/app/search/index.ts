@@ -2,6 +2,7 @@ import {
   atLeast,
   clusterPlainly,
   countPlainly,
+  MEASURES,
   countWithUnstated,
   searchPlainly,
   type CatalogueQuery,
@@ -24,7 +25,7 @@ import { findPage } from './pages.ts';
 export interface LiveIndex {
   /** Gives a `ResultPage` as JSON, ready to send. */
   search(query: CatalogueQuery, page: PageRequest): Promise<Buffer>;
-  count(query: CatalogueQuery, only?: { firstSeenAfter?: number }): Promise<ResultCounts>;
+  count(query: CatalogueQuery, only?: { newAfter?: number }): Promise<ResultCounts>;
   countWithUnstated(query: CatalogueQuery): Promise<SearchCounts>;
   facets(scope: SearchScope): Promise<FilterFacets>;
   clusters(query: CatalogueQuery, zoom: number): Promise<ClusterPage>;
@@ -52,14 +53,14 @@ export function openLiveIndex(store: Store, log: Logger): LiveIndex {
         return Buffer.from(JSON.stringify(searchPlainly(linked, query, page, Date.now())));
       return findPage(store, keeper, query, page);
     },
-    async count(query, { firstSeenAfter } = {}) {
+    async count(query, { newAfter } = {}) {
       const linked = await linkedListings(store, query);
-      const since = (firstSeenAfter ?? -Infinity) + 1;
+      const since = (newAfter ?? -Infinity) + 1;
       if (linked) {
-        const recent = linked.filter(({ firstSeenAt }) => firstSeenAt >= since);
+        const recent = linked.filter((listing) => MEASURES.newAt(listing) >= since);
         return countPlainly(recent, query, Date.now());
       }
-      const further = firstSeenAfter === undefined ? [] : [atLeast('firstSeenAt', since)];
+      const further = newAfter === undefined ? [] : [atLeast('newAt', since)];
       return (await keeper.current()).index.count(query, Date.now(), further);
     },
     async countWithUnstated(query) {

@@ -45,6 +45,7 @@ describe('a run', () => {
     expect(await listings()).toEqual(
       before.map((listing) => ({
         ...listing,
+        lastCheckedAt: iso(1),
         sources: [{ ...listing.sources[0], lastSeenAt: iso(1) }],
       })),
     );

@@ -77,12 +77,12 @@ test.each([
       const { total } = countPlainly(listings, query, NOW);
       await expectSamePages(index, listings, query, Math.min(100, 1 + Math.floor(total / 6)));
       await expectSameClusters(index, listings, query, chance.between(0, 18));
-      const { firstSeenAt: firstSeenAfter } = chance.pick(listings);
-      const newer = listings.filter(({ firstSeenAt }) => firstSeenAt > firstSeenAfter);
+      const { firstSeenAt: newAfter } = chance.pick(listings);
+      const newer = listings.filter(
+        ({ firstSeenAt, enteredAt }) => firstSeenAt > newAfter || enteredAt > newAfter,
+      );
       if (!query.filters.place)
-        expect(await index.count(query, { firstSeenAfter })).toEqual(
-          countPlainly(newer, query, NOW),
-        );
+        expect(await index.count(query, { newAfter })).toEqual(countPlainly(newer, query, NOW));
       expect(await index.countWithUnstated(query)).toEqual(
         countWithUnstated(query, (wider) => countPlainly(listings, wider, NOW)),
       );

@@ -22,7 +22,7 @@ test('a link finds its home in either deal and when removed, but not when hidden
   expect(await found(link(9))).toMatchObject({ total: 0, items: [] });
   const saved = { ...DEFAULT_QUERY, filters: { url: link(0) } };
   expect(await context.index.count(saved)).toMatchObject({ total: 1 });
-  expect(await context.index.count(saved, { firstSeenAfter: Date.now() })).toMatchObject({
+  expect(await context.index.count(saved, { newAfter: Date.now() })).toMatchObject({
     total: 0,
   });
 

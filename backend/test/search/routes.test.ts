@@ -29,7 +29,7 @@ test('a card carries the derived fields, and no phone', async () => {
       areaM2: 54.1,
       lat: 55.123456789012344,
       address: 'дом "1" \\ \n <b>',
-      firstSeenAt: Date.now() - 3.5 * DAY_MS,
+      marketStartAt: Date.now() - 3.5 * DAY_MS,
       lastMove: JSON.stringify(lastMove),
     }),
   ]);

@@ -43,6 +43,15 @@ export function listingRow(serial, change = {}) {
     contactPhone: '+70001234567',
     sourceCount: 1,
     firstSeenAt: NOW,
+    listedAt: NOW,
+    marketStartAt: NOW,
+    enteredAt: 0,
+    checkedAt: NOW,
+    shownBy: null,
+    lapsed: 0,
+    unsettled: 0,
+    ownerPrice: null,
+    lastAskedPrice: null,
     updatedAt: NOW,
     endedAt: null,
     priceChangePct: null,
@@ -63,6 +72,7 @@ const maybe = (chance, value, odds = 0.85) => (chance.odds(odds) ? value : null)
 const lumpy = (chance, low, high) =>
   chance.odds(0.5) ? low + (chance.whole(0, 4) * (high - low)) / 4 : chance.between(low, high);
 const somePrice = (chance) => Math.round(lumpy(chance, 1e6, 5e9));
+const someTime = (chance) => NOW - Math.round(lumpy(chance, 0, 40 * DAY_MS));
 const someArea = (chance) => Math.round(lumpy(chance, 0, 216.4) * 10) / 10;
 
 function somePoint(chance) {
@@ -104,7 +114,11 @@ export function someRow(chance, serial) {
     ...(maybe(chance, somePoint(chance)) ?? { lat: null, lng: null }),
     photos: chance.odds(0.7) ? '["https://pictures.example/1.jpg"]' : '[]',
     sellerType: chance.pick(['owner', 'agency', 'unknown']),
-    firstSeenAt: NOW - Math.round(lumpy(chance, 0, 40 * DAY_MS)),
+    firstSeenAt: someTime(chance),
+    listedAt: someTime(chance),
+    marketStartAt: someTime(chance),
+    enteredAt: someTime(chance),
+    lapsed: Number(chance.odds(0.05)),
     priceChangePct: maybe(chance, lumpy(chance, -10, 10)),
     saving: maybe(chance, '{"amount":1,"cheapestSite":"A","dearestSite":"B"}', 0.4),
   });

@@ -120,6 +120,7 @@ export default {
       corrected: 'Price corrected',
       cheaperSite: 'Cheaper offer found',
       cheapestEnded: 'Cheapest offer ended',
+      cheapestLapsed: 'Cheapest offer not seen lately',
       removed: 'Taken off the market',
       republished: 'Back on the market',
     },

@@ -133,6 +133,7 @@ export default {
       corrected: 'Цена исправлена',
       cheaperSite: 'Нашлось дешевле',
       cheapestEnded: 'Более дешёвое снято',
+      cheapestLapsed: 'Более дешёвое давно не проверялось',
       removed: 'Снято с публикации',
       republished: 'Снова опубликовано',
     },

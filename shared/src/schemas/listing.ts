@@ -40,7 +40,12 @@ export const listingSummarySchema = z.object({
   sellerType: sellerKindSchema,
   sellerName: z.string().nullable(),
   firstSeenAt: instantSchema,
+  listedAt: instantSchema.describe('The start of its current spell on the market'),
   updatedAt: instantSchema,
+  lastCheckedAt: instantSchema
+    .nullable()
+    .describe('The latest sighting of a live offer, or else of any; null for a user’s listing'),
+  lapsed: z.boolean().describe('Its last offers have not been seen for too long'),
   ownerUserId: z.string().nullable(),
   sourceCount: z.int(),
   pricePerM2: z.int().nullable(),
@@ -56,13 +61,15 @@ export const listingSummarySchema = z.object({
     .nullable()
     .describe('How far the headline is below the dearest other site'),
   ownerAlsoAdvertises: z.boolean().describe('The owner has a live offer beside someone else’s'),
-  daysOnMarket: z.int(),
+  ownerPrice: z.int().nullable().describe('What the owner asks, when that is above `price`'),
+  daysOnMarket: z.int().describe('Of its current spell, without the days off the market'),
 });
 export type ListingSummary = z.infer<typeof listingSummarySchema>;
 
 export const listingDetailSchema = listingSummarySchema.extend({
   description: z.string(),
   contactPhone: z.string().nullable(),
+  contactOfferId: z.string().nullable().describe('The one of `sources` that gives that phone'),
   phoneListingCount: z
     .int()
     .nullable()
@@ -70,6 +77,7 @@ export const listingDetailSchema = listingSummarySchema.extend({
   sources: z.array(sourceOfferSchema),
   priceEvents: z.array(priceEventSchema),
   publicationEvents: z.array(publicationEventSchema),
+  priceMoves: z.array(priceMoveSchema).describe('The headline’s moves that sellers made'),
   priceSeries: z.array(priceStepSchema),
   siteSeries: z.array(z.object({ sourceSite: z.string(), steps: z.array(priceStepSchema) })),
 });

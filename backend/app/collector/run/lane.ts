@@ -109,7 +109,6 @@ export class Lane {
       }
       count(outcome, offer, placement);
     }
-    revision.draftListings();
     this.matched = { batch, revision, dossiers, outcome };
   }
 

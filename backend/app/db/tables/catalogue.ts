@@ -39,7 +39,20 @@ export interface ListingRow {
   contactPhone: string | null;
   sourceCount: number;
   firstSeenAt: number;
+  /** The start of its current spell on the market. */
+  listedAt: number;
+  /** `listedAt`, moved on by its time off the market since. */
+  marketStartAt: number;
+  /** By the clock: when it entered the catalogue, or began a new spell. */
+  enteredAt: number;
   updatedAt: number;
+  /** Its latest sighting when it was derived. Later runs of `shownBy` move that on. */
+  checkedAt: number | null;
+  /** JSON list of the sources whose latest run showed one of its offers. */
+  shownBy: string | null;
+  lapsed: 0 | 1;
+  /** More sightings alone could change which of its prices is believed. */
+  unsettled: 0 | 1;
   /** When it last left the market; null while it is on it. */
   endedAt: number | null;
   priceChangePct: number | null;
@@ -48,6 +61,9 @@ export interface ListingRow {
   /** JSON, as the API gives it. */
   saving: string | null;
   ownerAlsoAdvertises: 0 | 1;
+  ownerPrice: number | null;
+  /** Set while `price` is one that its publisher typed during a pause. */
+  lastAskedPrice: number | null;
 }
 
 /** What runs and merging look at. The bulky rest is in `offerContents`, so this scans quickly. */

@@ -17,7 +17,7 @@ import {
   saveReport,
 } from '../../repositories/users/reports.ts';
 import { hideListing } from '../../catalogue/corrections.ts';
-import { toListingSummary } from '../../catalogue/summary.ts';
+import { summariserFor } from '../../catalogue/summary.ts';
 import { listingRow } from '../listing-access.ts';
 import { writeAs, type Caller } from '../accounts/sessions.ts';
 
@@ -54,9 +54,10 @@ export function reportListing(
 /** The oldest open reports. Later ones move up as these are resolved. */
 export async function reportQueue({ reader }: Store): Promise<QueuedReport[]> {
   const queue: QueuedReport[] = [];
+  const summarise = await summariserFor(reader, null);
   for (const report of await listOpenReports(reader, QUEUE_LENGTH)) {
     const row = await findListing(reader, report.listingId);
-    if (row) queue.push({ ...toReport(report), listing: toListingSummary(row, Date.now()) });
+    if (row) queue.push({ ...toReport(report), listing: summarise(row) });
   }
   return queue;
 }

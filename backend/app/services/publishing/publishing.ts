@@ -19,7 +19,7 @@ import {
 } from '../../repositories/users/own-listings.ts';
 import { queuePhotoSweep } from '../../repositories/users/photo-sweeps.ts';
 import type { Context } from '../context.ts';
-import { toListingSummary } from '../../catalogue/summary.ts';
+import { summariserFor } from '../../catalogue/summary.ts';
 import { listingRow, openListing } from '../listing-access.ts';
 import {
   eraseListings,
@@ -35,7 +35,7 @@ import { writeAs, type Caller } from '../accounts/sessions.ts';
 
 export async function listingsOf(store: Store, caller: Caller): Promise<ListingSummary[]> {
   const rows = await listOwnedListings(store.reader, caller.id);
-  return rows.map((row) => toListingSummary(row, Date.now()));
+  return rows.map(await summariserFor(store.reader, caller));
 }
 
 /** `work` gives the id of the listing that it changed. */

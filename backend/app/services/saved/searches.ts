@@ -39,7 +39,7 @@ export async function searchesOf({ store, index }: Context, caller: Caller) {
   return Promise.all(
     rows.map(async (row): Promise<StoredSearch> => {
       const search = freshlyRun(row);
-      const { total } = await index.count(search.query, { firstSeenAfter: row.lastRunAt });
+      const { total } = await index.count(search.query, { newAfter: row.lastRunAt });
       return { ...search, newCount: total };
     }),
   );

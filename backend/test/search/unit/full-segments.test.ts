@@ -16,6 +16,7 @@ test('a partition beyond one full segment still equals the plain search', async 
     propertyType: 'flat',
     photos: '[]',
     saving: null,
+    lapsed: 0,
   };
   const all = Array.from({ length: MAX_SEGMENT_SIZE + 3 * BATCH }, (_, serial) =>
     toStoredListing({ ...someRow(chance, serial), ...flat }),

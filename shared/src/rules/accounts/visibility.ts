@@ -1,3 +1,4 @@
+import type { SourceOffer } from '../../schemas/history.ts';
 import type { ListingDetail, ListingSummary } from '../../schemas/listing.ts';
 import { withoutPhones } from './phone.ts';
 import { refusal } from './refusals.ts';
@@ -43,15 +44,30 @@ export function ensureReportable<Listing extends Guarded>(
   return opened;
 }
 
+/** Only its owner sees a price that was typed during a pause: nobody has been asked it yet. */
+export function priceShownTo(
+  viewer: Viewer,
+  listing: Guarded & { price: number; lastAskedPrice: number | null },
+): number {
+  return owns(viewer, listing) ? listing.price : (listing.lastAskedPrice ?? listing.price);
+}
+
+/** Moderators keep the name, by which they tell whether two offers are for one home. */
+function sourceShownTo(viewer: Viewer, source: SourceOffer): SourceOffer {
+  if (source.active || source.lapsed) return source;
+  return { ...source, phone: null, sellerName: viewer?.isModerator ? source.sellerName : null };
+}
+
 /** A seller who has stopped advertising gets no calls, not even to a number in the description. */
 export function detailShownTo(viewer: Viewer, listing: ListingDetail | null): ListingDetail {
   const detail = ensureOpenable(viewer, listing);
-  const offTheMarket = detail.state === 'removed' || detail.state === 'paused';
-  if (!offTheMarket || owns(viewer, detail)) return detail;
+  if (owns(viewer, detail)) return detail;
+  const sources = detail.sources.map((source) => sourceShownTo(viewer, source));
+  if (detail.state !== 'removed' && detail.state !== 'paused') return { ...detail, sources };
   return {
     ...detail,
     contactPhone: null,
     description: withoutPhones(detail.description),
-    sources: detail.sources.map((source) => ({ ...source, phone: null })),
+    sources: sources.map((source) => ({ ...source, phone: null })),
   };
 }

@@ -1,38 +1,89 @@
-import type { PriceEvent, PublicationEvent } from '../../schemas/history.ts';
+import type { PriceEvent, PriceStep, PublicationEvent } from '../../schemas/history.ts';
 import type { ListingDetail } from '../../schemas/listing.ts';
 import { toIsoTime } from '../time.ts';
-import { isLikelyTypo, type HistoryEntry } from './entries.ts';
-import { replayHistory, type Turn } from './replay.ts';
-import { dailySteps } from './series.ts';
+import { headlineOf, type HeadlineStep } from './headline.ts';
+import { compareTexts, startOf, type PriceLines } from './price-lines.ts';
+import { firstQuote, quoteBefore, type Stint } from './stints.ts';
+import { describeMove } from './summary.ts';
 
-type History = Pick<
+export type ListingHistory = Pick<
   ListingDetail,
-  'priceEvents' | 'publicationEvents' | 'priceSeries' | 'siteSeries'
+  'priceEvents' | 'publicationEvents' | 'priceSeries' | 'siteSeries' | 'priceMoves'
 >;
 type Unnumbered<Event> = Omit<Event, 'id' | 'listingId' | 'at'> & { at: number };
 
-function priceEventsOf({ entry, oldPrice }: Turn): Unnumbered<PriceEvent>[] {
-  const { at, sourceSite, price } = entry;
-  if (price === oldPrice) return [];
-  const likelyTypo = oldPrice !== null && isLikelyTypo(oldPrice, price);
-  return [{ at, sourceSite, oldPrice, newPrice: price, likelyTypo }];
+const isNewOnItsSite = ({ opening, previous, advert }: Stint) =>
+  opening === 'first' && previous?.advert.site !== advert.site;
+
+function priceEventsOf(stint: Stint): Unnumbered<PriceEvent>[] {
+  return stint.quotes.flatMap((quote, index) => {
+    const before = quoteBefore(stint, index);
+    const isChange = before !== null && before.price !== quote.price;
+    if (!isChange && !(index === 0 && isNewOnItsSite(stint))) return [];
+    return {
+      at: quote.at,
+      sourceSite: stint.advert.site,
+      oldPrice: isChange ? before.price : null,
+      newPrice: quote.price,
+      change: quote.believed - (before ?? quote).believed,
+      suspect: quote.suspect,
+      likelyTypo: isChange ? quote.suspect || before.suspect : quote.suspect,
+      reported: quote.reported,
+    };
+  });
 }
 
-function publicationEventsOf({ entry, oldPrice, cause }: Turn): Unnumbered<PublicationEvent>[] {
-  const { at, kind, sourceSite } = entry;
-  const events = [{ at: entry.publishedAt ?? at, kind, sourceSite }];
-  if (sourceSite !== null && (cause === 'removed' || cause === 'republished')) {
-    events.push({ at, kind: cause, sourceSite: null });
-  }
-  if (kind !== 'priceChanged' && oldPrice !== null && oldPrice !== entry.price) {
-    events.push({ at, kind: 'priceChanged', sourceSite });
+function publicationEventsOf(stint: Stint): Unnumbered<PublicationEvent>[] {
+  const { opening, removedAt, superseded } = stint;
+  const sourceSite = stint.advert.site;
+  const events: Unnumbered<PublicationEvent>[] = [];
+  if (isNewOnItsSite(stint)) events.push({ at: startOf(stint), kind: 'published', sourceSite });
+  else if (opening !== 'seenAgain')
+    events.push({ at: firstQuote(stint).at, kind: 'republished', sourceSite });
+  for (const { at, oldPrice } of priceEventsOf(stint))
+    if (oldPrice !== null) events.push({ at, kind: 'priceChanged', sourceSite });
+  if (removedAt !== null && !superseded)
+    events.push({ at: removedAt, kind: 'removed', sourceSite });
+  return events;
+}
+
+/** The collected listing as a whole leaving the market, and coming back. */
+function wholeListingEvents(steps: readonly HeadlineStep[]): Unnumbered<PublicationEvent>[] {
+  return steps.flatMap(({ at, cause, site }) =>
+    site !== null && (cause === 'removed' || cause === 'republished')
+      ? { at, kind: cause, sourceSite: null }
+      : [],
+  );
+}
+
+/** A return of the whole listing follows its site's, and comes before the change of price. */
+function withWholeListing(events: Unnumbered<PublicationEvent>[], steps: readonly HeadlineStep[]) {
+  for (const whole of wholeListingEvents(steps)) {
+    const isItsCause = ({ at, kind }: Unnumbered<PublicationEvent>) =>
+      at === whole.at && kind !== 'priceChanged';
+    events.splice(events.map(isItsCause).lastIndexOf(true) + 1, 0, whole);
   }
   return events;
 }
 
+function inTimeOrder<Event extends { at: number; sourceSite: string | null }>(events: Event[]) {
+  return events.sort((a, b) => a.at - b.at || compareTexts(a.sourceSite, b.sourceSite));
+}
+
+function describeSteps(steps: readonly HeadlineStep[] = []): PriceStep[] {
+  return steps.map(({ at, price, cause, site, reported }) => ({
+    at: toIsoTime(at),
+    price,
+    cause,
+    sourceSite: site,
+    likelyTypo: false,
+    reported,
+  }));
+}
+
 /** A listing's history as its detail shows it, oldest first. */
-export function describeHistory(listingId: string, entries: readonly HistoryEntry[]): History {
-  const turns = replayHistory(entries);
+export function describeHistory(listingId: string, { stints }: PriceLines): ListingHistory {
+  const headline = headlineOf(stints);
   const numbered = <Event extends { at: number }>(prefix: string, events: Event[]) =>
     events
       .sort((a, b) => a.at - b.at)
@@ -42,14 +93,16 @@ export function describeHistory(listingId: string, entries: readonly HistoryEntr
         listingId,
         at: toIsoTime(event.at),
       }));
-  const sites = new Set(turns.flatMap(({ entry }) => entry.sourceSite ?? []));
+  const ofSites = inTimeOrder(stints.flatMap(publicationEventsOf));
+  const sites = new Set(stints.flatMap(({ advert }) => advert.site ?? []));
   return {
-    priceEvents: numbered('price', turns.flatMap(priceEventsOf)),
-    publicationEvents: numbered('publication', turns.flatMap(publicationEventsOf)),
-    priceSeries: dailySteps(turns),
+    priceEvents: numbered('price', inTimeOrder(stints.flatMap(priceEventsOf))),
+    publicationEvents: numbered('publication', withWholeListing(ofSites, headline?.steps ?? [])),
+    priceSeries: describeSteps(headline?.steps),
+    priceMoves: headline?.moves.map(describeMove) ?? [],
     siteSeries: [...sites].map((site) => ({
       sourceSite: site,
-      steps: dailySteps(replayHistory(entries.filter(({ sourceSite }) => sourceSite === site))),
+      steps: describeSteps(headlineOf(stints.filter(({ advert }) => advert.site === site))?.steps),
     })),
   };
 }

@@ -1,6 +1,3 @@
-import type { SellerKind } from '../../schemas/enums.ts';
-import type { ListingSummary } from '../../schemas/listing.ts';
-import { isLikelyTypo } from '../history/entries.ts';
 import { foldText } from '../text.ts';
 import type { ListedOffer } from './offers.ts';
 
@@ -69,52 +66,4 @@ export function describeHome(offers: readonly ListedOffer[]) {
     lng: place.lng,
     photos: ranked.find(({ offer }) => offer.photos.length > 0)?.offer.photos ?? [],
   };
-}
-
-export function shownSellerType(
-  { live, offer }: ListedOffer,
-  agencyPhones: ReadonlySet<string>,
-): SellerKind {
-  return live && offer.phone !== null && agencyPhones.has(offer.phone)
-    ? 'agency'
-    : offer.sellerType;
-}
-
-function cheapestFirst(offers: readonly ListedOffer[]): ListedOffer[] {
-  return [...currentOffers(offers)].sort((a, b) => a.offer.price - b.offer.price);
-}
-
-/** Whom to call: the owner if a live offer is the owner's, else the cheapest offer's seller. */
-export function describeSeller(offers: readonly ListedOffer[], agencyPhones: ReadonlySet<string>) {
-  const ranked = cheapestFirst(offers);
-  const typeOf = (listed: ListedOffer) => shownSellerType(listed, agencyPhones);
-  const owner = ranked.find((listed) => listed.live && typeOf(listed) === 'owner');
-  const front = owner ?? ranked[0];
-  const isSomeoneElse = (listed: ListedOffer) => {
-    const [phone, ownersPhone] = [listed.offer.phone, owner?.offer.phone];
-    return phone && ownersPhone
-      ? phone !== ownersPhone && typeOf(listed) !== 'owner'
-      : typeOf(listed) === 'agency';
-  };
-  return {
-    sellerType: front ? typeOf(front) : 'unknown',
-    sellerName: front?.offer.sellerName ?? null,
-    contactPhone: front?.offer.phone ?? null,
-    ownerAlsoAdvertises: owner !== undefined && ranked.some(isSomeoneElse),
-  };
-}
-
-/** How far the lowest price is below the dearest other site's best price. */
-export function savingOf(offers: readonly ListedOffer[]): ListingSummary['saving'] {
-  const [cheapest, ...others] = cheapestFirst(offers);
-  if (!cheapest?.live) return null;
-  const sitesSeen = new Set([cheapest.site]);
-  let dearest = cheapest;
-  for (const listed of others) {
-    if (!sitesSeen.has(listed.site) && !isLikelyTypo(cheapest.offer.price, listed.offer.price))
-      dearest = listed;
-    sitesSeen.add(listed.site);
-  }
-  const amount = dearest.offer.price - cheapest.offer.price;
-  return amount > 0 ? { amount, cheapestSite: cheapest.site, dearestSite: dearest.site } : null;
 }

@@ -23,6 +23,9 @@ export interface SearchableListing extends Pick<
   | 'priceChangePct'
 > {
   firstSeenAt: number;
+  listedAt: number;
+  marketStartAt: number;
+  enteredAt: number;
   settlement: string | null;
   street: string | null;
   hasPhotos: boolean;
@@ -35,7 +38,11 @@ export const MEASURES = {
   area: ({ areaM2 }) => areaM2 || null,
   land: ({ propertyType, areaM2, landM2 }) => (propertyType === 'plot' ? areaM2 : landM2) || null,
   floor: ({ floor }) => floor,
-  firstSeenAt: ({ firstSeenAt }) => firstSeenAt,
+  listedAt: ({ listedAt }) => listedAt,
+  marketStartAt: ({ marketStartAt }) => marketStartAt,
+  /** A saved search that last ran before this counts the listing as new. */
+  newAt: ({ firstSeenAt, enteredAt }: { firstSeenAt: number; enteredAt: number }) =>
+    Math.max(firstSeenAt, enteredAt),
   unitPrice: ({ price, areaM2 }) => (areaM2 ? price / areaM2 : null),
   priceChange: ({ priceChangePct }) => priceChangePct,
 } satisfies Record<string, (listing: SearchableListing) => number | null>;

@@ -99,11 +99,11 @@ export const FILTERS = {
   withPhotos: flag('photographed', 'Has a photo'),
   priceCut: flag('discounted', 'Below its seller’s first price'),
   cheaperElsewhere: flag('dearerElsewhere', 'One site asks less for it than another'),
-  publishedWithin: number(days, 'First seen at most this many days ago', (count, now) =>
-    atLeast('firstSeenAt', now - count * DAY_MS),
+  publishedWithin: number(days, 'Listed at most this many days ago', (count, now) =>
+    atLeast('listedAt', now - count * DAY_MS),
   ),
-  minDaysOnMarket: number(days, 'First seen at least this many days ago', (count, now) =>
-    atMost('firstSeenAt', count === 0 ? Infinity : now - count * DAY_MS),
+  minDaysOnMarket: number(days, 'On the market for at least this many days', (count, now) =>
+    atMost('marketStartAt', count === 0 ? Infinity : now - count * DAY_MS),
   ),
   place: filter({
     schema: z

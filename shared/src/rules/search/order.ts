@@ -9,7 +9,7 @@ export const MEASURED_ORDERS: Record<
   Exclude<ResultOrder, 'distance'>,
   { measure: Measure; sign: 1 | -1 }
 > = {
-  newest: { measure: 'firstSeenAt', sign: -1 },
+  newest: { measure: 'listedAt', sign: -1 },
   priceAsc: { measure: 'price', sign: 1 },
   priceDesc: { measure: 'price', sign: -1 },
   areaAsc: { measure: 'area', sign: 1 },

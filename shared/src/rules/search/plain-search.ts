@@ -87,7 +87,9 @@ export function matchPlainly(
   const conditions = conditionsOf(query.filters, now);
   const byLink = conditions.some(({ kind }) => kind === 'link');
   const searched = listings
-    .filter(({ state }) => state === 'active' || (byLink && state === 'removed'))
+    .filter(({ state, lapsed }) =>
+      byLink ? state === 'active' || state === 'removed' : state === 'active' && !lapsed,
+    )
     .map(toSearchable);
   const narrow = (from: Candidate[], condition: Condition) =>
     from.filter(testOf(condition, query, () => vocabulary ?? vocabularyOf(searched)));

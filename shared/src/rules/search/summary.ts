@@ -6,19 +6,28 @@ import { toIsoTime, wholeDaysBetween } from '../time.ts';
 
 type Derived = 'pricePerM2' | 'distanceKm' | 'priceDropped' | 'daysOnMarket';
 
-/** What is kept of a listing, from which its summary follows. Times are epoch milliseconds. */
-export interface StoredListing extends Omit<ListingSummary, Derived | 'firstSeenAt' | 'updatedAt'> {
+type Times = 'firstSeenAt' | 'listedAt' | 'updatedAt' | 'lastCheckedAt';
+
+/** A listing's times, in epoch milliseconds. */
+interface StoredTimes {
   firstSeenAt: number;
+  listedAt: number;
   updatedAt: number;
+  lastCheckedAt: number | null;
+  /** `listedAt`, moved on by its time off the market since. */
+  marketStartAt: number;
   /** When it last left the market; null while it is on it. */
   endedAt: number | null;
+  /** By the clock: when it entered the catalogue, or began a new spell. */
+  enteredAt: number;
 }
 
+/** What is kept of a listing, from which its summary follows. */
+export type StoredListing = Omit<ListingSummary, Derived | Times> & StoredTimes;
+
 /** What a summary's figures are worked out from. */
-export type SummaryBasis = Pick<
-  StoredListing,
-  'id' | 'price' | 'areaM2' | 'lat' | 'lng' | 'firstSeenAt' | 'updatedAt' | 'endedAt' | 'lastMove'
->;
+export type SummaryBasis = StoredTimes &
+  Pick<StoredListing, 'id' | 'price' | 'areaM2' | 'lat' | 'lng' | 'lastMove'>;
 
 /** The rest of a summary, which is shown just as it is kept. */
 export type SummaryCopies = Omit<StoredListing, keyof SummaryBasis>;
@@ -38,8 +47,10 @@ export function workOutFigures(
     lng: listing.lng,
     distanceKm: point ? Math.round(greatCircleKm(near, point) * 10) / 10 : null,
     firstSeenAt: toIsoTime(listing.firstSeenAt),
+    listedAt: toIsoTime(listing.listedAt),
     updatedAt: toIsoTime(listing.updatedAt),
-    daysOnMarket: wholeDaysBetween(listing.firstSeenAt, listing.endedAt ?? now),
+    lastCheckedAt: listing.lastCheckedAt === null ? null : toIsoTime(listing.lastCheckedAt),
+    daysOnMarket: wholeDaysBetween(listing.marketStartAt, listing.endedAt ?? now),
     lastMove: listing.lastMove,
     priceDropped: listing.lastMove !== null && listing.lastMove.amount < 0,
   };
@@ -73,5 +84,7 @@ export function summariseListing(
     priceChangePct: listing.priceChangePct,
     saving: listing.saving,
     ownerAlsoAdvertises: listing.ownerAlsoAdvertises,
+    ownerPrice: listing.ownerPrice,
+    lapsed: listing.lapsed,
   });
 }

@@ -1,0 +1,2 @@
+export * from './collected.ts';
+export * from './own.ts';
