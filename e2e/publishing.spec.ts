@@ -195,7 +195,7 @@ for (const [type, typed, stored] of [
   ],
   [
     'Share',
-    { 'Whole area': 60, 'Share, such as 1/4': '1/4' },
+    { 'Whole area': 60, Share: '1/4' },
     { areaM2: 15, facts: { shareFraction: '1/4', wholeAreaM2: 60 } },
   ],
 ]) {

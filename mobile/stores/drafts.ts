@@ -1,13 +1,8 @@
-import type { DealKind, FactsWhere, GeoPoint, PropertyKind } from '@kvartal/shared';
+import type { DealKind, FactName, GeoPoint, PropertyKind } from '@kvartal/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { dropShelvedPhoto } from '@/services/photo-shelf';
-
-export type TypedFact = Exclude<
-  FactsWhere<{ kind: 'number' | 'name' | 'fraction' }>,
-  'livingM2' | 'ceilingM' | 'yearBuilt'
->;
 
 /** The editor's fields as they were typed, right or wrong. */
 export interface DraftValues {
@@ -21,8 +16,8 @@ export interface DraftValues {
   rooms: number | null;
   floor: string;
   floorsTotal: string;
-  facts: Record<TypedFact, string>;
-  isApartments: boolean;
+  /** A yes or no is 'true' or 'false'. A draft that is older than a fact lacks it. */
+  facts: Partial<Record<FactName, string>>;
   address: string;
   point: GeoPoint | null;
   description: string;
@@ -49,10 +44,21 @@ export interface ListingDraft {
   photos: DraftPhoto[];
 }
 
+/** Release 1.0.0 kept `isApartments` beside the facts. */
+function withApartmentsAsFact(draft: ListingDraft): ListingDraft {
+  const { isApartments, ...values } = draft.values as DraftValues & { isApartments?: boolean };
+  const facts = { ...values.facts, isApartments: isApartments ? 'true' : '' };
+  return { ...draft, values: { ...values, facts } };
+}
+
 export const useDraftStore = create<{ drafts: ListingDraft[] }>()(
   persist(() => ({ drafts: [] as ListingDraft[] }), {
     name: 'kvartal.drafts',
     storage: createJSONStorage(() => AsyncStorage),
+    version: 1,
+    migrate: (stored) => ({
+      drafts: (stored as { drafts: ListingDraft[] }).drafts.map(withApartmentsAsFact),
+    }),
     skipHydration: true,
   }),
 );

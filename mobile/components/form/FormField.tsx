@@ -30,7 +30,7 @@ export function FormField<Values extends FieldValues, Checked>({
     <Field
       {...props}
       ref={ref}
-      value={value}
+      value={value ?? ''}
       onChangeText={(text) => {
         onChange(text);
         props.onChangeText?.(text);

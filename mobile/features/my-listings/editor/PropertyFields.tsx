@@ -1,12 +1,13 @@
-import { factNamesOf, hasTrait, ownListingSchema, PROPERTY_KIND_RULES } from '@kvartal/shared';
+import { hasTrait, ownListingSchema, PROPERTY_KIND_RULES } from '@kvartal/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FormField } from '@/components/form';
-import { Select, Toggle } from '@/components/ui';
+import { Select } from '@/components/ui';
 import { space } from '@/constants';
-import { typedFactsOf, type EditorControl } from './draft-values';
-import { TYPED_FACTS } from './typed-facts';
+import type { EditorControl } from './draft-values';
+import { editedFactsOf } from './fact-values';
+import { FactField, gridStyles } from './FactField';
 
 const MAX_ROOMS = ownListingSchema.shape.rooms.unwrap().unwrap().maxValue ?? 0;
 
@@ -17,7 +18,6 @@ export function PropertyFields({ control }: { control: EditorControl }) {
   const { t } = useTranslation('myListings');
   const [propertyType, dealType] = useWatch({ control, name: ['propertyType', 'dealType'] });
   const rooms = useController({ control, name: 'rooms' }).field;
-  const apartments = useController({ control, name: 'isApartments' }).field;
   const { title, areaUnit } = PROPERTY_KIND_RULES[propertyType];
   const partOfAFlat = title === 'room' || title === 'share';
   const roomChoices = [
@@ -27,7 +27,7 @@ export function PropertyFields({ control }: { control: EditorControl }) {
       label: value === 0 ? t('field.studio') : String(value),
     })),
   ];
-  const cell = { control, style: styles.cell };
+  const cell = { control, style: gridStyles.cell };
   return (
     <>
       <View style={styles.grid}>
@@ -44,7 +44,7 @@ export function PropertyFields({ control }: { control: EditorControl }) {
             options={roomChoices}
             value={rooms.value}
             onChange={rooms.onChange}
-            style={styles.cell}
+            style={gridStyles.cell}
           />
         )}
       </View>
@@ -73,35 +73,14 @@ export function PropertyFields({ control }: { control: EditorControl }) {
         </View>
       )}
       <View style={styles.grid}>
-        {typedFactsOf({ propertyType, dealType }).map((name) => {
-          const { parse, unit } = TYPED_FACTS[name];
-          return (
-            <FormField
-              key={name}
-              control={control}
-              name={`facts.${name}`}
-              label={t(`fact.${name}`)}
-              inputMode={parse ? 'decimal' : 'text'}
-              unit={unit && t(`unit.${unit}`)}
-              style={parse ? styles.cell : styles.line}
-            />
-          );
-        })}
+        {editedFactsOf({ propertyType, dealType }).map((name) => (
+          <FactField key={name} name={name} control={control} />
+        ))}
       </View>
-      {factNamesOf(propertyType, dealType).includes('isApartments') && (
-        <Toggle
-          label={t('fact.isApartments')}
-          hint={t('fact.apartmentsHint')}
-          value={apartments.value}
-          onChange={apartments.onChange}
-        />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: 12 },
-  cell: { flexGrow: 1, flexBasis: '40%' },
-  line: { flexBasis: '100%' },
 });

@@ -1,5 +1,4 @@
 import {
-  factNamesOf,
   hasTrait,
   M2_PER_SOTKA,
   ownListingSchema,
@@ -9,14 +8,13 @@ import {
   pointOf,
   PROPERTY_KIND_RULES,
   type ListingDetail,
-  type ListingFacts,
   type OwnListingInput,
   type PropertyKind,
 } from '@kvartal/shared';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import type { DraftValues, TypedFact } from '@/stores/drafts';
-import { TYPED_FACTS } from './typed-facts';
+import type { DraftValues } from '@/stores/drafts';
+import { factTextsOf, readFacts } from './fact-values';
 
 /** An empty field is unknown. An unreadable one is NaN, which the schema refuses. */
 function read(text: string, parse = parseTypedNumber): number | null {
@@ -28,26 +26,6 @@ const scaled = (value: number | null, factor: number) => value && toHundredths(v
 
 const m2PerAreaUnit = (kind: PropertyKind) =>
   PROPERTY_KIND_RULES[kind].areaUnit === 'sotka' ? M2_PER_SOTKA : 1;
-
-/** The typed facts that the editor shows. A share's whole area goes in the main area field. */
-export function typedFactsOf({
-  propertyType,
-  dealType,
-}: Pick<DraftValues, 'propertyType' | 'dealType'>): TypedFact[] {
-  return factNamesOf(propertyType, dealType).filter(
-    (name): name is TypedFact =>
-      name in TYPED_FACTS && !(name === 'wholeAreaM2' && propertyType === 'share'),
-  );
-}
-
-function readFacts(values: DraftValues): ListingFacts {
-  const stated = typedFactsOf(values).filter((name) => values.facts[name].trim() !== '');
-  const entries = stated.map((name) => {
-    const { parse } = TYPED_FACTS[name];
-    return [name, parse ? read(values.facts[name], parse) : values.facts[name]] as const;
-  });
-  return { ...Object.fromEntries(entries), ...(values.isApartments && { isApartments: true }) };
-}
 
 /** The price buys the share, so the area that counts is the whole area times the fraction. */
 function readShare(typedFraction: string, wholeAreaM2: number) {
@@ -66,7 +44,7 @@ function toListingInput(values: DraftValues): OwnListingInput {
   const hasFloor = hasTrait(propertyType, 'floor');
   const hasLand = hasTrait(propertyType, 'land');
   const area = scaled(read(values.areaM2), m2PerAreaUnit(propertyType)) ?? NaN;
-  const share = propertyType === 'share' ? readShare(values.facts.shareFraction, area) : null;
+  const share = propertyType === 'share' ? readShare(values.facts.shareFraction ?? '', area) : null;
   return {
     dealType,
     propertyType,
@@ -103,10 +81,6 @@ function typed(value: number | null | undefined, perUnit = 1): string {
 export function toDraftValues(listing: Partial<ListingDetail>): DraftValues {
   const { dealType = 'sale', propertyType = 'flat', facts = {}, lat = null, lng = null } = listing;
   const area = propertyType === 'share' ? facts.wholeAreaM2 : listing.areaM2;
-  const factTexts = (Object.keys(TYPED_FACTS) as TypedFact[]).map((name) => {
-    const fact = facts[name];
-    return [name, typeof fact === 'string' ? fact : typed(fact)];
-  });
   return {
     dealType,
     propertyType,
@@ -116,8 +90,7 @@ export function toDraftValues(listing: Partial<ListingDetail>): DraftValues {
     rooms: listing.rooms ?? null,
     floor: typed(listing.floor),
     floorsTotal: typed(listing.floorsTotal),
-    facts: Object.fromEntries(factTexts) as DraftValues['facts'],
-    isApartments: facts.isApartments ?? false,
+    facts: factTextsOf(facts, typed),
     address: listing.address ?? '',
     point: pointOf({ lat, lng }),
     description: listing.description ?? '',
