@@ -142,6 +142,8 @@ test('acceptance 10: “Search this area” refreshes the pins, and a banner cou
     await wait(500);
   };
   await openApp('/map');
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+  await wait(500);
   await panTo(BUILDINGS.pererva);
   await panTo(BUILDINGS.lesnaya);
   expect(pins()).toEqual(['8500000']);

@@ -128,6 +128,10 @@ test.each([
 test.each([
   ['Смотри (https://portal.example/a?b=1).', 'https://portal.example/a?b=1'],
   ['Сокол', undefined],
+  ['portal.example/sale/flat/316439553/', 'portal.example/sale/flat/316439553/'],
+  ['Смотри: https://portal.example/7?social=telegram!', 'https://portal.example/7?social=telegram'],
+  ['(квартиры.рф/7339234712)', 'квартиры.рф/7339234712'],
+  ['ул.Лесная/5, д. 8/5', undefined],
 ])('the link in %j is %j', (text, link) => expect(linkIn(text)).toBe(link));
 
 test('a listing that comes again on a later page shows once, and one divider precedes the unplaced', () => {

@@ -9,6 +9,7 @@ import helmet from 'helmet';
 import type { z } from 'zod';
 import { VERSION } from '../core/version.ts';
 import type { Context } from '../services/context.ts';
+import { appLinksRouter } from './app-links.ts';
 import { sendError } from './errors.ts';
 import { placesRouter } from './places.ts';
 import { RATE_TIERS } from './router.ts';
@@ -83,7 +84,7 @@ export function buildServer(context: Context): FastifyInstance {
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
   });
-  for (const router of [searchRouter, placesRouter, usersRouter, statusRouter]) {
+  for (const router of [searchRouter, placesRouter, usersRouter, statusRouter, appLinksRouter]) {
     app.register(router, { context });
   }
   return app;

@@ -35,6 +35,8 @@ const ROUTES = [
   ['GET /geocode', anyone(200), { query: 'q=a' }],
   ['GET /places', anyone(200), { query: 'q=a' }],
   ['GET /basemap', anyone(200)],
+  ['GET /.well-known/apple-app-site-association', anyone(200)],
+  ['GET /.well-known/assetlinks.json', anyone(200)],
   ['GET /photos/:id/:name', anyone(200)],
   ['GET /photos/:id/:name', [404, 404, 200, 200], { state: 'hidden' }],
 

@@ -70,9 +70,13 @@ function readTyped(
   return Number((Math.max(0, widened) * scale).toFixed(4));
 }
 
+/** With a scheme, or a site's name and a slash. Closing punctuation is the sentence's. */
+const LINK =
+  /(?:https?:\/\/|(?<![\wа-яё.-])[\wа-яё.-]+\.(?:[a-z]{2,}|рф)\/)\S*[^\s.,;:!?…)\]>»"']/i;
+
 /** The link in a pasted text. Apps share an advert as a sentence with its link. */
 export function linkIn(text: string): string | undefined {
-  return /https?:\/\/\S*[^\s.,;)»"]/i.exec(text)?.[0];
+  return LINK.exec(text)?.[0];
 }
 
 /** The query that a draft means, and what keeps it from being applied. */
