@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
 import { RefreshNotice } from './RefreshNotice';
-import { Loadable } from './ui';
+import { Loadable, ShiftGuard } from './ui';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
 interface Props<Row> {
@@ -38,26 +38,29 @@ export function RefreshedList<Row>({
         onRetry={() => void request.refetch()}
         style={styles.notice}
       />
-      <FlatList
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => renderRow(item)}
-        refreshing={pulled}
-        onRefresh={refresh}
-        contentContainerStyle={styles.content}
-        ListEmptyComponent={
-          <View>
-            <Loadable request={request} skeleton={skeleton}>
-              {() => empty}
-            </Loadable>
-          </View>
-        }
-      />
+      <ShiftGuard keys={rows.map(keyOf)} style={styles.list}>
+        <FlatList
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => renderRow(item)}
+          refreshing={pulled}
+          onRefresh={refresh}
+          contentContainerStyle={styles.content}
+          ListEmptyComponent={
+            <View>
+              <Loadable request={request} skeleton={skeleton}>
+                {() => empty}
+              </Loadable>
+            </View>
+          }
+        />
+      </ShiftGuard>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   notice: { marginHorizontal: space.md, marginBottom: space.sm },
   content: { gap: space.md, padding: space.md, paddingTop: space.sm, paddingBottom: space.xl },
 });

@@ -1,8 +1,10 @@
+import { DEFAULT_QUERY } from '@kvartal/shared';
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AppState, Platform } from 'react-native';
 import { forgetCache, keepCacheOnDisk, queryClient, restoreCache } from '@/services/query-cache';
 import { useDraftStore } from '@/stores/drafts';
+import { changeQuery } from '@/stores/query';
 import { useSessionStore } from '@/stores/session';
 
 async function restore(): Promise<void> {
@@ -31,7 +33,11 @@ function useCacheOfAccount(): void {
   useEffect(() => {
     const stopSaving = keepCacheOnDisk(accountId);
     // A guest's cache is all public, so signing in keeps the results on screen.
-    if (owner.current !== null && owner.current !== accountId) forgetCache();
+    if (owner.current !== null && owner.current !== accountId) {
+      // A search can name an address, often a home.
+      changeQuery(DEFAULT_QUERY);
+      forgetCache();
+    }
     owner.current = accountId;
     return stopSaving;
   }, [accountId]);

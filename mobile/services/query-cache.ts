@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   hashKey,
+  onlineManager,
   QueryClient,
   type DehydratedState,
   type InfiniteData,
@@ -13,17 +14,18 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
+import { readStoredAnswer } from './stored-answers';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `offline` saves a query to disk. Of the paged ones, only the latest's first page is saved. */
+    /** `offline` saves a query of a kind in stored-answers.ts to disk. Of the paged ones, only the latest's first page is saved. */
     queryMeta: { offline?: boolean };
   }
 }
 
 type SavedQuery = DehydratedState['queries'][number];
 
-/** Raise it when the shape of an answer changes, so that an older cache is dropped. */
+/** Raising it drops older caches. A new field needs no raise, since `readStoredAnswer` fills it in. */
 const CACHE_FORMAT = 1;
 /** Android cannot read back a stored value over 2 MB, and Cyrillic takes two bytes a letter. */
 const DISK_BUDGET_CHARACTERS = 1_000_000;
@@ -39,6 +41,11 @@ export const queryClient = new QueryClient({
     },
     mutations: { networkMode: 'always' },
   },
+});
+
+// A write that got no answer may still have been made, so every answer is asked for again afterwards.
+onlineManager.subscribe((online) => {
+  if (!online) void queryClient.invalidateQueries({ refetchType: 'none' });
 });
 
 const isPaged = ({ state }: SavedQuery) => Object.hasOwn(state.data as object, 'pageParams');
@@ -74,11 +81,21 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+function deserialize(text: string): PersistedClient {
+  const client = JSON.parse(text) as PersistedClient;
+  const queries = client.clientState.queries.flatMap((query) => {
+    const data = readStoredAnswer(query.queryKey, query.state.data);
+    return data === undefined ? [] : { ...query, state: { ...query.state, data } };
+  });
+  return { ...client, clientState: { mutations: [], queries } };
+}
+
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'kvartal.cache',
   throttleTime: 300,
   serialize,
+  deserialize,
 });
 
 const cacheOf = (accountId: string | null) => ({

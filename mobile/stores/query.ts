@@ -1,8 +1,8 @@
 import { catalogueQuerySchema, DEFAULT_QUERY, type CatalogueQuery } from '@kvartal/shared';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { storedAs } from '@/services/stored';
 
 interface QueryState {
   query: CatalogueQuery;
@@ -10,18 +10,18 @@ interface QueryState {
   restored: boolean;
 }
 
-const storedSchema = z.object({ query: catalogueQuerySchema });
+const stored = storedAs({
+  name: 'kvartal.query',
+  version: 1,
+  schema: z.object({ query: catalogueQuerySchema }),
+});
 
 const useQueryState = create<QueryState>()(
   persist((): QueryState => ({ query: DEFAULT_QUERY, restored: false }), {
-    name: 'kvartal.query',
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ query }) => ({ query }),
+    ...stored,
     // A query set while storage was being read, as by a link, wins over the stored one.
-    merge: (stored, current) =>
-      current.query === DEFAULT_QUERY
-        ? { ...current, ...storedSchema.safeParse(stored).data }
-        : current,
+    merge: (state, current) =>
+      current.query === DEFAULT_QUERY ? stored.merge(state, current) : current,
     onRehydrateStorage: () => () => void useQueryState.setState({ restored: true }),
   }),
 );

@@ -1,23 +1,36 @@
-import type { SignedIn, UserProfile } from '@kvartal/shared';
+import { userProfileSchema, type SignedIn, type UserProfile } from '@kvartal/shared';
 import { router } from 'expo-router';
+import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { linkSession } from '@/services/api';
 import { secretStorage } from '@/services/secret-storage';
+import { storedAs } from '@/services/stored';
 
-interface SessionState {
-  token: string | null;
-  user: UserProfile | null;
+const storedSessionSchema = z.object({
+  token: z.string().nullable(),
+  user: userProfileSchema.nullable(),
   /** Whose cache and drafts the device shows. It outlives an expired token, but not a sign-out. */
-  accountId: string | null;
+  accountId: z.string().nullable(),
+  /** Tokens that were signed out here, until the server has heard of it. */
+  signedOut: z.array(z.string()).default([]),
+});
+
+interface SessionState extends z.infer<typeof storedSessionSchema> {
+  /** Whose session has expired, while they are being asked to sign in again. */
+  lapsedUser: UserProfile | null;
 }
 
-const GUEST: SessionState = { token: null, user: null, accountId: null };
+const GUEST = { token: null, user: null, accountId: null, lapsedUser: null };
 
 export const useSessionStore = create<SessionState>()(
-  persist(() => GUEST, {
-    name: 'kvartal.session',
-    storage: createJSONStorage(() => secretStorage),
+  persist<SessionState, [], [], object>(() => ({ ...GUEST, signedOut: [] }), {
+    ...storedAs({
+      name: 'kvartal.session',
+      version: 1,
+      schema: storedSessionSchema,
+      storage: secretStorage,
+    }),
     skipHydration: true,
   }),
 );
@@ -28,6 +41,15 @@ export function useSignedInUser(): UserProfile | null {
 
 export function beginSession({ token, user }: SignedIn): void {
   useSessionStore.setState({ token, user, accountId: user.id });
+}
+
+let signingIn: Promise<unknown> = Promise.resolve();
+
+/** Begins the session that a call gives. Whoever asked for a sign-in waits for it, even after Back. */
+export function signInBy(call: Promise<SignedIn>): Promise<void> {
+  const begun = call.then(beginSession);
+  signingIn = begun.catch(() => undefined);
+  return begun;
 }
 
 export function endSession(): void {
@@ -48,6 +70,7 @@ export async function askToSignIn(): Promise<UserProfile | null> {
     router.navigate('/sign-in');
   });
   await signInClosed;
+  await signingIn;
   return useSessionStore.getState().user;
 }
 
@@ -59,11 +82,14 @@ export function noteSignInClosed(): void {
 linkSession({
   readToken: () => useSessionStore.getState().token,
   async renew(refusedToken) {
-    const { token, accountId } = useSessionStore.getState();
-    if (token === refusedToken) useSessionStore.setState({ token: null, user: null });
+    const { token, user, accountId } = useSessionStore.getState();
+    if (token === refusedToken)
+      useSessionStore.setState({ token: null, user: null, lapsedUser: user });
     // A late refusal, from a session that has already ended or been replaced.
     else if (!signInClosed) return false;
+    const renewed = await askToSignIn();
+    useSessionStore.setState({ lapsedUser: null });
     // One account's action must never be replayed as another's.
-    return (await askToSignIn())?.id === accountId;
+    return renewed?.id === accountId;
   },
 });

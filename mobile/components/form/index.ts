@@ -1,3 +1,4 @@
+export { ClashNotice } from './ClashNotice';
 export { FormFailure } from './FormFailure';
 export { FormField, type BoundFieldProps } from './FormField';
 export { PhoneField } from './PhoneField';

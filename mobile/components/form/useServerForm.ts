@@ -1,8 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { problemOf, problemText, Refusal, toMessage, WITH_REASONS } from '@kvartal/shared';
+import {
+  isRefusal,
+  problemOf,
+  problemText,
+  Refusal,
+  toMessage,
+  WITH_REASONS,
+} from '@kvartal/shared';
 import { useCallback, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
+import { useOneAtATime } from '../useOneAtATime';
 
 /** A form checked by a shared schema. A refusal lands on its field, or else in `failure`. */
 export function useServerForm<Values extends FieldValues, Checked>(
@@ -18,7 +26,12 @@ export function useServerForm<Values extends FieldValues, Checked>(
   function showFailure(error: unknown) {
     const problem = error instanceof Refusal ? error.details[0] : undefined;
     const field = problem?.field as Path<Values>;
-    if (problem?.field && form.getValues(field) !== undefined) {
+    // A clash is settled by a choice, not by retyping the field.
+    if (
+      problem?.field &&
+      !isRefusal(error, 'changedElsewhere') &&
+      form.getValues(field) !== undefined
+    ) {
       const why = problemOf(problem);
       const message = problemText(why, 'en') ? toMessage(why) : problem.message;
       form.setError(field, { message }, { shouldFocus: true });
@@ -26,15 +39,16 @@ export function useServerForm<Values extends FieldValues, Checked>(
   }
 
   const clearFailure = useCallback(() => setFailure(null), []);
+  const oneAtATime = useOneAtATime();
   const busy = form.formState.isSubmitting;
 
   /** Makes a press handler that checks the form, then sends it. */
   function submitWith(send: (checked: Checked) => Promise<unknown>, onInvalid?: () => void) {
-    return () => {
-      if (busy) return;
-      clearFailure();
-      void form.handleSubmit((checked) => send(checked).catch(showFailure), onInvalid)();
-    };
+    return () =>
+      oneAtATime(() => {
+        clearFailure();
+        return form.handleSubmit((checked) => send(checked).catch(showFailure), onInvalid)();
+      });
   }
 
   return { form, control: form.control, busy, failure, clearFailure, submitWith };

@@ -18,6 +18,7 @@ export { Section } from './Section';
 export { Segmented } from './Segmented';
 export { Select } from './Select';
 export { Sheet } from './Sheet';
+export { ShiftGuard } from './ShiftGuard';
 export { Skeleton } from './Skeleton';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
