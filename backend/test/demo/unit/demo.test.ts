@@ -37,6 +37,10 @@ test('an interrupted demo is built again, and the collector finds exactly the ho
     );
     expect(listings.some(({ lat }) => lat === null)).toBe(true);
     expect(listings.some(({ priceChangePct }) => priceChangePct < 0)).toBe(true);
+    const stated = new Set(listings.flatMap(({ facts }) => Object.keys(JSON.parse(facts))));
+    expect([...stated]).toEqual(
+      expect.arrayContaining(['yearBuilt', 'material', 'repair', 'hasGas', 'feePct', 'shortTerm']),
+    );
     await expect(refuseDemoCatalogue(store)).rejects.toThrow('demo catalogue');
   });
 });

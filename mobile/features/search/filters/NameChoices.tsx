@@ -22,13 +22,14 @@ export function NameChoices({ fact, form: { picked, pick, offered } }: Props) {
   const [text, setText] = useState('');
   const names = offered.valuesOf(fact);
   const known = useMemo(
-    () => names.map(String).map((name) => ({ name, key: factNameKey(name) })),
-    [names],
+    () => names.map(String).map((name) => ({ name, key: factNameKey(fact, name) })),
+    [fact, names],
   );
-  const typed = factNameKey(text);
+  const typed = factNameKey(fact, text);
   const found = known.filter(({ key }) => key.includes(typed)).slice(0, MOST_CHIPS);
   const chosen = picked[fact] ?? [];
-  const isSameAs = (name: string) => (other: string) => factNameKey(other) === factNameKey(name);
+  const isSameAs = (name: string) => (other: string) =>
+    factNameKey(fact, other) === factNameKey(fact, name);
   const isChosen = (name: string) => chosen.some(isSameAs(name));
   const shown = found.map(({ name }) => name);
   const searchable = known.length > MOST_CHIPS;

@@ -1,24 +1,34 @@
 import { foldText } from '../text.ts';
 import { FACTS, type FactName } from './table.ts';
 
-/** Words that sites add or drop freely: «Каширское шоссе» is «Каширское», «ЖК Весна» is «Весна». */
-const OPTIONAL_WORDS = new Set(['шоссе', 'ш', 'жк', 'класс']);
+const LAND_STATUSES: [key: string, words: RegExp][] = [
+  ['ижс', /ижс|индивидуальное жилищное/],
+  ['снт', /снт|садоводство|садов(од|ое)/],
+  ['днп', /днп|дачное/],
+  ['лпх', /лпх|личное подсобное/],
+];
 
-/** An office's class is typed in either alphabet. */
 const LATIN_CLASSES: Record<string, string> = { а: 'a', б: 'b', в: 'b', с: 'c' };
 
-/** The form in which the spellings of a highway, complex, class or land status are compared. */
-export function factNameKey(name: string): string {
+/** How sites spell one name in many ways. Each rule is given the name's folded words. */
+const SPELLING_RULES: Partial<Record<FactName, (words: string) => string>> = {
+  highway: (words) => words.replace(/^(шоссе|ш) | (шоссе|ш)$/, ''),
+  complex: (words) => words.replace(/^(жк|жилой комплекс) | жк$/, ''),
+  officeClass: (words) =>
+    words.replace(/^класс /, '').replace(/^[абвс](?=\+?$)/, (letter) => LATIN_CLASSES[letter]!),
+  landStatus: (words) => LAND_STATUSES.find(([, pattern]) => pattern.test(words))?.[0] ?? words,
+};
+
+/** The form in which names are compared: «Каширское шоссе» is «каширское», and «В +» is «b+». */
+export function factNameKey(fact: FactName, name: string): string {
   const words = foldText(name)
-    .replace(/ ?\+/g, '+')
-    .replace(/(^| )([абвс])(?=[+-]?$)/, (_, space, letter: string) => space + LATIN_CLASSES[letter])
-    .split(/[^\p{L}\d+]+/u)
-    .filter(Boolean);
-  const telling = words.filter((word) => !OPTIONAL_WORDS.has(word));
-  return (telling.length > 0 ? telling : words).join(' ');
+    .replaceAll(' +', '+')
+    .replace(/[^\p{L}\d+]+/gu, ' ')
+    .trim();
+  return SPELLING_RULES[fact]?.(words) ?? words;
 }
 
 /** What stands for a value when a filter compares it. */
 export function comparedAs<Value>(fact: FactName, value: Value): Value | string {
-  return FACTS[fact].kind === 'name' ? factNameKey(value as string) : value;
+  return FACTS[fact].kind === 'name' ? factNameKey(fact, value as string) : value;
 }

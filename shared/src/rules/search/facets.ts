@@ -46,12 +46,12 @@ export interface FacetSource {
 }
 
 /** The commonest first, each in its commonest spelling. */
-function rankNames(tally: Map<FactValue, number>): string[] {
+function rankNames(fact: FilteredFact, tally: Map<FactValue, number>): string[] {
   const byCount = ([one, ones]: [string, number], [other, others]: [string, number]) =>
     others - ones || (one < other ? -1 : 1);
   const names = new Map<string, [spelling: string, count: number]>();
   for (const [spelling, count] of ([...tally] as [string, number][]).sort(byCount)) {
-    const key = factNameKey(spelling);
+    const key = factNameKey(fact, spelling);
     const [commonest, before] = names.get(key) ?? [spelling, 0];
     names.set(key, [commonest, before + count]);
   }
@@ -65,7 +65,7 @@ function rankNames(tally: Map<FactValue, number>): string[] {
 
 function valuesOffered(fact: FilteredFact, tally: Map<FactValue, number>): FactValue[] {
   const row = FACTS[fact];
-  if (row.kind === 'name') return rankNames(tally);
+  if (row.kind === 'name') return rankNames(fact, tally);
   if (row.kind !== 'number')
     return (row.kind === 'flag' ? [true, false] : row.options).filter((value) => tally.has(value));
   const numbers = [...(tally.keys() as Iterable<number>)].sort((a, b) => a - b);
