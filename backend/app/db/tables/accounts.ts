@@ -26,6 +26,8 @@ export interface FavouriteRow {
   listingId: number;
   priceAtSave: number;
   savedAt: number;
+  /** The id that it was made under, if that listing has since joined this one. */
+  savedAs?: number | null;
 }
 
 export interface SavedSearchRow {
@@ -46,6 +48,8 @@ export interface ReportRow {
   reason: ReportReason;
   note: string;
   state: ListingReport['state'];
+  /** The id that it was made under, if that listing has since joined this one. */
+  savedAs?: number | null;
   createdAt: number;
 }
 
