@@ -16,6 +16,7 @@ export const sourceOfferSchema = z.object({
   rooms: z.int().nullable(),
   floor: z.int().nullable(),
   address: z.string().nullable(),
+  photo: z.string().nullable(),
   firstSeenAt: instantSchema,
   lastSeenAt: instantSchema,
   active: z.boolean(),

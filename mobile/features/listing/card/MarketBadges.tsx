@@ -1,23 +1,45 @@
-import type { ListingSummary, SellerKind } from '@kvartal/shared';
+import { dayText, uncheckedSince, type ListingSummary } from '@kvartal/shared';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui';
 import { space } from '@/constants';
+import { dotted, useListingWords } from '../useListingWords';
+import { shortMoneyText } from './card-texts';
 
-export function SellerBadge({ kind }: { kind: SellerKind }) {
-  const { t } = useTranslation();
-  return <Badge label={t(`seller.${kind}`)} tone={kind === 'owner' ? 'accent' : 'neutral'} />;
+/** An owner who asks more than the headline has that price beside the badge. */
+export function SellerBadge({ listing: { sellerType, ownerPrice } }: { listing: ListingSummary }) {
+  const { language } = useListingWords();
+  const kind = useTranslation().t(`seller.${sellerType}`);
+  return (
+    <Badge
+      label={dotted([kind, ownerPrice ? shortMoneyText(ownerPrice, language) : null])}
+      tone={sellerType === 'owner' ? 'accent' : 'neutral'}
+    />
+  );
+}
+
+/** Nobody knows whether a listing that goes unchecked is still on the market. */
+function TimeBadge({ listing }: { listing: ListingSummary }) {
+  const { t, language } = useListingWords();
+  const { daysOnMarket, state } = listing;
+  const checkedAt = uncheckedSince(listing);
+  if (checkedAt !== null) {
+    const label = t('unchecked.title', { date: dayText(checkedAt, language) });
+    return <Badge label={label} tone="warning" icon={ClockAlert} />;
+  }
+  if (daysOnMarket > 0) return <Badge label={t('daysOnMarket', { count: daysOnMarket })} />;
+  return state === 'active' && <Badge label={t('newToday')} tone="good" />;
 }
 
 export function MarketBadges({ listing }: { listing: ListingSummary }) {
-  const { t } = useTranslation('listing');
-  const { sellerType, sourceCount, daysOnMarket, state } = listing;
+  const { t } = useListingWords();
+  const { sourceCount } = listing;
   return (
     <View style={styles.badges}>
-      <SellerBadge kind={sellerType} />
+      <SellerBadge listing={listing} />
       {sourceCount > 0 && <Badge label={t('sourceCount', { count: sourceCount })} />}
-      {daysOnMarket > 0 && <Badge label={t('daysOnMarket', { count: daysOnMarket })} />}
-      {daysOnMarket === 0 && state === 'active' && <Badge label={t('newToday')} tone="good" />}
+      <TimeBadge listing={listing} />
     </View>
   );
 }

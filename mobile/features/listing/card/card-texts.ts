@@ -4,7 +4,10 @@ import {
   numberText,
   percentText,
   isOutOfTown,
+  shortAmountText,
   unitPriceTexts,
+  type DealKind,
+  type Language,
   type ListingFacts,
   type ListingSummary,
   type PriceMove,
@@ -15,6 +18,17 @@ import { dotted, type ListingWords } from '../useListingWords';
 export function moveText({ amount, pct, at }: PriceMove, { language }: ListingWords): string {
   const size = `${moneyText(Math.abs(amount), language)} (${percentText(pct, language)})`;
   return dotted([size, dayText(at, language)]);
+}
+
+/** "8.5 m ₽". */
+export function shortMoneyText(roubles: number, language: Language): string {
+  return `${shortAmountText(roubles, language)}\u00a0₽`;
+}
+
+/** A price in a sentence: "8.5 m ₽", or "60,000 ₽ a month". */
+export function shortPriceText(roubles: number, deal: DealKind, { t, language }: ListingWords) {
+  const money = shortMoneyText(roubles, language);
+  return deal === 'rent' ? t('history.monthly', { money }) : money;
 }
 
 export function marketTimeText(days: number, { t }: ListingWords): string {

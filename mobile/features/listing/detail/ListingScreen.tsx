@@ -1,12 +1,15 @@
 import {
+  dayText,
   listingTitle,
   priceText,
   propertyKindText,
   Refusal,
+  uncheckedSince,
   type ListingSummary,
 } from '@kvartal/shared';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
@@ -55,7 +58,9 @@ export function ListingScreen({ id, actions }: Props) {
           </>
         )
       }
-      footer={phone ? <ContactBar phone={phone} /> : undefined}
+      footer={
+        request.data && phone ? <ContactBar listing={request.data} phone={phone} /> : undefined
+      }
     >
       <RefreshNotice request={request} onRetry={() => void request.refetch()} />
       {listing && <Overview listing={listing} />}
@@ -77,10 +82,19 @@ export function ListingScreen({ id, actions }: Props) {
 
 /** The part that a summary is enough for. */
 function Overview({ listing }: { listing: ListingSummary }) {
-  const { t } = useListingWords();
-  const { state } = listing;
+  const { t, language } = useListingWords();
+  const { state, lapsed } = listing;
+  const checkedAt = uncheckedSince(listing);
   return (
     <>
+      {checkedAt !== null && (
+        <Banner
+          tone="warning"
+          icon={ClockAlert}
+          title={t('unchecked.title', { date: dayText(checkedAt, language) })}
+          detail={t(lapsed ? 'unchecked.lapsed' : 'unchecked.detail')}
+        />
+      )}
       {state !== 'active' && (
         <Banner
           tone="warning"

@@ -1,15 +1,18 @@
-import { phoneText, type ListingDetail } from '@kvartal/shared';
+import { phoneText, priceText, type ListingDetail } from '@kvartal/shared';
 import Info from 'lucide-react-native/icons/info';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Section, Text } from '@/components/ui';
 import { space } from '@/constants';
 import { IconLine } from '../card/IconLine';
 import { SellerBadge } from '../card/MarketBadges';
+import { otherContactOf, sellerText } from '../history/offer-texts';
+import { useListingWords } from '../useListingWords';
 
 export function SellerCard({ listing }: { listing: ListingDetail }) {
-  const { t } = useTranslation('listing');
-  const { sellerName, sellerType, contactPhone, phoneListingCount, state } = listing;
+  const words = useListingWords();
+  const { t, language } = words;
+  const { sellerName, contactPhone, phoneListingCount, state } = listing;
+  const other = otherContactOf(listing);
   return (
     <Card>
       <Section title={t('seller.title')}>
@@ -19,7 +22,7 @@ export function SellerCard({ listing }: { listing: ListingDetail }) {
               {sellerName}
             </Text>
           )}
-          <SellerBadge kind={sellerType} />
+          <SellerBadge listing={listing} />
         </View>
         {contactPhone ? (
           <Text variant="heading" tabular selectable>
@@ -29,6 +32,15 @@ export function SellerCard({ listing }: { listing: ListingDetail }) {
           <Text variant="small" color="secondary">
             {t(state === 'active' ? 'seller.noPhone' : 'seller.phoneWithheld')}
           </Text>
+        )}
+        {other && (
+          <IconLine icon={Info}>
+            {t('seller.whosePhone', {
+              site: other.sourceSite,
+              seller: sellerText(other, words),
+              price: priceText(other.believedPrice, listing.dealType, language),
+            })}
+          </IconLine>
         )}
         {phoneListingCount !== null && (
           <IconLine icon={Info}>{t('seller.manyListings', { count: phoneListingCount })}</IconLine>

@@ -1,11 +1,12 @@
 import { dayText, moscowDay, roundedAmountText, shortAmountText } from '@kvartal/shared';
 import { useState } from 'react';
-import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { typeface, useAppTheme } from '@/constants';
 import { useListingWords } from '../useListingWords';
 import {
   areaPath,
   labelCentre,
+  pointPath,
   stepPath,
   type ChartGeometry,
   type Stretch,
@@ -58,22 +59,17 @@ export function ChartDrawing({ geometry, width, height, selected }: Props) {
         <Path key={name} d={stepPath(stretches)} {...looks.site(index)} testID="chart-site" />
       ))}
       {lowest.map((stretch, index) => {
-        const { from, to, y, step } = stretch;
+        const { from, y, step } = stretch;
         if (y === null) return null;
-        const ink = step.likelyTypo ? looks.typo.stroke : colors.accent;
+        const reach = stretch === selected ? 5.5 : radius;
         return (
-          <G key={index}>
-            {step.likelyTypo && <Line x1={from} x2={to} y1={y} y2={y} {...looks.typo} />}
-            <Circle
-              cx={from}
-              cy={y}
-              r={stretch === selected ? 5.5 : radius}
-              fill={stretch === selected ? ink : colors.card}
-              stroke={ink}
-              strokeWidth={2}
-              testID="chart-point"
-            />
-          </G>
+          <Path
+            key={index}
+            d={pointPath(from, y, reach, step.reported)}
+            {...looks.point}
+            fill={stretch === selected ? colors.accent : colors.card}
+            testID="chart-point"
+          />
         );
       })}
       <Extremes geometry={geometry} />

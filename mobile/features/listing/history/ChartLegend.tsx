@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { useAppTheme } from '@/constants';
-import type { ChartGeometry } from './chart-geometry';
+import { pointPath, type ChartGeometry } from './chart-geometry';
 
 const SITE_INKS = ['warning', 'heading', 'good'] as const;
 const SITE_DASHES = [undefined, '5 3', '2 2', '9 3 2 3'];
@@ -16,7 +16,7 @@ export function useLineLooks({ sites }: ChartGeometry) {
   const overlaid = sites.length > 0;
   return {
     lowest: { fill: 'none', stroke: colors.accent, ...(overlaid ? BAND : { strokeWidth: 3 }) },
-    typo: { fill: 'none', stroke: colors.bad, strokeWidth: 2, strokeDasharray: '3 3' },
+    point: { fill: 'none', stroke: colors.accent, strokeWidth: 2 },
     gap: { stroke: colors.skeleton, strokeWidth: 12 },
     site: (index: number) => ({
       fill: 'none',
@@ -35,9 +35,9 @@ export function ChartLegend({ geometry }: { geometry: ChartGeometry }) {
     sites.length > 0 && { name: t('history.lowest'), look: looks.lowest },
     ...sites.map(({ name }, index) => ({ name, look: looks.site(index) })),
     lowest.some(({ y }) => y === null) && { name: t('history.offMarket'), look: looks.gap },
-    lowest.some(({ step }) => step.likelyTypo) && {
-      name: t('history.likelyTypo'),
-      look: looks.typo,
+    lowest.some(({ step }) => step.reported) && {
+      name: t('history.reported'),
+      look: { ...looks.point, d: pointPath(9, 6, 3.5, true) },
     },
   ].filter((entry) => entry !== false);
   if (entries.length === 0) return null;

@@ -2,7 +2,7 @@ import type { ListingDetail } from '@kvartal/shared';
 import { Card, Section, Text } from '@/components/ui';
 import { Discount } from '../card/Findings';
 import { useListingWords } from '../useListingWords';
-import { historySentence } from './history-texts';
+import { historySentence } from './history-sentence';
 import { PriceChart } from './PriceChart';
 import { PriceTable } from './PriceTable';
 
@@ -13,7 +13,7 @@ interface Props {
 
 export function HistoryCard({ listing, fetchedAt }: Props) {
   const words = useListingWords();
-  const { priceSeries, priceChangePct } = listing;
+  const { priceSeries, priceEvents, priceChangePct } = listing;
   if (priceSeries.length === 0) return null;
   return (
     <Card>
@@ -23,7 +23,7 @@ export function HistoryCard({ listing, fetchedAt }: Props) {
         </Text>
         <Discount pct={priceChangePct} />
         <PriceChart listing={listing} fetchedAt={fetchedAt} />
-        <PriceTable steps={priceSeries} />
+        <PriceTable events={priceEvents} />
       </Section>
     </Card>
   );

@@ -4,7 +4,13 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { Text } from '@/components/ui';
 import { corner, space, themedStyles } from '@/constants';
 import { useListingWords } from '../useListingWords';
-import { chartGeometry, knownUntil, scaleOfLines, stepIndexAt } from './chart-geometry';
+import {
+  chartGeometry,
+  drawnPrices,
+  knownUntil,
+  scaleOfLines,
+  stepIndexAt,
+} from './chart-geometry';
 import { ChartDrawing, LETTER_WIDTH } from './ChartDrawing';
 import { ChartLegend } from './ChartLegend';
 import { causeText } from './history-texts';
@@ -22,7 +28,7 @@ export function PriceChart({ listing, fetchedAt }: { listing: ListingDetail; fet
   const [width, setWidth] = useState(ASSUMED_WIDTH);
   const [touched, setTouched] = useState(Infinity);
 
-  const height = listing.priceEvents.length > 1 ? HEIGHT : FLAT_HEIGHT;
+  const height = new Set(drawnPrices(listing)).size > 1 ? HEIGHT : FLAT_HEIGHT;
   const letters = scaleOfLines(listing).ticks.map(
     (tick) => roundedAmountText(tick, language).length,
   );
@@ -34,7 +40,6 @@ export function PriceChart({ listing, fetchedAt }: { listing: ListingDetail; fet
   if (!selected) return null;
 
   const { step } = selected;
-  const afterTypo = listing.priceSeries[index - 1]?.likelyTypo ?? false;
   const point = (x: number) => setTouched(stepIndexAt(geometry.lowest, x));
   const follow = ({ nativeEvent }: GestureResponderEvent) => point(nativeEvent.locationX);
   return (
@@ -49,7 +54,7 @@ export function PriceChart({ listing, fetchedAt }: { listing: ListingDetail; fet
           <Text variant="caption">{dayText(step.at, language)}</Text>
         </View>
         <Text variant="caption" numberOfLines={1}>
-          {causeText({ step, afterTypo }, words)}
+          {causeText(step, words)}
         </Text>
       </View>
       <View

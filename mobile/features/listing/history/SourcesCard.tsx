@@ -8,13 +8,13 @@ import {
 } from '@kvartal/shared';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Section, Text } from '@/components/ui';
 import { space } from '@/constants';
 import { callPhone, openOriginal, originalLinkOf } from '../detail/outside-actions';
-import { dotted, useListingWords } from '../useListingWords';
+import { useListingWords } from '../useListingWords';
 import { Folded } from './Folded';
+import { measuresText, sellerText } from './offer-texts';
 import { useTableStyles } from './useTableStyles';
 
 /** Live offers from the cheapest, then ended ones from the latest. */
@@ -22,14 +22,14 @@ function inTableOrder(sources: readonly SourceOffer[]): SourceOffer[] {
   return [...sources].sort(
     (a, b) =>
       Number(b.active) - Number(a.active) ||
-      (a.active ? a.price - b.price : b.lastSeenAt.localeCompare(a.lastSeenAt)),
+      (a.active ? a.believedPrice - b.believedPrice : b.lastSeenAt.localeCompare(a.lastSeenAt)),
   );
 }
 
 export function SourcesCard({ listing: { sources, price } }: { listing: ListingDetail }) {
   const { t } = useListingWords();
   if (sources.length === 0) return null;
-  const compared = sources.some((offer) => offer.active && offer.price !== price);
+  const compared = sources.some((offer) => offer.active && offer.believedPrice !== price);
   return (
     <Card style={styles.card}>
       <Section title={t('sources.title')}>
@@ -40,7 +40,7 @@ export function SourcesCard({ listing: { sources, price } }: { listing: ListingD
                 <SourceRow
                   key={offer.id}
                   offer={offer}
-                  excess={compared ? offer.price - price : null}
+                  excess={compared && !offer.likelyTypo ? offer.price - price : null}
                   ruled={index > 0}
                 />
               ))}
@@ -61,8 +61,9 @@ interface RowProps {
 
 function SourceRow({ offer, excess, ruled }: RowProps) {
   const table = useTableStyles();
-  const { t, language } = useListingWords();
-  const sellerKind = useTranslation().t(`seller.${offer.sellerType}`);
+  const words = useListingWords();
+  const { t, language } = words;
+  const measures = measuresText(offer, words);
   const { active, sourceSite: site, phone } = offer;
   const ink = active ? 'heading' : 'label';
   const link = originalLinkOf(offer);
@@ -73,16 +74,26 @@ function SourceRow({ offer, excess, ruled }: RowProps) {
           {site}
         </Text>
         <Text variant="caption" color={active ? 'body' : 'label'}>
-          {dotted([sellerKind, offer.sellerName])}
+          {sellerText(offer, words)}
         </Text>
+        {measures !== '' && (
+          <Text variant="caption" color={active ? 'body' : 'label'}>
+            {measures}
+          </Text>
+        )}
       </View>
       <View role="cell" style={table.figures}>
-        <Text variant="subheading" color={ink} tabular>
+        <Text variant="subheading" color={offer.likelyTypo ? 'warning' : ink} tabular>
           {moneyText(offer.price, language)}
         </Text>
+        {offer.likelyTypo && (
+          <Text variant="caption" color="warning" weight="semibold">
+            {t('history.cause.typo')}
+          </Text>
+        )}
         {!active && (
           <Text variant="caption" color="label" weight="semibold">
-            {t('sources.ended')}
+            {t(offer.lapsed ? 'sources.lapsed' : 'sources.ended')}
           </Text>
         )}
         {active && excess !== null && (

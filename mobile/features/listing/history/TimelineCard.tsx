@@ -10,6 +10,7 @@ import { Card, Icon, Section, Text } from '@/components/ui';
 import { corner, space, themedStyles, useAppTheme } from '@/constants';
 import { dotted, useListingWords } from '../useListingWords';
 import { Folded } from './Folded';
+import { kindOfChange, siteText } from './history-texts';
 import { timelineEntries, type TimelineEntry } from './timeline-entries';
 
 const MARKS = {
@@ -21,10 +22,10 @@ const MARKS = {
   typo: { icon: TriangleAlert, ink: 'warning', ground: 'warningTint' },
 } as const;
 
-function markOf({ event, change }: TimelineEntry) {
-  if (event.kind !== 'priceChanged') return MARKS[event.kind];
+function markOf({ kind, change }: TimelineEntry) {
+  if (kind !== 'priceChanged') return MARKS[kind];
   if (!change || change.likelyTypo) return MARKS.typo;
-  return change.newPrice < (change.oldPrice ?? 0) ? MARKS.cut : MARKS.raised;
+  return kindOfChange(change) === 'cut' ? MARKS.cut : MARKS.raised;
 }
 
 export function TimelineCard({ listing }: { listing: ListingDetail }) {
@@ -37,12 +38,7 @@ export function TimelineCard({ listing }: { listing: ListingDetail }) {
           {(entries) => (
             <View role="list" aria-label={t('timeline.title')}>
               {entries.map((entry, index) => (
-                <Entry
-                  key={entry.event.id}
-                  entry={entry}
-                  aggregated={listing.origin === 'aggregated'}
-                  last={index === entries.length - 1}
-                />
+                <Entry key={entry.id} entry={entry} last={index === entries.length - 1} />
               ))}
             </View>
           )}
@@ -54,17 +50,21 @@ export function TimelineCard({ listing }: { listing: ListingDetail }) {
 
 interface EntryProps {
   entry: TimelineEntry;
-  aggregated: boolean;
   last: boolean;
 }
 
-function Entry({ entry, aggregated, last }: EntryProps) {
+function Entry({ entry, last }: EntryProps) {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const { t, language } = useListingWords();
-  const { event, change } = entry;
+  const words = useListingWords();
+  const { t, language } = words;
+  const { at, kind, sourceSite, change, wholeListing } = entry;
   const { icon, ink, ground } = markOf(entry);
-  const site = event.sourceSite ?? (aggregated && t('timeline.wholeListing'));
+  const site = wholeListing
+    ? t('timeline.wholeListing')
+    : change
+      ? siteText(change, words)
+      : sourceSite;
   return (
     <View accessible role="listitem" style={styles.entry}>
       <View style={styles.rail}>
@@ -75,7 +75,7 @@ function Entry({ entry, aggregated, last }: EntryProps) {
       </View>
       <View style={[styles.words, !last && styles.spaced]}>
         <Text variant="small" weight="semibold" color="heading">
-          {t(`timeline.${event.kind}`)}
+          {t(`timeline.${kind}`)}
         </Text>
         {change && (
           <Text variant="small" tabular>
@@ -84,9 +84,9 @@ function Entry({ entry, aggregated, last }: EntryProps) {
         )}
         <Text variant="caption">
           {dotted([
-            dayText(event.at, language),
+            dayText(at, language),
             site,
-            change?.likelyTypo && t('history.likelyTypo'),
+            change?.likelyTypo && t(`history.cause.${kindOfChange(change)}`),
           ])}
         </Text>
       </View>

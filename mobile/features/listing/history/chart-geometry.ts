@@ -1,7 +1,7 @@
 import { DAY_MS, type ListingDetail, type PriceStep } from '@kvartal/shared';
 import { priceScaleOf, type PriceScale } from './chart-scale';
 
-type PriceLines = Pick<ListingDetail, 'priceSeries' | 'siteSeries'>;
+type PriceLines = Pick<ListingDetail, 'priceSeries' | 'siteSeries' | 'sources'>;
 
 /** The part of the picture that the lines are drawn in. */
 export interface Plot {
@@ -11,7 +11,7 @@ export interface Plot {
   bottom: number;
 }
 
-/** The time for which a step held. `y` is null off the market, and at the edge for a typo. */
+/** The time for which a step held. `y` is null off the market. */
 export interface Stretch {
   step: PriceStep;
   from: number;
@@ -39,10 +39,6 @@ export const RUN_OUT = 12;
 
 const timeOf = (step: PriceStep) => Date.parse(step.at);
 
-export function trustedPrice({ price, likelyTypo }: PriceStep): number | null {
-  return likelyTypo ? null : price;
-}
-
 /** One site's own line would only repeat the lowest price. */
 function siteLinesOf({ siteSeries }: PriceLines) {
   return siteSeries.length > 1 ? siteSeries : [];
@@ -52,16 +48,24 @@ function allSteps(lines: PriceLines): PriceStep[] {
   return [...lines.priceSeries, ...siteLinesOf(lines).flatMap(({ steps }) => steps)];
 }
 
+export function drawnPrices(lines: PriceLines): number[] {
+  return allSteps(lines).flatMap(({ price }) => price ?? []);
+}
+
 export function scaleOfLines(lines: PriceLines): PriceScale {
-  return priceScaleOf(allSteps(lines).flatMap((step) => trustedPrice(step) ?? []));
+  return priceScaleOf(drawnPrices(lines));
 }
 
 /** A portal's price is known only up to its last check. Anything else is known as fetched. */
-export function knownUntil({ sources }: Pick<ListingDetail, 'sources'>, fetchedAt: number): number {
-  const checks = sources
-    .filter(({ active }) => active)
-    .map(({ lastSeenAt }) => Date.parse(lastSeenAt));
-  return checks.length > 0 ? Math.max(...checks) : fetchedAt;
+export function knownUntil({ lastCheckedAt, priceSeries }: ListingDetail, fetchedAt: number) {
+  return lastCheckedAt && priceSeries.at(-1)?.price !== null
+    ? Date.parse(lastCheckedAt)
+    : fetchedAt;
+}
+
+function lastSightingOn(site: string, { sources }: PriceLines): number {
+  const offers = sources.filter(({ sourceSite }) => sourceSite === site);
+  return Math.max(...offers.map(({ lastSeenAt }) => Date.parse(lastSeenAt)));
 }
 
 function timeSpanOf(lines: PriceLines, until: number) {
@@ -79,20 +83,24 @@ export function chartGeometry(lines: PriceLines, plot: Plot, until: number): Cha
   const { start, end } = timeSpanOf(lines, until);
   const width = plot.right - plot.left - RUN_OUT;
   const xOf = (at: number) => plot.left + ((at - start) / (end - start)) * width;
-  const yOf = (price: number) => {
-    const share = Math.min(1, Math.max(0, (price - min) / (max - min)));
-    return plot.bottom - share * (plot.bottom - plot.top);
-  };
-  const stretchesOf = (steps: PriceStep[]) =>
+  const yOf = (price: number) =>
+    plot.bottom - ((price - min) / (max - min)) * (plot.bottom - plot.top);
+  const stretchesOf = (steps: PriceStep[], seenUntil = end) =>
     steps.map((step, index): Stretch => {
       const next = steps[index + 1];
       const y = step.price === null ? null : yOf(step.price);
-      return { step, from: xOf(timeOf(step)), to: next ? xOf(timeOf(next)) : plot.right, y };
+      const lastSeen = Math.min(end, Math.max(seenUntil, timeOf(step)));
+      return {
+        step,
+        from: xOf(timeOf(step)),
+        to: next ? xOf(timeOf(next)) : xOf(lastSeen) + RUN_OUT,
+        y,
+      };
     });
 
   const lowest = stretchesOf(lines.priceSeries);
   const byPrice = lowest
-    .filter(({ step }) => trustedPrice(step) !== null)
+    .filter(({ step }) => step.price !== null)
     .sort((a, b) => (a.step.price ?? 0) - (b.step.price ?? 0));
   const crowded = (plot.bottom - plot.top) / ticks.length < PRICE_TICK_SPACING;
   const wholeDays = Math.floor((end - start) / DAY_MS);
@@ -102,7 +110,7 @@ export function chartGeometry(lines: PriceLines, plot: Plot, until: number): Cha
     lowest,
     sites: siteLinesOf(lines).map(({ sourceSite, steps }) => ({
       name: sourceSite,
-      stretches: stretchesOf(steps),
+      stretches: stretchesOf(steps, lastSightingOn(sourceSite, lines)),
     })),
     priceTicks: ticks
       .filter((_, index) => !crowded || index % 2 === 0)
@@ -116,11 +124,11 @@ export function chartGeometry(lines: PriceLines, plot: Plot, until: number): Cha
   };
 }
 
-/** Runs of stretches with a trusted price: the line breaks at gaps and typos. */
+/** Runs of stretches with a price: the line breaks at gaps. */
 function unbrokenRuns(stretches: readonly Stretch[]): Stretch[][] {
   const runs: Stretch[][] = [[]];
   for (const stretch of stretches) {
-    if (trustedPrice(stretch.step) === null) runs.push([]);
+    if (stretch.y === null) runs.push([]);
     else runs.at(-1)?.push(stretch);
   }
   return runs.filter((run) => run.length > 0);
@@ -153,4 +161,13 @@ export function stepIndexAt(stretches: readonly Stretch[], x: number): number {
 export function labelCentre({ from, to }: Stretch, labelWidth: number, plot: Plot): number {
   const half = labelWidth / 2;
   return Math.max(plot.left + half, Math.min(plot.right - half, (from + to) / 2));
+}
+
+/** A circle for a price that we saw, and a diamond for one that its site reports. */
+export function pointPath(x: number, y: number, radius: number, reported: boolean): string {
+  const tip = radius * 1.35;
+  const arc = (across: number) => `a${radius} ${radius} 0 1 0 ${across} 0`;
+  return reported
+    ? `M${x - tip} ${y}L${x} ${y - tip}L${x + tip} ${y}L${x} ${y + tip}Z`
+    : `M${x - radius} ${y}${arc(2 * radius)}${arc(-2 * radius)}`;
 }

@@ -48,6 +48,7 @@ function describeSource(listingId: string, priced: PricedOffer): SourceOffer {
     rooms: offer.rooms,
     floor: offer.floor,
     address: offer.address,
+    photo: offer.photos[0] ?? null,
     firstSeenAt: toIsoTime(listed.firstSeenAt),
     lastSeenAt: toIsoTime(listed.lastSeenAt),
     active: listed.live,

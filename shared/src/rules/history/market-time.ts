@@ -2,7 +2,7 @@ import { moscowDay } from '../time.ts';
 import type { Stint } from './stints.ts';
 
 /** A return after this many days off the market starts a new spell. */
-export const NEW_SPELL_DAYS = 90;
+const NEW_SPELL_DAYS = 90;
 
 export interface MarketTime {
   /** The start of the current spell. */
