@@ -1,24 +1,20 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { savedSearchSchema } from '@kvartal/shared';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { storedAs } from '@/services/stored';
 
-const announcedSchema = z.object({
+const schema = z.object({
   accountId: z.string().nullable(),
-  searches: z.array(z.object({ id: z.string(), lastRunAt: z.string(), newCount: z.int() })),
+  searches: z.array(savedSearchSchema.pick({ id: true, lastRunAt: true, newCount: true })),
 });
 
+type Announced = z.infer<typeof schema>;
+
 /** The saved searches' counts when this device last looked, in front or in the background. */
-export const useAnnouncedStore = create<z.infer<typeof announcedSchema>>()(
-  persist(
-    () => ({
-      accountId: null as string | null,
-      searches: [] as z.infer<typeof announcedSchema>['searches'],
-    }),
-    {
-      name: 'kvartal.announced',
-      storage: createJSONStorage(() => AsyncStorage),
-      skipHydration: true,
-    },
-  ),
+export const useAnnouncedStore = create<Announced>()(
+  persist<Announced, [], [], object>(() => ({ accountId: null, searches: [] }), {
+    ...storedAs({ name: 'kvartal.announced', version: 1, schema }),
+    skipHydration: true,
+  }),
 );

@@ -11,12 +11,14 @@ interface Props {
   request: UseQueryResult<ClusterPage>;
   /** The map may be about to move to the results. */
   mayFit: boolean;
+  /** No other view would show any either. */
+  foundNowhere: boolean;
   onRetry: () => void;
   onShowAll: () => void;
 }
 
 /** What the pins cannot say: that they are slow, failed or absent. */
-export function MapNotices({ request, mayFit, onRetry, onShowAll }: Props) {
+export function MapNotices({ request, mayFit, foundNowhere, onRetry, onShowAll }: Props) {
   const styles = useStyles();
   const { t } = useTranslation(['map', 'common']);
   const errorText = useErrorText();
@@ -40,8 +42,8 @@ export function MapNotices({ request, mayFit, onRetry, onShowAll }: Props) {
       {isFetching && <SlowNotice onRetry={onRetry} style={[styles.banner, styles.slow]} />}
       {data?.total === 0 && !isFetching && !mayFit && (
         <Banner
-          title={t('nothingHere')}
-          action={{ title: t('showAll'), onPress: onShowAll }}
+          title={t(foundNowhere ? 'nothingAnywhere' : 'nothingHere')}
+          action={foundNowhere ? undefined : { title: t('showAll'), onPress: onShowAll }}
           style={styles.banner}
         />
       )}

@@ -68,7 +68,7 @@ function ListingsMap() {
     onArrival.current = searchView;
     canvas.current?.show(frameOf(results, WHOLE_WORLD));
   };
-  const { mayFit, findEverything } = useFitToResults(pins, fit);
+  const { mayFit, foundNowhere, findEverything } = useFitToResults(pins, fit);
   const showAll = async () => {
     const everything = await findEverything();
     if (!everything) return toast(t('nothingAnywhere'));
@@ -104,6 +104,7 @@ function ListingsMap() {
         <MapNotices
           request={request}
           mayFit={mayFit}
+          foundNowhere={foundNowhere}
           onRetry={retry}
           onShowAll={() => void showAll().catch(() => toast(t('failed')))}
         />

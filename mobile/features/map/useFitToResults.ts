@@ -35,5 +35,9 @@ export function useFitToResults(
     if (isNewPlace || inView < (moved ? 1 : everything.count / 2)) fit(everything);
   });
 
-  return { mayFit: isLoading, findEverything: () => queryClient.fetchQuery(options) };
+  return {
+    mayFit: isLoading,
+    foundNowhere: everything === null,
+    findEverything: () => queryClient.fetchQuery(options),
+  };
 }
