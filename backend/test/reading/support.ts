@@ -88,3 +88,25 @@ export const avito = (fields = {}) =>
 
 export const own = (fields = {}) =>
   JSON.stringify({ id: '1', dealType: 'sale', propertyType: 'flat', price: 9_000_000, ...fields });
+
+/** Domclick's feed: one complex, with a building for each list of flats. */
+export const domclick = (...buildings) =>
+  elements({
+    complexes: {
+      complex: {
+        name: 'Свет',
+        address: 'Москва, Лесная улица',
+        latitude: 55.78,
+        longitude: 37.59,
+        images: { image: 'https://a.example/complex.jpg' },
+        buildings: {
+          building: buildings.map(({ flats, ...building }) => ({
+            ...building,
+            flats: { flat: flats.map((flat) => ({ price: 9_000_000, ...flat })) },
+          })),
+        },
+        sales_info: { sales_phone: '8 495 123-45-67', address: 'Москва, Тверская улица, 1' },
+        developer: { name: 'Стройка' },
+      },
+    },
+  });

@@ -46,6 +46,7 @@ export const avito: XmlFormat = {
     const type = propertyType(ad, part);
     const square = ad.text('Square');
     const roomArea = ad.text('RoomArea');
+    const distance = ad.text('DistanceToCity');
     const highway = ad.text('DirectionRoad');
     const kind = propertyNamed(type);
     const description = ad.text('Description');
@@ -84,7 +85,7 @@ export const avito: XmlFormat = {
       hasParking: options(ad, 'Parking') ?? options(ad, 'ParkingType'),
       highway,
       // The distance is to the nearest town, which is Moscow when a highway is named.
-      mkadKm: highway && ad.text('DistanceToCity'),
+      mkadKm: highway && distance,
       landStatus: kind === 'plot' ? ad.text('ObjectType') : ad.text('LandStatus'),
       hasGas: ad.text('GasSupply'),
       hasWater: ad.text('WaterSupply'),

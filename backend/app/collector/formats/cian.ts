@@ -25,6 +25,7 @@ export const cian: XmlFormat = {
   root: 'feed',
   item: 'object',
   prose: 'Description',
+  feedDate: 'generated',
   toRawOffer(object) {
     const { dealType, propertyType } = splitCategory(object.text('Category'));
     const flatRooms = object.text('FlatRoomsCount');

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import { FileFault } from './faults.ts';
-import { MAX_PACKING_RATIO, MAX_UNPACKED_BYTES, PACKING_RATIO_FROM_BYTES } from './limits.ts';
+import { checkUnpackedSize, FileFault } from './faults.ts';
+import { isZip, openZip } from './zip.ts';
 
 /** Enough to hold a table's title rows and header. */
 const HEAD_BYTES = 32 * 1024;
@@ -45,13 +45,7 @@ async function* gunzipped(whole: Bytes): AsyncGenerator<Buffer> {
   try {
     // A failure on either side surfaces in the loop.
     for await (const piece of inPieces(pipeline(whole, gunzip, () => {}))) {
-      size += piece.length;
-      if (size > MAX_UNPACKED_BYTES) {
-        throw new FileFault(`unpacks to more than ${MAX_UNPACKED_BYTES / 1024 ** 3} GB`);
-      }
-      if (size > Math.max(PACKING_RATIO_FROM_BYTES, gunzip.bytesWritten * MAX_PACKING_RATIO)) {
-        throw new FileFault(`unpacks to more than ${MAX_PACKING_RATIO} times its size`);
-      }
+      checkUnpackedSize((size += piece.length), gunzip.bytesWritten);
       yield piece;
     }
   } catch (error) {
@@ -60,11 +54,19 @@ async function* gunzipped(whole: Bytes): AsyncGenerator<Buffer> {
   }
 }
 
-/** A file's bytes with any gzip undone, and their head. `close` lets the file go, read or not. */
+/** A file's bytes with any packing undone, and their head. `close` lets the file go, read or not. */
 export async function openContent(bytes: Bytes) {
   const { first, whole } = await peek(inPieces(bytes));
-  const wasPacked = first?.[0] === 0x1f && first[1] === 0x8b;
-  const stream = wasPacked ? gunzipped(whole) : whole;
+  const zip = first && isZip(first) ? await openZip(whole) : undefined;
+  const isGzip = first?.[0] === 0x1f && first[1] === 0x8b;
+  const stream = zip?.feed ? inPieces(zip.feed) : isGzip ? gunzipped(whole) : whole;
   const { first: head = Buffer.alloc(0), whole: chunks } = await peek(stream);
-  return { head, chunks, wasPacked, close: () => stream.return(undefined) };
+  return {
+    head,
+    chunks,
+    /** A workbook is read whole, and so has no head or chunks. */
+    workbook: zip?.workbook,
+    wasPacked: isGzip || zip !== undefined,
+    close: () => stream.return(undefined),
+  };
 }

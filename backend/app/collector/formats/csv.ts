@@ -5,12 +5,7 @@ import { quoted } from '../normalise/faults.ts';
 import type { Fingerprints, RecordBatch } from './batches.ts';
 import type { CsvHeader } from './csv-header.ts';
 import { FileFault } from './faults.ts';
-import { cellValue, columnKey } from './layout.ts';
-
-const BATCH_ROWS = 200;
-
-/** pandas writes every whole number so, ids and phones too, once its column has a gap. */
-const WHOLE_NUMBER = /^(\d+)[.,]0$/;
+import { holdsNoOffer, readRows, type TableRow } from './table.ts';
 
 interface ParsedRow {
   record: string[];
@@ -30,22 +25,30 @@ function hasRunawayQuote(cells: string[], raw: string, dialect: Options): boolea
 }
 
 /** The cells of each row that holds something. */
-async function* rowsOf(texts: AsyncIterable<string>, { dialect, line, keys }: CsvHeader) {
+async function* rowsOf(
+  texts: AsyncIterable<string>,
+  header: CsvHeader,
+  onRow: () => void,
+): AsyncGenerator<TableRow> {
+  const { dialect, line, keys } = header;
   const parser = parse({ ...dialect, from_line: line + 1, info: true, raw: true });
   // A failure on either side surfaces in the loop.
   const rows: AsyncIterable<ParsedRow> = pipeline(texts, parser, () => {});
   const width = keys.findLastIndex(Boolean) + 1;
   try {
     for await (const { record: cells, raw, info } of rows) {
-      const filled = cells.findLastIndex((cell) => cell.trim()) + 1;
-      // Tools that append to a file repeat its header.
-      if (filled === 0 || keys.every((key, at) => key === columnKey(cells[at] ?? ''))) continue;
+      if (holdsNoOffer(cells, header)) continue;
       if (cells.length < width && !/[\r\n]$/.test(raw))
         throw new FileFault('is cut off in its last row');
       if (hasRunawayQuote(cells, raw, dialect)) {
         throw new FileFault(`a quote is left open in the row that ends at line ${info.lines}`);
       }
-      yield { cells, line: info.lines, fits: cells.length >= width && filled <= keys.length };
+      const fits = cells.length >= width && cells.findLastIndex((it) => it.trim()) < keys.length;
+      const flaw = fits
+        ? undefined
+        : `the row has ${cells.length} cells and the header ${keys.length}`;
+      onRow();
+      yield { cells, position: `line ${info.lines}`, flaw };
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -55,34 +58,11 @@ async function* rowsOf(texts: AsyncIterable<string>, { dialect, line, keys }: Cs
   }
 }
 
-export async function* readCsv(
+export function readCsv(
   texts: AsyncIterable<string>,
   fingerprints: Fingerprints,
   header: CsvHeader,
   onRow: () => void,
 ): AsyncGenerator<RecordBatch> {
-  const { keys, layout } = header;
-  const indexes = new Map(keys.map((key, index) => [key, index]));
-  const headerPrint = fingerprints.of(JSON.stringify(keys));
-  let batch: RecordBatch = [];
-
-  for await (const { cells, line, fits } of rowsOf(texts, header)) {
-    onRow();
-    const fingerprint = fingerprints.of(JSON.stringify([headerPrint, cells]));
-    const cell = (key: string) =>
-      cellValue(cells[indexes.get(key) ?? cells.length])?.replace(WHOLE_NUMBER, '$1');
-    batch.push(
-      fingerprints.unchanged(fingerprint) ?? {
-        raw: layout.toRawOffer(cell),
-        notation: 'table',
-        position: `line ${line}`,
-        fingerprint,
-        flaw: fits ? undefined : `the row has ${cells.length} cells and the header ${keys.length}`,
-      },
-    );
-    if (batch.length < BATCH_ROWS) continue;
-    yield batch;
-    batch = [];
-  }
-  yield batch;
+  return readRows(rowsOf(texts, header, onRow), fingerprints, header);
 }

@@ -26,7 +26,7 @@ export function decoding(encoding: string): Decode {
     } catch {
       throw new FileFault(
         chunk
-          ? `is not ${decoder.encoding} text; name its encoding, as in --encoding windows-1251, or save a workbook as CSV`
+          ? `is not ${decoder.encoding} text; name its encoding, as in --encoding windows-1251, or save an old workbook as .xlsx`
           : 'is cut off in the middle of a character',
       );
     }

@@ -47,10 +47,10 @@ export async function* readOffers<Aside extends object>(
     const encoding = options.encoding ?? declaredEncoding(content.head, input.encoding);
     const settings = { ...options, encoding, at: options.at ?? Date.now() };
     const mayBeCutOff = input.mayBeCutOff && !content.wasPacked;
-    if (!decoding(settings.encoding)(content.head).trim())
+    if (!content.workbook && !decoding(encoding)(content.head).trim())
       throw new EmptyFile(`${input.name}: is empty`);
     const batches = readRecords(
-      { ...content, mayBeCutOff, onUnusedColumn: input.onUnusedColumn },
+      { ...input, ...content, mayBeCutOff },
       settings,
       fingerprintsFor({ ...saltedWith, encoding }, isKnown),
       (lone) => readAside({ ...lone, settings }),

@@ -1,7 +1,7 @@
 import { LIST_SEPARATOR, type SourceRecord } from '../normalise/raw-offer.ts';
 import type { Fingerprints, RecordBatch } from './batches.ts';
 import { checkNesting } from './faults.ts';
-import { cellValue, columnKey, usedKeys, type Layout } from './layout.ts';
+import { cellValue, columnKey, numberText, usedKeys, type Layout } from './layout.ts';
 import { closestLayout, layoutsFor, missingColumnsFault } from './layouts.ts';
 import { MAX_PATH_LENGTH } from './limits.ts';
 import type { Mapping } from './mapping.ts';
@@ -11,12 +11,6 @@ const KEYS_OF_ANY_TABLE = 2;
 /** A file whose first records all lack the layout's keys is in another layout. */
 const MAX_MISFITS = 20;
 const MAX_REMEMBERED_KEYS = 1000;
-
-/** JSON's decimal point is certain, and a fourth decimal keeps 1.234 from looking like 1,234. */
-export function numberText(value: number): string {
-  const text = String(value);
-  return /\.\d{3}$/.test(text) ? `${text}0` : text;
-}
 
 /** A record's values by their column keys. `onCell` is told each key with its name as written. */
 function cellsOf(record: unknown, onCell?: (key: string, name: string) => void) {
@@ -112,7 +106,7 @@ export class JsonRecords {
     const found = layout.required.length - missing.length;
     const fits = missing.length === 0 || found > (this.mapping?.columns ? 0 : KEYS_OF_ANY_TABLE);
 
-    const raw = layout.toRawOffer((key) => cellValue(cells.get(key)));
+    const raw = layout.toRawOffer((key, takesNone) => cellValue(cells.get(key), takesNone));
     // Our own JSON says "unknown" with null, which leaves -1 free to mean a basement.
     if (!this.mapping?.columns && cells.has('propertytype') && cells.get('floor') === '-1') {
       raw.floor = '-1';

@@ -1,11 +1,11 @@
-import { foldText } from '@kvartal/shared';
+import { FACTS, factsOfKind, foldText } from '@kvartal/shared';
 import { memoize } from '../../core/memo.ts';
 import { LIST_SEPARATOR, type OfferField, type RawOffer } from '../normalise/raw-offer.ts';
 import { withTitleFacts } from '../normalise/titles.ts';
 import type { ColumnRule, Mapping } from './mapping.ts';
 
 /** Gives a row's cell by its column's key; undefined when it is empty or unknown. */
-export type Row = (key: string) => string | undefined;
+export type Row = (key: string, takesNone?: boolean) => string | undefined;
 
 /** How a table's columns make an offer. */
 export interface Layout {
@@ -15,16 +15,29 @@ export interface Layout {
 }
 
 const LIST_FIELDS = ['photos', 'metro', 'phone'];
+const FIELDS_TAKING_NONE: string[] = factsOfKind('choice').filter((name) =>
+  FACTS[name].options.includes('none'),
+);
 const UNKNOWN =
   /^(?:[-−]1(?:[.,]0+)?|[-–—]|null|none|nan|#?n\/?a|#?н\/д|неизвестно|не указан[аоы]?)?$/i;
 
 /** The form in which column names are compared: `Deal type`, `deal_type` and `dealType` are one. */
 export const columnKey = memoize((name) => foldText(name).replace(/[ _-]/g, ''));
 
-/** A cell's text, unless it is empty or one of the ways in which tables say "unknown". */
-export function cellValue(cell: string | undefined): string | undefined {
+/**
+ * A cell's text, unless it is empty or one of the ways in which tables say "unknown". For a fact
+ * that `takesNone` as an option, only Python's spelling, `None`, says so.
+ */
+export function cellValue(cell: string | undefined, takesNone = false): string | undefined {
   const text = cell?.trim();
+  if (takesNone && (text === 'none' || text === 'NONE')) return text;
   return !text || UNKNOWN.test(text) ? undefined : text;
+}
+
+/** A stored number's decimal point is certain, and a fourth decimal keeps 1.234 from looking like 1,234. */
+export function numberText(value: number): string {
+  const text = String(value);
+  return /\.\d{3}$/.test(text) ? `${text}0` : text;
 }
 
 /** The keys of the columns that a layout reads, which it asks even of an empty row. */
@@ -40,13 +53,13 @@ export function columnsOf(source: FieldSource): string[] {
   return typeof source === 'string' ? [source] : Array.isArray(source) ? source : [source.column];
 }
 
-function ruleReader({ column, unit, values = {} }: ColumnRule) {
+function ruleReader({ column, unit, values = {} }: ColumnRule, takesNone: boolean) {
   const key = columnKey(column);
   const replacements = new Map(
     Object.entries(values).map(([word, value]) => [foldText(word), String(value ?? '')]),
   );
   return (row: Row) => {
-    const cell = row(key);
+    const cell = row(key, takesNone);
     if (cell === undefined) return undefined;
     const text = replacements.get(foldText(cell)) ?? replacements.get('*') ?? cell;
     return unit && /^[\d\s.,]+$/.test(text) ? `${text} ${unit}` : text;
@@ -54,11 +67,12 @@ function ruleReader({ column, unit, values = {} }: ColumnRule) {
 }
 
 function fieldReader(field: string, source: FieldSource): (row: Row) => string | undefined {
+  const takesNone = FIELDS_TAKING_NONE.includes(field);
   if (typeof source === 'string') {
     const key = columnKey(source);
-    return (row) => row(key);
+    return (row) => row(key, takesNone);
   }
-  if (!Array.isArray(source)) return ruleReader(source);
+  if (!Array.isArray(source)) return ruleReader(source, takesNone);
   const keys = source.map(columnKey);
   const separator = LIST_FIELDS.includes(field) ? LIST_SEPARATOR : ', ';
   return (row) => keys.flatMap((key) => row(key) ?? []).join(separator);

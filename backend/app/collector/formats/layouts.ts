@@ -1,4 +1,5 @@
 import { quoted } from '../normalise/faults.ts';
+import { avitoLayout } from './avito-table.ts';
 import { cianparserLayout } from './cianparser.ts';
 import { FileFault } from './faults.ts';
 import { columnKey, columnsOf, mappedReader, type Layout } from './layout.ts';
@@ -9,7 +10,9 @@ const MAX_NAMED_COLUMNS = 8;
 
 /** The layouts that a table may be in, the most particular first. */
 export function layoutsFor(mapping: Mapping = {}): Layout[] {
-  if (!mapping.columns) return [cianparserLayout(mapping.constants), ownLayout(mapping.constants)];
+  if (!mapping.columns) {
+    return [cianparserLayout, avitoLayout, ownLayout].map((layout) => layout(mapping.constants));
+  }
   const names = new Set(Object.values(mapping.columns).flatMap(columnsOf));
   return [{ required: [...names].map((name) => [name]), toRawOffer: mappedReader(mapping) }];
 }

@@ -8,3 +8,6 @@ export const MAX_UNPACKED_BYTES = 16 * 1024 ** 3;
 export const MAX_PACKING_RATIO = 200;
 /** A small file may pack as well as it likes. */
 export const PACKING_RATIO_FROM_BYTES = 16 * 1024 ** 2;
+/** These two are held in memory: a zip as it is packed, and a workbook as it unpacks. */
+export const MAX_ZIP_MB = 512;
+export const MAX_WORKBOOK_MB = 200;

@@ -1,7 +1,16 @@
 import type { NormaliseOptions } from '../normalise/options.ts';
 import type { Mapping } from './mapping.ts';
 
-export const FEED_FORMATS = ['yrl', 'cian', 'avito', 'csv', 'json', 'jsonl'] as const;
+export const FEED_FORMATS = [
+  'yrl',
+  'cian',
+  'avito',
+  'domclick',
+  'csv',
+  'xlsx',
+  'json',
+  'jsonl',
+] as const;
 export type FeedFormat = (typeof FEED_FORMATS)[number];
 
 export interface FeedInput {
@@ -14,7 +23,9 @@ export interface FeedInput {
   mayBeCutOff?: boolean;
   /** Told the name of each column of a table that no field is read from. */
   onUnusedColumn?: (name: string) => void;
-  /** Its bytes, which may be gzipped. */
+  /** Told what the file says of itself: when it was made, and how much of the stock it holds. */
+  onStated?: (stated: { date?: number; total?: number; incomplete?: boolean }) => void;
+  /** Its bytes, which may be packed. */
   open(): Promise<AsyncIterable<Uint8Array>> | AsyncIterable<Uint8Array>;
 }
 

@@ -1,6 +1,6 @@
 import { quoted } from '../normalise/faults.ts';
 import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from './batches.ts';
-import { findHeader, unusedColumns } from './csv-header.ts';
+import { findHeader } from './csv-header.ts';
 import { readCsv } from './csv.ts';
 import { decoding, textOf } from './decoding.ts';
 import { FileFault } from './faults.ts';
@@ -9,6 +9,8 @@ import { JsonRecords } from './json-record.ts';
 import { readJson } from './json.ts';
 import { MAX_RECORD_MB } from './limits.ts';
 import type { FeedFormat, FeedInput, ReadingOptions } from './options.ts';
+import { checkColumns } from './table.ts';
+import { readWorkbook } from './workbook.ts';
 import { readXml } from './xml.ts';
 
 const WEB_PAGE = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype\s+html|html|head|body|h1|br|title)\b/i;
@@ -30,9 +32,9 @@ async function* endingInLineEnd(texts: AsyncIterable<string>): AsyncGenerator<st
 
 /** The records of a file in any format, which its first characters tell. */
 export async function* readRecords<Aside>(
-  content: { head: Buffer; chunks: AsyncIterable<Buffer> } & Pick<
+  content: { head: Buffer; chunks: AsyncIterable<Buffer>; workbook?: Buffer } & Pick<
     FeedInput,
-    'mayBeCutOff' | 'onUnusedColumn'
+    'mayBeCutOff' | 'onUnusedColumn' | 'onStated'
   >,
   { format: expected, mapping, encoding }: ReadingOptions & { encoding: string },
   fingerprints: Fingerprints,
@@ -71,13 +73,15 @@ export async function* readRecords<Aside>(
         readAside,
         onFormat: confirm,
         onChunk,
+        onRecord,
+        onDate: (date) => content.onStated?.({ date }),
       });
     }
     const texts = textOf(limited(), decoding(encoding));
     if (!JSON_START.test(head)) {
       confirm('csv');
       const header = findHeader(head, mapping);
-      unusedColumns(header).forEach(onUnusedColumn);
+      checkColumns(header, onUnusedColumn);
       return readCsv(
         content.mayBeCutOff ? endingInLineEnd(texts) : texts,
         fingerprints,
@@ -91,6 +95,10 @@ export async function* readRecords<Aside>(
     return isLines ? readJsonLines(texts, records) : readJson(texts, records, mapping?.records);
   }
 
+  if (content.workbook) {
+    confirm('xlsx');
+    return yield* readWorkbook(content.workbook, fingerprints, mapping, onUnusedColumn);
+  }
   for await (const batch of startReading(decoding(encoding)(content.head))) {
     if (batch.length === 0) continue;
     onRecord();

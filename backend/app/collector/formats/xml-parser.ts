@@ -1,55 +1,63 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
-import { detached } from '../../core/memo.ts';
 import { quoted } from '../normalise/faults.ts';
 import type { SourceRecord } from '../normalise/raw-offer.ts';
-import { checkNesting, FileFault } from './faults.ts';
-import { MAX_PATH_LENGTH } from './limits.ts';
+import { checkNesting, MalformedXml } from './faults.ts';
+import { ENTITIES } from './xml-entities.ts';
+import { ElementPaths, type ElementPath } from './xml-paths.ts';
 import { XmlRecord, type XmlFormat } from './xml-record.ts';
 
-const MAX_REMEMBERED_PATHS = 5000;
 const LINE_FEED = 0x0a;
 
-/** Built once per file, since joining and hashing a path for every element is slow. */
-interface ElementPath {
-  text: string;
-  children: Map<string, ElementPath>;
+/** An open element that is not part of an offer. */
+interface OuterElement {
+  name: string;
+  parent: OuterElement | undefined;
+  /** The values of the nearest group around it, and its own path within that group. */
+  group: XmlRecord | undefined;
+  path: ElementPath;
+}
+
+interface Item {
+  record: XmlRecord;
+  line: number;
+}
+
+/** A place between offers, from which parsing can start again. */
+interface Checkpoint {
+  outer: OuterElement | undefined;
+  depth: number;
+  line: number;
+  waiting: Item[];
+  waitingCount: number;
 }
 
 /** Turns a feed's text into records. saxes checks that it is well formed and expands no DTD entity. */
 export class XmlFeedParser {
   format: XmlFormat | undefined;
 
-  private readonly saxes = new SaxesParser();
-  private readonly formatOfRoot: (root: string) => XmlFormat;
-  private readonly itemPath: ElementPath = { text: '', children: new Map() };
-  private rememberedPaths = 0;
+  private saxes = this.listenTo(new SaxesParser());
+  private readonly paths = new ElementPaths();
+  private outer: OuterElement | undefined;
   private depth = 0;
   private written = 0;
 
-  private record = new XmlRecord();
-  private recordLine = 0;
+  private item: Item = { record: new XmlRecord(), line: 0 };
   /** The open elements of the current offer; empty between offers. */
-  private readonly open: ElementPath[] = [];
+  private open: ElementPath[] = [];
   private openInProse = 0;
   private text = '';
 
+  /** Offers wait for the end of their outermost group, whose values may come after them. */
+  private waiting: Item[] = [];
   private finished: SourceRecord[] = [];
   /** Where the last tag that was, or lay outside, an offer ended. */
   private lastBoundary = -1;
   private outerTags = 0;
 
-  constructor(formatOfRoot: (root: string) => XmlFormat) {
-    this.formatOfRoot = formatOfRoot;
-    const addText = (text: string) => void (this.text += text);
-    this.saxes.on('text', addText);
-    this.saxes.on('cdata', addText);
-    this.saxes.on('opentag', (tag) => this.openElement(tag));
-    this.saxes.on('closetag', (tag) => this.closeElement(tag));
-    this.saxes.on('error', ({ message }) => {
-      const problem = quoted(message.replace(/^\d+:\d+: /, ''));
-      throw new FileFault(`the XML is malformed or cut off at line ${this.saxes.line}: ${problem}`);
-    });
-  }
+  constructor(
+    private readonly formatOfRoot: (root: string) => XmlFormat,
+    private readonly onFeedDate?: (text: string) => void,
+  ) {}
 
   /** True when all text so far ends exactly on a tag that leaves no offer open. */
   get isBetweenOffers(): boolean {
@@ -87,14 +95,51 @@ export class XmlFeedParser {
     this.saxes.close();
   }
 
-  private pathUnder(parent: ElementPath, name: string): ElementPath {
-    let path = parent.children.get(name);
-    if (!path) {
-      const text = parent.text ? `${parent.text}/${name}` : name;
-      path = { text: detached(text.slice(0, MAX_PATH_LENGTH)), children: new Map() };
-      if (this.rememberedPaths++ < MAX_REMEMBERED_PATHS) parent.children.set(detached(name), path);
-    }
-    return path;
+  checkpoint(): Checkpoint {
+    const { outer, depth, waiting } = this;
+    return { outer, depth, line: this.saxes.line, waiting, waitingCount: waiting.length };
+  }
+
+  /** saxes cannot go back, so a new one is led through the elements that were open. */
+  restartFrom({ outer, depth, line, waiting, waitingCount }: Checkpoint): void {
+    let inner = '';
+    for (let open = outer; open?.parent; open = open.parent) inner = `<${open.name}>${inner}`;
+    const opening = this.opening + inner;
+    this.saxes = this.listenTo(new SaxesParser().write(opening));
+    this.saxes.line = line;
+    this.written = this.lastBoundary = opening.length;
+    waiting.length = waitingCount;
+    const item = { record: new XmlRecord(), line };
+    Object.assign(this, { outer, depth, waiting, item, open: [], openInProse: 0 });
+  }
+
+  /** As much as has been parsed of the latest offer. */
+  lastBegun(): SourceRecord {
+    return this.toRecord(this.item);
+  }
+
+  private listenTo(saxes: SaxesParser): SaxesParser {
+    const addText = (text: string) => void (this.text += text);
+    saxes.ENTITIES = ENTITIES;
+    saxes.on('text', addText);
+    saxes.on('cdata', addText);
+    saxes.on('opentag', (tag) => this.openElement(tag));
+    saxes.on('closetag', (tag) => this.closeElement(tag));
+    // saxes reports a comment before it takes the closing bracket.
+    saxes.on(
+      'comment',
+      () => this.outer && !this.open[0] && (this.lastBoundary = saxes.position + 1),
+    );
+    saxes.on('error', ({ message }) => {
+      const problem = quoted(message.replace(/^\d+:\d+: /, ''));
+      throw new MalformedXml(`the XML is malformed or cut off at line ${saxes.line}: ${problem}`);
+    });
+    return saxes;
+  }
+
+  private toRecord({ record, line }: Item): SourceRecord {
+    const raw = this.format?.toRawOffer(record) ?? {};
+    return { raw, notation: 'feed', position: `line ${line}`, fingerprint: null };
   }
 
   private openElement({ name, attributes }: SaxesTagPlain): void {
@@ -108,14 +153,13 @@ export class XmlFeedParser {
     }
     this.text = '';
     if (!parent) {
-      if (name !== this.format.item) return this.passOuterTag();
-      this.record = new XmlRecord();
-      this.recordLine = this.saxes.line;
+      if (name !== this.format.item) return this.openOuter(name);
+      this.item = { record: new XmlRecord(this.outer?.group), line: this.saxes.line };
     }
-    const path = parent ? this.pathUnder(parent, name) : this.itemPath;
+    const path = parent ? this.paths.under(parent, name) : this.paths.top;
     this.open.push(path);
     for (const key in attributes) {
-      this.record.add(this.pathUnder(path, `@${key}`).text, attributes[key] ?? '');
+      this.item.record.add(this.paths.under(path, `@${key}`).text, attributes[key] ?? '');
     }
   }
 
@@ -127,14 +171,35 @@ export class XmlFeedParser {
       return;
     }
     const path = this.open.pop();
-    if (!path || !this.format) return this.passOuterTag();
-    this.record.add(path.text, this.text);
+    if (!path) return this.closeOuter();
+    this.item.record.add(path.text, this.text);
     this.text = '';
-    if (path !== this.itemPath) return;
-    const raw = this.format.toRawOffer(this.record);
-    const position = `line ${this.recordLine}`;
-    this.finished.push({ raw, notation: 'feed', position, fingerprint: null });
+    if (path !== this.paths.top) return;
+    if (this.item.record.group) this.waiting.push(this.item);
+    else this.finished.push(this.toRecord(this.item));
     this.lastBoundary = this.saxes.position;
+  }
+
+  private openOuter(name: string): void {
+    const parent = this.outer;
+    const isGroup = this.format?.groups?.includes(name);
+    const group = isGroup ? new XmlRecord(parent?.group) : parent?.group;
+    const path = parent && !isGroup ? this.paths.under(parent.path, name) : this.paths.top;
+    this.outer = { name, parent, group, path };
+    this.passOuterTag();
+  }
+
+  private closeOuter(): void {
+    const { group, path, parent } = this.outer as OuterElement;
+    this.outer = parent;
+    if (group) group.add(path.text, this.text);
+    else if (path.text === this.format?.feedDate) this.onFeedDate?.(this.text.trim());
+    this.text = '';
+    if (group && !parent?.group) {
+      for (const item of this.waiting) this.finished.push(this.toRecord(item));
+      this.waiting = [];
+    }
+    this.passOuterTag();
   }
 
   private passOuterTag(): void {

@@ -5,6 +5,9 @@ import type { FeedFormat } from './options.ts';
 export class XmlRecord {
   private readonly values = new Map<string, string[]>();
 
+  /** `group` holds the values of the element around this one, in formats that group offers. */
+  constructor(readonly group?: XmlRecord) {}
+
   add(path: string, text: string): void {
     const value = text.trim();
     if (!value) return;
@@ -14,18 +17,18 @@ export class XmlRecord {
   }
 
   text(path: string): string | undefined {
-    return this.values.get(path)?.[0];
+    return this.valuesAt(path)?.[0];
   }
 
   all(path: string): string[] {
-    return this.values.get(path) ?? [];
+    return this.valuesAt(path) ?? [];
   }
 
   /** Every value at these paths, as one list. */
   list(...paths: string[]): string | undefined {
     let list: string | undefined;
     for (const path of paths) {
-      const values = this.values.get(path);
+      const values = this.valuesAt(path);
       if (values) list = (list ? list + LIST_SEPARATOR : '') + values.join(LIST_SEPARATOR);
     }
     return list;
@@ -36,6 +39,10 @@ export class XmlRecord {
     const value = this.text(valuePath);
     return value && unit ? `${value} ${unit}` : value;
   }
+
+  protected valuesAt(path: string): string[] | undefined {
+    return this.values.get(path);
+  }
 }
 
 export interface XmlFormat {
@@ -44,6 +51,10 @@ export interface XmlFormat {
   item: string;
   /** The element that may hold unescaped HTML. */
   prose: string;
+  /** The element under the root that says when the feed was made. */
+  feedDate?: string;
+  /** Elements around offers whose values the offers share. */
+  groups?: string[];
   toRawOffer(record: XmlRecord): RawOffer;
 }
 

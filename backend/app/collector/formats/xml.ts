@@ -1,3 +1,4 @@
+import { instantOf } from '../normalise/dates.ts';
 import { quoted } from '../normalise/faults.ts';
 import type { SourceRecord } from '../normalise/raw-offer.ts';
 import type { UnchangedRecord } from '../offer.ts';
@@ -5,13 +6,15 @@ import { avito } from './avito.ts';
 import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from './batches.ts';
 import { cian } from './cian.ts';
 import { decoding, type Decode } from './decoding.ts';
+import { domclick } from './domclick.ts';
 import { FileFault } from './faults.ts';
 import type { FeedFormat } from './options.ts';
+import { parseOrMend } from './xml-mending.ts';
 import { XmlFeedParser } from './xml-parser.ts';
 import type { XmlFormat } from './xml-record.ts';
 import { yrl } from './yrl.ts';
 
-const XML_FORMATS = [yrl, cian, avito];
+const XML_FORMATS = [yrl, cian, avito, domclick];
 
 /** An end tag that is spelled with spaces, or in UTF-16, is never found; its bytes are then parsed. */
 const MAX_HELD_BACK = 128 * 1024;
@@ -41,6 +44,9 @@ interface XmlReading<Aside> {
   onFormat: (format: FeedFormat) => void;
   /** Told of each chunk when its turn to be parsed has come. */
   onChunk: (size: number) => void;
+  /** Told of an offer that has ended, though it may wait for its group. */
+  onRecord: () => void;
+  onDate: (madeAt: number) => void;
 }
 
 function formatOfRoot(root: string): XmlFormat {
@@ -58,17 +64,36 @@ function formatOfRoot(root: string): XmlFormat {
  */
 export async function* readXml<Aside>(
   chunks: AsyncIterable<Buffer>,
-  { decode, fingerprints, readAside, onFormat, onChunk }: XmlReading<Aside>,
+  { decode, fingerprints, readAside, onFormat, onChunk, onRecord, onDate }: XmlReading<Aside>,
 ): AsyncGenerator<(RecordBatch[number] | Aside)[]> {
-  const parser = new XmlFeedParser((root) => {
-    const format = formatOfRoot(root);
-    onFormat(format.name);
-    return format;
-  });
+  const parser = new XmlFeedParser(
+    (root) => {
+      const format = formatOfRoot(root);
+      onFormat(format.name);
+      return format;
+    },
+    (text) => {
+      const madeAt = instantOf(text);
+      if (typeof madeAt === 'number') onDate(madeAt);
+    },
+  );
   /** Unknown until the first offer: the head is cut at every tag, so that offer is a piece too. */
   let endTag: Buffer | undefined;
   let heldBack: Buffer = Buffer.alloc(0);
-  let headRecords: SourceRecord[] = [];
+  let headRecords: RecordBatch = [];
+
+  function parse(text: string, fingerprint: number | null): RecordBatch {
+    const records =
+      fingerprint === null ? parser.write(text, null) : parseOrMend(parser, text, fingerprint);
+    if (!parser.format?.groups) return records;
+    if (fingerprint !== null && parser.isBetweenOffers) onRecord();
+    // A grouped offer is more than its own text, so its fingerprint is of what was read.
+    return records.map((record) => {
+      if (record.flaw) return record;
+      const fingerprint = fingerprints.of(JSON.stringify(record.raw));
+      return fingerprints.unchanged(fingerprint) ?? { ...record, fingerprint };
+    });
+  }
 
   function endOfPiece(bytes: Buffer, from: number): number {
     if (!endTag && parser.format) {
@@ -90,7 +115,7 @@ export async function* readXml<Aside>(
         const fingerprint = fingerprints.of(bytes);
         pieces.push({ bytes, fingerprint, known: fingerprints.unchanged(fingerprint) });
       } else {
-        headRecords.push(...parser.write(decode(bytes), null));
+        for (const record of parse(decode(bytes), null)) headRecords.push(record);
       }
     }
     heldBack = joined.subarray(from);
@@ -103,7 +128,7 @@ export async function* readXml<Aside>(
 
   function sendAside(pieces: Piece[]): CutChunk<Aside>['aside'] {
     const fresh = pieces.filter(({ fingerprint, known }) => fingerprint !== null && !known);
-    if (fresh.length < MIN_PIECES_ASIDE) return undefined;
+    if (fresh.length < MIN_PIECES_ASIDE || parser.format?.groups) return undefined;
     const results = readAside?.({ opening: parser.opening, pieces: fresh })?.then(
       (answers) => new Map(fresh.map((piece, index) => [piece, answers[index]])),
     );
@@ -126,7 +151,7 @@ export async function* readXml<Aside>(
         parser.skip(piece.bytes);
         batch.push(ready);
       } else {
-        batch.push(...parser.write(decode(piece.bytes), fingerprint));
+        for (const record of parse(decode(piece.bytes), fingerprint)) batch.push(record);
       }
     }
     return batch;
@@ -141,7 +166,7 @@ export async function* readXml<Aside>(
     }
   }
   for (const rest of waiting) yield await read(rest);
-  const last = parser.write(decode(heldBack) + decode(), null);
+  const last = parse(decode(heldBack) + decode(), null);
   parser.end();
   yield last;
 }

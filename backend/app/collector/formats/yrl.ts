@@ -39,6 +39,7 @@ export const yrl: XmlFormat = {
   root: 'realty-feed',
   item: 'offer',
   prose: 'description',
+  feedDate: 'generation-date',
   toRawOffer(offer) {
     const type = propertyType(offer);
     const kind = propertyNamed(type);

@@ -1,5 +1,5 @@
 import { hasTrait, type PropertyKind } from '@kvartal/shared';
-import { LAND_BOUNDS, POSSIBLE_AREAS, type Bounds } from './bounds.ts';
+import { LAND_BOUNDS, ONE_ROOM_FLAT_AREA, POSSIBLE_AREAS, type Bounds } from './bounds.ts';
 import type { ValueContext } from './context.ts';
 import { readFraction } from './fractions.ts';
 import { areaOf, hasTwoReadings, toHundredths } from './quantities.ts';
@@ -8,6 +8,8 @@ import { isHousePart } from './vocabulary.ts';
 
 /** Agents write a flat's total, living and kitchen areas as 54/32/9. */
 const THREE_AREAS = /\/([\d.,]{1,8})\/([\d.,]{1,8})/;
+/** The second of two may be either, and is not read. A share's 1/4 has no such total. */
+const TWO_AREAS = /^(\d\d[\d.,]{0,6})\/[\d.,]{1,8}/;
 
 type AreaField = 'areaM2' | 'wholeAreaM2' | 'landM2';
 
@@ -18,7 +20,7 @@ function readArea(
   context: ValueContext,
 ): number | null {
   if (!text) return null;
-  const areaM2 = areaOf(text.replace(THREE_AREAS, ''), context.notation);
+  const areaM2 = areaOf(text.replace(THREE_AREAS, '').replace(TWO_AREAS, '$1'), context.notation);
   if (areaM2 === 0) return null;
   if (areaM2 !== null && areaM2 >= min && areaM2 <= max) return areaM2;
   const problem =
@@ -30,8 +32,10 @@ function readArea(
   return context.drop(field, text, problem);
 }
 
-function offeredArea(raw: RawOffer, type: PropertyKind, context: ValueContext): number | null {
-  const area = (text?: string) => readArea('areaM2', text, POSSIBLE_AREAS[type], context);
+function offeredArea(raw: RawOffer, type: PropertyKind, context: ValueContext) {
+  const isOneRoomFlat = parseInt(raw.rooms ?? '') === 1 && (type === 'flat' || type === 'newbuild');
+  const bounds = isOneRoomFlat ? ONE_ROOM_FLAT_AREA : POSSIBLE_AREAS[type];
+  const area = (text?: string) => readArea('areaM2', text, bounds, context);
   if (type === 'room') return area(raw.areaM2);
   if (type === 'plot') return area(raw.landM2) ?? area(raw.areaM2 ?? raw.wholeAreaM2);
   if (type !== 'share') return area(raw.areaM2) ?? area(raw.wholeAreaM2);

@@ -4,8 +4,9 @@ import { OfferFault } from './faults.ts';
 export type Bounds = readonly [min: number, max: number];
 
 const MAX_AREA_M2 = 1e9;
-const FLAT_AREA: Bounds = [5, 2000];
+const FLAT_AREA: Bounds = [5, 3000];
 const HOUSE_AREA: Bounds = [5, 20_000];
+export const ONE_ROOM_FLAT_AREA: Bounds = [FLAT_AREA[0], 300];
 export const LAND_BOUNDS: Bounds = [10, MAX_AREA_M2];
 
 /** In m². An office may be one desk or a whole tower. */

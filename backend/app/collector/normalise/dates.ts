@@ -41,7 +41,8 @@ function dayOf(text: string): number | 'ambiguous' | null {
   return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.getTime() : null;
 }
 
-function instantOf(written: string): number | 'ambiguous' | null {
+/** Epoch milliseconds; a time with no zone is Moscow's. */
+export function instantOf(written: string): number | 'ambiguous' | null {
   if (written.length > MAX_DATE_LENGTH) return null;
   if (ISO_INSTANT.test(written)) {
     const at = Date.parse(written);
@@ -63,7 +64,6 @@ function instantOf(written: string): number | 'ambiguous' | null {
   return day + ((hours * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 - offsetMs(zone);
 }
 
-/** Epoch milliseconds; a time with no zone is Moscow's. */
 export function readDate(
   field: OfferField,
   text: string | undefined,

@@ -90,7 +90,7 @@ const isNone = (text: string) => /^(?:без [а-я]+|нет)$/i.test(text);
 const YEAR =
   /^(?:.*(?:кв(?:\.|артале?)|сда[а-я]+(?: в)?|постро[а-я]+(?: в)?):? |\d\d?\.\d\d\.|q[1-4] )?(\d{4})(?:[.,]0| ?г(?:\.|ода?|оду)?|-\d\d-\d\d.*)?$/i;
 const QUARTER =
-  /^([1-4])(?:[.,]0)?$|(?:^| )([1-4]|I{1,3}|IV)(?:-?[йм])? ?кв(?:\.|артале?)?(?: \d{4}|$)/i;
+  /^([1-4])(?:[.,]0)?$|^(?:.* )?([1-4]|I{1,3}|IV)(?:-?[йм])? ?кв(?:\.|артале?)?(?: \d{4}|$)/i;
 const DEPOSIT_UNIT = /^\s*(?:(мес[а-я]*)|₽|р|руб[а-я]*|rub)?\.?\s*$/i;
 const ROMAN_QUARTERS = ['I', 'II', 'III', 'IV'];
 
@@ -126,7 +126,10 @@ const BY_UNIT: Record<FactUnit, NumberReader> = {
 
 function numberReader({ unit, min, max, whole }: NumberFact): FactReader {
   return (text, notation, price) => {
-    const number = text.length > MAX_VALUE_LENGTH ? null : BY_UNIT[unit](text, notation, price);
+    if (text.length > MAX_VALUE_LENGTH) return undefined;
+    // 3,115 has one reading where 3115 is too much for the fact.
+    const isCertain = Number(text.replace(/\D/g, '')) > max;
+    const number = BY_UNIT[unit](text, isCertain ? 'feed' : notation, price);
     if (number === null) return undefined;
     // Adding zero turns -0 into 0.
     if (number >= min && number <= max)

@@ -5,13 +5,16 @@ import type { ValueContext } from './context.ts';
 import { isRoundedBySpreadsheet, ROUNDED_BY_SPREADSHEET } from './quantities.ts';
 
 const MAX_SEARCHED_LENGTH = 300;
+/** The library takes «8 916 123-45-67 8 926 765-43-21» for one long number. */
+const BEFORE_NEXT_NUMBER = /(?<=\d\d) (?=[78][ (-]+\d{3})/g;
 
 /** Searching is slow, so it is kept for cells that hold more than a number. */
 const firstPhoneIn = memoize(
   (text) =>
     normalisePhone(text) ??
-    findPhoneNumbersInText(text, 'RU').find(({ number }) => number.countryCallingCode === '7')
-      ?.number.number,
+    findPhoneNumbersInText(text.replace(BEFORE_NEXT_NUMBER, '; '), 'RU').find(
+      ({ number }) => number.countryCallingCode === '7',
+    )?.number.number,
 );
 
 /** The first number in the text, as +7 and ten digits. */

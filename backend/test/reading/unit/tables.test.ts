@@ -110,8 +110,8 @@ describe('the cianparser layout', () => {
 
 describe('mappings', () => {
   test('the Avito example', async () => {
-    const file = `Название,Цена,Адрес,Продавец,ID объявления,Площадь кухни,Тип участия,Срок сдачи,Геолокация,Ссылка
-"2-к. квартира, 54,3 м², 5/12 эт.",15000000,"${ADDRESS}",Дом,41,10 м²,ДДУ,Сдача в 4 кв. 2027,"37.59,55.78",https://a.example/41
+    const file = `Название,Цена,Адрес,Продавец,ID объявления,Площадь кухни,Тип участия,Срок сдачи,Геолокация,Ссылка,Жилая площадь,Высота потолков,Ремонт,Санузел,Балкон или лоджия,Мебель,Год постройки,Тип дома,Пассажирский лифт,Грузовой лифт,Парковка,Вид сделки
+"2-к. квартира, 54,3 м², 5/12 эт.",15000000,"${ADDRESS}",Дом,41,10 м²,ДДУ,Сдача в 4 кв. 2027,"37.59,55.78",https://a.example/41,30 м²,3 м,евро,7,лоджия,есть,,монолитный,1,нет,подземная,возможна ипотека
 `;
     expect(await read(file, { mapping: await example('avito-export-mapping.json') })).toMatchObject(
       [
@@ -121,8 +121,19 @@ describe('mappings', () => {
           areaM2: 54.3,
           floor: 5,
           lat: 55.78,
-          completionYear: 2027,
-          completionQuarter: 4,
+          facts: {
+            kitchenM2: 10,
+            livingM2: 30,
+            ceilingM: 3,
+            repair: 'euro',
+            hasBalcony: true,
+            completionYear: 2027,
+            completionQuarter: 4,
+            material: 'monolith',
+            hasLift: true,
+            hasParking: true,
+            mortgageAllowed: true,
+          },
         },
       ],
     );
@@ -141,6 +152,7 @@ describe('mappings', () => {
         building: '7',
         metro: 'м. Сокол',
         deposit: 'без залога',
+        rental_period: 'На несколько месяцев',
       },
     ]);
     expect(await read(file, { mapping: await example('cian-export-mapping.json') })).toMatchObject([
@@ -153,6 +165,7 @@ describe('mappings', () => {
         address: ADDRESS,
         metro: ['Сокол'],
         deposit: 0,
+        shortTerm: true,
       },
     ]);
   });
