@@ -3,6 +3,7 @@ import {
   errorEnvelopeSchema,
   Refusal,
   toQueryString,
+  travelQueryString,
   type CatalogueApi,
   type CatalogueQuery,
 } from '@kvartal/shared';
@@ -80,6 +81,7 @@ export function createHttpClient(baseUrl: string, readToken: TokenSource): AppAp
     listing: (id, signal) => get(`/listings/${escape(id)}`, signal),
     geocode: (text, signal) => get(`/geocode?q=${escape(text)}`, signal),
     placeNames: (text, signal) => get(`/places?q=${escape(text)}`, signal),
+    travel: (from, to, signal) => get(`/travel?${travelQueryString(from, to)}`, signal),
     basemap: (signal) => get('/basemap', signal),
 
     signUp: (input) => post('/auth/signup', input),

@@ -31,7 +31,13 @@ export const useCatalogueQuery = () => useQueryState((state) => state.query);
 
 export const useQueryRestored = () => useQueryState((state) => state.restored);
 
+/** With no workplace left there is no time to sort by. */
+export function withSortThatFits(query: CatalogueQuery): CatalogueQuery {
+  const lacksPlaces = query.sort === 'commute' && !query.filters.commute?.length;
+  return lacksPlaces ? { ...query, sort: DEFAULT_QUERY.sort } : query;
+}
+
 /** Replaces the given parts of the query. Pass a whole query to run a saved search. */
 export function changeQuery(change: Partial<CatalogueQuery>) {
-  useQueryState.setState(({ query }) => ({ query: { ...query, ...change } }));
+  useQueryState.setState(({ query }) => ({ query: withSortThatFits({ ...query, ...change }) }));
 }

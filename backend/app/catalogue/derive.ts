@@ -35,6 +35,7 @@ export function deriveListingRow(
     metro: JSON.stringify(card.metro),
     lat: card.lat,
     lng: card.lng,
+    locationPrecision: card.locationPrecision,
     photos: JSON.stringify(card.photos),
     sellerType: card.sellerType,
     sellerName: card.sellerName,

@@ -43,7 +43,10 @@ async function placeColumns(
 ) {
   const { place, point } = await findPlace(gazetteer, listing.address ?? '', pointOf(listing));
   const { region, district, settlement, street } = place;
-  const columns = { region, district, settlement, street, metro: JSON.stringify(place.metro) };
+  const hasPoint = state === 'active' || pointOf(listing) !== null;
+  const locationPrecision = hasPoint ? ('house' as const) : null;
+  const metro = JSON.stringify(place.metro);
+  const columns = { region, district, settlement, street, metro, locationPrecision };
   if (state !== 'active') return columns;
   if (place.outside) throw refusal('outsideRegion');
   if (!point) throw refusal('noPoint');

@@ -8,7 +8,7 @@ export function addPlacesCommands(program: Command): void {
   const places = program.command('places').description("the geocoder's places");
   dataCommand(places, 'import <files...>')
     .description(
-      'load buildings, stations or towns (CSV), outlines (GeoJSON) or an OpenStreetMap extract',
+      'load buildings, stations or towns (CSV), a metro graph, outlines (GeoJSON) or an OpenStreetMap extract',
     )
     .action(async (files: string[], options: DataOption) => {
       const outcomes = await withRealStore(options, (store) =>

@@ -6,6 +6,7 @@ import * as catalogue from './migrations/0002-catalogue.ts';
 import * as places from './migrations/0003-places.ts';
 import * as accounts from './migrations/0004-accounts.ts';
 import * as marketTime from './migrations/0006-market-time.ts';
+import * as locating from './migrations/0008-locating.ts';
 
 /** In order. A released migration never changes: add a new one. */
 const MIGRATIONS = {
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '0003-places': places,
   '0004-accounts': accounts,
   '0006-market-time': marketTime,
+  '0008-locating': locating,
 };
 
 type Ledger = Kysely<{ migrations: { name: string; appliedAt: number } }>;

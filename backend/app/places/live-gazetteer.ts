@@ -7,6 +7,7 @@ import {
   type GeocodeMatch,
   type GeoPoint,
   type Located,
+  type Metro,
   type PlaceName,
 } from '@kvartal/shared';
 import type { Logger } from 'pino';
@@ -25,6 +26,8 @@ export interface LiveGazetteer {
   /** Best first, and empty on any failure. */
   geocode(text: string): Promise<GeocodeMatch[]>;
   placeNames(text: string): PlaceName[];
+  /** The imported graph, or the imported stations alone. Each import gives a new object. */
+  metro(): Metro;
   basemap(): { basemap: Basemap; digest: string };
   /** Places a user's address, by its exact spelling or by the pin. Nothing is learned from it. */
   resolve(address: string, pin: GeoPoint | null): Promise<Located & { outside: boolean }>;
@@ -35,7 +38,7 @@ interface View {
   restoredAt: number | null;
   cache: PlaceCache;
   geocoder: Geocoder;
-  drawn?: { version: string; basemap: Basemap; digest: string };
+  drawn?: { version: number; basemap: Basemap; digest: string };
 }
 
 /** Brings a view up to date. After a restore, revisions have gone back, so it starts afresh. */
@@ -75,6 +78,7 @@ export async function openLiveGazetteer(store: Store, log: Logger): Promise<Live
         return [];
       }),
     placeNames: (text) => view.geocoder.placeNames(text),
+    metro: () => view.cache.metro,
     basemap() {
       const { version } = view.cache;
       if (view.drawn?.version !== version) {

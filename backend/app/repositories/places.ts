@@ -1,6 +1,6 @@
 import { textList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
-import type { BuildingRow, OutlineRow, PlaceRow, PlaceTables } from '../db/tables/places.ts';
+import type { BuildingRow, PlaceTables } from '../db/tables/places.ts';
 import { readCounter } from './counters.ts';
 
 export function findPlaceRows<Table extends keyof PlaceTables>(
@@ -21,26 +21,30 @@ export function findBuildings(
   return db.selectFrom('buildings').selectAll().where(by, 'in', textList(db, keys)).execute();
 }
 
-export function placesAfter(db: Db, revision: number, limit: number): Promise<PlaceRow[]> {
-  return db
-    .selectFrom('places')
+/** The next rows in the order of their writing. */
+export function rowsAfter<Table extends Exclude<keyof PlaceTables, 'buildings'>>(
+  db: Db,
+  table: Table,
+  revision: number,
+  limit: number,
+): Promise<PlaceTables[Table][]> {
+  const from: Exclude<keyof PlaceTables, 'buildings'> = table;
+  const rows = db
+    .selectFrom(from)
     .selectAll()
     .where('revision', '>', revision)
     .orderBy('revision')
     .limit(limit)
     .execute();
-}
-
-export function outlinesAfter(db: Db, revision: number): Promise<OutlineRow[]> {
-  return db
-    .selectFrom('outlines')
-    .selectAll()
-    .where('revision', '>', revision)
-    .orderBy('revision')
-    .execute();
+  return rows as Promise<PlaceTables[Table][]>;
 }
 
 /** Counts the writes of imported places. */
 export const PLACE_EDITIONS = 'placeEditions';
 
 export const readPlaceEdition = (db: Db) => readCounter(db, PLACE_EDITIONS);
+
+/** Numbers the rows that processes keep in memory. */
+export const PLACE_REVISIONS = 'placeRevisions';
+
+export const readPlaceRevision = (db: Db) => readCounter(db, PLACE_REVISIONS);

@@ -18,6 +18,7 @@ const INDEXED = new JsonFields<IndexedListing>({
   facts: 'json',
   lat: 'column',
   lng: 'column',
+  locationPrecision: 'column',
   region: 'column',
   district: 'column',
   settlement: 'column',

@@ -21,7 +21,7 @@ export const placesRouter: Router = async (app, { context: { gazetteer } }) => {
     '/places',
     {
       schema: {
-        summary: 'Names for the place filter, best first',
+        summary: 'Places for a search’s filters, best first',
         querystring,
         response: { 200: z.array(placeNameSchema) },
       },

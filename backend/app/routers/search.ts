@@ -7,13 +7,19 @@ import {
   parseClusterParams,
   parsePageParams,
   parseScopeParams,
+  parseTravelParams,
   resultPageSchema,
   SCOPE_PARAMETERS,
   searchCountsSchema,
+  TRAVEL_PARAMETERS,
+  travelFrom,
+  travelSchema,
+  type CatalogueQuery,
   type Parameter,
   type QueryParams,
 } from '@kvartal/shared';
 import { z } from 'zod';
+import { refuseUnknownTimes } from '../services/travel.ts';
 import type { Router } from './router.ts';
 
 /** A parameter as OpenAPI shows it: lists and coordinates travel as comma-separated text. */
@@ -31,7 +37,7 @@ function documented({ schema, about }: Parameter): z.ZodType {
 function route(summary: string, parameters: Record<string, Parameter>, answer: z.ZodType) {
   const shape = Object.entries(parameters).map(([name, parameter]) => {
     const schema = documented(parameter);
-    return [name, name === 'zoom' ? schema : schema.optional()] as const;
+    return [name, name === 'zoom' || name === 'from' ? schema : schema.optional()] as const;
   });
   return {
     schema: {
@@ -45,13 +51,16 @@ function route(summary: string, parameters: Record<string, Parameter>, answer: z
   };
 }
 
-export const searchRouter: Router = async (app, { context: { index } }) => {
+export const searchRouter: Router = async (app, { context }) => {
+  const { index, gazetteer } = context;
+  const answerable = (query: CatalogueQuery) => refuseUnknownTimes(context, query);
+
   app.get(
     '/listings',
     route('One page of a search, with exact totals', PAGE_PARAMETERS, resultPageSchema),
     async (request, reply) => {
       const { query, page } = parsePageParams(request.query as QueryParams);
-      const json = await index.search(query, page);
+      const json = await index.search(answerable(query), page);
       return reply.type('application/json; charset=utf-8').send(json);
     },
   );
@@ -59,7 +68,8 @@ export const searchRouter: Router = async (app, { context: { index } }) => {
   app.get(
     '/listings/count',
     route('The totals of a search', PAGE_PARAMETERS, searchCountsSchema),
-    (request) => index.countWithUnstated(parsePageParams(request.query as QueryParams).query),
+    (request) =>
+      index.countWithUnstated(answerable(parsePageParams(request.query as QueryParams).query)),
   );
 
   app.get(
@@ -73,7 +83,20 @@ export const searchRouter: Router = async (app, { context: { index } }) => {
     route('A search as pins for the map', CLUSTER_PARAMETERS, clusterPageSchema),
     (request) => {
       const { query, zoom } = parseClusterParams(request.query as QueryParams);
-      return index.clusters(query, zoom);
+      return index.clusters(answerable(query), zoom);
+    },
+  );
+
+  app.get(
+    '/travel',
+    route(
+      'The stations near a point, and its routes to some places',
+      TRAVEL_PARAMETERS,
+      travelSchema,
+    ),
+    (request) => {
+      const { from, to } = parseTravelParams(request.query as QueryParams);
+      return travelFrom(gazetteer.metro(), from, to);
     },
   );
 };

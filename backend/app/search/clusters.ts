@@ -1,12 +1,12 @@
 import { clusterOf, type CellTotals, type ClusterGrid, type MapCluster } from '@kvartal/shared';
-import { firstSlot } from './bitset.ts';
+import { firstSlot, hasSlot } from './bitset.ts';
 import type { Segment } from './segment.ts';
 
 type Cell = Omit<CellTotals, 'anyListingId'> & { anyId: number };
 
 function emptyCell(anyId: number): Cell {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-  return { count: 0, latSum: 0, lngSum: 0, minPrice: Infinity, bounds, anyId };
+  return { count: 0, latSum: 0, lngSum: 0, minPrice: Infinity, rough: true, bounds, anyId };
 }
 
 function addMatches({ matches, columns }: Segment, grid: ClusterGrid, cells: (Cell | null)[]) {
@@ -19,6 +19,7 @@ function addMatches({ matches, columns }: Segment, grid: ClusterGrid, cells: (Ce
       const cell = (cells[grid.cellOf(lat, lng)] ??= emptyCell(columns.ids[slot]!));
       const { bounds } = cell;
       cell.count++;
+      if (cell.rough && hasSlot(columns.tags.exactPoint, slot)) cell.rough = false;
       cell.latSum += lat;
       cell.lngSum += lng;
       if (prices[slot]! < cell.minPrice) cell.minPrice = prices[slot]!;

@@ -1,10 +1,10 @@
 import {
   MEASURES,
-  placeNamesOf,
   SEARCHED_FACTS,
   TAGS,
   type FactName,
   type Measure,
+  type PlaceDictionary,
   type SearchableListing,
   type SearchedFact,
   type Tag,
@@ -15,7 +15,6 @@ import type { FactCodes } from './fact-codes.ts';
 import { FactColumn, type StatedFact } from './fact-column.ts';
 import { curvePosition } from './hilbert-curve.ts';
 import { yieldToEventLoop } from './pacing.ts';
-import type { PlaceNames } from './place-names.ts';
 import { Postings } from './postings.ts';
 import { sortedPositions } from './sorting.ts';
 
@@ -76,15 +75,15 @@ function statedFactsOf(listings: IndexedListing[], factCodes: FactCodes) {
 
 export async function columnsOf(
   listings: IndexedListing[],
-  names: PlaceNames,
+  dictionary: PlaceDictionary,
   factCodes: FactCodes,
 ): Promise<Columns> {
   const size = listings.length;
   const placeNumbers: number[] = [];
   const placeSlots: number[] = [];
   listings.forEach((listing, slot) => {
-    for (const name of placeNamesOf(listing)) {
-      placeNumbers.push(names.numberOf(name));
+    for (const number of dictionary.numbersOf(listing)) {
+      placeNumbers.push(number);
       placeSlots.push(slot);
     }
   });

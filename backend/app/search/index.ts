@@ -2,12 +2,14 @@ import {
   atLeast,
   clusterPlainly,
   countPlainly,
-  MEASURES,
   countWithUnstated,
+  MEASURES,
+  NO_METRO,
   searchPlainly,
   type CatalogueQuery,
   type ClusterPage,
   type FilterFacets,
+  type Metro,
   type PageRequest,
   type PlainListing,
   type ResultCounts,
@@ -44,38 +46,44 @@ async function linkedListings(
   return listings.map((listing) => ({ ...listing, links: [link] }));
 }
 
-export function openLiveIndex(store: Store, log: Logger): LiveIndex {
+export function openLiveIndex(
+  store: Store,
+  log: Logger,
+  metroNow: () => Metro = () => NO_METRO,
+): LiveIndex {
   const keeper = new IndexKeeper(store, log);
   return {
     async search(query, page) {
       const linked = await linkedListings(store, query);
       if (linked)
-        return Buffer.from(JSON.stringify(searchPlainly(linked, query, page, Date.now())));
-      return findPage(store, keeper, query, page);
+        return Buffer.from(
+          JSON.stringify(searchPlainly(linked, query, page, Date.now(), metroNow())),
+        );
+      return findPage(store, keeper, query, page, metroNow());
     },
     async count(query, { newAfter } = {}) {
       const linked = await linkedListings(store, query);
       const since = (newAfter ?? -Infinity) + 1;
       if (linked) {
         const recent = linked.filter((listing) => MEASURES.newAt(listing) >= since);
-        return countPlainly(recent, query, Date.now());
+        return countPlainly(recent, query, Date.now(), metroNow());
       }
       const further = newAfter === undefined ? [] : [atLeast('newAt', since)];
-      return (await keeper.current()).index.count(query, Date.now(), further);
+      return (await keeper.current()).index.count(query, Date.now(), metroNow(), further);
     },
     async countWithUnstated(query) {
       const linked = await linkedListings(store, query);
       const { index } = await keeper.current();
-      const now = Date.now();
+      const [now, metro] = [Date.now(), metroNow()];
       return countWithUnstated(query, (asked) =>
-        linked ? countPlainly(linked, asked, now) : index.count(asked, now),
+        linked ? countPlainly(linked, asked, now, metro) : index.count(asked, now, metro),
       );
     },
     facets: async (scope) => (await keeper.current()).index.facets(scope, Date.now()),
     async clusters(query, zoom) {
       const linked = await linkedListings(store, query);
-      if (linked) return clusterPlainly(linked, query, zoom, Date.now());
-      return (await keeper.current()).index.cluster(query, Date.now(), zoom);
+      if (linked) return clusterPlainly(linked, query, zoom, Date.now(), metroNow());
+      return (await keeper.current()).index.cluster(query, Date.now(), zoom, metroNow());
     },
     isReady: () => keeper.isReady(),
     close: () => keeper.close(),

@@ -2,6 +2,8 @@ import {
   ClusterGrid,
   facetsOf,
   FACTS,
+  NO_METRO,
+  PlaceDictionary,
   propertyKindSchema,
   WHOLE_WORLD,
   type CatalogueQuery,
@@ -11,6 +13,7 @@ import {
   type FactValue,
   type FilteredFact,
   type FilterFacets,
+  type Metro,
   type PropertyKind,
   type Rank,
   type ResultCounts,
@@ -22,7 +25,6 @@ import { clusterMatches } from './clusters.ts';
 import { columnsOf, type Columns } from './columns.ts';
 import { FactCodes } from './fact-codes.ts';
 import { rankMatches } from './orders.ts';
-import { PlaceNames } from './place-names.ts';
 import { planOf } from './plan.ts';
 import { MAX_SEGMENT_SIZE, Segment } from './segment.ts';
 import { TopK } from './top-k.ts';
@@ -46,7 +48,7 @@ export class ListingIndex {
   };
   private readonly allPartitions = Object.values(this.partitions).flatMap((of) => [...of.values()]);
   private readonly factCodes = new FactCodes();
-  readonly placeNames = new PlaceNames((place) =>
+  readonly places = new PlaceDictionary((place) =>
     this.allPartitions.some((segments) => segments.some((segment) => segment.carriesPlace(place))),
   );
 
@@ -65,7 +67,7 @@ export class ListingIndex {
         const parts = listAt(waiting, partition);
         const size = parts.reduce((sum, part) => sum + part.ids.length, listings.length);
         if (size > MAX_SEGMENT_SIZE) await pack(partition, parts);
-        parts.push(await columnsOf(listings, this.placeNames, this.factCodes));
+        parts.push(await columnsOf(listings, this.places, this.factCodes));
       }
     }
     for (const [partition, parts] of waiting) await pack(partition, parts);
@@ -98,8 +100,8 @@ export class ListingIndex {
     return segments;
   }
 
-  private match(query: CatalogueQuery, now: number, further?: Condition[]) {
-    const plan = planOf(query, now, this.placeNames, this.factCodes, further);
+  private match(query: CatalogueQuery, now: number, metro: Metro, further?: Condition[]) {
+    const plan = planOf(query, now, metro, this.places, this.factCodes, further);
     const counts: ResultCounts = { total: 0, withoutPosition: 0 };
     const segments: Segment[] = [];
     for (const segment of this.segmentsOf(query)) {
@@ -111,8 +113,8 @@ export class ListingIndex {
     return { counts, segments, plan };
   }
 
-  count(query: CatalogueQuery, now: number, further?: Condition[]): ResultCounts {
-    return this.match(query, now, further).counts;
+  count(query: CatalogueQuery, now: number, metro = NO_METRO, further?: Condition[]): ResultCounts {
+    return this.match(query, now, metro, further).counts;
   }
 
   facets(scope: SearchScope, now: number): FilterFacets {
@@ -134,16 +136,22 @@ export class ListingIndex {
   }
 
   /** The counts, and the first `size` matches after a cursor. */
-  rank(query: CatalogueQuery, now: number, after: Rank<number> | null, size: number) {
-    const { counts, segments, plan } = this.match(query, now);
+  rank(
+    query: CatalogueQuery,
+    now: number,
+    after: Rank<number> | null,
+    size: number,
+    metro = NO_METRO,
+  ) {
+    const { counts, segments, plan } = this.match(query, now, metro);
     const shortlist = new TopK(size, after);
     rankMatches(segments, query, plan, shortlist);
     return { counts, ranks: shortlist.ranks };
   }
 
-  cluster(query: CatalogueQuery, now: number, zoom: number): ClusterPage {
+  cluster(query: CatalogueQuery, now: number, zoom: number, metro = NO_METRO): ClusterPage {
     const bounds = query.bounds ?? WHOLE_WORLD;
-    const { counts, segments } = this.match({ ...query, bounds }, now);
+    const { counts, segments } = this.match({ ...query, bounds }, now, metro);
     return { clusters: clusterMatches(segments, ClusterGrid.covering(bounds, zoom)), ...counts };
   }
 }

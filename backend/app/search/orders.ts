@@ -105,6 +105,11 @@ export function rankMatches(
   plan: Plan,
   list: TopK,
 ) {
+  if (sort === 'commute') {
+    for (const { cells, matches } of segments)
+      cells.offerByCommute(matches, plan.location.commute!, list);
+    return;
+  }
   if (sort !== 'distance') {
     for (const segment of segments) offerByMeasure(segment, MEASURED_ORDERS[sort], plan, list);
     return;

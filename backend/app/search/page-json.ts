@@ -1,4 +1,4 @@
-import { workOutFigures, type GeoPoint, type ResultPage } from '@kvartal/shared';
+import { workOutFigures, type ResultPage, type Viewpoint } from '@kvartal/shared';
 import type { StoredCard } from '../repositories/search-cards.ts';
 
 const withoutClosingBrace = (object: object) => JSON.stringify(object).slice(0, -1);
@@ -11,11 +11,11 @@ export function pageAsJson(
   page: Omit<ResultPage, 'items'>,
   cards: StoredCard[],
   now: number,
-  near: GeoPoint | null,
+  viewpoint: Viewpoint,
 ): Buffer {
   const parts: Buffer[] = [Buffer.from(`${withoutClosingBrace(page)},"items":[`)];
   cards.forEach(({ basis, copies }, at) => {
-    const figures = withoutClosingBrace(workOutFigures(basis, now, near));
+    const figures = withoutClosingBrace(workOutFigures(basis, now, viewpoint));
     parts.push(Buffer.from(`${at > 0 ? ',' : ''}${figures},`), copies.subarray('{'.length));
   });
   return Buffer.concat([...parts, Buffer.from(']}')]);

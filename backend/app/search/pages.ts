@@ -5,6 +5,7 @@ import {
   rankOfCursor,
   sortKeyOf,
   type CatalogueQuery,
+  type Metro,
   type PageRequest,
 } from '@kvartal/shared';
 import type { Store } from '../db/store.ts';
@@ -21,13 +22,14 @@ async function readPage(
   replica: Replica,
   query: CatalogueQuery,
   request: PageRequest,
+  metro: Metro,
 ) {
   const { cursor, limit = DEFAULT_PAGE_SIZE } = request;
   const { index, version } = replica;
   const now = Date.now();
   const after = rankOfCursor(query, cursor);
   const start = after && { key: after.key, id: Number(after.id) };
-  const { counts, ranks } = index.rank(query, now, start, limit + 1);
+  const { counts, ranks } = index.rank(query, now, start, limit + 1, metro);
   const shown = ranks.slice(0, limit);
   const ids = shown.map(({ id }) => id);
 
@@ -36,14 +38,14 @@ async function readPage(
   let cards = ids.map((id) => byId.get(String(id))).filter((card) => card !== undefined);
   if (found.version !== version) {
     const listings = cards.map(listingOfCard);
-    const { matches } = matchPlainly(listings, query, now, index.placeNames.vocabulary);
+    const { matches } = matchPlainly(listings, query, now, metro, index.places);
     const keys = new Map(shown.map(({ id, key }) => [String(id), key]));
     cards = matches
-      .filter((listing) => sortKeyOf(listing, query) === keys.get(listing.id))
+      .filter((listing) => sortKeyOf(listing, query, metro) === keys.get(listing.id))
       .map(({ id }) => byId.get(id)!);
   }
   const nextCursor = ranks.length > limit ? cursorAfter(query, shown.at(-1)!) : null;
-  const json = pageAsJson({ ...counts, nextCursor }, cards, now, query.near);
+  const json = pageAsJson({ ...counts, nextCursor }, cards, now, { ...query, metro });
   return { json, isWhole: cards.length === ids.length };
 }
 
@@ -53,9 +55,10 @@ export async function findPage(
   keeper: IndexKeeper,
   query: CatalogueQuery,
   request: PageRequest,
+  metro: Metro,
 ): Promise<Buffer> {
-  let read = await readPage(store, await keeper.current(), query, request);
+  let read = await readPage(store, await keeper.current(), query, request, metro);
   for (let tries = 0; !read.isWhole && tries < CATCH_UPS_PER_PAGE; tries++)
-    read = await readPage(store, await keeper.catchUp(), query, request);
+    read = await readPage(store, await keeper.catchUp(), query, request, metro);
   return read.json;
 }

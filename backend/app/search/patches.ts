@@ -84,6 +84,22 @@ export class Patches {
     return greatCircleKm(from, { lat: this.lat[slot]!, lng: this.lng[slot]! });
   }
 
+  /** Drops the slots with no point, and the words whose patches lie wholly outside. */
+  dropWordsOutside(slots: Bitset, { west, south, east, north }: GeoBounds): void {
+    const { boxes } = this;
+    dropSlotsFrom(slots, this.located);
+    for (let word = 0, at = 0; word < this.words; word++, at += 4) {
+      if (slots[word] === 0) continue;
+      if (
+        boxes[at]! > east ||
+        boxes[at + 2]! < west ||
+        boxes[at + 1]! > north ||
+        boxes[at + 3]! < south
+      )
+        slots[word] = 0;
+    }
+  }
+
   keepWithin(slots: Bitset, { west, south, east, north }: GeoBounds): void {
     const { boxes, lat, lng } = this;
     dropSlotsFrom(slots, this.located);

@@ -5,11 +5,13 @@ import {
   type GeoBounds,
   type GeoPoint,
   type Measure,
+  type Metro,
+  type PlaceDictionary,
   type SearchedFact,
   type Tag,
 } from '@kvartal/shared';
 import type { FactCodes } from './fact-codes.ts';
-import type { PlaceNames } from './place-names.ts';
+import { planLocation, type LocationPlan } from './location/location-plan.ts';
 
 /** A fact must lie in a range, or have one of some codes. */
 export type FactTest = { fact: SearchedFact; orUnknown: boolean } & (
@@ -21,7 +23,7 @@ export interface Plan {
   ranges: { measure: Measure; min: number; max: number }[];
   /** A listing needs one member of each list. */
   tagChoices: Tag[][];
-  placeChoices: number[][];
+  location: LocationPlan;
   facts: FactTest[];
   bounds: GeoBounds | null;
   circle: { centre: GeoPoint; km: number } | null;
@@ -30,7 +32,8 @@ export interface Plan {
 export function planOf(
   query: CatalogueQuery,
   now: number,
-  names: PlaceNames,
+  metro: Metro,
+  dictionary: PlaceDictionary,
   factCodes: FactCodes,
   further: Condition[] = [],
 ): Plan {
@@ -38,7 +41,7 @@ export function planOf(
   const plan: Plan = {
     ranges: [],
     tagChoices: [],
-    placeChoices: [],
+    location: {},
     facts: [],
     bounds,
     circle: null,
@@ -64,7 +67,9 @@ export function planOf(
         break;
       }
       case 'place':
-        plan.placeChoices.push(names.numbersMeant(condition.text));
+      case 'nearMetro':
+      case 'commute':
+        Object.assign(plan.location, planLocation(condition, dictionary, metro));
         break;
       case 'radius':
         plan.circle = near && { centre: near, km: condition.km };

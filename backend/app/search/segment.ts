@@ -1,6 +1,5 @@
 import { MEASURES, type Measure, type ResultCounts } from '@kvartal/shared';
 import {
-  addSlot,
   countSlots,
   dropSlot,
   emptyBitset,
@@ -12,6 +11,7 @@ import {
 } from './bitset.ts';
 import { buildEach, mergeColumns, type Columns } from './columns.ts';
 import type { FactColumn } from './fact-column.ts';
+import { SlotCells } from './location/slot-cells.ts';
 import { yieldToEventLoop } from './pacing.ts';
 import { Patches } from './patches.ts';
 import type { FactTest, Plan } from './plan.ts';
@@ -28,6 +28,7 @@ export class Segment {
   readonly matches: Bitset;
   matchCount = 0;
   readonly patches: Patches;
+  readonly cells: SlotCells;
   private readonly scratch: Bitset;
 
   static async pack(parts: Columns[]): Promise<Segment> {
@@ -51,6 +52,7 @@ export class Segment {
     this.matches = emptyBitset(ids.length);
     this.scratch = emptyBitset(ids.length);
     this.patches = new Patches(numbers.lat, numbers.lng);
+    this.cells = new SlotCells(columns, this.patches);
   }
 
   remove(id: number): void {
@@ -81,7 +83,7 @@ export class Segment {
   }
 
   /** Fills `matches`. */
-  match({ ranges, tagChoices, placeChoices, facts, bounds, circle }: Plan): ResultCounts {
+  match({ ranges, tagChoices, location, facts, bounds, circle }: Plan): ResultCounts {
     const { matches, scratch, columns, sorted, patches } = this;
     matches.set(columns.live);
     for (const tags of tagChoices) {
@@ -89,16 +91,10 @@ export class Segment {
       for (const tag of tags.slice(1)) unite(scratch, columns.tags[tag]);
       intersect(matches, scratch);
     }
-    for (const places of placeChoices) {
-      scratch.fill(0);
-      for (const place of places) {
-        const slots = columns.places.slotsOf(place);
-        for (let at = 0; at < slots.length; at++) addSlot(scratch, slots[at]!);
-      }
-      intersect(matches, scratch);
-    }
     for (const test of facts) this.keepPassing(test);
     for (const { measure, min, max } of ranges) sorted[measure].keepRange(matches, min, max);
+    // Last, since it costs a look-up for each match that is left.
+    this.cells.narrow(matches, scratch, location);
     const withoutPosition = countSlots(matches, patches.located);
     if (bounds) patches.keepWithin(matches, bounds);
     if (circle) patches.keepNear(matches, circle.centre, circle.km);

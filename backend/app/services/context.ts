@@ -16,8 +16,8 @@ export interface Context {
 export async function openContext(config: Config): Promise<Context> {
   const log = pino({ level: config.logLevel });
   const store = await openStore(config);
-  const index = openLiveIndex(store, log);
   const gazetteer = await openLiveGazetteer(store, log);
+  const index = openLiveIndex(store, log, () => gazetteer.metro());
   return { config, log, store, index, gazetteer };
 }
 

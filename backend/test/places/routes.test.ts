@@ -95,15 +95,15 @@ describe('with places loaded', () => {
   });
 
   test.each([
-    ['сок', ['Сокол', 'Сокольники']],
+    ['сок', ['Сокол', 'Сокольники', 'Москва/Сокол']],
     ['cjrjkm', ['Сокольники']],
     ['сакольники', ['Сокольники']],
-    ['лесная', ['Лесная улица']],
-    ['хорошев', ['Хорошёвское шоссе']],
+    ['лесная', ['Москва/Лесная улица', 'Химки/Лесная улица', 'Троицк/Лесная улица']],
+    ['хорошев', ['Москва/Хорошёвское шоссе']],
     ['дружба', []],
     ['', []],
   ])('suggests names for «%s»', async (q, names) => {
-    expect((await ask(app, '/places', q)).map(({ name }) => name)).toEqual(names);
+    expect((await ask(app, '/places', q)).map(({ value }) => value)).toEqual(names);
   });
 
   test('text past the limit is refused', async () => {

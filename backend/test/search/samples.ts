@@ -4,11 +4,13 @@ import {
   FILTER_NAMES,
   FILTERED_FACTS,
   FILTERS,
+  Metro,
   parseQueryString,
   propertyKindSchema,
   RANGES,
   resultOrderSchema,
 } from '@kvartal/shared';
+import { demoMetro } from '../../app/demo/geography/metro.ts';
 import { saveListings } from '../../app/repositories/listing-writes.ts';
 
 export const NOW = Date.parse('2026-10-01T12:00:00Z');
@@ -37,6 +39,7 @@ export function listingRow(serial, change = {}) {
     metro: '[]',
     lat: 55.75,
     lng: 37.6,
+    locationPrecision: 'house',
     photos: '[]',
     sellerType: 'owner',
     sellerName: null,
@@ -65,7 +68,29 @@ export function listingRow(serial, change = {}) {
 export const save = (store, rows) => store.write((transaction) => saveListings(transaction, rows));
 
 const NAMES = ['Сокол', 'Сокольники', 'Парк Победы', 'Парковая улица', 'Щёлково', 'ул. Арбат'];
-const TERMS = [...NAMES, 'сок', 'парк', 'щелк', 'арбат', 'сокол, парк', 'нигде'];
+const TERMS = [
+  ...NAMES,
+  'сок',
+  'парк',
+  'щелк',
+  'арбат',
+  'сокол, парк',
+  'нигде',
+  'Москва, Сокол',
+  'Щёлково, ул. Арбат',
+  'Sokolniki',
+];
+
+const GRAPH = demoMetro();
+/** The demo's lines, with several exits to each station. */
+export const METRO = new Metro({
+  ...GRAPH,
+  stations: GRAPH.stations.map((station) => ({
+    ...station,
+    exits: [station, { lat: station.lat + 0.002, lng: station.lng - 0.003 }],
+  })),
+});
+const STATIONS = [...NAMES, ...GRAPH.stations.map(({ name }) => name)];
 
 const maybe = (chance, value, odds = 0.85) => (chance.odds(odds) ? value : null);
 /** Half the draws come from a few values, so that ties and exact bounds are common. */
@@ -112,6 +137,8 @@ export function someRow(chance, serial) {
     street: maybe(chance, chance.pick(NAMES), 0.2),
     metro: JSON.stringify(NAMES.filter(() => chance.odds(0.1))),
     ...(maybe(chance, somePoint(chance)) ?? { lat: null, lng: null }),
+    locationPrecision: chance.odds(0.85) ? 'house' : 'street',
+    region: maybe(chance, chance.pick(['Москва', 'Московская область'])),
     photos: chance.odds(0.7) ? '["https://pictures.example/1.jpg"]' : '[]',
     sellerType: chance.pick(['owner', 'agency', 'unknown']),
     firstSeenAt: someTime(chance),
@@ -143,6 +170,18 @@ const FILTER_SAMPLES = {
   publishedWithin: (chance) => chance.pick([1, 7, 10, 30]),
   minDaysOnMarket: (chance) => chance.pick([0, 10, 25]),
   place: (chance) => chance.pick(TERMS),
+  stations: (chance) =>
+    [chance.pick(NAMES), ...STATIONS.filter(() => chance.odds(0.15))].slice(0, 30),
+  districts: (chance) => [chance.pick(NAMES), `Москва/${chance.pick(NAMES)}`],
+  okrugs: (chance) => chance.pick(['ЦАО', 'САО,ВАО']),
+  settlements: (chance) => chance.pick(NAMES),
+  streets: (chance) => [chance.pick(NAMES), `${chance.pick(NAMES)}/${chance.pick(NAMES)}`],
+  walkMax: (chance) => chance.pick([1, 10, 20, 35, 60]),
+  commute: (chance) =>
+    Array.from({ length: chance.whole(1, 3) }, () => {
+      const { lat, lng } = chance.odds(0.8) ? chance.pick(GRAPH.stations) : somePoint(chance);
+      return [lat, lng, chance.pick([chance.whole(30, 100), 240])];
+    }).join(';'),
   radiusKm: (chance) => chance.pick([0.5, 5, 20, 9000]),
 };
 
@@ -169,6 +208,7 @@ export function someQuery(chance) {
     } else if (name !== 'url' && chance.odds(name === 'orUnknown' ? 0.7 : 0.05))
       params[name] = String(FILTER_SAMPLES[name]?.(chance) ?? true);
   }
+  if (params.sort === 'commute') params.commute = FILTER_SAMPLES.commute(chance);
   for (const range of RANGES)
     if (Number(params[`${range}Min`]) > Number(params[`${range}Max`])) delete params[`${range}Min`];
   return parseQueryString(params);

@@ -20,7 +20,7 @@ function regionOf(bounds: GeoBounds): Region {
 }
 
 /** The device's own map: Apple's on iOS, Google's on Android. */
-export function DeviceMap({ ref, initialBounds, pins, onSettle, onPress }: CanvasProps) {
+export function DeviceMap({ ref, initialBounds, pins, onSettle, onPress, still }: CanvasProps) {
   const { scheme } = useAppTheme();
   const { width } = useWindowDimensions();
   const map = useRef<MapView>(null);
@@ -58,7 +58,7 @@ export function DeviceMap({ ref, initialBounds, pins, onSettle, onPress }: Canva
   return (
     <MapView
       ref={map}
-      testID="map"
+      testID={still ? 'still-map' : 'map'}
       style={styles.fill}
       initialRegion={start}
       userInterfaceStyle={scheme}

@@ -48,7 +48,7 @@ export function MapCanvas({ ref, initialBounds, onSettle, toolbar, ...rest }: Ca
           />
         )}
       </View>
-      <MapToolbar>{toolbar}</MapToolbar>
+      {!rest.still && <MapToolbar>{toolbar}</MapToolbar>}
     </View>
   );
 }

@@ -65,7 +65,8 @@ function useLeaflet(initialBounds: GeoBounds) {
 }
 
 /** react-native-maps has no web build, so the browser gets Leaflet. */
-export function MapCanvas({ ref, initialBounds, pins, onSettle, onPress, toolbar }: CanvasProps) {
+export function MapCanvas(props: CanvasProps) {
+  const { ref, initialBounds, pins, onSettle, onPress, toolbar, still } = props;
   const { t } = useTranslation('map');
   const { colors } = useAppTheme();
   const { map, attach } = useLeaflet(initialBounds);
@@ -90,17 +91,20 @@ export function MapCanvas({ ref, initialBounds, pins, onSettle, onPress, toolbar
           ref={attach}
           role="region"
           aria-label={t('label')}
-          data-testid="map"
+          data-testid={still ? 'still-map' : 'map'}
+          inert={still}
           style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.page }}
         />
         {map && viewport && <Backdrop map={map} viewport={viewport} />}
         {map && pins.map((pin) => <LeafletPin key={pin.key} map={map} pin={pin} />)}
       </View>
-      <MapToolbar>
-        {toolbar}
-        <IconButton icon={Minus} label={t('zoomOut')} onPress={() => map?.zoomOut()} />
-        <IconButton icon={Plus} label={t('zoomIn')} onPress={() => map?.zoomIn()} />
-      </MapToolbar>
+      {!still && (
+        <MapToolbar>
+          {toolbar}
+          <IconButton icon={Minus} label={t('zoomOut')} onPress={() => map?.zoomOut()} />
+          <IconButton icon={Plus} label={t('zoomIn')} onPress={() => map?.zoomIn()} />
+        </MapToolbar>
+      )}
     </View>
   );
 }

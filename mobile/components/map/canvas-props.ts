@@ -23,6 +23,8 @@ export interface CanvasProps {
   /** Called once the map is laid out, and after every move. */
   onSettle: (viewport: Viewport) => void;
   onPress?: (point: GeoPoint) => void;
+  /** A picture among other content: it has no bar, and a drag over it scrolls the screen. */
+  still?: boolean;
   /** Buttons for the bar under the map. On the map itself they would cover pins. */
   toolbar?: ReactNode;
 }

@@ -17,7 +17,7 @@ interface Props extends TextFieldProps {
 
 const geocode = (text: string, signal: AbortSignal) => api.geocode(text, signal);
 
-/** An address with the geocoder's suggestions below it. Enter takes the first of them. */
+/** An address with the geocoder's suggestions below it. Enter takes the first, unless it is far. */
 export function AddressField({ onPick, onChangeText, ...field }: Props) {
   const { t } = useTranslation();
   const [typing, setTyping] = useState(false);
@@ -36,12 +36,17 @@ export function AddressField({ onPick, onChangeText, ...field }: Props) {
         autoComplete="off"
         returnKeyType="search"
         maxLength={200}
+        hint={
+          !suggested.pending && suggested.matches[0]?.needsChoice ? t('places.choose') : undefined
+        }
         {...field}
         onChangeText={(text) => {
           setTyping(true);
           onChangeText(text);
         }}
-        onSubmitEditing={() => void suggested.best().then(pick)}
+        onSubmitEditing={() =>
+          void suggested.best().then((best) => best?.needsChoice || pick(best))
+        }
       />
       <Suggestions
         suggested={suggested}

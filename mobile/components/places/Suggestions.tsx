@@ -1,8 +1,8 @@
-import type { GeocodeMatch } from '@kvartal/shared';
 import Building from 'lucide-react-native/icons/building';
 import House from 'lucide-react-native/icons/house';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
 import Signpost from 'lucide-react-native/icons/signpost';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { useTranslation } from 'react-i18next';
@@ -20,11 +20,13 @@ const ICONS = {
   station: TrainFront,
   settlement: House,
   district: LandPlot,
+  okrug: LandPlot,
+  highway: Route,
 };
 
 interface Props<Match> {
   suggested: Suggested<Match>;
-  describe: (match: Match) => { name: string; kind: GeocodeMatch['precision'] };
+  describe: (match: Match) => { name: string; kind: keyof typeof ICONS; town?: string | null };
   noMatch: string;
   onPick: (match: Match) => void;
 }
@@ -58,13 +60,15 @@ function Matches<Match>({ suggested, describe, noMatch, onPick }: Props<Match>) 
   return (
     <View role="group" aria-label={t('places.suggestions')}>
       {matches.slice(0, MOST_SHOWN).map((match, index) => {
-        const { name, kind } = describe(match);
+        const { name, kind, town } = describe(match);
         return (
           <Tappable key={`${index} ${name}`} onPress={() => onPick(match)} style={styles.row}>
             <Icon icon={ICONS[kind]} color="link" />
             <View style={styles.text}>
               <Text color="heading">{name}</Text>
-              <Text variant="caption">{t(`places.kind.${kind}`)}</Text>
+              <Text variant="caption">
+                {[t(`places.kind.${kind}`), town].filter(Boolean).join(' · ')}
+              </Text>
             </View>
           </Tappable>
         );

@@ -11,13 +11,14 @@ const FIXED_TEXT = { variant: 'caption', weight: 'bold', allowFontScaling: false
 export function PinFace({ cluster }: { cluster: MapCluster }) {
   const styles = useStyles();
   const language = useLanguage();
-  const { count, minPrice } = cluster;
+  const { count, minPrice, rough } = cluster;
+  const mark = rough ? '≈ ' : '';
   return (
     <View style={styles.target}>
       {isOnePlace(cluster) ? (
-        <View style={styles.price}>
-          <Text {...FIXED_TEXT} color="onAccent">
-            {roundedAmountText(minPrice, language) + (count > 1 ? ` +${count - 1}` : '')}
+        <View style={[styles.price, rough && styles.rough]}>
+          <Text {...FIXED_TEXT} color={rough ? 'heading' : 'onAccent'}>
+            {mark + roundedAmountText(minPrice, language) + (count > 1 ? ` +${count - 1}` : '')}
           </Text>
         </View>
       ) : (
@@ -46,6 +47,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.card,
     backgroundColor: colors.accent,
   },
+  rough: { borderStyle: 'dashed', borderColor: colors.accent, backgroundColor: colors.card },
   count: {
     minWidth: 34,
     height: 34,

@@ -12,6 +12,7 @@ function absorb(host: MapCluster, guest: MapCluster): MapCluster {
     ...host,
     count: host.count + guest.count,
     minPrice: Math.min(host.minPrice, guest.minPrice),
+    rough: host.rough && guest.rough,
     listingId: null,
     bounds: {
       west: Math.min(host.bounds.west, guest.bounds.west),

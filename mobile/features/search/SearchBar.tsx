@@ -12,8 +12,9 @@ import { useLanguage } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import type { FilterDraft } from './filters/draft';
 import { FiltersSheet, type FilterScope } from './filters/FiltersSheet';
+import { placeChips } from './location/chosen-places';
 import { constraintsOf } from './query/constraints';
-import { placesOf, sentQuery, withDeal } from './query/edits';
+import { sentQuery, withDeal } from './query/edits';
 import { facetsOptions } from './query/requests';
 
 const LEAST_WIDTH_FOR_TEXT = 340;
@@ -27,8 +28,11 @@ export function SearchBar() {
   const query = useCatalogueQuery();
   // So that the sheet opens with its rows, and none appears or goes under a finger.
   usePrefetchQuery(facetsOptions(sentQuery(query)));
-  const count = constraintsOf(query, useLanguage()).length;
-  const places = placesOf(query.filters).join(', ');
+  const language = useLanguage();
+  const count = constraintsOf(query, language).length;
+  const places = placeChips(query.filters, language)
+    .map(({ label }) => label)
+    .join(', ');
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= LEAST_WIDTH_FOR_TEXT;
   const insets = useSafeAreaInsets();

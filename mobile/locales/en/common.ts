@@ -47,6 +47,9 @@ export default {
       station: 'Station',
       settlement: 'Town or village',
       district: 'District',
+      okrug: 'Okrug of Moscow',
+      highway: 'Highway',
     },
+    choose: 'Nothing in Moscow has this name. Choose a place, or add its town.',
   },
 };

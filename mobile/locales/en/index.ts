@@ -6,6 +6,18 @@ import listing from './listing';
 import map from './map';
 import moderation from './moderation';
 import myListings from './myListings';
+import places from './places';
 import search from './search';
 
-export default { account, common, facts, favourites, listing, map, moderation, myListings, search };
+export default {
+  account,
+  common,
+  facts,
+  favourites,
+  listing,
+  map,
+  moderation,
+  myListings,
+  places,
+  search,
+};

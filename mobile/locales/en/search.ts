@@ -17,6 +17,7 @@ export default {
     areaAsc: 'Area: small to large',
     areaDesc: 'Area: large to small',
     distance: 'Distance',
+    commute: 'Time to work',
     unitPriceAsc: 'Lowest price per m²',
     biggestCut: 'Biggest price cut',
   },

@@ -50,6 +50,9 @@ export default {
       station: 'Станция',
       settlement: 'Населённый пункт',
       district: 'Район',
+      okrug: 'Округ Москвы',
+      highway: 'Шоссе',
     },
+    choose: 'В Москве такого места не нашлось. Выберите из списка или добавьте город.',
   },
 } satisfies RussianOf<typeof english>;

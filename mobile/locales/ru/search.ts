@@ -22,6 +22,7 @@ export default {
     areaAsc: 'Площадь по возрастанию',
     areaDesc: 'Площадь по убыванию',
     distance: 'По расстоянию',
+    commute: 'По времени до работы',
     unitPriceAsc: 'Дешевле за м²',
     biggestCut: 'По снижению цены',
   },

@@ -5,6 +5,10 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const MOSCOW_CENTRE: GeoPoint = { lat: 55.7522, lng: 37.6156 };
 
+/** Flat kilometres are within 4% of true ones across the region, and within 1% in the city. */
+export const KM_PER_LAT = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+export const KM_PER_LNG = KM_PER_LAT * Math.cos(MOSCOW_CENTRE.lat * RADIANS_PER_DEGREE);
+
 /** A box around Moscow and its oblast. */
 export const COVERED_BOUNDS: GeoBounds = { west: 35.1, south: 54.2, east: 40.3, north: 57 };
 

@@ -11,6 +11,7 @@ import type {
   SignUpInput,
   UserProfile,
 } from './account.ts';
+import type { GeoPoint } from './geo.ts';
 import type { ListingDetail, ListingSummary } from './listing.ts';
 import type { ListingReport, QueuedReport, ReportInput } from './moderation.ts';
 import type { OwnListingChange, OwnListingInput } from './own-listing.ts';
@@ -19,6 +20,7 @@ import type { Favourite, SearchToSave, StoredSearch } from './saved.ts';
 import type { CatalogueQuery } from './search-query.ts';
 import type { ClusterPage, FilterFacets, ResultPage, SearchCounts } from './search-results.ts';
 import type { ServerInfo } from './server-info.ts';
+import type { Travel } from './travel.ts';
 
 export interface PageRequest {
   cursor?: string;
@@ -46,6 +48,8 @@ export interface CatalogueApi<Signal, Photo> {
   geocode(text: string, signal?: Signal): Promise<GeocodeMatch[]>;
   /** GET /places?q= */
   placeNames(text: string, signal?: Signal): Promise<PlaceName[]>;
+  /** GET /travel */
+  travel(from: GeoPoint, to: GeoPoint[], signal?: Signal): Promise<Travel>;
   /** GET /basemap */
   basemap(signal?: Signal): Promise<Basemap>;
 

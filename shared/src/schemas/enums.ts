@@ -32,6 +32,7 @@ export const resultOrderSchema = z.enum([
   'areaAsc',
   'areaDesc',
   'distance',
+  'commute',
   'unitPriceAsc',
   'biggestCut',
 ]);

@@ -15,6 +15,7 @@ import {
   publicationEventSchema,
   sourceOfferSchema,
 } from './history.ts';
+import { nearestStationSchema } from './travel.ts';
 
 /** A listing as lists show it: no description and no phone. */
 export const listingSummarySchema = z.object({
@@ -36,6 +37,10 @@ export const listingSummarySchema = z.object({
   metro: z.array(z.string()),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  locationPrecision: z
+    .enum(['house', 'complex', 'street', 'settlement'])
+    .nullable()
+    .describe('What the point stands for; all but `house` are rough'),
   photos: z.array(z.string()).describe('Absolute URLs, or paths on this server'),
   sellerType: sellerKindSchema,
   sellerName: z.string().nullable(),
@@ -50,6 +55,11 @@ export const listingSummarySchema = z.object({
   sourceCount: z.int(),
   pricePerM2: z.int().nullable(),
   distanceKm: z.number().nullable(),
+  nearestStation: nearestStationSchema.nullable(),
+  commuteMinutes: z
+    .array(z.int())
+    .nullable()
+    .describe('Estimates, one for each place of `commute`'),
   priceDropped: z.boolean(),
   lastMove: priceMoveSchema.nullable(),
   priceChangePct: z

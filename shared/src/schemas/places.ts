@@ -4,13 +4,19 @@ import { geoPointSchema } from './geo.ts';
 export const geocodeMatchSchema = geoPointSchema.extend({
   label: z.string(),
   precision: z.enum(['house', 'complex', 'street', 'station', 'settlement', 'district']),
+  needsChoice: z
+    .literal(true)
+    .optional()
+    .describe(
+      'It lies outside Moscow, in a town that the text does not name. Never take it unasked',
+    ),
 });
 export type GeocodeMatch = z.infer<typeof geocodeMatchSchema>;
 
-/** A name that the `place` filter understands. */
 export const placeNameSchema = z.object({
   name: z.string(),
-  kind: z.enum(['station', 'district', 'settlement', 'street']),
+  kind: z.enum(['station', 'district', 'okrug', 'settlement', 'street']),
+  value: z.string().describe('What the filter for its kind takes, such as Химки/улица Ленина'),
 });
 export type PlaceName = z.infer<typeof placeNameSchema>;
 

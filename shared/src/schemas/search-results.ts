@@ -32,6 +32,7 @@ export type ResultPage = z.infer<typeof resultPageSchema>;
 const clusterSchema = geoPointSchema.extend({
   count: z.int(),
   minPrice: z.int(),
+  rough: z.boolean().describe('None of its listings has an exact point'),
   listingId: z.string().nullable().describe('Set when the cluster is one listing'),
   bounds: geoBoundsSchema.describe('The tight box around its listings: one point if they share it'),
 });

@@ -3,6 +3,7 @@ import type {
   HistoryEntry,
   ListingOrigin,
   ListingState,
+  ListingSummary,
   PropertyKind,
   SellerKind,
 } from '@kvartal/shared';
@@ -31,6 +32,7 @@ export interface ListingRow {
   metro: string;
   lat: number | null;
   lng: number | null;
+  locationPrecision: ListingSummary['locationPrecision'];
   /** JSON list of URLs. */
   photos: string;
   /** As shown, after the five-listing rule. */

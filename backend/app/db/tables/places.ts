@@ -1,4 +1,4 @@
-import type { Basemap, GeocodeMatch } from '@kvartal/shared';
+import type { Basemap, GeocodeMatch, ListingFacts } from '@kvartal/shared';
 
 export type PlaceKind = Exclude<GeocodeMatch['precision'], 'house'>;
 export type OutlineKind = Basemap['outlines'][number]['kind'];
@@ -23,6 +23,8 @@ export interface BuildingRow extends SpotRow {
   baseKey: string;
   house: string;
   district: string | null;
+  yearBuilt: number | null;
+  material: NonNullable<ListingFacts['material']> | null;
 }
 
 export interface PlaceRow extends SpotRow {
@@ -47,7 +49,24 @@ export interface OutlineRow {
   revision: number;
 }
 
+/** A point that one run saw on three or more homes with no house number. */
+export interface SharedPinRow {
+  /** The packed pin. */
+  id: string;
+  revision: number;
+}
+
+/** There is one row at most. */
+export interface MetroGraphRow {
+  id: string;
+  /** JSON MetroGraph. */
+  graph: string;
+  revision: number;
+}
+
 export interface PlaceTables {
+  sharedPins: SharedPinRow;
+  metroGraphs: MetroGraphRow;
   buildings: BuildingRow;
   places: PlaceRow;
   outlines: OutlineRow;

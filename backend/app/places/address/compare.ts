@@ -26,7 +26,12 @@ export const localityKey = (locality: Locality) =>
   LEVELS.map((level) => nameKey(locality[level] ?? '')).join('/');
 
 /** Moscow and the towns are one of a kind. Villages, and the streets in them, have namesakes. */
-function mayHaveNamesake({ region, settlement, municipality, estate }: AddressReading): boolean {
+export function mayHaveNamesake({
+  region,
+  settlement,
+  municipality,
+  estate,
+}: AddressReading): boolean {
   if (region === 'unknown' || estate !== null) return true;
   return settlement === null ? municipality !== null : !knownTown(nameKey(settlement));
 }

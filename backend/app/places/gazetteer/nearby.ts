@@ -1,9 +1,5 @@
-import { EARTH_RADIUS_KM, MOSCOW_CENTRE, RADIANS_PER_DEGREE, type GeoPoint } from '@kvartal/shared';
+import { KM_PER_LAT, KM_PER_LNG, type GeoPoint } from '@kvartal/shared';
 import KDBush from 'kdbush';
-
-const KM_PER_LAT = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
-// Flat kilometres are within 4% of true ones across the region.
-const KM_PER_LNG = KM_PER_LAT * Math.cos(MOSCOW_CENTRE.lat * RADIANS_PER_DEGREE);
 
 /** Gives the spots within a distance of a point, nearest first. */
 export type NearbySearch<Spot> = (point: GeoPoint, km: number) => Spot[];

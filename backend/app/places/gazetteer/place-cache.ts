@@ -1,10 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Metro, NO_METRO, plainStation, type MetroGraph } from '@kvartal/shared';
 import pLimit from 'p-limit';
 import type { Store } from '../../db/store.ts';
-import type { OutlineRow, PlaceKind } from '../../db/tables/places.ts';
-import { outlinesAfter, placesAfter } from '../../repositories/places.ts';
+import type { OutlineRow, PlaceKind, PlaceTables } from '../../db/tables/places.ts';
+import { readPlaceRevision, rowsAfter } from '../../repositories/places.ts';
 import { Borders } from './borders.ts';
+import { MkadRing } from './mkad.ts';
 import { indexSpots, type NearbySearch } from './nearby.ts';
+import type { PackedPin } from './pins.ts';
 import { byTrust, searchName, type Place } from './place.ts';
 
 /** Rows loaded between two turns of the event loop. */
@@ -23,12 +26,15 @@ export class PlaceCache {
   readonly byName = new Map<string, Place[]>();
   readonly byBaseKey = new Map<string, Place[]>();
   readonly outlines = new Map<string, OutlineRow>();
+  readonly sharedPins = new Set<PackedPin>();
   borders = new Borders([]);
+  mkad = new MkadRing([]);
   /** Called once for each key that `byName` gains. */
   onNewName: ((name: string) => void) | undefined;
 
-  private placesRevision = 0;
-  private outlinesRevision = 0;
+  private revision = 0;
+  private graph: Metro | undefined;
+  private stationsAlone: Metro | undefined;
   private readonly texts = new Map<string, string>();
   private readonly nearby = new Map<PlaceKind, NearbySearch<Place>>();
   private readonly inTurn = pLimit(1);
@@ -36,8 +42,18 @@ export class PlaceCache {
   constructor(private readonly store: Store) {}
 
   /** Changes whenever the cache does. */
-  get version(): string {
-    return `${this.placesRevision}-${this.outlinesRevision}`;
+  get version(): number {
+    return this.revision;
+  }
+
+  /** The imported graph or, failing that, the imported stations. */
+  get metro(): Metro {
+    if (this.graph) return this.graph;
+    if (!this.stationsAlone) {
+      const stations = this.imported('station').map((place) => plainStation(place.name, place));
+      this.stationsAlone = stations.length > 0 ? new Metro({ stations, links: [] }) : NO_METRO;
+    }
+    return this.stationsAlone;
   }
 
   /** Loads what has been written since the last call. */
@@ -61,20 +77,33 @@ export class PlaceCache {
   }
 
   private async loadChanges(): Promise<void> {
-    const outlines = await outlinesAfter(this.store.reader, this.outlinesRevision);
-    for (const outline of outlines) {
-      this.outlines.set(outline.id, outline);
-      this.outlinesRevision = outline.revision;
+    // Read first, so that what is written meanwhile is loaded again the next time.
+    const latest = await readPlaceRevision(this.store.reader);
+    if (latest === this.revision) return;
+    if (await this.load('outlines', (row) => this.outlines.set(row.id, row))) {
+      this.borders = new Borders([...this.outlines.values()]);
+      this.mkad = new MkadRing([...this.outlines.values()]);
     }
-    if (outlines.length > 0) this.borders = new Borders([...this.outlines.values()]);
-    for (;;) {
-      const rows = await placesAfter(this.store.reader, this.placesRevision, PAGE_SIZE);
+    await this.load('places', (row) => this.add(row));
+    await this.load('sharedPins', ({ id }) => this.sharedPins.add(Number(id)));
+    await this.load('metroGraphs', ({ graph }) => {
+      this.graph = new Metro(JSON.parse(graph) as MetroGraph);
+    });
+    this.revision = latest;
+  }
+
+  /** True if the table has new rows. */
+  private async load<Table extends Exclude<keyof PlaceTables, 'buildings'>>(
+    table: Table,
+    take: (row: PlaceTables[Table]) => void,
+  ): Promise<boolean> {
+    for (let after = this.revision; ; await nextTurn()) {
+      const rows = await rowsAfter(this.store.reader, table, after, PAGE_SIZE);
       for (const row of rows) {
-        this.add(row);
-        this.placesRevision = row.revision;
+        take(row);
+        after = row.revision;
       }
-      if (rows.length < PAGE_SIZE) return;
-      await nextTurn();
+      if (rows.length < PAGE_SIZE) return after > this.revision;
     }
   }
 
@@ -92,6 +121,7 @@ export class PlaceCache {
     file(this.byName, name, place);
     if (place.baseKey) file(this.byBaseKey, place.baseKey, place);
     if (place.imported) this.nearby.delete(place.kind);
+    if (place.imported && place.kind === 'station') this.stationsAlone = undefined;
   }
 }
 

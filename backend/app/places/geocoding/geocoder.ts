@@ -1,20 +1,31 @@
-import { MOSCOW_CENTRE, placeNameKey, type GeocodeMatch, type PlaceName } from '@kvartal/shared';
+import { MOSCOW_CENTRE, type GeocodeMatch, type PlaceName } from '@kvartal/shared';
 import type { Db } from '../../db/store.ts';
 import { findBuildings } from '../../repositories/places.ts';
-import { parseAddress } from '../address/parse.ts';
+import { parseAddress, type AddressReading } from '../address/parse.ts';
 import { REGION_NAMES } from '../address/regions.ts';
+import { nameKey } from '../address/words.ts';
 import type { PlaceCache } from '../gazetteer/place-cache.ts';
 import { Candidates } from './candidates.ts';
 import { interpolatePoint } from './interpolate.ts';
-import { inRussianLayout, NameSearch, TOLERANCES } from './name-search.ts';
+import { NameSearch, readingsOf } from './name-search.ts';
 import { belongsTo } from '../gazetteer/namesakes.ts';
-import { byTrust, isSamePlace, labelOf, type Place } from '../gazetteer/place.ts';
-import { suggestPlaces, type Suggestion } from './suggest.ts';
+import {
+  byTrust,
+  isNear,
+  isSamePlace,
+  labelOf,
+  PLACE_KINDS,
+  type Place,
+} from '../gazetteer/place.ts';
+import { suggestPlaceNames } from './place-names.ts';
+import { suggestPlaces, wantedAsTyped, type Suggestion } from './suggest.ts';
 
 const MAX_MATCHES = 10;
 /** Puts a street that has the house before a slightly likelier one that has not. */
 const KNOWN_HOUSE_GAIN = 1.2;
 const LANDMARK_KM = 8;
+/** Holds the ring road, and most of the districts beyond it. */
+const CITY_KM = 25;
 
 interface Answer {
   place: Place;
@@ -26,6 +37,17 @@ function repeats({ place, match }: Answer, earlier: Answer): boolean {
   return (
     isSamePlace(place, earlier.place) || (match.label === earlier.match.label && !place.imported)
   );
+}
+
+/** Outside Moscow a place is surely the one meant only if the text names its town. */
+function isUnaskedFor(place: Place, text: string): boolean {
+  const isInCity = place.region !== 'oblast' && isNear(place, MOSCOW_CENTRE, CITY_KM);
+  if (place.kind === 'station' || isInCity) return false;
+  const isArea = place.kind === 'settlement' || place.kind === 'district';
+  const typed = ` ${nameKey(text)} `;
+  const isTyped = (name: string | null) => name !== null && typed.includes(` ${nameKey(name)} `);
+  if (isTyped(place.settlement) || isTyped(place.municipality)) return false;
+  return !(isArea && isTyped(place.name));
 }
 
 /** Answers text as people type it. Unlike the collector it forgives, and says what it took it for. */
@@ -40,34 +62,29 @@ export class Geocoder {
   }
 
   async geocode(text: string): Promise<GeocodeMatch[]> {
-    const matches = await this.geocodeAsTyped(text);
-    const retyped = matches.length === 0 && inRussianLayout(text);
-    return retyped ? this.geocodeAsTyped(retyped) : matches;
+    for (const reading of readingsOf(text)) {
+      const matches = await this.geocodeAsTyped(reading);
+      if (matches.length > 0) return matches;
+    }
+    return [];
   }
 
   placeNames(text: string): PlaceName[] {
-    const wanted = {
-      name: inRussianLayout(text) ?? text,
-      kinds: ['station', 'district', 'settlement', 'street'] as const,
-    };
-    const found = new Map<string, PlaceName>();
-    for (const tolerance of TOLERANCES) {
-      for (const { place } of suggestPlaces(this.cache, this.search, wanted, tolerance)) {
-        if (found.size === MAX_MATCHES) break;
-        // The filter takes a name, so a station and a district that share it are one choice.
-        const key = placeNameKey(place.name);
-        if (place.kind !== 'complex' && !found.has(key))
-          found.set(key, { name: place.name, kind: place.kind });
-      }
-      if (found.size > 0) break;
-    }
-    return [...found.values()];
+    return suggestPlaceNames(this.cache, this.search, text);
+  }
+
+  private find(text: string, address: AddressReading) {
+    const wanted = wantedAsTyped(text, PLACE_KINDS);
+    const begun = wanted.initial ? suggestPlaces(this.cache, this.search, wanted, 'prefix') : [];
+    return begun.length > 0
+      ? { suggestions: begun.slice(0, 2 * MAX_MATCHES), holdsHouse: false }
+      : new Candidates(this.cache, this.search, address).find(text);
   }
 
   private async geocodeAsTyped(text: string): Promise<GeocodeMatch[]> {
     const address = parseAddress(text);
     if (address.region === 'elsewhere') return [];
-    const found = new Candidates(this.cache, this.search, address).find(text);
+    const found = this.find(text, address);
     if (!found) {
       const isCityAlone = address.region === 'moscow' && address.house === null;
       return isCityAlone
@@ -77,7 +94,11 @@ export class Geocoder {
     const answers = await this.answers(found.suggestions, found.holdsHouse ? address.house : null);
     return answers.map(({ place, match }) => {
       const isUnique = answers.filter((other) => other.match.label === match.label).length === 1;
-      return isUnique ? match : { ...match, label: match.label + this.landmark(place) };
+      return {
+        ...match,
+        label: isUnique ? match.label : match.label + this.landmark(place),
+        ...(isUnaskedFor(place, text) && { needsChoice: true as const }),
+      };
     });
   }
 

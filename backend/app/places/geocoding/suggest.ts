@@ -1,7 +1,7 @@
 import { greatCircleKm, MOSCOW_CENTRE } from '@kvartal/shared';
 import type { PlaceKind } from '../../db/tables/places.ts';
 import { isQualifier } from '../address/street.ts';
-import { nameKey } from '../address/words.ts';
+import { nameKey, splitWords, typeOf } from '../address/words.ts';
 import type { PlaceCache } from '../gazetteer/place-cache.ts';
 import type { NameSearch, Tolerance, WordMatches } from './name-search.ts';
 import { searchWords, type Place } from '../gazetteer/place.ts';
@@ -19,6 +19,27 @@ export interface Wanted {
   kinds: readonly PlaceKind[];
   /** The type words, folded and in full, of which its name should have one. */
   types?: string[];
+  /** The first letter of one more word. */
+  initial?: string;
+}
+
+export function streetTypesIn(text: string): string[] {
+  return splitWords(text).flatMap((word) => {
+    const type = typeOf(word);
+    return type?.kind === 'street' ? type.type : [];
+  });
+}
+
+/** A name that is still being typed. In «Проспект М» the letter starts a word, and is not Малый. */
+export function wantedAsTyped(text: string, kinds: readonly PlaceKind[]): Wanted {
+  const [, name = text, letter] = /^([^\d,]*\S) ([а-яё])$/i.exec(text.trim()) ?? [];
+  const types = streetTypesIn(name);
+  return {
+    name,
+    kinds,
+    types: types.length > 0 ? types : undefined,
+    initial: letter && nameKey(letter),
+  };
 }
 
 const COST = {
@@ -99,10 +120,13 @@ function hasType(place: Place, types: string[]): boolean {
 export function suggestPlaces(
   cache: PlaceCache,
   search: NameSearch,
-  { name, kinds, types }: Wanted,
+  { name, kinds, types, initial }: Wanted,
   tolerance: Tolerance,
 ): Suggestion[] {
-  const { names, matches } = search.find(searchWords(name), tolerance);
+  const words = initial
+    ? [...searchWords(name).filter((word) => !typeOf(word)), initial]
+    : searchWords(name);
+  const { names, matches } = search.find(words, tolerance, initial);
   const suggestions: Suggestion[] = [];
   for (const known of names) {
     const { cost, unmatched, doubtful } = fitName(known, matches);

@@ -1,11 +1,10 @@
 import { latitudeSchema, longitudeSchema } from '@kvartal/shared';
 import { z } from 'zod';
-import { OperatorError } from '../../core/operator-error.ts';
 import { knownTown } from '../address/regions.ts';
 import { nameKey } from '../address/words.ts';
 import type { Line } from '../gazetteer/borders.ts';
-import type { PlaceInput } from './save.ts';
-import type { PlaceFile } from './table.ts';
+import { checkerOf } from './checked.ts';
+import type { PlaceFile, PlaceInput } from './save.ts';
 
 const lineSchema = z
   .array(
@@ -84,19 +83,11 @@ function readFeature(feature: Feature): PlaceInput | null {
   };
 }
 
-function checked<Value>(schema: z.ZodType<Value>, json: unknown, path: PropertyKey[]): Value {
-  const { data, error } = schema.safeParse(json);
-  if (!error) return data;
-  const [issue] = error.issues;
-  const place = [...path, ...(issue?.path ?? [])].join('.') || 'its top';
-  throw new OperatorError(
-    `not a GeoJSON FeatureCollection in degrees: at ${place}: ${issue?.message}`,
-  );
-}
+const checked = checkerOf('a GeoJSON FeatureCollection in degrees');
 
 /** Named polygons are districts; lines are rings, roads and rivers for the web map. */
-export function readGeoJson(text: string): PlaceFile {
-  const { features } = checked(collectionSchema, JSON.parse(text), []);
+export function readGeoJson(json: unknown): PlaceFile {
+  const { features } = checked(collectionSchema, json, []);
   // One at a time, since zod would list every fault of the file before giving the first.
   const inputs = features.map((feature, index) =>
     readFeature(checked(featureSchema, feature, ['features', index])),

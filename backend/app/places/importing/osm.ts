@@ -4,9 +4,8 @@ import { isNear } from '../gazetteer/place.ts';
 import { REGION_NAMES } from '../address/regions.ts';
 import type { Borders } from '../gazetteer/borders.ts';
 import { indexSpots } from '../gazetteer/nearby.ts';
-import type { PlaceInput } from './save.ts';
+import type { PlaceFile, PlaceInput } from './save.ts';
 import { visitOsm, type OsmTags } from './osm-reader.ts';
-import type { PlaceFile } from './table.ts';
 
 /** How far from its centre a settlement's buildings are taken to reach, in km. */
 const SETTLEMENT_REACH = new Map([

@@ -1,5 +1,11 @@
 import { createHash } from 'node:crypto';
-import { COVERED_BOUNDS, isWithin, MOSCOW_CENTRE, type GeoPoint } from '@kvartal/shared';
+import {
+  COVERED_BOUNDS,
+  isWithin,
+  MOSCOW_CENTRE,
+  type GeoPoint,
+  type MetroGraph,
+} from '@kvartal/shared';
 import type { Store } from '../../db/store.ts';
 import type { CoveredRegion, OutlineKind, OutlineRow, PlaceKind } from '../../db/tables/places.ts';
 import { parseAddress } from '../address/parse.ts';
@@ -17,10 +23,10 @@ import {
 } from '../gazetteer/place.ts';
 import { saveTally } from '../learning/save-tally.ts';
 import { sightingOf } from '../learning/sighting.ts';
-import { PinTally } from '../learning/pin-tally.ts';
+import { PinTally, type BuildingFacts } from '../learning/pin-tally.ts';
 import {
-  differs,
-  supersedes,
+  ifDifferent,
+  ifBetter,
   writeRows,
   type Draft,
   type SaveCounts,
@@ -44,8 +50,28 @@ interface OutlineInput {
   region?: CoveredRegion;
 }
 
-export type PlaceInput =
-  (GeoPoint & { kind: 'building'; address: string; district?: string }) | NamedInput | OutlineInput;
+interface BuildingInput extends GeoPoint {
+  kind: 'building';
+  address: string;
+  district?: string;
+  facts?: BuildingFacts;
+}
+
+/** A graph replaces the one before it, and its stations become places too. */
+interface MetroInput {
+  kind: 'metro';
+  graph: MetroGraph;
+}
+
+export type PlaceInput = BuildingInput | NamedInput | OutlineInput | MetroInput;
+
+/** What one file holds. A null stands for a row or feature that is of no use. */
+export interface PlaceFile {
+  content: string;
+  inputs: (PlaceInput | null)[];
+  /** How many entries it has, where that is not the number of inputs. */
+  read?: number;
+}
 
 const MAX_WEIGHT = 2 ** 31 - 1;
 /** Moscow's Дмитровский and Можайский districts lie nearer than this; the oblast's do not. */
@@ -121,6 +147,7 @@ export async function savePlaces(store: Store, inputs: Iterable<PlaceInput>): Pr
   const tally = new PinTally((await openPlaceCache(store)).borders, 1);
   const outlines = new Map<string, Draft<'outlines'>>();
   const places = new Map<string, Place>();
+  let graphs: Draft<'metroGraphs'>[] = [];
   const keep = (place: Place | null) => {
     if (!place) counts.skipped++;
     else if (!places.has(place.id)) places.set(place.id, place);
@@ -128,17 +155,22 @@ export async function savePlaces(store: Store, inputs: Iterable<PlaceInput>): Pr
   for (const input of inputs) {
     if (input.kind === 'building') {
       const sighting = sightingOf({ ...input, district: input.district ?? null, metro: [] });
-      if (!sighting || !tally.add(sighting)) counts.skipped++;
+      if (!sighting || !tally.add(sighting, input.facts)) counts.skipped++;
     } else if (input.kind === 'outline') {
       const row = outlineRow(input);
       outlines.set(row.id, row);
       if (!row.region) continue;
       const sketch = sketchPlace('district', row.name, { ...NOWHERE, region: row.region });
       keep({ ...sketch, ...middleOf(input.lines), imported: 1, weight: 1 });
+    } else if (input.kind === 'metro') {
+      graphs = [{ id: 'metro', graph: JSON.stringify(input.graph) }];
+      for (const { name, lat, lng } of input.graph.stations)
+        keep(namedPlace({ kind: 'station', name, lat, lng }));
     } else keep(namedPlace(input));
   }
-  await writeRows(store, 'outlines', [...outlines.values()], differs, counts);
-  await writeRows(store, 'places', [...places.values()], supersedes, counts);
+  await writeRows(store, 'outlines', [...outlines.values()], ifDifferent, counts);
+  await writeRows(store, 'places', [...places.values()], ifBetter, counts);
+  await writeRows(store, 'metroGraphs', graphs, ifDifferent, counts);
   await saveTally(store, tally, counts);
   return counts;
 }

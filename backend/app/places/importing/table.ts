@@ -1,18 +1,15 @@
-import type { GeoPoint } from '@kvartal/shared';
+import { FACTS, type GeoPoint } from '@kvartal/shared';
 import { parse } from 'csv-parse/sync';
 import { OperatorError } from '../../core/operator-error.ts';
 import { capitalise, splitWords, typeOf } from '../address/words.ts';
-import type { PlaceInput } from './save.ts';
+import type { BuildingFacts } from '../learning/pin-tally.ts';
+import { graphOfLines } from './metro-lines.ts';
+import { metroFile } from './metro-graph.ts';
+import type { PlaceFile, PlaceInput } from './save.ts';
 
 const MAX_ROWS = 400_000;
 
 type Row = Partial<Record<string, string>>;
-
-/** What one file holds. A null stands for a row or feature that is of no use. */
-export interface PlaceFile {
-  content: string;
-  inputs: (PlaceInput | null)[];
-}
 
 interface TableKind {
   content: string;
@@ -46,6 +43,25 @@ function readVillage(row: Row, point: GeoPoint): PlaceInput | null {
   return { kind: 'settlement', name, within, population: Number(population) || 0, ...point };
 }
 
+/** By how the word starts, so «Монолит-Кирпич» is a monolith. */
+const MATERIALS = [
+  ['panel', /^(?:panel|панел)/i],
+  ['brick', /^(?:brick|кирпич)/i],
+  ['monolith', /^(?:monolith|монолит)/i],
+  ['block', /^(?:block|бло[кч])/i],
+  ['wood', /^(?:wood|дерев)/i],
+] as const;
+
+function buildingFacts({ year, material, type }: Row): BuildingFacts {
+  const { min, max } = FACTS.yearBuilt;
+  const yearBuilt = Number(year);
+  return {
+    yearBuilt:
+      Number.isInteger(yearBuilt) && yearBuilt >= min && yearBuilt <= max ? yearBuilt : null,
+    material: MATERIALS.find(([, word]) => word.test(material ?? type ?? ''))?.[0] ?? null,
+  };
+}
+
 const TABLE_KINDS: TableKind[] = [
   {
     content: 'stations',
@@ -56,17 +72,32 @@ const TABLE_KINDS: TableKind[] = [
   {
     content: 'buildings',
     fits: (has) => has('address') || (has('street') && has('house')),
-    read({ address, locality, street, house, district, suspect }, point) {
+    read(row, point) {
+      const { address, locality, street, house, district, suspect } = row;
       if (suspect === '1') return null;
       return {
         kind: 'building',
         address: address || join(locality, street, house),
         district: district || undefined,
+        facts: buildingFacts(row),
         ...point,
       };
     },
   },
 ];
+
+const COLUMN_ALIASES = new Map(
+  Object.entries({
+    latitude: 'lat',
+    longitude: 'lng',
+    lon: 'lng',
+    city: 'locality',
+    house_num: 'house',
+    yearbuilt: 'year',
+    walls: 'material',
+    colour: 'color',
+  }),
+);
 
 const degrees = (text = '') => (text === '' ? NaN : Number(text.replace(',', '.')));
 
@@ -82,11 +113,8 @@ export function readPlaceTable(text: string): PlaceFile {
     to: MAX_ROWS + 2,
   });
   if (records.length > MAX_ROWS) throw new OperatorError(`has over ${MAX_ROWS} rows: split it`);
-  const columns = header.map((name) =>
-    name
-      .toLowerCase()
-      .replace(/^(?:lon|longitude)$/, 'lng')
-      .replace('latitude', 'lat'),
+  const columns = header.map(
+    (name) => COLUMN_ALIASES.get(name.toLowerCase()) ?? name.toLowerCase(),
   );
   const has = (column: string) => columns.includes(column);
   const kind = has('lat') && has('lng') ? TABLE_KINDS.find((each) => each.fits(has)) : undefined;
@@ -95,9 +123,24 @@ export function readPlaceTable(text: string): PlaceFile {
       `not a table of places: it needs the columns lat, lng and either address or name, but has ${columns.join(', ').slice(0, 200) || 'none'}`,
     );
   }
+  const rowOf = (record: string[]): Row =>
+    Object.fromEntries(columns.map((name, index) => [name, record[index]]));
+  const pointOf = (row: Row) => ({ lat: degrees(row.lat), lng: degrees(row.lng) });
+  if (kind.content === 'stations') {
+    const graph = graphOfLines(
+      records.map(rowOf).map((row) => ({
+        name: capitalise(row.name ?? ''),
+        line: row.line ?? '',
+        color: row.color,
+        order: row.order === undefined ? undefined : degrees(row.order),
+        ...pointOf(row),
+      })),
+    );
+    if (graph) return metroFile(graph, records.length);
+  }
   const inputs = records.map((record) => {
-    const row: Row = Object.fromEntries(columns.map((name, index) => [name, record[index]]));
-    return kind.read(row, { lat: degrees(row.lat), lng: degrees(row.lng) });
+    const row = rowOf(record);
+    return kind.read(row, pointOf(row));
   });
   return { content: kind.content, inputs };
 }

@@ -21,8 +21,12 @@ export function sharedPins(uses: [user: string, pins: PackedPin[]][]): Set<Packe
   for (const [user, pins] of uses) listAt(pinsOf, user).push(pins);
   const all: PackedPin[] = [];
   for (const lists of pinsOf.values()) for (const pin of new Set(lists.flat())) all.push(pin);
+  return overusedPins(all);
+}
+
+export function overusedPins(uses: PackedPin[]): Set<PackedPin> {
   // A run has half a million pins, and sorting them is much cheaper than a map of them.
-  const sorted = Float64Array.from(all).sort();
+  const sorted = Float64Array.from(uses).sort();
   return new Set(sorted.filter((pin, at) => pin === sorted[at + MAX_USES_OF_A_PIN]));
 }
 

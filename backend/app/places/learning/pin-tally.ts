@@ -15,7 +15,7 @@ import {
   type PlaceSketch,
 } from '../gazetteer/place.ts';
 import type { Sighting } from './sighting.ts';
-import { sharedPins, withoutOutliers } from './outliers.ts';
+import { overusedPins, sharedPins, withoutOutliers } from './outliers.ts';
 
 const PINS_PER_HOUSE = 7;
 const PINS_PER_NAME = 63;
@@ -28,9 +28,12 @@ const SPREAD_KM: Record<PlaceKind, number> = {
   district: 12,
 };
 
+export type BuildingFacts = Pick<BuildingRow, 'yearBuilt' | 'material'>;
+
 interface House {
   pins: PackedPin[];
   district: string | null;
+  facts: BuildingFacts | undefined;
 }
 
 /** All that was seen on one street, or in one village or complex. */
@@ -59,6 +62,7 @@ function addDistinct(pins: PackedPin[], pin: PackedPin): void {
  */
 export class PinTally {
   private readonly stretches = new Map<string, Stretch>();
+  private readonly unnumberedPins: PackedPin[] = [];
   /** Districts and stations, by the text that offers give. */
   private readonly mentions = {
     district: new Map<string, PackedPin[]>(),
@@ -71,7 +75,9 @@ export class PinTally {
   ) {}
 
   /** False if it names no street, village or complex. */
-  add({ pin, address, stretch: id, house, district, station, moscow }: Sighting): boolean {
+  add(sighting: Sighting, facts?: BuildingFacts): boolean {
+    const { pin, address, stretch: id, house, district, station, moscow } = sighting;
+    if (sighting.unnumbered && !this.imported) this.unnumberedPins.push(pin);
     // In the oblast a district is a part of a town or a whole municipality, and nothing says which.
     if (district && moscow === 'stated') this.mention('district', district, pin);
     if (station) this.mention('station', station, pin);
@@ -88,9 +94,14 @@ export class PinTally {
       return true;
     }
     const known = stretch.houses.get(house);
-    if (!known) stretch.houses.set(house, { pins: [pin], district: districtName(district) });
+    if (!known) stretch.houses.set(house, { pins: [pin], district: districtName(district), facts });
     else if (known.pins.length < PINS_PER_HOUSE) known.pins = known.pins.concat(pin);
     return true;
+  }
+
+  /** The pins that came with three or more homes that have no house number. */
+  sharedPins(): PackedPin[] {
+    return [...overusedPins(this.unnumberedPins)];
   }
 
   /** `doubted` counts the houses whose points were not believed. */
@@ -172,7 +183,7 @@ export class PinTally {
     if (baseKey === null) return [];
     const locality = localityKey(address);
     const rows: BuildingRow[] = [];
-    for (const [house, { pins, district }] of houses) {
+    for (const [house, { pins, district, facts }] of houses) {
       const usable = pins.filter((pin) => believed.has(pin));
       const own = consensus(
         usable.filter((pin) => !shared.has(pin)),
@@ -194,6 +205,8 @@ export class PinTally {
         settlement,
         quarter,
         district,
+        yearBuilt: facts?.yearBuilt ?? null,
+        material: facts?.material ?? null,
         ...point,
         weight,
         imported,

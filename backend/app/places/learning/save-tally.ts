@@ -1,5 +1,11 @@
 import type { Store } from '../../db/store.ts';
-import { supersedes, writeRows, type SaveCounts } from '../gazetteer/write-rows.ts';
+import {
+  ifBetter,
+  ifDifferent,
+  updateBuilding,
+  writeRows,
+  type SaveCounts,
+} from '../gazetteer/write-rows.ts';
 import type { PinTally } from './pin-tally.ts';
 
 export async function saveTally(
@@ -11,6 +17,8 @@ export async function saveTally(
   counts.skipped += doubted;
   // In the order of the indexes, so that each write keeps to a few of their pages.
   buildings.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
-  await writeRows(store, 'buildings', buildings, supersedes, counts);
-  await writeRows(store, 'places', places, supersedes, counts);
+  await writeRows(store, 'buildings', buildings, updateBuilding, counts);
+  await writeRows(store, 'places', places, ifBetter, counts);
+  const pins = tally.sharedPins().map((pin) => ({ id: String(pin) }));
+  await writeRows(store, 'sharedPins', pins, ifDifferent, counts);
 }

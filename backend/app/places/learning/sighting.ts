@@ -13,6 +13,8 @@ export interface Sighting {
   /** Equal for addresses on one street, or in one village or complex. Null if it names none. */
   stretch: string | null;
   house: string | null;
+  /** Its address has no house number, so the pin may be only the middle of a town or a village. */
+  unnumbered: boolean;
   district: string | null;
   station: string | null;
   /** An address with no town is keyed as Moscow's, which only its point can confirm. */
@@ -45,6 +47,7 @@ export function sightingOf(
     address: offer.address,
     stretch: stretchOf(address),
     house: address.baseKey === null ? null : address.house,
+    unnumbered: address.house === null,
     district: offer.district ?? address.district,
     station: offer.metro[0] ?? address.stations[0] ?? null,
     moscow: address.region === 'moscow' ? 'stated' : unstated,

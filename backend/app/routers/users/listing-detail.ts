@@ -1,16 +1,21 @@
 import { listingDetailSchema } from '@kvartal/shared';
 import { openListing } from '../../services/listing-access.ts';
+import { withStation } from '../../services/travel.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { identify } from './access.ts';
 import { idParams } from './shapes.ts';
 
-export const listingDetailRouter: Router = async (app, { context: { store } }) => {
+export const listingDetailRouter: Router = async (app, { context }) => {
+  const { store } = context;
   app.get(
     '/listings/:id',
     {
       config: RATE_TIERS.detail,
       schema: { params: idParams, response: { 200: listingDetailSchema } },
     },
-    async (request) => openListing(store.reader, await identify(store, request), request.params.id),
+    async (request) => {
+      const viewer = await identify(store, request);
+      return withStation(context, await openListing(store.reader, viewer, request.params.id));
+    },
   );
 };

@@ -1,22 +1,27 @@
-import { distanceText, type ListingSummary } from '@kvartal/shared';
+import { distanceText, plainStationName, type ListingSummary } from '@kvartal/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Signpost from 'lucide-react-native/icons/signpost';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { StyleSheet, View } from 'react-native';
+import { CommuteLines } from '../location/CommuteLines';
+import { StationLine } from '../location/StationLine';
 import { useListingWords } from '../useListingWords';
 import { addressText, settingText } from './card-texts';
 import { IconLine } from './IconLine';
 
 interface Props {
   listing: ListingSummary;
-  /** The whole address and every station, where a card has three lines and the nearest. */
+  /** The whole address where a card has three lines. */
   inFull?: boolean;
 }
 
 export function Whereabouts({ listing, inFull }: Props) {
   const words = useListingWords();
-  const { metro, distanceKm } = listing;
+  const { metro, nearestStation, commuteMinutes, distanceKm, locationPrecision } = listing;
+  // With no minutes to go by, the detail lists every station that the sources name.
+  const isMeasured = typeof nearestStation?.walkMinutes === 'number';
+  const named = inFull && !isMeasured && metro.length > 1 ? metro.map(plainStationName) : null;
   const setting = settingText(listing, words);
   return (
     <>
@@ -28,20 +33,22 @@ export function Whereabouts({ listing, inFull }: Props) {
           {setting}
         </IconLine>
       )}
-      {(metro.length > 0 || distanceKm !== null) && (
+      {(nearestStation || named || distanceKm !== null) && (
         <View style={styles.row}>
-          {metro.length > 0 && (
-            <IconLine icon={TrainFront} numberOfLines={inFull ? undefined : 1}>
-              {inFull ? metro.join(', ') : metro[0]}
-            </IconLine>
+          {named ? (
+            <IconLine icon={TrainFront}>{named.join(', ')}</IconLine>
+          ) : (
+            nearestStation && <StationLine station={nearestStation} />
           )}
           {distanceKm !== null && (
             <IconLine icon={Navigation} color="link" weight="semibold" testID="card-distance">
-              {distanceText(distanceKm, words.language)}
+              {(locationPrecision === 'house' ? '' : '≈\u00a0') +
+                distanceText(distanceKm, words.language)}
             </IconLine>
           )}
         </View>
       )}
+      {commuteMinutes && !inFull && <CommuteLines minutes={commuteMinutes} />}
     </>
   );
 }

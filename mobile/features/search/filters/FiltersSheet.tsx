@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet, useSettled } from '@/components/ui';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
+import { TravelFields } from '../location/TravelFields';
 import { sentQuery } from '../query/edits';
 import { countsOptions, facetsOptions } from '../query/requests';
 import { EMPTY_DRAFT, readDraft, type FilterDraft } from './draft';
@@ -13,7 +14,7 @@ import type { FilterForm } from './form';
 import { offeredBy } from './offered';
 import { PlaceField } from './PlaceField';
 
-/** `place` leaves out every other filter. */
+/** `place` has only the places, and the minutes to the metro and to work. */
 export type FilterScope = 'all' | 'place';
 
 interface Props {
@@ -82,6 +83,7 @@ export function FiltersSheet({ scope, resumed, onClosed }: Props) {
         />
       )}
       <PlaceField form={form} alone={scope === 'place'} onListingFound={setLinkedId} />
+      <TravelFields picked={form.picked} pick={form.pick} />
       {scope === 'all' && <FilterFields form={form} />}
     </Sheet>
   );

@@ -1,11 +1,19 @@
+import { foldText, placePhrases } from '@kvartal/shared';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Suggestions, useSuggestions } from '@/components/places';
 import { Chip, ChipGroup, Field, Text } from '@/components/ui';
 import { space } from '@/constants';
+import { useLanguage } from '@/locales';
 import { api } from '@/services/api';
-import { placesOf, toggled, withPlaces } from '../query/edits';
+import {
+  factPlaceChips,
+  placeChips,
+  townOfPicked,
+  withTypedPlaces,
+} from '../location/chosen-places';
+import { factSuggestions, withPicked, type PlaceSuggestion } from '../location/place-suggestions';
 import { linkIn } from './draft';
 import type { FilterForm } from './form';
 import { LinkLookUp } from './LinkLookUp';
@@ -17,6 +25,9 @@ interface Props {
   onListingFound: (id: string) => void;
 }
 
+/** The gazetteer's best come before the highways and complexes. */
+const LEADING = 3;
+
 const placeNames = (text: string, signal: AbortSignal) => api.placeNames(text, signal);
 
 /** Any number of places as chips, with suggestions for the next. It also takes a portal's link. */
@@ -25,13 +36,34 @@ export function PlaceField({ form, alone, onListingFound }: Props) {
   const { picked, typed, problems, pick, type } = form;
   const text = typed.place ?? '';
   const link = linkIn(text);
-  const places = placesOf(picked);
-  const lastComma = text.lastIndexOf(',');
-  const suggested = useSuggestions('places', link ? '' : text.slice(lastComma + 1), placeNames);
+  const places = [...placeChips(picked, useLanguage()), ...factPlaceChips(picked)];
+  const phrases = link ? [] : placePhrases(text);
+  const last = phrases.at(-1) ?? '';
+  const fromServer = useSuggestions('places', last, placeNames);
+  const { matches } = fromServer;
+  const suggested = {
+    ...fromServer,
+    matches: [
+      ...matches.slice(0, LEADING),
+      ...factSuggestions(last, form),
+      ...matches.slice(LEADING),
+    ],
+  };
 
-  const add = (...names: string[]) => {
-    pick(withPlaces({}, [...places, ...names]));
+  const addTyped = (typedText: string, more?: PlaceSuggestion) => {
+    pick({ ...withTypedPlaces(picked, typedText), ...(more && withPicked(picked, more)) });
     type({ place: '' });
+  };
+  // In «Химки, Ленина» the town belongs to the street that is picked, and is no place of its own.
+  const addPicked = (place: PlaceSuggestion) => {
+    const town = foldText(townOfPicked(place.value) ?? '');
+    addTyped(
+      phrases
+        .slice(0, -1)
+        .filter((phrase) => foldText(phrase) !== town)
+        .join(','),
+      place,
+    );
   };
 
   return (
@@ -49,26 +81,21 @@ export function PlaceField({ form, alone, onListingFound }: Props) {
         error={problems.place && t(`problems.${problems.place}`)}
         value={text}
         onChangeText={(place) => type({ place })}
-        onSubmitEditing={() => link || add(text)}
+        onSubmitEditing={() => link || addTyped(text)}
       />
       {places.length > 0 && (
         <ChipGroup label={t('place.chosen')}>
-          {places.map((name) => (
-            <Chip
-              key={name}
-              removable
-              label={name}
-              onPress={() => pick(withPlaces({}, toggled(places, name)))}
-            />
+          {places.map(({ id, label, removal }) => (
+            <Chip key={id} removable label={label} onPress={() => pick(removal)} />
           ))}
         </ChipGroup>
       )}
       {link && <LinkLookUp link={link} onFound={onListingFound} />}
-      <Suggestions
+      <Suggestions<PlaceSuggestion>
         suggested={suggested}
-        describe={(place) => place}
+        describe={(place) => ({ ...place, town: townOfPicked(place.value) })}
         noMatch={t('place.asTyped')}
-        onPick={({ name }) => add(text.slice(0, lastComma + 1), name)}
+        onPick={addPicked}
       />
       {alone && !text && <Text variant="caption">{t('place.hint')}</Text>}
     </View>

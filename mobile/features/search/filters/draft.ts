@@ -4,6 +4,7 @@ import {
   numberText,
   parseTypedAmount,
   parseTypedNumber,
+  PLACE_FILTER_OF_KIND,
   rangeProblems,
   RANGES,
   type CatalogueQuery,
@@ -12,7 +13,8 @@ import {
   type RangeName,
   type SearchScope,
 } from '@kvartal/shared';
-import { placesOf, sentQuery, withPlaces } from '../query/edits';
+import { withTypedPlaces } from '../location/chosen-places';
+import { sentQuery } from '../query/edits';
 import { isMoney, scaleOf } from '../query/ranges';
 
 export type TypedRange = Exclude<RangeName, 'floor'>;
@@ -82,9 +84,11 @@ export function linkIn(text: string): string | undefined {
 /** The query that a draft means, and what keeps it from being applied. */
 export function readDraft({ picked, typed }: FilterDraft, query: CatalogueQuery) {
   const problems: DraftProblems = {};
-  const typedPlace = typed.place && !linkIn(typed.place) ? [typed.place] : [];
-  const filters = withPlaces(picked, [...placesOf(picked), ...typedPlace]);
-  if (!FILTERS.place.schema.safeParse(filters.place).success) problems.place = 'places';
+  const typedPlace = typed.place && !linkIn(typed.place) ? typed.place : '';
+  const filters = { ...picked, ...withTypedPlaces(picked, typedPlace) };
+  for (const name of ['place', ...Object.values(PLACE_FILTER_OF_KIND)] as const)
+    if (filters[name] && !FILTERS[name].schema.safeParse(filters[name]).success)
+      problems.place = 'places';
 
   for (const { range, field } of TYPED_FIELDS) {
     const text = typed[field]?.trim();

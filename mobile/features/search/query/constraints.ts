@@ -11,11 +11,13 @@ import {
   type FilteredFact,
   type FilterName,
   type Language,
+  type LOCATION_FILTERS,
   type RangeName,
 } from '@kvartal/shared';
 import { factLabel, factValueText, factWord } from '@/locales/fact-texts';
 import { i18n } from '@/locales';
-import { placesOf, sentQuery, withoutFact, withoutFilters } from './edits';
+import { locationChips } from '../location/chosen-places';
+import { sentQuery, withoutFact, withoutFilters } from './edits';
 import { isRangeFact, rangeWordsOf } from './ranges';
 
 /** One thing that narrows a search, in words, with the query that is left when it is dropped. */
@@ -26,6 +28,7 @@ interface Constraint {
 }
 
 type RangeEnd = `${RangeName}${'Min' | 'Max'}`;
+type LocationFilter = keyof typeof LOCATION_FILTERS;
 type Words = ReturnType<typeof wordsOf>;
 
 const wordsOf = (language: Language) => i18n.getFixedT(language, 'search');
@@ -71,7 +74,6 @@ function otherLabels({ filters }: CatalogueQuery, language: Language) {
   const counts = rooms.filter(Boolean).sort().map(roomsLabel).join(', ');
   const countsText = counts === '1' ? t('chips.oneRoom') : t('chips.rooms', { counts });
   return {
-    place: placesOf(filters).join(', '),
     rooms: [rooms.includes(0) && t('filters.studio'), counts && countsText]
       .filter(Boolean)
       .join(', '),
@@ -86,7 +88,10 @@ function otherLabels({ filters }: CatalogueQuery, language: Language) {
     minDaysOnMarket: t('chips.onMarket', { count: minDaysOnMarket ?? 0 }),
     radiusKm: t('chips.radius', { km: numberText(radiusKm, language, 2) }),
     url: t('chips.link'),
-  } satisfies Record<Exclude<FilterName, RangeEnd | FactFilterName | 'orUnknown'>, string>;
+  } satisfies Record<
+    Exclude<FilterName, RangeEnd | FactFilterName | LocationFilter | 'orUnknown'>,
+    string
+  >;
 }
 
 /** Every filter that is sent, and the map's bounds. */
@@ -108,12 +113,17 @@ export function constraintsOf(query: CatalogueQuery, language: Language): Constr
     label: factFilterLabel(fact, sent, language),
     without: withoutFact(query, fact),
   }));
+  const places = locationChips(sent.filters, language).map(({ id, label, removal }) => ({
+    id,
+    label,
+    without: { ...query, filters: { ...query.filters, ...removal } },
+  }));
   const bounds = {
     id: 'bounds',
     label: query.bounds && wordsOf(language)('chips.bounds'),
     without: { ...query, bounds: null },
   };
-  return [bounds, ...ranges, ...others, ...facts].flatMap(({ label, ...rest }) =>
+  return [bounds, ...places, ...ranges, ...others, ...facts].flatMap(({ label, ...rest }) =>
     label ? [{ label, ...rest }] : [],
   );
 }

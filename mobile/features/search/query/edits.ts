@@ -5,9 +5,9 @@ import {
   type DealKind,
   type FilteredFact,
   type FilterName,
-  type ListingFilters,
   type PropertyKind,
 } from '@kvartal/shared';
+import { withSortThatFits } from '@/stores/query';
 import { areaUnitOf, rateOf } from './ranges';
 
 const UNIT_PRICE = ['unitPriceMin', 'unitPriceMax'] as const;
@@ -21,7 +21,8 @@ function typesSent({ dealType, types, filters }: CatalogueQuery): PropertyKind[]
 /** The query as it is sent. The rest of its filters wait in the store for their types to return. */
 export function sentQuery(query: CatalogueQuery): CatalogueQuery {
   const types = typesSent(query);
-  return { ...query, types, filters: filtersThatFit(query.filters, { ...query, types }) };
+  const filters = filtersThatFit(query.filters, { ...query, types });
+  return withSortThatFits({ ...query, types, filters });
 }
 
 export function withoutFilters(query: CatalogueQuery, ...names: FilterName[]): CatalogueQuery {
@@ -61,14 +62,6 @@ export function withoutPoint(query: CatalogueQuery): CatalogueQuery {
 
 export function toggled<Item>(list: readonly Item[], item: Item): Item[] {
   return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
-}
-
-export function placesOf({ place = '' }: ListingFilters): string[] {
-  return [...new Set(place.split(',').map((name) => name.trim()))].filter(Boolean);
-}
-
-export function withPlaces(filters: ListingFilters, places: string[]): ListingFilters {
-  return { ...filters, place: placesOf({ place: places.join(',') }).join(',') };
 }
 
 /** Type chips are literal, yet most people who buy a flat would look at a new-build too. */

@@ -1,5 +1,6 @@
-import { resultOrderSchema } from '@kvartal/shared';
+import { resultOrderSchema, type ResultOrder } from '@kvartal/shared';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RefreshNotice } from '@/components/RefreshNotice';
@@ -7,6 +8,7 @@ import { Select, Skeleton, Text } from '@/components/ui';
 import { space } from '@/constants';
 import { useServerInfo } from '@/services/server-info';
 import { useCatalogueQuery } from '@/stores/query';
+import { CommuteSheet } from '../location/CommuteSheet';
 import { PointRow } from '../point/PointRow';
 import type { PointChoice } from '../point/usePointChoice';
 import { QueryChips } from '../QueryChips';
@@ -15,9 +17,15 @@ import type { Results } from './useResults';
 /** The controls that scroll away with the cards. */
 export function ResultsHeader({ results, choice }: { results: Results; choice: PointChoice }) {
   const { t } = useTranslation('search');
-  const { sort } = useCatalogueQuery();
+  const { sort, filters } = useCatalogueQuery();
+  const [asksForWork, setAsksForWork] = useState(false);
   const { total, request } = results;
-  const demo = useServerInfo()?.demo;
+  const { demo, metro } = useServerInfo() ?? {};
+  const orders = resultOrderSchema.options.filter(
+    (order) => order !== 'commute' || metro === 'graph' || order === sort,
+  );
+  const sortBy = (order: ResultOrder) =>
+    order === 'commute' && !filters.commute?.length ? setAsksForWork(true) : choice.sortBy(order);
   return (
     <View style={styles.header}>
       <QueryChips />
@@ -40,17 +48,18 @@ export function ResultsHeader({ results, choice }: { results: Results; choice: P
             inline
             icon={ArrowUpDown}
             label={t('sort.label')}
-            options={resultOrderSchema.options.map((value) => ({
+            options={orders.map((value) => ({
               value,
               label: t(`sort.${value}`),
             }))}
             value={sort}
-            onChange={choice.sortBy}
+            onChange={sortBy}
           />
         </View>
         <PointRow choice={choice} />
         {total !== undefined && <RefreshNotice request={request} onRetry={results.refresh} />}
       </View>
+      <CommuteSheet open={asksForWork} onClose={() => setAsksForWork(false)} />
     </View>
   );
 }

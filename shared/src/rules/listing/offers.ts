@@ -40,11 +40,18 @@ export interface Located {
   lng: number | null;
   /** Only the offer's own `pin` and a known `house` stand for one building. */
   precision: 'pin' | 'house' | 'street' | 'complex' | 'settlement' | null;
+  /**
+   * Set on a pin that several homes share as the middle of this. It is shown as rough, while merging
+   * still compares it as the pin that the source gave.
+   */
+  standsFor?: 'street' | 'complex' | 'settlement';
   region: string | null;
   district: string | null;
   settlement: string | null;
   street: string | null;
   metro: string[];
+  /** What is known of its building and its point, whatever its source says. */
+  facts?: Pick<ListingFacts, 'yearBuilt' | 'material' | 'mkadKm'>;
 }
 
 /** What one source showed of one offer. Everything about a listing follows from these. */

@@ -41,7 +41,8 @@ export function describeHome(offers: readonly ListedOffer[]) {
     }
     return null;
   };
-  const pointRank = ({ place }: ListedOffer) => POINT_QUALITY.indexOf(place.precision);
+  const pointRank = ({ place }: ListedOffer) =>
+    POINT_QUALITY.indexOf(place.standsFor ?? place.precision);
   const { place } = ranked.reduce((best, next) =>
     pointRank(next) < pointRank(best) ? next : best,
   );
@@ -64,6 +65,7 @@ export function describeHome(offers: readonly ListedOffer[]) {
     metro: distinctNames(ranked.flatMap(({ place }) => place.metro)),
     lat: place.lat,
     lng: place.lng,
+    locationPrecision: place.standsFor ?? (place.precision === 'pin' ? 'house' : place.precision),
     photos: ranked.find(({ offer }) => offer.photos.length > 0)?.offer.photos ?? [],
   };
 }

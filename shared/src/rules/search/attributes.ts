@@ -16,6 +16,7 @@ export interface SearchableListing extends Pick<
   | 'facts'
   | 'lat'
   | 'lng'
+  | 'locationPrecision'
   | 'region'
   | 'district'
   | 'metro'
@@ -63,6 +64,7 @@ export const TAGS = {
   middleFloor: ({ floor, floorsTotal }) =>
     floor !== null && floorsTotal !== null && floor > 1 && floor < floorsTotal,
   newbuild: ({ propertyType }) => propertyType === 'newbuild',
+  exactPoint: ({ locationPrecision }) => locationPrecision === 'house',
   photographed: ({ hasPhotos }) => hasPhotos,
   discounted: ({ priceChangePct }) => priceChangePct !== null && priceChangePct < 0,
   dearerElsewhere: ({ hasSaving }) => hasSaving,

@@ -48,6 +48,7 @@ export interface CellTotals {
   latSum: number;
   lngSum: number;
   minPrice: number;
+  rough: boolean;
   bounds: GeoBounds;
   anyListingId: string;
 }
@@ -58,12 +59,13 @@ function mean(sum: number, count: number, min: number, max: number): number {
 }
 
 export function clusterOf(cell: CellTotals): MapCluster {
-  const { count, minPrice, bounds } = cell;
+  const { count, minPrice, rough, bounds } = cell;
   return {
     lat: mean(cell.latSum, count, bounds.south, bounds.north),
     lng: mean(cell.lngSum, count, bounds.west, bounds.east),
     count,
     minPrice,
+    rough,
     listingId: count === 1 ? cell.anyListingId : null,
     bounds,
   };

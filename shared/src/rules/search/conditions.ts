@@ -4,6 +4,7 @@ import { hasTrait } from '../property-types.ts';
 import { FILTERED_FACTS, filterNamesOf, type FilteredFact } from './fact-filters.ts';
 import type { Condition, Filter } from './filter-types.ts';
 import { FILTER_NAMES, FILTERS, type FilterName } from './filters.ts';
+import { locationConditions } from './location.ts';
 
 /** The deal and types of a search. No types means all of them. */
 export type SearchScope = Pick<CatalogueQuery, 'dealType' | 'types'>;
@@ -26,13 +27,14 @@ export function factsFilteredOn(filters: ListingFilters): FilteredFact[] {
 
 export function conditionsOf(filters: ListingFilters, now: number): Condition[] {
   const lenient: string[] = filters.orUnknown ?? [];
-  return activeFilterNames(filters).flatMap((name) => {
+  const own = activeFilterNames(filters).flatMap((name) => {
     const condition = (FILTERS[name] as Filter<unknown>).condition(filters[name], now);
     if (!condition) return [];
     return 'fact' in condition && lenient.includes(condition.fact)
       ? { ...condition, orUnknown: true }
       : condition;
   });
+  return [...own, ...locationConditions(filters)];
 }
 
 /** A filter fits when the deal and one of the types have what it asks about. */

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import type { DealKind } from '../../schemas/enums.ts';
+import type { CommutePlace } from '../../schemas/travel.ts';
 import type { FactName } from '../facts/table.ts';
+import type { NameKind } from '../place-names/dictionary.ts';
 import type { PropertyTrait } from '../property-types.ts';
 import type { Measure, SearchedFact, Tag } from './attributes.ts';
 import type { Spelling } from './parameters.ts';
@@ -11,9 +13,14 @@ export type Condition =
   | { kind: 'anyTag'; tags: Tag[] }
   | { kind: 'factRange'; fact: SearchedFact; min: number; max: number; orUnknown: boolean }
   | { kind: 'factIn'; fact: FactName; values: (string | boolean)[]; orUnknown: boolean }
-  | { kind: 'place'; text: string }
+  | LocationCondition
   | { kind: 'link'; url: string }
   | { kind: 'radius'; km: number };
+
+export type LocationCondition =
+  | { kind: 'place'; text: string; picked: { kind: NameKind; name: string }[]; walkMax: number }
+  | { kind: 'nearMetro'; walkMax: number }
+  | { kind: 'commute'; places: CommutePlace[] };
 
 export interface Filter<Value> {
   schema: z.ZodType<Value, Value>;

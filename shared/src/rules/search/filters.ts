@@ -5,6 +5,7 @@ import { DAY_MS } from '../time.ts';
 import type { Measure, Tag } from './attributes.ts';
 import { FACT_FILTERS, FILTERED_FACTS } from './fact-filters.ts';
 import type { Condition, Filter } from './filter-types.ts';
+import { LOCATION_FILTERS } from './location-filters.ts';
 import { AS_FLAG, AS_NUMBER, AS_TEXT, asList } from './parameters.ts';
 
 const amount = z.number().min(0).max(1e13);
@@ -12,7 +13,6 @@ const floor = z.int().min(-10).max(500);
 const days = z.int().min(0).max(36_500);
 
 const ROOM_TAGS: Tag[] = ['studio', 'oneRoom', 'twoRooms', 'threeRooms', 'fourOrMoreRooms'];
-const MAX_PLACES = 30;
 
 export function atLeast(measure: Measure, min: number): Condition {
   return { kind: 'range', measure, min, max: Infinity };
@@ -105,15 +105,7 @@ export const FILTERS = {
   minDaysOnMarket: number(days, 'On the market for at least this many days', (count, now) =>
     atMost('marketStartAt', count === 0 ? Infinity : now - count * DAY_MS),
   ),
-  place: filter({
-    schema: z
-      .string()
-      .max(500)
-      .refine((text) => text.split(',').length <= MAX_PLACES, `at most ${MAX_PLACES} names`),
-    spelling: AS_TEXT,
-    about: 'Station, district, town or street names; a comma means “or”',
-    condition: (text) => ({ kind: 'place', text }),
-  }),
+  ...LOCATION_FILTERS,
   url: filter({
     schema: z.string().max(2000),
     spelling: AS_TEXT,

@@ -4,9 +4,9 @@ import type { CatalogueQuery } from '../../schemas/search-query.ts';
 import type { Measure } from './attributes.ts';
 import { toQueryString } from './query-string.ts';
 
-/** Every order but distance: a listing's sort key is its measure times the sign. */
+/** Every order but distance and commute: a listing's sort key is its measure times the sign. */
 export const MEASURED_ORDERS: Record<
-  Exclude<ResultOrder, 'distance'>,
+  Exclude<ResultOrder, 'distance' | 'commute'>,
   { measure: Measure; sign: 1 | -1 }
 > = {
   newest: { measure: 'listedAt', sign: -1 },

@@ -32,6 +32,14 @@ export function asList(member: Spelling): Spelling {
   };
 }
 
+/** Members that have commas of their own, joined by semicolons. Their order counts. */
+export function asSeries(member: Spelling): Spelling {
+  return {
+    read: (text) => (text ? text.split(';').map((part) => member.read(part)) : []),
+    write: (value) => (value as unknown[]).map((part) => member.write(part)).join(';'),
+  };
+}
+
 /** Comma-separated numbers, such as `lat,lng`. */
 export function asCoordinates(...names: string[]): Spelling {
   return {

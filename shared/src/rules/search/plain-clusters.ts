@@ -1,6 +1,7 @@
 import type { CatalogueQuery } from '../../schemas/search-query.ts';
 import type { ClusterPage } from '../../schemas/search-results.ts';
 import { pointOf } from '../geo.ts';
+import { NO_METRO } from '../metro/metro.ts';
 import { ClusterGrid, clusterOf, WHOLE_WORLD, type CellTotals } from './cluster-grid.ts';
 import { matchPlainly, type PlainListing } from './plain-search.ts';
 
@@ -10,10 +11,11 @@ export function clusterPlainly(
   query: CatalogueQuery,
   zoom: number,
   now: number,
+  metro = NO_METRO,
 ): ClusterPage {
   const bounds = query.bounds ?? WHOLE_WORLD;
   const grid = ClusterGrid.covering(bounds, zoom);
-  const { matches, withoutPosition } = matchPlainly(listings, { ...query, bounds }, now);
+  const { matches, withoutPosition } = matchPlainly(listings, { ...query, bounds }, now, metro);
   const cells = new Map<number, CellTotals>();
   for (const listing of matches) {
     const { lat, lng } = pointOf(listing)!;
@@ -24,6 +26,7 @@ export function clusterPlainly(
       latSum: (cell?.latSum ?? 0) + lat,
       lngSum: (cell?.lngSum ?? 0) + lng,
       minPrice: Math.min(listing.price, cell?.minPrice ?? Infinity),
+      rough: (cell?.rough ?? true) && listing.locationPrecision !== 'house',
       bounds: {
         west: Math.min(lng, cell?.bounds.west ?? lng),
         south: Math.min(lat, cell?.bounds.south ?? lat),

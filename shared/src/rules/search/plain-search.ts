@@ -3,11 +3,13 @@ import type { CatalogueQuery } from '../../schemas/search-query.ts';
 import type { ResultCounts, ResultPage } from '../../schemas/search-results.ts';
 import { comparedAs } from '../facts/names.ts';
 import { greatCircleKm, isWithin, pointOf } from '../geo.ts';
+import { NO_METRO, type Metro } from '../metro/metro.ts';
+import { PlaceDictionary } from '../place-names/dictionary.ts';
 import { factOf, MEASURES, TAGS, type SearchableListing } from './attributes.ts';
 import { conditionsOf } from './conditions.ts';
 import type { Condition } from './filter-types.ts';
+import { locationTest, minutesTo } from './location.ts';
 import { cursorAfter, MEASURED_ORDERS, rankOfCursor, type Rank } from './order.ts';
-import { placeKeysMeant, placeNameKey, placeNamesOf, type PlaceVocabulary } from './place-match.ts';
 import { DEFAULT_PAGE_SIZE } from './query-string.ts';
 import { summariseListing, type StoredListing } from './summary.ts';
 
@@ -25,17 +27,17 @@ export function toSearchable(listing: PlainListing): Candidate {
   return { ...listing, hasPhotos: listing.photos.length > 0, hasSaving: listing.saving !== null };
 }
 
-const placeKeysOf = (listing: Candidate) => placeNamesOf(listing).map(placeNameKey);
-
-function vocabularyOf(listings: Candidate[]): PlaceVocabulary {
-  const known = new Set(listings.flatMap(placeKeysOf));
-  return { has: (key) => known.has(key), candidates: () => known };
+function dictionaryOf(listings: Candidate[]): PlaceDictionary {
+  const dictionary = new PlaceDictionary();
+  for (const listing of listings) dictionary.numbersOf(listing);
+  return dictionary;
 }
 
 function testOf(
   condition: Condition,
   query: CatalogueQuery,
-  vocabulary: () => PlaceVocabulary,
+  dictionary: () => PlaceDictionary,
+  metro: Metro,
 ): Test {
   switch (condition.kind) {
     case 'range':
@@ -57,10 +59,10 @@ function testOf(
       return ({ facts }) =>
         facts[fact] === undefined ? orUnknown : wanted.includes(comparedAs(fact, facts[fact]));
     }
-    case 'place': {
-      const meant = placeKeysMeant(condition.text, vocabulary());
-      return (listing) => placeKeysOf(listing).some((key) => meant.has(key));
-    }
+    case 'place':
+    case 'nearMetro':
+    case 'commute':
+      return locationTest(condition, dictionary, metro);
     case 'link':
       return ({ links }) => links?.includes(condition.url) ?? false;
     case 'radius':
@@ -75,13 +77,14 @@ function distanceFrom({ near }: CatalogueQuery, listing: Candidate): number {
 
 /**
  * The definition of which listings a query finds. The server's index is tested against it.
- * Pass the catalogue's `vocabulary` when `listings` are only a part of it.
+ * Pass the catalogue's `dictionary` when `listings` are only a part of it.
  */
 export function matchPlainly(
   listings: readonly PlainListing[],
   query: CatalogueQuery,
   now: number,
-  vocabulary?: PlaceVocabulary,
+  metro = NO_METRO,
+  dictionary?: PlaceDictionary,
 ) {
   const { dealType, types, bounds } = query;
   const conditions = conditionsOf(query.filters, now);
@@ -92,7 +95,7 @@ export function matchPlainly(
     )
     .map(toSearchable);
   const narrow = (from: Candidate[], condition: Condition) =>
-    from.filter(testOf(condition, query, () => vocabulary ?? vocabularyOf(searched)));
+    from.filter(testOf(condition, query, () => dictionary ?? dictionaryOf(searched), metro));
 
   const anywhere = conditions
     .filter(({ kind }) => kind !== 'radius')
@@ -113,13 +116,16 @@ export function countPlainly(
   listings: readonly PlainListing[],
   query: CatalogueQuery,
   now: number,
+  metro = NO_METRO,
 ): ResultCounts {
-  const { matches, withoutPosition } = matchPlainly(listings, query, now);
+  const { matches, withoutPosition } = matchPlainly(listings, query, now, metro);
   return { total: matches.length, withoutPosition };
 }
 
-export function sortKeyOf(listing: Candidate, query: CatalogueQuery): number {
+export function sortKeyOf(listing: Candidate, query: CatalogueQuery, metro = NO_METRO): number {
   if (query.sort === 'distance') return distanceFrom(query, listing);
+  if (query.sort === 'commute')
+    return Math.max(...minutesTo(metro, query.filters.commute ?? [], listing));
   const { measure, sign } = MEASURED_ORDERS[query.sort];
   const value = MEASURES[measure](listing);
   return value === null ? Infinity : value * sign;
@@ -135,15 +141,18 @@ export function searchPlainly(
   query: CatalogueQuery,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageRequest,
   now: number,
+  metro = NO_METRO,
 ): ResultPage {
   const after = rankOfCursor(query, cursor);
-  const { matches, withoutPosition } = matchPlainly(listings, query, now);
+  const { matches, withoutPosition } = matchPlainly(listings, query, now, metro);
   const rest = matches
-    .map((listing) => ({ listing, id: listing.id, key: sortKeyOf(listing, query) }))
+    .map((listing) => ({ listing, id: listing.id, key: sortKeyOf(listing, query, metro) }))
     .filter((rank) => !after || compareRanks(rank, after) > 0)
     .sort(compareRanks);
   return {
-    items: rest.slice(0, limit).map(({ listing }) => summariseListing(listing, now, query.near)),
+    items: rest
+      .slice(0, limit)
+      .map(({ listing }) => summariseListing(listing, now, { ...query, metro })),
     total: matches.length,
     nextCursor: rest.length > limit ? cursorAfter(query, rest[limit - 1]!) : null,
     withoutPosition,

@@ -32,5 +32,7 @@ export function queryProblems({
     problems.push({ field: 'near', message: 'is needed for sort=distance' });
   if (!near && filters.radiusKm !== undefined)
     problems.push({ field: 'near', message: 'is needed for radiusKm' });
+  if (sort === 'commute' && !filters.commute?.length)
+    problems.push({ field: 'commute', message: 'is needed for sort=commute' });
   return problems;
 }

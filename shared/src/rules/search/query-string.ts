@@ -2,18 +2,20 @@ import { z } from 'zod';
 import { fromMessage } from '../../problems/schema-messages.ts';
 import type { PageRequest } from '../../schemas/api.ts';
 import { fieldProblem, Refusal, type FieldProblem } from '../../schemas/errors.ts';
-import { geoBoundsSchema, geoPointSchema } from '../../schemas/geo.ts';
+import { geoBoundsSchema, geoPointSchema, type GeoPoint } from '../../schemas/geo.ts';
 import {
   DEFAULT_QUERY,
   draftQuerySchema,
   pointLabelSchema,
   type CatalogueQuery,
 } from '../../schemas/search-query.ts';
+import { MAX_COMMUTE_PLACES } from '../../schemas/travel.ts';
 import { activeFilterNames } from './conditions.ts';
 import type { Filter } from './filter-types.ts';
 import { FILTERS } from './filters.ts';
-import { AS_NUMBER, AS_TEXT, asCoordinates, asList } from './parameters.ts';
+import { AS_NUMBER, AS_TEXT, asCoordinates, asList, asSeries } from './parameters.ts';
 import { queryProblems } from './query-checks.ts';
+import { TRAVEL_PARAMETERS } from './travel.ts';
 
 export const DEFAULT_PAGE_SIZE = 20;
 
@@ -34,6 +36,11 @@ export const QUERY_PARAMETERS = {
   },
   near: { schema: geoPointSchema, spelling: asCoordinates('lat', 'lng'), about: 'lat,lng' },
   nearLabel: { schema: pointLabelSchema, spelling: AS_TEXT, about: 'Names `near`; has no effect' },
+  commuteLabels: {
+    schema: z.array(pointLabelSchema).max(MAX_COMMUTE_PLACES),
+    spelling: asSeries(AS_TEXT),
+    about: 'Names the places of `commute`, joined by “;”; has no effect',
+  },
   sort: { schema: sort, spelling: AS_TEXT, about: 'Missing values go last, and ties go by id' },
 } satisfies Record<string, Parameter>;
 
@@ -92,7 +99,9 @@ function readValues<Table extends Record<string, Parameter>>(table: Table, param
 }
 
 function assemble(values: Values<typeof QUERY_PARAMETERS>): CatalogueQuery {
-  const { deal, types, sort, bounds, near, nearLabel, ...filters } = values;
+  const { deal, types, sort, bounds, near, nearLabel, commuteLabels, ...filters } = values;
+  if (filters.commute && commuteLabels)
+    filters.commute = filters.commute.map((place, at) => ({ ...place, label: commuteLabels[at] }));
   const query = {
     dealType: deal ?? DEFAULT_QUERY.dealType,
     types: types ?? [],
@@ -125,7 +134,13 @@ export function parseClusterParams(params: QueryParams): { query: CatalogueQuery
   return { query: assemble(values), zoom: zoom! };
 }
 
-/** A query as parameters, without its defaults and with its point's label: the web app's URL. */
+export function parseTravelParams(params: QueryParams): { from: GeoPoint; to: GeoPoint[] } {
+  const { from, to = [] } = readValues(TRAVEL_PARAMETERS, params);
+  if (!from) refuse([{ field: 'from', message: 'is required' }]);
+  return { from: from!, to };
+}
+
+/** A query as parameters, without its defaults and with its points' labels: the web app's URL. */
 export function toQueryParams(query: CatalogueQuery): Record<string, string> {
   const params: Record<string, string> = {};
   const put = (name: keyof typeof QUERY_PARAMETERS, value: unknown) => {
@@ -137,6 +152,8 @@ export function toQueryParams(query: CatalogueQuery): Record<string, string> {
   if (query.bounds) put('bounds', query.bounds);
   if (query.near) put('near', query.near);
   if (query.near?.label) put('nearLabel', query.near.label);
+  const labels = query.filters.commute?.map(({ label = '' }) => label.replaceAll(';', ','));
+  if (labels?.some(Boolean)) put('commuteLabels', labels);
   if (query.sort !== DEFAULT_QUERY.sort) put('sort', query.sort);
   return params;
 }
@@ -146,7 +163,12 @@ export function toQueryString(
   query: CatalogueQuery,
   extra: PageRequest & { zoom?: number } = {},
 ): string {
-  return Object.entries({ ...toQueryParams(query), nearLabel: undefined, ...extra })
+  return Object.entries({
+    ...toQueryParams(query),
+    nearLabel: undefined,
+    commuteLabels: undefined,
+    ...extra,
+  })
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => `${name}=${encodeText(String(value))}`)
     .join('&');

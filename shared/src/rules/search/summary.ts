@@ -1,10 +1,19 @@
-import type { GeoPoint } from '../../schemas/geo.ts';
 import type { ListingSummary } from '../../schemas/listing.ts';
+import type { CatalogueQuery } from '../../schemas/search-query.ts';
 import { greatCircleKm, pointOf } from '../geo.ts';
+import { NO_METRO, type Metro } from '../metro/metro.ts';
+import { nearestStationOf } from '../metro/nearest-station.ts';
 import { pricePerM2 } from '../property-types.ts';
 import { toIsoTime, wholeDaysBetween } from '../time.ts';
+import { minutesTo } from './location.ts';
 
-type Derived = 'pricePerM2' | 'distanceKm' | 'priceDropped' | 'daysOnMarket';
+type Derived =
+  | 'pricePerM2'
+  | 'distanceKm'
+  | 'nearestStation'
+  | 'commuteMinutes'
+  | 'priceDropped'
+  | 'daysOnMarket';
 
 type Times = 'firstSeenAt' | 'listedAt' | 'updatedAt' | 'lastCheckedAt';
 
@@ -27,15 +36,23 @@ export type StoredListing = Omit<ListingSummary, Derived | Times> & StoredTimes;
 
 /** What a summary's figures are worked out from. */
 export type SummaryBasis = StoredTimes &
-  Pick<StoredListing, 'id' | 'price' | 'areaM2' | 'lat' | 'lng' | 'lastMove'>;
+  Pick<
+    StoredListing,
+    'id' | 'price' | 'areaM2' | 'lat' | 'lng' | 'locationPrecision' | 'metro' | 'lastMove'
+  >;
 
 /** The rest of a summary, which is shown just as it is kept. */
 export type SummaryCopies = Omit<StoredListing, keyof SummaryBasis>;
 
+/** What a card's distances and minutes are measured against. */
+export interface Viewpoint extends Partial<Pick<CatalogueQuery, 'near' | 'filters'>> {
+  metro?: Metro;
+}
+
 export function workOutFigures(
   listing: SummaryBasis,
   now: number,
-  near?: GeoPoint | null,
+  { near, filters: { stations, commute } = {}, metro = NO_METRO }: Viewpoint = {},
 ): Omit<ListingSummary, keyof SummaryCopies> {
   const point = near && pointOf(listing);
   return {
@@ -45,6 +62,10 @@ export function workOutFigures(
     pricePerM2: pricePerM2(listing.price, listing.areaM2),
     lat: listing.lat,
     lng: listing.lng,
+    locationPrecision: listing.locationPrecision,
+    metro: listing.metro,
+    nearestStation: nearestStationOf(metro, listing, stations),
+    commuteMinutes: commute?.length ? minutesTo(metro, commute, listing) : null,
     distanceKm: point ? Math.round(greatCircleKm(near, point) * 10) / 10 : null,
     firstSeenAt: toIsoTime(listing.firstSeenAt),
     listedAt: toIsoTime(listing.listedAt),
@@ -60,9 +81,9 @@ export function workOutFigures(
 export function summariseListing(
   listing: StoredListing,
   now: number,
-  near?: GeoPoint | null,
+  viewpoint?: Viewpoint,
 ): ListingSummary {
-  return Object.assign(workOutFigures(listing, now, near), {
+  return Object.assign(workOutFigures(listing, now, viewpoint), {
     origin: listing.origin,
     state: listing.state,
     dealType: listing.dealType,
@@ -75,7 +96,6 @@ export function summariseListing(
     address: listing.address,
     region: listing.region,
     district: listing.district,
-    metro: listing.metro,
     photos: listing.photos,
     sellerType: listing.sellerType,
     sellerName: listing.sellerName,

@@ -1,0 +1,95 @@
+import type { GeoPoint, NearbyStation } from '@kvartal/shared';
+import House from 'lucide-react-native/icons/house';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MapCanvas, type CanvasPin } from '@/components/map';
+import { boundsAround } from '@/components/map/viewport';
+import { Icon, Text } from '@/components/ui';
+import { corner, space, themedStyles } from '@/constants';
+import { LineDot } from './LineDot';
+
+interface Props {
+  home: GeoPoint;
+  isRough: boolean;
+  stations: NearbyStation[];
+}
+
+const LEAST_DEGREES = { exact: 0.008, rough: 0.04 };
+/** Leaves room for the names of the outermost stations. */
+const MARGIN = 2.8;
+
+/** The home in the middle, with its nearest stations around it. */
+export function SmallMap({ home, isRough, stations }: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation('places');
+  const span = (axis: keyof GeoPoint) =>
+    Math.max(
+      LEAST_DEGREES[isRough ? 'rough' : 'exact'],
+      ...stations.map((station) => Math.abs(station[axis] - home[axis]) * MARGIN),
+    );
+
+  const stationPins = stations.map(({ name, color, lat, lng }): CanvasPin => {
+    const face = (
+      <View style={styles.station}>
+        <LineDot color={color} />
+        <Text variant="caption" color="heading" weight="semibold" allowFontScaling={false}>
+          {name}
+        </Text>
+      </View>
+    );
+    return { key: name, label: name, lat, lng, face };
+  });
+  const homeFace = (
+    <View style={styles.home}>
+      {isRough ? (
+        <Text weight="bold" color="onAccent" allowFontScaling={false}>
+          ≈
+        </Text>
+      ) : (
+        <Icon icon={House} color="onAccent" size={16} />
+      )}
+    </View>
+  );
+  return (
+    <View style={styles.frame}>
+      <MapCanvas
+        still
+        initialBounds={boundsAround(home, span('lat'), span('lng'))}
+        pins={[...stationPins, { key: 'home', label: t('location.home'), face: homeFace, ...home }]}
+        onSettle={() => undefined}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    height: 200,
+    pointerEvents: 'none',
+    overflow: 'hidden',
+    borderRadius: corner.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  station: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: corner.full,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  home: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.full,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.accent,
+  },
+}));

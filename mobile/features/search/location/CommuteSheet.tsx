@@ -1,0 +1,30 @@
+import type { CommutePlace } from '@kvartal/shared';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Sheet } from '@/components/ui';
+import { changeQuery, useCatalogueQuery } from '@/stores/query';
+import { CommuteFields } from './CommuteFields';
+
+/** Asks for the workplaces that the commute sort needs. They are kept if it closes unapplied. */
+export function CommuteSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
+  const { t } = useTranslation('places');
+  const { filters } = useCatalogueQuery();
+  const [commute, setCommute] = useState<CommutePlace[]>([]);
+  const apply = () => {
+    if (commute.length === 0) return;
+    changeQuery({ filters: { ...filters, commute }, sort: 'commute' });
+    onClose();
+  };
+  return (
+    <Sheet
+      tall
+      open={open}
+      title={t('commute.title')}
+      onClose={onClose}
+      onClosed={() => filters.commute?.length && setCommute([])}
+      footer={<Button title={t('commute.apply')} disabled={commute.length === 0} onPress={apply} />}
+    >
+      <CommuteFields alone places={commute} onChange={setCommute} />
+    </Sheet>
+  );
+}

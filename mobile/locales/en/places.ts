@@ -1,0 +1,51 @@
+export default {
+  minutes: '{{count}} min',
+  onFoot: '~{{count}} min on foot',
+  chip: {
+    station: '{{name}} station',
+    district: '{{name}} district',
+    walk: 'Metro within {{count}} min',
+    commute: '{{name}}: {{count}} min',
+  },
+  walk: {
+    any: 'On foot to the metro',
+    chosen: 'On foot to the chosen stations',
+    hint: 'Minutes are estimates. Homes with no exact position are left out.',
+    chosenHint:
+      'Minutes are estimates. A home with no exact position counts if its advert names the station.',
+  },
+  commute: {
+    title: 'Time to work',
+    hint: 'Estimated on foot and by metro, for homes with an exact position.',
+    add: 'Add a workplace',
+    addAnother: 'Add another workplace',
+    address: 'Workplace address',
+    placeholder: 'Street and house, or station',
+    name: 'Name of place {{number}}',
+    unnamed: 'Place {{number}}',
+    within: 'Minutes to {{name}}',
+    trip: '~{{count}} min · {{name}}',
+    apply: 'Sort by time to work',
+  },
+  location: {
+    title: 'Location',
+    home: 'This home',
+    rough: {
+      complex: 'The point is approximate: it marks the complex or village, not the house.',
+      street: 'The point is approximate: it marks the street, not the house.',
+      settlement: 'The point is approximate: it marks the middle of the town or village.',
+    },
+    noWay: 'No way on foot or by metro is known',
+    estimates: 'Minutes are estimates, from distances and the metro’s usual times.',
+    failed: 'Stations and routes could not be loaded',
+  },
+  leg: {
+    walkTo: 'Walk to {{name}}',
+    walk: 'Walk',
+    wait: 'Go to the platform and wait',
+    ride_one: '{{count}} stop to {{name}}',
+    ride_other: '{{count}} stops to {{name}}',
+    change: 'Change to {{name}}',
+    leave: 'Leave the station and walk',
+  },
+};

@@ -1,0 +1,94 @@
+import type { GeoPoint } from '../../schemas/geo.ts';
+import { stationNameKey } from '../place-names/keys.ts';
+import { cellCentre, NO_CELL } from './cells.ts';
+import type { MetroGraph, MetroLink, MetroStation } from './graph.ts';
+import { KM_PER_LAT, KM_PER_LNG } from '../geo.ts';
+import { kmToNearest, kmWalkedIn, minutesToWalk } from './walking.ts';
+
+export interface Walk {
+  /** Its position in `Metro.stations`. */
+  station: number;
+  minutes: number;
+  km: number;
+}
+
+/** A graph, ready for questions. */
+export class Metro {
+  readonly stations: readonly MetroStation[];
+  /** Times between stations are known. */
+  readonly hasRides: boolean;
+  private readonly linksInto: MetroLink[][];
+  private readonly byName = new Map<string, number[]>();
+  /** How far each station's exits lie from its point. */
+  private readonly spreadKm: number[];
+
+  constructor({ stations, links }: MetroGraph) {
+    this.stations = stations;
+    this.hasRides = links.length > 0;
+    this.linksInto = stations.map(() => []);
+    for (const link of links) this.linksInto[link.to]!.push(link);
+    stations.forEach(({ name }, at) =>
+      this.byName.set(stationNameKey(name), [...this.named(name), at]),
+    );
+    this.spreadKm = stations.map((station) =>
+      Math.max(...station.exits.map((exit) => kmToNearest(station, [exit]))),
+    );
+  }
+
+  /** «Кунцевская» and «Кунцевская (ФЛ)» both mean all the platforms of that name. */
+  named(name: string): readonly number[] {
+    return this.byName.get(stationNameKey(name)) ?? [];
+  }
+
+  /** The walks from a cell that take at most `minutes`, the shortest first. */
+  walksFrom(cell: number, minutes: number, among?: readonly number[]): Walk[] {
+    if (cell === NO_CELL) return [];
+    const from = cellCentre(cell);
+    const reach = kmWalkedIn(minutes);
+    const walks: Walk[] = [];
+    for (let at = 0; at < (among ?? this.stations).length; at++) {
+      const station = among ? among[at]! : at;
+      if (this.leastKm(from, station) > reach) continue;
+      const km = kmToNearest(from, this.stations[station]!.exits);
+      if (minutesToWalk(km) <= minutes) walks.push({ station, km, minutes: minutesToWalk(km) });
+    }
+    return walks.sort((a, b) => a.km - b.km || a.station - b.station);
+  }
+
+  /**
+   * The shortest paths to any of some stations, each of which adds its own seconds at the end. For
+   * every station it gives the seconds and the link to take first.
+   */
+  pathsTo(ends: Iterable<[station: number, seconds: number]>) {
+    const seconds = new Float64Array(this.stations.length).fill(Infinity);
+    const firstLinks = new Array<MetroLink | null>(this.stations.length).fill(null);
+    const isQueued = new Uint8Array(this.stations.length);
+    const queue: number[] = [];
+    const improve = (station: number, time: number, link: MetroLink | null) => {
+      if (time >= seconds[station]!) return;
+      seconds[station] = time;
+      firstLinks[station] = link;
+      if (!isQueued[station]) queue.push(station);
+      isQueued[station] = 1;
+    };
+    for (const [station, time] of ends) improve(station, time, null);
+    // Bellman–Ford with a queue, which on a metro's long chains meets a station only a few times.
+    for (const station of queue) {
+      isQueued[station] = 0;
+      for (const link of this.linksInto[station]!)
+        improve(link.from, seconds[station]! + link.seconds, link);
+    }
+    return { seconds, firstLinks };
+  }
+
+  private leastKm(from: GeoPoint, station: number): number {
+    const { lat, lng } = this.stations[station]!;
+    const apart = Math.max(
+      Math.abs(lat - from.lat) * KM_PER_LAT,
+      Math.abs(lng - from.lng) * KM_PER_LNG,
+    );
+    return apart - this.spreadKm[station]!;
+  }
+}
+
+export const NO_METRO = new Metro({ stations: [], links: [] });
