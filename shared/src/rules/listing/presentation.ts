@@ -1,4 +1,5 @@
 import { foldText } from '../text.ts';
+import { withoutFlatNumber } from './flat-number.ts';
 import type { ListedOffer } from './offers.ts';
 
 const POINT_QUALITY = ['pin', 'house', 'complex', 'street', 'settlement', null];
@@ -57,7 +58,7 @@ export function describeHome(offers: readonly ListedOffer[]) {
       (offer.floorsTotal ?? 0) >= (floor ?? 0) ? offer.floorsTotal : null,
     ),
     facts: ranked.reduce((facts, { offer }) => ({ ...offer.facts, ...facts }), {}),
-    address: known(({ offer }) => offer.address),
+    address: known(({ offer }) => offer.address && withoutFlatNumber(offer.address)),
     region: known(({ place }) => place.region),
     district: known(({ place }) => place.district),
     settlement: known(({ place }) => place.settlement),
