@@ -39,8 +39,8 @@ export function daysOf(stints: readonly Stint[]): Day[] {
   }
   const [first, ...later] = [...days].sort(([a], [b]) => a - b).map(([, day]) => day);
   if (!first) return [];
-  const opens = ({ stint, index }: Change) =>
-    index === 0 && !first.changes.some((other) => other.stint === stint.previous);
+  const opened = new Set<Stint | null>(first.changes.map(({ stint }) => stint));
+  const opens = ({ stint, index }: Change) => index === 0 && !opened.has(stint.previous);
   const rest = { ...first, changes: first.changes.filter((change) => !opens(change)) };
   return [
     { changes: first.changes.filter(opens), endings: [] },

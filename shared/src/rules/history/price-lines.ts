@@ -93,16 +93,16 @@ function joinLines(stints: Stint[], adverts: readonly Advert[]): void {
   const successors = new Map<Stint, Stint>();
   let lineEnds: Stint[] = [];
   for (const stint of stints) {
-    // A seller who reposts on several sites in one day continues the line on each.
-    lineEnds = lineEnds.filter((old) => {
-      const next = successors.get(old);
-      return !next || moscowDay(next.seenFrom) === moscowDay(stint.seenFrom);
-    });
     if (stint.previous) {
       let latest = stint.previous;
       while (successors.has(latest)) latest = successors.get(latest)!;
       if (canFollow(stint, latest)) stint.previous = latest;
     } else {
+      // A seller who reposts on several sites in one day continues the line on each.
+      lineEnds = lineEnds.filter((old) => {
+        const next = successors.get(old);
+        return !next || moscowDay(next.seenFrom) === moscowDay(stint.seenFrom);
+      });
       const free = lineEnds.filter((old) => successors.get(old)?.advert.site !== stint.advert.site);
       stint.previous = repostedStint(stint, free, sellers);
     }
