@@ -1,0 +1,88 @@
+import { DAY_MS, DEFAULT_QUERY, toIsoTime } from '@kvartal/shared';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { up as addMarketTime } from '../../app/db/migrations/0006-market-time.ts';
+import { importOffers } from '../support/runs.ts';
+import { serve } from '../users/people.ts';
+import { flat } from './support.ts';
+
+const NOW = Date.now();
+const ago = (days) => NOW - days * DAY_MS;
+const OTHER = flat('other', { address: 'Москва, Полевая улица, 1' });
+
+async function market() {
+  const world = await serve();
+  const run = (source, daysAgo, offers, options = {}) =>
+    importOffers(world.store, source, offers, {
+      at: ago(daysAgo),
+      acceptRemovals: true,
+      staleAfterDays: 1000,
+      ...options,
+    });
+  const cards = async (query = {}) =>
+    (await world.guest.search({ ...DEFAULT_QUERY, ...query })).items;
+  return { ...world, run, cards };
+}
+
+test('a card is as fresh as its source’s last run, though that run rewrote no row', async () => {
+  const { run, cards, store, guest, user } = await market();
+  await run('A', 9, [flat('a')]);
+  await run('B', 8, [flat('b')]);
+  await run('B', 7, []);
+  const rows = () => store.reader.selectFrom('listings').selectAll().execute();
+  const written = await rows();
+  await run('A', 5, [flat('a')]);
+  await run('B', 1, []);
+  expect(await rows()).toEqual(written);
+
+  const [card] = await cards();
+  const { listing: favourite } = await (await user()).addFavourite(card.id);
+  for (const shown of [card, favourite, await guest.listing(card.id)])
+    expect(shown.lastCheckedAt).toBe(toIsoTime(ago(5)));
+});
+
+test('search counts only days on the market', async () => {
+  const { run, cards } = await market();
+  await run('A', 90, [flat('a')]);
+  await run('A', 70, []);
+  await run('A', 10, [flat('a')]);
+  await expect.poll(cards).toMatchObject([{ daysOnMarket: 30, listedAt: toIsoTime(ago(90)) }]);
+  expect(await cards({ filters: { minDaysOnMarket: 30 } })).toHaveLength(1);
+  expect(await cards({ filters: { minDaysOnMarket: 31 } })).toEqual([]);
+});
+
+test('a home that is back after 90 days is the newest, and published within the week', async () => {
+  const { run, cards } = await market();
+  await run('A', 200, [flat('a')]);
+  await run('A', 150, [OTHER]);
+  await run('A', 2, [flat('a', { price: 8_000_000 }), OTHER]);
+  const back = { firstSeenAt: toIsoTime(ago(200)), daysOnMarket: 2, priceChangePct: 0 };
+  await expect.poll(cards).toMatchObject([back, { daysOnMarket: 150 }]);
+  expect(await cards({ filters: { publishedWithin: 7 } })).toMatchObject([back]);
+});
+
+test('an upgrade works out the time and the last asked price of users’ listings', async () => {
+  const { store, guest, user } = await market();
+  const anna = await user();
+  const [{ id }, draft] = [await anna.publish({ price: 10_000_000 }), await anna.draft()];
+  for (const move of ['pause', 'resume', 'pause']) await anna.moveListing(id, move);
+  await anna.changeListing(id, { price: 9_000_000 });
+  await store.write(async ({ db }) => {
+    for (const [position, daysAgo] of [95, 75, 15, 5].entries())
+      await sql`update events set at = ${ago(daysAgo)} where position = ${position}`.execute(db);
+    await sql`update listings set "endedAt" = ${ago(5)} where id = ${Number(id)}`.execute(db);
+    await sql`drop index "unsettledListings"`.execute(db);
+    for (const column of [
+      ...['listedAt', 'marketStartAt', 'enteredAt', 'lapsed', 'unsettled'],
+      ...['checkedAt', 'shownBy', 'ownerPrice', 'lastAskedPrice'],
+    ])
+      await db.schema.alterTable('listings').dropColumn(column).execute();
+    await addMarketTime(db);
+  });
+  expect(await guest.listing(id)).toMatchObject({
+    price: 10_000_000,
+    daysOnMarket: 30,
+    listedAt: toIsoTime(ago(95)),
+  });
+  expect(await anna.listing(draft.id)).toMatchObject({ listedAt: draft.firstSeenAt });
+});
