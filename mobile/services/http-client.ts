@@ -117,6 +117,8 @@ export function createHttpClient(baseUrl: string, readToken: TokenSource): AppAp
     },
 
     report: (listingId, input) => post(`/listings/${escape(listingId)}/reports`, input),
+    splitOffer: (listingId, offerId) =>
+      post(`/moderation/listings/${escape(listingId)}/offers/${escape(offerId)}/split`),
     openReports: (signal) => get('/moderation/reports', signal),
     moderate: (listingId, verdict) => post(`/moderation/listings/${escape(listingId)}/${verdict}`),
   };

@@ -88,6 +88,7 @@ const ROUTES = [
   ['POST /listings/:id/reports', signedIn(201), { body: () => ({ reason: 'fake' }) }],
   ['GET /moderation/reports', moderatorOnly(200)],
   ['POST /moderation/listings/:id/hide', moderatorOnly(204)],
+  ['POST /moderation/listings/:id/offers/:offerId/split', moderatorOnly(404)],
   ['POST /moderation/listings/:id/dismiss', moderatorOnly(204)],
 ].map(([route, statuses, options]) => ({ route, statuses, state: 'active', ...options }));
 

@@ -57,6 +57,16 @@ export const REFUSAL_WORDINGS = {
   },
 
   noListing: { code: 'notFound', en: 'No such listing', ru: 'Такого объявления нет' },
+  noOffer: {
+    code: 'notFound',
+    en: 'That offer is no longer in this listing',
+    ru: 'Этого источника в объявлении больше нет',
+  },
+  onlyOffer: {
+    code: 'wrongState',
+    en: 'A listing’s only offer cannot be split off',
+    ru: 'Единственный источник нельзя отделить',
+  },
   noSearch: { code: 'notFound', en: 'No such saved search', ru: 'Такого сохранённого поиска нет' },
   noPhoto: { code: 'notFound', en: 'No such photo', ru: 'Такого фото нет' },
   notYours: {

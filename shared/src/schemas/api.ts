@@ -13,7 +13,7 @@ import type {
 } from './account.ts';
 import type { GeoPoint } from './geo.ts';
 import type { ListingDetail, ListingSummary } from './listing.ts';
-import type { ListingReport, QueuedReport, ReportInput } from './moderation.ts';
+import type { ListingReport, QueuedReport, ReportInput, Split } from './moderation.ts';
 import type { OwnListingChange, OwnListingInput } from './own-listing.ts';
 import type { Basemap, GeocodeMatch, PlaceName } from './places.ts';
 import type { Favourite, SearchToSave, StoredSearch } from './saved.ts';
@@ -110,4 +110,6 @@ export interface CatalogueApi<Signal, Photo> {
   openReports(signal?: Signal): Promise<{ items: QueuedReport[] }>;
   /** POST /moderation/listings/:id/hide, /dismiss */
   moderate(listingId: string, verdict: 'hide' | 'dismiss'): Promise<void>;
+  /** POST /moderation/listings/:id/offers/:offerId/split */
+  splitOffer(listingId: string, offerId: string): Promise<Split>;
 }

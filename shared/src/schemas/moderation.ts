@@ -24,3 +24,8 @@ export type ListingReport = z.infer<typeof reportSchema>;
 
 export const queuedReportSchema = reportSchema.extend({ listing: listingSummarySchema });
 export type QueuedReport = z.infer<typeof queuedReportSchema>;
+
+export const splitSchema = z.object({
+  listingId: z.string().describe('The listing that now has the offer'),
+});
+export type Split = z.infer<typeof splitSchema>;

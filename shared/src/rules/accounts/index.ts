@@ -5,4 +5,5 @@ export * from './phone.ts';
 export * from './photo.ts';
 export * from './refusals.ts';
 export * from './seller-badge.ts';
+export * from './splitting.ts';
 export * from './visibility.ts';

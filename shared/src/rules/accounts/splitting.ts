@@ -1,0 +1,11 @@
+import type { ListingDetail } from '../../schemas/listing.ts';
+import { refusal } from './refusals.ts';
+
+/** A split names its listing, so that one made from an outdated screen moves nothing. */
+export function ensureSplittable(
+  { sources }: Pick<ListingDetail, 'sources'>,
+  offerId: string,
+): void {
+  if (!sources.some(({ id }) => id === offerId)) throw refusal('noOffer');
+  if (sources.length === 1) throw refusal('onlyOffer');
+}
