@@ -145,6 +145,7 @@ export default {
     lowest: 'Lowest',
     ended: 'Ended',
     lapsed: 'Not seen lately',
+    believed: 'We count it as {{price}}',
     floor: 'floor {{floor}}',
     rooms: 'Rooms: {{rooms}}',
     compared: 'Offers side by side',

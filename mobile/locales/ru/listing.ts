@@ -158,6 +158,7 @@ export default {
     lowest: 'Дешевле всех',
     ended: 'Снято',
     lapsed: 'Не проверялось',
+    believed: 'Считаем, что цена {{price}}',
     floor: 'этаж {{floor}}',
     rooms: 'Комнат: {{rooms}}',
     compared: 'Сравнение объявлений',

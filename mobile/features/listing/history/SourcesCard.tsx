@@ -103,6 +103,11 @@ function SourceRow({ offer, excess, ruled }: RowProps) {
         )}
       </View>
       <View role="cell" style={table.wholeLine}>
+        {offer.likelyTypo && active && (
+          <Text variant="caption" color="warning">
+            {t('sources.believed', { price: moneyText(offer.believedPrice, language) })}
+          </Text>
+        )}
         <Text variant="caption" color={active ? 'secondary' : 'label'}>
           {t('sources.seen', {
             first: dayText(offer.firstSeenAt, language),
