@@ -12,7 +12,8 @@ export type RejectionReason =
   | 'deal-not-covered'
   | 'type-not-covered'
   | 'outside-region'
-  | 'unreadable-value';
+  | 'unreadable-value'
+  | 'unreadable-page';
 
 export interface Rejection {
   /** Null when even the id could not be read. */

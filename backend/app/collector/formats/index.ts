@@ -42,6 +42,7 @@ export async function* readOffers<Aside extends object>(
   readAside: ReadAside<Excerpt, Aside> = () => null,
 ): AsyncIterable<(OfferReading | UnchangedRecord | Aside)[]> {
   let content;
+  let hasRecords = false;
   try {
     content = await openContent(await input.open());
     const encoding = options.encoding ?? declaredEncoding(content.head, input.encoding);
@@ -56,10 +57,15 @@ export async function* readOffers<Aside extends object>(
       (lone) => readAside({ ...lone, settings }),
     );
     for await (const batch of batches) {
+      hasRecords = true;
       yield batch.map((record) => ('raw' in record ? normalise(record, settings) : record));
     }
   } catch (error) {
-    throw error instanceof FileFault ? new OperatorError(`${input.name}: ${error.message}`) : error;
+    if (!(error instanceof FileFault)) throw error;
+    const detail = `${input.name}: ${error.message}`;
+    if (!input.isInFolder || hasRecords) throw new OperatorError(detail);
+    input.onStated?.({ incomplete: true });
+    yield [{ rejection: { id: null, reason: 'unreadable-page', detail } }];
   } finally {
     await content?.close();
   }

@@ -21,6 +21,8 @@ export interface FeedInput {
   encoding?: string;
   /** It was downloaded, and nothing but a closed connection marked its end. */
   mayBeCutOff?: boolean;
+  /** One of a folder's files. If it cannot be read at all, that costs only itself. */
+  isInFolder?: boolean;
   /** Told the name of each column of a table that no field is read from. */
   onUnusedColumn?: (name: string) => void;
   /** Told what the file says of itself: when it was made, and how much of the stock it holds. */

@@ -14,7 +14,8 @@ export function ownLayout(constants: Mapping['constants'] = {}): Layout {
 }
 
 /** A JSON line that reads back as the same offer. */
-export function toOwnLine({ facts, publishedAt, ...offer }: Offer): string {
+export function toOwnLine({ facts, publishedAt, reportedPrices, ...offer }: Offer): string {
   const published = publishedAt === null ? null : toIsoTime(publishedAt);
-  return JSON.stringify({ ...offer, publishedAt: published, ...facts });
+  const reported = reportedPrices?.map(({ at, price }) => ({ at: toIsoTime(at), price }));
+  return JSON.stringify({ ...offer, publishedAt: published, reportedPrices: reported, ...facts });
 }

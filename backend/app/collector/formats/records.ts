@@ -9,11 +9,11 @@ import { JsonRecords } from './json-record.ts';
 import { readJson } from './json.ts';
 import { MAX_RECORD_MB } from './limits.ts';
 import type { FeedFormat, FeedInput, ReadingOptions } from './options.ts';
+import { isHtml, isPage, loadPage, readSavedPage } from './pages.ts';
 import { checkColumns } from './table.ts';
 import { readWorkbook } from './workbook.ts';
 import { readXml } from './xml.ts';
 
-const WEB_PAGE = /^\s*(?:<\?xml[^>]*>\s*)?<(?:!doctype\s+html|html|head|body|h1|br|title)\b/i;
 /** A bracket may also open a title above a table's header. */
 const JSON_START = /^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/;
 
@@ -64,7 +64,11 @@ export async function* readRecords<Aside>(
   }
 
   function startReading(head: string) {
-    if (WEB_PAGE.test(head)) throw new FileFault('is an HTML page, not a feed of offers');
+    if (!expected && !mapping && isPage(head)) {
+      const onTotal = (total?: number) => content.onStated?.({ total });
+      return readSavedPage(loadPage(content.chunks, encoding), fingerprints, onTotal);
+    }
+    if (isHtml(head)) throw new FileFault('is an HTML page, not a feed of offers');
     if (/^\s*</.test(head)) {
       const decode = decoding(encoding);
       return readXml(content.chunks, {

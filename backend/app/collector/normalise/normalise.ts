@@ -17,6 +17,7 @@ import { plainDescription, plainLine, webUrl } from './plain-text.ts';
 import { readPrice } from './price.ts';
 import { readFloors, readRooms } from './quantities.ts';
 import type { RawOffer, SourceRecord } from './raw-offer.ts';
+import { readReportedPrices } from './reported-prices.ts';
 import { dealNamed, isYes, propertyNamed, sellerNamed } from './vocabulary.ts';
 
 function named(what: string, text: string | undefined): string {
@@ -47,7 +48,9 @@ function toReading(id: string, record: SourceRecord, options: NormaliseOptions):
   const { address, parsed, point, unitNumber } = readLocation(raw, propertyType, context);
   const { willExpire } = checkIsOnOffer(raw, options.at ?? Date.now(), context);
   const { areaM2, landM2 } = readAreas(raw, propertyType, context);
-  const price = readPrice(raw, { dealType, propertyType, areaM2, landM2 }, options.pricesAreTotals);
+  const priceOf = (terms: RawOffer) =>
+    readPrice(terms, { dealType, propertyType, areaM2, landM2 }, options.pricesAreTotals);
+  const price = priceOf(raw);
   const priced = { dealType, propertyType, price, areaM2 };
   checkPriceIsPossible(priced, parsed.region === 'moscow');
   const rooms = hasTrait(propertyType, 'rooms') ? readRooms(raw.rooms, context) : null;
@@ -84,6 +87,8 @@ function toReading(id: string, record: SourceRecord, options: NormaliseOptions):
     phone: readPhone(raw.phone, context),
     publishedAt: readDate('publishedAt', raw.publishedAt, context),
   };
+  const reportedPrices = readReportedPrices(raw, price, priceOf, context);
+  if (reportedPrices) offer.reportedPrices = reportedPrices;
   // A record with a known fingerprint is not read, so its expiry would pass unseen.
   const fingerprint = willExpire ? null : record.fingerprint;
   return { offer, address: parsed, fingerprint, dropped: context.dropped };

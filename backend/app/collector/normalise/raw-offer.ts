@@ -36,11 +36,13 @@ export const OFFER_FIELDS = [
   'status',
   'validFrom',
   'validUntil',
+  'reportedPrices.at',
+  'reportedPrices.price',
   ...FACT_NAMES,
 ] as const;
 export type OfferField = (typeof OFFER_FIELDS)[number];
 
-/** Joins the items of `photos`, `metro` and `phone`. */
+/** Joins the items of `photos`, `metro`, `phone` and the reported prices. */
 export const LIST_SEPARATOR = '|';
 
 /**

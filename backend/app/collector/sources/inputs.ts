@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { mkdir, mkdtemp, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { OperatorError } from '../../core/operator-error.ts';
@@ -20,10 +20,22 @@ export async function fileInput(path: string, name = path): Promise<FeedInput & 
   const file = await stat(path).catch(({ code, message }: NodeJS.ErrnoException) => {
     throw new OperatorError(code === 'ENOENT' ? `${name}: no such file` : message);
   });
-  if (file.isDirectory()) throw new OperatorError(`${name} is a folder. Name the files in it.`);
   // Whole chunks for each small page would keep the garbage collector busy. A pipe has no size.
   const highWaterMark = Math.min(file.size || CHUNK_BYTES, CHUNK_BYTES);
   return { name, size: file.size, open: () => createReadStream(path, { highWaterMark }) };
+}
+
+/** A file, or each file in a folder. A browser saves a page's pictures in a folder beside it. */
+async function pathInputs(path: string): Promise<FeedInput[]> {
+  const entries = await readdir(path, { withFileTypes: true }).catch(() => null);
+  if (!entries) return [await fileInput(path)];
+  const files = entries.filter((entry) => !entry.isDirectory() && !entry.name.startsWith('.'));
+  if (files.length === 0) throw new OperatorError(`${path} is a folder with no files in it`);
+  const inputs: FeedInput[] = [];
+  for (const name of files.map((file) => file.name).sort()) {
+    inputs.push({ ...(await fileInput(join(path, name))), isInFolder: true });
+  }
+  return inputs;
 }
 
 /** An input for each of a link's pages. */
@@ -56,7 +68,7 @@ export function feedFetcher(locations: FeedLocation[], settings: FetchSettings):
     try {
       for (const location of locations) {
         if (typeof location === 'string') {
-          inputs.push([await fileInput(location)]);
+          inputs.push(await pathInputs(location));
           continue;
         }
         await mkdir(folder, { recursive: true, mode: 0o700 });

@@ -1,0 +1,65 @@
+import { numberText } from '../formats/layout.ts';
+
+/** A value in a page's state. Any key may be missing or of another type, and nothing here throws. */
+export class JsonNode {
+  constructor(readonly value: unknown) {}
+
+  get exists(): boolean {
+    return this.value !== undefined && this.value !== null;
+  }
+
+  /** `path` is keys joined by dots; an empty one is the node itself. */
+  at(path: string): JsonNode {
+    let { value } = this;
+    for (const key of path ? path.split('.') : []) {
+      const isOwn = typeof value === 'object' && value !== null && Object.hasOwn(value, key);
+      value = isOwn ? (value as Record<string, unknown>)[key] : undefined;
+    }
+    return new JsonNode(value);
+  }
+
+  /** The first of the paths that holds text, a number or a flag, as a raw offer words it. */
+  text(...paths: string[]): string | undefined {
+    for (const path of paths.length > 0 ? paths : ['']) {
+      const { value } = this.at(path);
+      if (typeof value === 'number') return numberText(value);
+      if (typeof value === 'boolean') return String(value);
+      if (typeof value === 'string' && value.trim()) return value.trim();
+    }
+    return undefined;
+  }
+
+  number(...paths: string[]): number | undefined {
+    const value = Number(this.text(...paths));
+    return Number.isFinite(value) ? value : undefined;
+  }
+
+  isTrue(path: string): boolean {
+    return this.at(path).value === true;
+  }
+
+  isList(path = ''): boolean {
+    return Array.isArray(this.at(path).value);
+  }
+
+  /** A lone value counts as a list of one. */
+  list(path = ''): JsonNode[] {
+    const items: unknown[] = [this.at(path).value].flat();
+    return items.map((item) => new JsonNode(item)).filter((node) => node.exists);
+  }
+
+  /** The values of an object, whatever their keys. */
+  children(): JsonNode[] {
+    const values = typeof this.value === 'object' ? Object.values(this.value ?? {}) : [];
+    return values.map((value) => new JsonNode(value));
+  }
+}
+
+/** Text that is not JSON gives an empty node. */
+export function parseJson(text: string): JsonNode {
+  try {
+    return new JsonNode(JSON.parse(text));
+  } catch {
+    return new JsonNode(undefined);
+  }
+}
