@@ -39,14 +39,19 @@ const CAUSES: Record<string, string> = {
 
 const isPacked = (answer: Answer) => headerOf(answer, 'content-encoding') === 'gzip';
 
-function receiptFor(answer: Answer): Receipt {
+/** The headers with which to ask next time whether it has changed. */
+export function conditionsOf(answer: Answer): Record<string, string> {
   const [tag, modified] = [headerOf(answer, 'etag'), headerOf(answer, 'last-modified')];
+  return {
+    ...(tag && { 'if-none-match': tag }),
+    ...(modified && { 'if-modified-since': modified }),
+  };
+}
+
+function receiptFor(answer: Answer): Receipt {
   const isFramed = headerOf(answer, 'content-length') ?? headerOf(answer, 'transfer-encoding');
   return {
-    conditions: {
-      ...(tag && { 'if-none-match': tag }),
-      ...(modified && { 'if-modified-since': modified }),
-    },
+    conditions: conditionsOf(answer),
     linkHeader: headerOf(answer, 'link'),
     totalHeader: headerOf(answer, 'x-total-count'),
     charset: charsetOf(answer),

@@ -4,9 +4,11 @@ import { z } from 'zod';
 import { readJsonFile } from '../../core/json-file.ts';
 import { OperatorError } from '../../core/operator-error.ts';
 import { FEED_FORMATS, loadMapping, type ReadingOptions } from '../formats/index.ts';
+import { commandFetcher } from './command.ts';
 import { fetchSettingsSchema, type FetchSettings } from './fetch-settings.ts';
 import { feedFetcher } from './inputs.ts';
 import { parseLink } from './link.ts';
+import { pagesFetcher, pagesSchema } from './pages/index.ts';
 import { lastDueTime } from './schedule.ts';
 import type { Fetcher } from './snapshot.ts';
 import { sourceKey, sourceNameSchema } from './source-name.ts';
@@ -35,6 +37,11 @@ const sourceSchema = fetchSettingsSchema
     urls: z
       .array(z.string().regex(/^(https?:\/\/|\$\{)/i, 'must start with http:// or https://'))
       .default([]),
+    pages: pagesSchema.optional(),
+    command: z
+      .tuple([z.string().min(1)], z.string(), 'must be a list: the program, then its arguments')
+      .optional(),
+    timeLimitMinutes: z.number().positive().max(10_080).default(360),
     format: z.enum(FEED_FORMATS).optional(),
     mapping: z.string().optional(),
     encoding: z.string().optional(),
@@ -45,7 +52,21 @@ const sourceSchema = fetchSettingsSchema
     defaultSellerType: sellerKindSchema.optional(),
     pricesAreTotals: z.boolean().optional(),
   })
-  .refine(({ files, urls }) => files.length + urls.length > 0, 'needs "files" or "urls"');
+  .refine(
+    ({ files, urls, pages, command }) =>
+      [files.length + urls.length, pages, command].filter(Boolean).length === 1,
+    'needs "files" or "urls", or else one of "pages" and "command"',
+  )
+  .refine(
+    ({ pages, format, mapping, encoding, paging }) =>
+      !pages || !(format ?? mapping ?? encoding ?? paging),
+    'with "pages" takes no "format", "mapping", "encoding" or "paging"',
+  )
+  .refine(
+    ({ pages, headers }) =>
+      !pages || !Object.keys(headers).some((name) => /^user-agent$/i.test(name)),
+    'with "pages" always gives its own name as the User-Agent; "contact" adds to it',
+  );
 type Entry = z.infer<typeof sourceSchema>;
 
 const sourcesFileSchema = z.strictObject({
@@ -89,6 +110,11 @@ function fetcherOf(entry: Entry, folder: string, environment: NodeJS.ProcessEnv)
     ([header, value]) => [header.toLowerCase(), withSecrets(value)] as const,
   );
   const settings: FetchSettings = { ...entry, headers: Object.fromEntries(headers) };
+  if (entry.pages) return pagesFetcher(entry.pages, settings);
+  if (entry.command) {
+    const command = entry.command.map((part) => withSecrets(part));
+    return commandFetcher({ ...entry, command, workingFolder: folder, environment });
+  }
   return feedFetcher(
     [...entry.files.map((file) => resolve(folder, file)), ...entry.urls.map(linkOf)],
     settings,
