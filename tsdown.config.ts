@@ -2,7 +2,11 @@ import { defineConfig } from 'tsdown';
 
 // Installed from a git URL, a workspace root cannot resolve its siblings, so they are bundled in.
 export default defineConfig({
-  entry: { kvartal: 'backend/app/cli/main.ts', worker: 'backend/app/collector/run/worker.ts' },
+  entry: {
+    kvartal: 'backend/app/cli/main.ts',
+    'run-thread': 'backend/app/collector/run/thread.ts',
+    'catalogue-thread': 'backend/app/catalogue/regrouping/thread.ts',
+  },
   platform: 'node',
   target: 'node20',
   fixedExtension: false,

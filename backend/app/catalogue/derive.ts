@@ -1,6 +1,5 @@
 import { deriveCollected, type ListedOffer } from '@kvartal/shared';
-import type { EventRow, ListingRow } from '../db/tables/catalogue.ts';
-import { listedOffers, type StoredOffer } from './stored-offer.ts';
+import type { ListingRow } from '../db/tables/catalogue.ts';
 
 export const flag = (holds: boolean) => (holds ? 1 : 0);
 export const jsonOrNull = (value: object | null) => value && JSON.stringify(value);
@@ -57,20 +56,4 @@ export function deriveListingRow(
     ownerPrice: card.ownerPrice,
     lastAskedPrice: null,
   };
-}
-
-/** All that an aggregated listing is derived from, oldest first. */
-export interface ListingRecord {
-  id: number;
-  offers: StoredOffer[];
-  events: EventRow[];
-}
-
-export function rowOfRecord(
-  { id, offers, events }: ListingRecord,
-  hidden: boolean,
-  agencyPhones: ReadonlySet<string>,
-): ListingRow {
-  const row = deriveListingRow(id, listedOffers(offers, events), { hidden, agencyPhones });
-  return Object.assign(row, { enteredAt: 0 });
 }

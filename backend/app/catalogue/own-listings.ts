@@ -2,13 +2,12 @@ import {
   deriveOwn,
   greatCircleKm,
   OWNER_MOVES,
-  ownHistoryEntry,
   ownSellerBadge,
   pointOf,
   refusal,
   unpublished,
   type GeoPoint,
-  type HistoryEntry,
+  type OwnerAction,
   type ListingState,
   type ListingStatement,
   type OwnerMove,
@@ -121,10 +120,10 @@ export async function recordMove(
 export async function recordHistory(
   transaction: Transaction,
   { id, price }: Pick<ListingRow, 'id' | 'price'>,
-  kind: HistoryEntry['kind'],
+  kind: OwnerAction['kind'],
 ): Promise<void> {
   const now = Date.now();
-  const own = deriveOwn(await appendEvent(transaction.db, id, ownHistoryEntry(kind, price, now)));
+  const own = deriveOwn(await appendEvent(transaction.db, id, { at: now, kind, price }));
   await updateListing(transaction, id, {
     ...own,
     lastMove: jsonOrNull(own.lastMove),

@@ -4,7 +4,7 @@ import type { ListingRow } from '../db/tables/catalogue.ts';
 import { findEvents } from '../repositories/events.ts';
 import { findDescription, findListing } from '../repositories/listings.ts';
 import { countListingsWithPhone, findAgencyPhones } from '../repositories/offer-phones.ts';
-import { loadListedOffers } from './stored-offer.ts';
+import { loadListedOffers } from './listed-offers.ts';
 import { summariserFor } from './summary.ts';
 
 async function loadCollected(db: Db, { id, sellerType, contactPhone }: ListingRow) {

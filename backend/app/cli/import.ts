@@ -1,17 +1,20 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
 import { fetchOnce } from '../collector/sources/inputs.ts';
-import { sourceNameSchema } from '../collector/sources/source-name.ts';
 import { fetchAndRun } from '../tasks/collect.ts';
-import { dataCommand, withRealStore, type DataOption } from './command.ts';
+import { dataCommand, wholeNumberFrom, withRealStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
 import { addReadingOptions, readingOptionsOf, type ReadingFlags } from './reading-options.ts';
 import { printRunReport } from './run-report.ts';
+import { parseSourceName } from './source-name.ts';
 
 const MOSCOW_ZONE = '+03:00';
 
 interface ImportFlags extends DataOption, ReadingFlags {
   source: string;
+  site?: string;
+  partial?: boolean;
+  staleAfter?: number;
   at?: number;
   acceptRemovals?: boolean;
   json?: boolean;
@@ -30,16 +33,25 @@ function parseTime(text: string): number {
   );
 }
 
-function parseSourceName(text: string): string {
-  const { data, error } = sourceNameSchema.safeParse(text);
-  if (error) throw new InvalidArgumentError(`It ${error.issues[0]?.message}.`);
-  return data;
-}
-
 export function addImportCommand(program: Command): void {
   const command = dataCommand(program, 'import <file-or-url...>')
     .description('run one source; the files together are its whole stock')
-    .requiredOption('--source <name>', 'the site, as users will see it', parseSourceName)
+    .requiredOption(
+      '--source <name>',
+      'the feed’s name, the same in each of its runs',
+      parseSourceName,
+    )
+    .option(
+      '--site <name>',
+      'the site, as users will see it (default: the source’s name)',
+      parseSourceName,
+    )
+    .option('--partial', 'the files hold only some of the stock, so absence ends nothing')
+    .option(
+      '--stale-after <days>',
+      'how long its offers may go unseen before they lapse (default: 14)',
+      wholeNumberFrom(1, 3650),
+    )
     .option(
       '--at <time>',
       'when the stock was so; Moscow time unless it has a zone (default: now)',
@@ -48,12 +60,15 @@ export function addImportCommand(program: Command): void {
     .option('--accept-removals', 'end the missing offers, however many they are')
     .option('--json', 'print the outcome as JSON');
   addReadingOptions(command).action(async (locations: string[], flags: ImportFlags) => {
-    const { source, at, acceptRemovals } = flags;
+    const { source, site, partial, staleAfter: staleAfterDays, at, acceptRemovals } = flags;
     const reading = await readingOptionsOf(flags);
     const report = await withRealStore(flags, (store) =>
       withProgressBar((onProgress) =>
         fetchAndRun(store, fetchOnce(locations), {
           source,
+          site,
+          partial,
+          staleAfterDays,
           reading,
           at,
           acceptRemovals,

@@ -13,6 +13,8 @@ const COMMANDS = {
   places: async () => (await import('./places.ts')).addPlacesCommands,
   user: async () => (await import('./user.ts')).addUserCommands,
   listing: async () => (await import('./listing.ts')).addListingCommands,
+  source: async () => (await import('./source.ts')).addSourceCommands,
+  rebuild: async () => (await import('./rebuild.ts')).addRebuildCommand,
   backup: async () => (await import('./backup.ts')).addBackupCommand,
   restore: async () => (await import('./backup.ts')).addRestoreCommand,
 };

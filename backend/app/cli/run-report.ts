@@ -15,6 +15,7 @@ export function describeRun(run: RunRecord): string {
     `${run.status}: ${figure(run.accepted)} of ${figure(run.read)} accepted`,
     reasons.length > 0 ? ` (rejected: ${reasons.join(', ')})` : '',
     `; ${OUTCOMES.map((name) => `${figure(run[name])} ${name}`).join(', ')}`,
+    run.lapsed > 0 ? `; ${figure(run.lapsed)} lapsed, as no run has seen them for too long` : '',
   ].join('');
 }
 

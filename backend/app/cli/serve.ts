@@ -7,10 +7,13 @@ import { refuseDemoCatalogue } from '../services/server-info.ts';
 import { startScheduler } from '../tasks/scheduler.ts';
 import { dataCommand, type DataOption } from './command.ts';
 import { addListenOptions, listenUntilStopped, type ListenOptions } from './listen.ts';
+import { withProgressBar } from './progress.ts';
 
 async function serve(options: DataOption & ListenOptions & { sources?: string }): Promise<void> {
   const sourcesFile = options.sources ? await loadSourcesFile(options.sources) : null;
-  const context = await openContext(readConfig(options.data));
+  const context = await withProgressBar((onProgress) =>
+    openContext(readConfig(options.data), onProgress),
+  );
   let stopScheduler;
   try {
     if (sourcesFile) {

@@ -1,10 +1,12 @@
 import type { Kysely } from 'kysely';
 import { OperatorError } from '../core/operator-error.ts';
+import type { ProgressListener } from '../core/progress.ts';
 import type { Engine } from './engine.ts';
 import * as bookkeeping from './migrations/0001-bookkeeping.ts';
 import * as catalogue from './migrations/0002-catalogue.ts';
 import * as places from './migrations/0003-places.ts';
 import * as accounts from './migrations/0004-accounts.ts';
+import * as observations from './migrations/0005-observations.ts';
 import * as marketTime from './migrations/0006-market-time.ts';
 import * as locating from './migrations/0008-locating.ts';
 
@@ -14,6 +16,7 @@ const MIGRATIONS = {
   '0002-catalogue': catalogue,
   '0003-places': places,
   '0004-accounts': accounts,
+  '0005-observations': observations,
   '0006-market-time': marketTime,
   '0008-locating': locating,
 };
@@ -36,7 +39,10 @@ async function pendingMigrations(db: Ledger) {
 }
 
 /** Kysely's own migrator gives SQLite no transaction and no lock; a write transaction is both. */
-export async function migrate(engine: Engine): Promise<void> {
+export async function migrate(
+  engine: Engine,
+  onProgress: ProgressListener = () => undefined,
+): Promise<void> {
   if ((await pendingMigrations(engine.reader as unknown as Ledger)).length === 0) return;
   await engine.transact(async (transaction) => {
     const db = transaction as unknown as Ledger;
@@ -47,7 +53,7 @@ export async function migrate(engine: Engine): Promise<void> {
       .addColumn('appliedAt', 'bigint', (column) => column.notNull())
       .execute();
     for (const [name, migration] of await pendingMigrations(db)) {
-      await migration.up(transaction as unknown as Kysely<unknown>);
+      await migration.up(transaction as unknown as Kysely<unknown>, onProgress);
       await db.insertInto('migrations').values({ name, appliedAt: Date.now() }).execute();
     }
   });

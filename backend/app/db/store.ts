@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Config } from '../core/config.ts';
+import type { ProgressListener } from '../core/progress.ts';
 import type { Db, Engine } from './engine.ts';
 import { migrate } from './migrate.ts';
 import { openSqlite } from './sqlite.ts';
@@ -48,12 +49,15 @@ async function logChange(db: Db, listingIds: Set<number>): Promise<void> {
     .execute();
 }
 
-export async function openStore({ dataDir, databaseUrl }: StoreLocation): Promise<Store> {
+export async function openStore(
+  { dataDir, databaseUrl }: StoreLocation,
+  onProgress?: ProgressListener,
+): Promise<Store> {
   const engine = databaseUrl
     ? (await import('./postgres.ts')).openPostgres(databaseUrl)
     : await openSqlite(dataDir);
   try {
-    await migrate(engine);
+    await migrate(engine, onProgress);
   } catch (error) {
     await engine.close();
     throw error;

@@ -1,4 +1,4 @@
-import type { HistoryEntry } from '@kvartal/shared';
+import type { OwnerAction } from '@kvartal/shared';
 import { insertRows, numberList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 import type { EventRow } from '../db/tables/catalogue.ts';
@@ -14,28 +14,22 @@ export function findEvents(db: Db, listingIds: number[]): Promise<EventRow[]> {
     .execute();
 }
 
-export function insertEvents(db: Db, rows: EventRow[]): Promise<void> {
-  return insertRows(db, 'events', rows);
-}
-
 /** Adds one entry to a listing's history, and gives the whole of it. */
 export async function appendEvent(
   db: Db,
   listingId: number,
-  entry: HistoryEntry,
-): Promise<HistoryEntry[]> {
+  entry: OwnerAction,
+): Promise<OwnerAction[]> {
   const earlier = await findEvents(db, [listingId]);
   // A clock that steps back must not reorder what one owner did.
   const at = Math.max(entry.at, earlier.at(-1)?.at ?? 0);
   const row = {
     listingId,
     position: earlier.length,
-    offerId: null,
-    publishedAt: null,
     ...entry,
     at,
   };
-  await insertEvents(db, [row]);
+  await insertRows(db, 'events', [row]);
   return [...earlier, row];
 }
 

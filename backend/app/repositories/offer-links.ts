@@ -26,6 +26,7 @@ export async function listingIdsByLink(db: Db, link: string): Promise<number[]> 
   const rows = await db
     .selectFrom('offers')
     .innerJoin('offerContents', 'offerContents.id', 'offers.id')
+    .innerJoin('members', 'members.offerId', 'offers.id')
     .select(['listingId', 'offer'])
     .where(sql`(offers.id / ${sql.lit(IDS_PER_STRETCH)})`, 'in', await allStretches(db))
     .where(

@@ -1,17 +1,12 @@
 import { sql } from 'kysely';
 import { insertRows, textList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
-import { HIDDEN_LISTING_IDS } from './listings.ts';
-
-const LIVE_WITH_PHONE = sql<boolean>`active = 1 and phone is not null`;
-const ON_ACTIVE_LISTING = sql<boolean>`${LIVE_WITH_PHONE} and "listingId" not in ${HIDDEN_LISTING_IDS}`;
 
 export async function countListingsWithPhone(db: Db, phone: string): Promise<number> {
   const { count } = await db
-    .selectFrom('offers')
+    .selectFrom('members')
     .select(({ fn }) => fn.count<number>('listingId').distinct().as('count'))
-    .where('phone', '=', phone)
-    .where(ON_ACTIVE_LISTING)
+    .where('livePhone', '=', phone)
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -21,23 +16,32 @@ export async function findBusyPhones(db: Db, phones: string[], least: number): P
   const { rows } = await sql<{ value: string }>`
     select value from ${textList(db, phones)} as asked
     where (
-      select distinct "listingId" from offers where phone = asked.value and ${ON_ACTIVE_LISTING}
+      select distinct "listingId" from members where "livePhone" = asked.value
       order by "listingId" limit 1 offset ${sql.lit(least - 1)}
     ) is not null`.execute(db);
   return rows.map(({ value }) => value);
 }
 
 /** The listings on which these phones are not declared as an agency's. */
-export async function findListingsByPrivatePhones(db: Db, phones: string[]): Promise<number[]> {
+export function selectListingsByPrivatePhones(db: Db, phones: string[]) {
+  return db
+    .selectFrom('members')
+    .innerJoin('offers', 'offers.id', 'members.offerId')
+    .select('listingId as id')
+    .where('livePhone', 'in', textList(db, phones))
+    .where('sellerType', '!=', 'agency');
+}
+
+/** The users who give one of these phones on a listing of their own. */
+export async function findPublishersWithPhones(db: Db, phones: string[]): Promise<string[]> {
   const rows = await db
-    .selectFrom('offers')
-    .select('listingId')
+    .selectFrom('listings')
+    .select('ownerUserId')
     .distinct()
-    .where('phone', 'in', textList(db, phones))
-    .where(LIVE_WITH_PHONE)
-    .where('sellerType', '!=', 'agency')
+    .where('id', 'in', db.selectFrom('ownListings').select('listingId'))
+    .where('contactPhone', 'in', textList(db, phones))
     .execute();
-  return rows.map(({ listingId }) => listingId);
+  return rows.flatMap(({ ownerUserId }) => ownerUserId ?? []);
 }
 
 export async function findAgencyPhones(db: Db, among: string[]): Promise<Set<string>> {

@@ -1,31 +1,31 @@
 import { sql } from 'kysely';
 import { insertRows, numberList, textList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
-import type { OfferContentRow, OfferRow } from '../db/tables/catalogue.ts';
+import type { OfferContentRow, OfferRow } from '../db/tables/offers.ts';
 
-/** The offers of these listings, ended ones too, oldest first within each. */
-export function findOffersWithContent(
-  db: Db,
-  listingIds: number[],
-): Promise<(OfferRow & OfferContentRow)[]> {
-  return db
-    .selectFrom('offers')
-    .innerJoin('offerContents', 'offerContents.id', 'offers.id')
-    .selectAll('offers')
-    .select(['offer', 'place'])
-    .where('listingId', 'in', numberList(db, listingIds))
-    .orderBy('listingId')
-    .orderBy('offers.id')
-    .execute();
+export function findOffers(db: Db, ids: readonly number[]): Promise<OfferRow[]> {
+  return db.selectFrom('offers').selectAll().where('id', 'in', numberList(db, ids)).execute();
 }
 
-export async function findListingOfOffer(db: Db, id: number): Promise<number | null> {
-  const row = await db
-    .selectFrom('offers')
-    .select('listingId')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return row?.listingId ?? null;
+export async function findContents(db: Db, ids: readonly number[]) {
+  const rows = await db
+    .selectFrom('offerContents')
+    .selectAll()
+    .where('id', 'in', numberList(db, ids))
+    .$narrowType<{ offer: string }>()
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export function findContentsAfter(db: Db, id: number, limit: number) {
+  return db
+    .selectFrom('offerContents')
+    .select(['id', 'offer'])
+    .where('id', '>', id)
+    .orderBy('id')
+    .limit(limit)
+    .$narrowType<{ offer: string }>()
+    .execute();
 }
 
 export async function findLastOfferId(db: Db): Promise<number> {
@@ -38,60 +38,79 @@ export async function findLastOfferId(db: Db): Promise<number> {
   return row?.id ?? 0;
 }
 
-export async function saveOffers(
-  db: Db,
-  rows: OfferRow[],
-  contents: OfferContentRow[],
-): Promise<void> {
-  // Rows that cannot replace any other are much quicker to insert.
-  const lastId = await findLastOfferId(db);
-  const isNew = ({ id }: { id: number }) => id > lastId;
-  const isStored = ({ id }: { id: number }) => id <= lastId;
-  await insertRows(db, 'offers', rows.filter(isStored), 'id');
-  await insertRows(db, 'offers', rows.filter(isNew));
-  await insertRows(db, 'offerContents', contents.filter(isStored), 'id');
-  await insertRows(db, 'offerContents', contents.filter(isNew));
+export async function insertOffers(db: Db, rows: OfferRow[], contents: OfferContentRow[]) {
+  await insertRows(db, 'offers', rows);
+  await insertRows(db, 'offerContents', contents);
 }
 
-const STOCK_COLUMNS = [
+export async function replaceOffers(db: Db, rows: OfferRow[], contents: OfferContentRow[]) {
+  await insertRows(db, 'offers', rows, 'id');
+  await insertRows(db, 'offerContents', contents, 'id');
+}
+
+export async function updateOffers(db: Db, ids: readonly number[], change: Partial<OfferRow>) {
+  await db.updateTable('offers').set(change).where('id', 'in', numberList(db, ids)).execute();
+}
+
+/** Deletes all trace of the offers. Their listings are the caller's business. */
+export async function deleteOffers(db: Db, ids: readonly number[]): Promise<void> {
+  for (const table of ['observations', 'decisions', 'members', 'aliases'] as const)
+    await db.deleteFrom(table).where('offerId', 'in', numberList(db, ids)).execute();
+  for (const table of ['changedOffers', 'offerContents', 'offers'] as const)
+    await db.deleteFrom(table).where('id', 'in', numberList(db, ids)).execute();
+}
+
+export const selectOfferIds = (db: Db) => db.selectFrom('offers').select('id');
+
+const offersOf = (db: Db, source: string, active: 0 | 1) =>
+  db.selectFrom('offers').where('source', '=', source).where('active', '=', sql.lit(active));
+
+/** The source's live offers that were last seen before `time`; `unmarked` adds those that its last run showed. */
+export async function findUnseenOffers(db: Db, source: string, time: number, unmarked: boolean) {
+  const live = offersOf(db, source, 1).select('id').where('lapsed', '=', 0);
+  const marked = await live.where('lastSeenAt', '<', time).execute();
+  const rest = unmarked ? await live.where('lastSeenAt', 'is', null).execute() : [];
+  return [...marked, ...rest].map(({ id }) => id).sort((a, b) => a - b);
+}
+
+const KNOWN_COLUMNS = [
   'id',
-  'listingId',
   'externalId',
+  'lapsed',
   'loosePoint',
   'lastSeenAt',
   'unreadableSince',
 ] as const;
 
-export type StockRow = Pick<OfferRow, (typeof STOCK_COLUMNS)[number]>;
+export type KnownOffer = Pick<OfferRow, (typeof KNOWN_COLUMNS)[number]>;
 
-const offersOf = (db: Db, source: string, active: 0 | 1) =>
-  db.selectFrom('offers').where('source', '=', source).where('active', '=', sql.lit(active));
-
-/** Ids and fingerprints of a source's live offers. One long text costs far less than many rows. */
+/**
+ * Ids and fingerprints of a source's active offers, with −1 for one that must be read again.
+ * One long text costs far less than many rows.
+ */
 export async function findFingerprints(
   db: Db,
   source: string,
+  readingKey: number,
 ): Promise<[id: number, fingerprint: number][]> {
+  const print = sql`coalesce(case when "readingKey" = ${readingKey} then fingerprint end, -1)`;
   const { pairs } = await offersOf(db, source, 1)
-    .select(
-      sql<string | null>`string_agg('[' || id || ',' || coalesce(fingerprint, -1) || ']', ',')`.as(
-        'pairs',
-      ),
-    )
+    .select(sql<string | null>`string_agg('[' || id || ',' || ${print} || ']', ',')`.as('pairs'))
     .executeTakeFirstOrThrow();
   return JSON.parse(`[${pairs ?? ''}]`) as [number, number][];
 }
 
-/** The live offers that are marked as absent, or have one of these ids, external ids or loose points. */
-export function findLiveOffers(
+/** The active offers that are marked as absent, or have one of these ids, external ids or loose points. */
+export function findActiveOffers(
   db: Db,
   source: string,
   wanted: { ids: number[]; externalIds: string[]; loosePoints: number[] },
-): Promise<StockRow[]> {
+): Promise<KnownOffer[]> {
   return offersOf(db, source, 1)
-    .select(STOCK_COLUMNS)
+    .select(KNOWN_COLUMNS)
     .where((where) =>
       where.or([
+        where('lapsed', '=', 1),
         where('lastSeenAt', 'is not', null),
         where('unreadableSince', 'is not', null),
         where('id', 'in', numberList(db, wanted.ids)),
@@ -99,6 +118,7 @@ export function findLiveOffers(
         where('loosePoint', 'in', numberList(db, wanted.loosePoints)),
       ]),
     )
+    .orderBy('id')
     .execute();
 }
 
@@ -107,70 +127,10 @@ export function findEndedOffers(
   db: Db,
   source: string,
   externalIds: string[],
-): Promise<StockRow[]> {
+): Promise<KnownOffer[]> {
   return offersOf(db, source, 0)
-    .select(STOCK_COLUMNS)
+    .select(KNOWN_COLUMNS)
     .where('externalId', 'in', textList(db, externalIds))
     .orderBy('id')
     .execute();
-}
-
-export async function markOffers(
-  db: Db,
-  ids: number[],
-  marks: Partial<Pick<OfferRow, 'lastSeenAt' | 'unreadableSince'>>,
-): Promise<void> {
-  await db.updateTable('offers').set(marks).where('id', 'in', numberList(db, ids)).execute();
-}
-
-const NEIGHBOUR_COLUMNS = [
-  'id',
-  'listingId',
-  'line',
-  'source',
-  'externalId',
-  'active',
-  'price',
-  'phone',
-  'traits',
-  'pinned',
-  'addressBlock',
-  'pointBlock',
-  'loosePoint',
-] as const;
-
-export type NeighbourRow = Pick<OfferRow, (typeof NEIGHBOUR_COLUMNS)[number]>;
-
-/** All the offers of each listing that has one in any of these blocks, oldest first. */
-export function findNeighbours(
-  db: Db,
-  addressBlocks: number[],
-  pointBlocks: number[],
-): Promise<NeighbourRow[]> {
-  const listingsIn = (column: 'addressBlock' | 'pointBlock', blocks: number[]) =>
-    db.selectFrom('offers').select('listingId').where(column, 'in', numberList(db, blocks));
-  return db
-    .selectFrom('offers')
-    .select(NEIGHBOUR_COLUMNS)
-    .where(
-      'listingId',
-      'in',
-      listingsIn('addressBlock', addressBlocks).unionAll(listingsIn('pointBlock', pointBlocks)),
-    )
-    .orderBy('listingId')
-    .orderBy('id')
-    .execute();
-}
-
-export async function findCrowdedPoints(db: Db): Promise<Set<number>> {
-  const rows = await db.selectFrom('crowdedPoints').select('key').execute();
-  return new Set(rows.map(({ key }) => key));
-}
-
-export function insertCrowdedPoints(db: Db, keys: number[]): Promise<void> {
-  return insertRows(
-    db,
-    'crowdedPoints',
-    keys.map((key) => ({ key })),
-  );
 }

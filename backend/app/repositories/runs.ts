@@ -15,16 +15,37 @@ export interface RunCounts {
   removed: number;
   /** Ended offers that came back, under their old id or a new one. */
   republished: number;
+  /** Offers, of any source, that it found to have gone unseen for too long. */
+  lapsed: number;
 }
 
 export type RunRecord = Omit<RunRow, 'id' | 'counts'> & RunCounts;
 
-export async function insertRun(transaction: Transaction, run: RunRecord): Promise<void> {
+export async function insertRun(transaction: Transaction, run: RunRecord): Promise<number> {
   const { source, status, at, finishedAt, error, ...counts } = run;
   const id = await transaction.reserveIds('runs');
   await insertRows(transaction.db, 'runs', [
     { id, source, status, at, finishedAt, error, counts: JSON.stringify(counts) },
   ]);
+  return id;
+}
+
+export async function deleteRun(db: Db, id: number): Promise<void> {
+  await db.deleteFrom('runs').where('id', '=', id).execute();
+}
+
+/** Its `runId` is 0 if it can no longer be undone. */
+export async function findLatestAppliedRun(db: Db) {
+  const run = await db
+    .selectFrom('runs')
+    .leftJoin('undoableRuns', 'undoableRuns.reportId', 'runs.id')
+    .select(['at', 'undoableRuns.id as runId'])
+    .where('status', '=', 'applied')
+    .orderBy('at', 'desc')
+    .orderBy('runs.id')
+    .limit(1)
+    .executeTakeFirst();
+  return run && { at: run.at, runId: run.runId ?? 0 };
 }
 
 /** Each source's latest runs, by source and then newest first. */
@@ -47,7 +68,11 @@ export async function recentRuns(db: Db, perSource: number): Promise<RunRecord[]
     .orderBy('source')
     .orderBy('age')
     .execute();
-  return rows.map(({ counts, ...run }) => ({ ...run, ...(JSON.parse(counts) as RunCounts) }));
+  return rows.map(({ counts, ...run }) => ({
+    ...run,
+    lapsed: 0,
+    ...(JSON.parse(counts) as Omit<RunCounts, 'lapsed'>),
+  }));
 }
 
 export function findSources(db: Db): Promise<SourceRow[]> {
@@ -56,4 +81,36 @@ export function findSources(db: Db): Promise<SourceRow[]> {
 
 export function saveSource(db: Db, source: SourceRow): Promise<void> {
   return insertRows(db, 'sources', [source], 'name');
+}
+
+export async function deleteSource(db: Db, name: string): Promise<void> {
+  await db.deleteFrom('sources').where('name', '=', name).execute();
+}
+
+/** Renames a source wherever it is stored, and its site if that has the same name. */
+export async function moveSource(db: Db, from: string, to: string): Promise<void> {
+  await db.updateTable('sources').set({ name: to }).where('name', '=', from).execute();
+  const isOwnSite = db
+    .selectFrom('sources')
+    .select('site')
+    .where('name', '=', to)
+    .where('site', '=', from);
+  await db.updateTable('sources').set({ site: to }).where('site', 'in', isOwnSite).execute();
+  for (const table of ['offers', 'runs', 'undoableRuns'] as const)
+    await db.updateTable(table).set({ source: to }).where('source', '=', from).execute();
+  const logged = db.selectFrom('undoableRuns').select(['id', 'sourceBefore']);
+  for (const { id, sourceBefore } of await logged.where('source', '=', to).execute()) {
+    if (sourceBefore === null) continue;
+    const before = JSON.parse(sourceBefore) as SourceRow;
+    const renamed = JSON.stringify({
+      ...before,
+      name: to,
+      site: before.site === from ? to : before.site,
+    });
+    await db
+      .updateTable('undoableRuns')
+      .set({ sourceBefore: renamed })
+      .where('id', '=', id)
+      .execute();
+  }
 }

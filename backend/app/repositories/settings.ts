@@ -2,6 +2,8 @@ import { insertRows } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 
 interface Settings {
+  /** Of the code that last derived every listing's row. */
+  derivedVersion: number;
   /** Present only in a demo catalogue. */
   demo: 'building' | 'ready';
   /** When the data was last replaced by a backup, which voids every copy held in memory. */

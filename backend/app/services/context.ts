@@ -1,6 +1,8 @@
 import { pino, type Logger } from 'pino';
+import { openCatalogue } from '../catalogue/upgrade.ts';
 import type { Config } from '../core/config.ts';
-import { openStore, type Store } from '../db/store.ts';
+import type { ProgressListener } from '../core/progress.ts';
+import type { Store } from '../db/store.ts';
 import { openLiveGazetteer, type LiveGazetteer } from '../places/index.ts';
 import { openLiveIndex, type LiveIndex } from '../search/index.ts';
 
@@ -13,9 +15,9 @@ export interface Context {
   gazetteer: LiveGazetteer;
 }
 
-export async function openContext(config: Config): Promise<Context> {
+export async function openContext(config: Config, onProgress?: ProgressListener): Promise<Context> {
   const log = pino({ level: config.logLevel });
-  const store = await openStore(config);
+  const store = await openCatalogue(config, onProgress);
   const gazetteer = await openLiveGazetteer(store, log);
   const index = openLiveIndex(store, log, () => gazetteer.metro());
   return { config, log, store, index, gazetteer };

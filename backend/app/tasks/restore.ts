@@ -2,6 +2,7 @@ import { constants, existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { withRunLock } from '../catalogue/lock.ts';
+import { upgradeCatalogue } from '../catalogue/upgrade.ts';
 import { OperatorError } from '../core/operator-error.ts';
 import { SQLITE_FILE } from '../db/sqlite.ts';
 import { withEmbeddedStore, withStoreAt, type Db, type Store } from '../db/store.ts';
@@ -50,6 +51,7 @@ async function replaceCatalogue(store: Store, backup: Store, transfer: Transfer)
   const from = backup.reader;
   const photos = backupPhotos(from);
   if (!(await photos.hasTable())) throw new OperatorError(`${file} is not a Kvartal backup`);
+  await upgradeCatalogue(backup, onProgress);
   const tables = await dataTables(from);
   const photoFiles = photoFilesIn(store.location.dataDir);
 

@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { hideListing, splitOffer, unhideListing } from '../../app/catalogue/corrections.ts';
-import { emptyCatalogue, flat, flats, iso, timeline } from './support.ts';
+import { joinListings, splitOffer, unhideListing } from '../../app/catalogue/corrections.ts';
+import { rebuild } from '../../app/catalogue/rebuild.ts';
+import { emptyCatalogue, flat, flats, hide, importFeed, iso, timeline } from './support.ts';
 
-const hide = (store, { id }) =>
-  store.write((transaction) => hideListing(transaction, { id: Number(id), ownerUserId: null }));
 const offerId = (listings, externalId) =>
   listings.flatMap(({ sources }) => sources).find((offer) => offer.externalId === externalId).id;
 
@@ -64,19 +63,64 @@ describe('a split', () => {
   });
 });
 
+describe('a join', () => {
+  it('lasts through changes, reposts and a rebuild, until a split undoes it', async () => {
+    const { store, run, listings, groups } = await emptyCatalogue();
+    const b = (id, price) => flat(id, { areaM2: 60, floor: 6, price });
+    await run('A', 0, [flat('a')]);
+    await run('B', 1, [b('b', 8e6)]);
+    const [older, younger] = (await listings()).map(({ id }) => id);
+    expect(await joinListings(store, younger, older)).toBe(Number(older));
+    await run('B', 2, [b('b2', 7e6)]);
+    expect(await rebuild(store)).toMatchObject({ joined: 0, split: 0 });
+    expect(await listings()).toMatchObject([{ id: older, price: 7e6, sourceCount: 2 }]);
+    await expect(joinListings(store, older, younger)).rejects.toThrow('one listing already');
+
+    const parted = await splitOffer(store, offerId(await listings(), 'b2'));
+    expect(parted).toEqual({ from: Number(older), to: Number(younger) });
+    expect(await groups()).toEqual(['a', '(b) b2']);
+    await joinListings(store, older, younger);
+    expect(await groups()).toEqual(['(b) a b2']);
+  });
+
+  it('refuses a sale with a rental, and an unknown listing', async () => {
+    const { store, run, listings } = await emptyCatalogue();
+    await run('A', 0, [flat('a'), flat('b', { dealType: 'rent', price: 60_000 })]);
+    const [one, other] = await listings();
+    await expect(joinListings(store, one.id, other.id)).rejects.toThrow('A sale and a rental');
+    await expect(joinListings(store, one.id, '7')).rejects.toThrow('no listing 7');
+  });
+});
+
+describe('a decision made during a run', () => {
+  it('is not overwritten by what the run had planned before it', async () => {
+    const { store, run, listings } = await emptyCatalogue();
+    await run('A', 0, [flat('a')]);
+    const [listing] = await listings();
+    let hiding;
+    const snapshot = async (work) => {
+      const plan = await store.snapshot(work);
+      await (hiding ??= hide(store, listing));
+      return plan;
+    };
+    await importFeed({ ...store, snapshot }, 'A', 1, [flat('a', { price: 8e6 })]);
+    expect(await listings()).toMatchObject([{ state: 'hidden', price: 8e6 }]);
+  });
+});
+
 describe('a hidden listing', () => {
-  it('keeps merging and recording, and only an operator brings it back', async () => {
+  it('takes its seller’s reposts, and only an operator brings it back', async () => {
     const { store, force, listings } = await emptyCatalogue();
     await force('A', 0, [flat('a')]);
     const [listing] = await listings();
     await expect(unhideListing(store, listing.id)).rejects.toThrow('is not hidden');
     await hide(store, listing);
     await force('A', 1, []);
-    await force('B', 2, [flat('b', { price: 8e6 })]);
+    await force('A', 2, [flat('b', { price: 8e6 })]);
     expect(await listings()).toMatchObject([
       { state: 'hidden', price: 8e6, priceEvents: [{}, {}] },
     ]);
-    await force('B', 3, []);
+    await force('A', 3, []);
     expect(await unhideListing(store, listing.id)).toBe('removed');
     expect(await listings()).toMatchObject([{ state: 'removed' }]);
   });

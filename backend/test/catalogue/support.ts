@@ -1,5 +1,6 @@
 import { DAY_MS } from '@kvartal/shared';
 import { runSource } from '../../app/collector/run/index.ts';
+import { hideListing } from '../../app/catalogue/corrections.ts';
 import { loadListingDetail } from '../../app/catalogue/read.ts';
 import { emptyStore } from '../support/store.ts';
 
@@ -63,3 +64,9 @@ export async function emptyCatalogue() {
 
 export const timeline = ({ publicationEvents }) =>
   publicationEvents.map(({ kind, sourceSite }) => `${kind} ${sourceSite}`).join(', ');
+
+export const hide = (store, { id }) =>
+  store.write((transaction) => hideListing(transaction, { id: Number(id), ownerUserId: null }));
+
+/** The chart, in millions. */
+export const chart = ({ priceSeries }) => priceSeries.map(({ price }) => price && price / 1e6);

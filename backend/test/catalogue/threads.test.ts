@@ -61,9 +61,9 @@ describe('a run that is shared with threads', () => {
 
   it('passes on a fault in storage with its message and code', async () => {
     const store = await emptyStore();
-    await store.write(({ db }) => sql`drop table events`.execute(db));
+    await store.write(({ db }) => sql`drop table aliases`.execute(db));
     await expect(importFeed(store, 'A', 0, feedWith(''), IN_THREADS)).rejects.toMatchObject({
-      message: expect.stringContaining('events'),
+      message: expect.stringContaining('aliases'),
       code: expect.stringMatching(/^(SQLITE_ERROR|42P01)$/),
     });
   });

@@ -8,10 +8,11 @@ import type { MatchFields } from './fields.ts';
 // cell of the map, on this floor". Offers that could merge share a block or lie in adjacent ones.
 // The band of kind and area is in the high bits, so a run that works in block order keeps to few
 // index pages. Each part wraps around, which costs only comparisons.
-// Blocks are stored: changing any of this needs a migration.
+// Blocks are stored: after changing any of this, raise DERIVED_VERSION.
 
 const KINDS = 128;
 const BANDS = 512;
+/** Any width is right, since the bands to search follow from AREA_TOLERANCE. This one makes them few. */
 const BAND_WIDTH = Math.log(1.06);
 const CELLS = 2 ** 16;
 /** The first stands for an unknown floor. */
@@ -50,10 +51,6 @@ export function blocksOf(home: Blockable, addressKey: string | null) {
     addressBlock: addressKey ? blockAt(band, lookUpKey(addressKey), floor) : null,
     pointBlock: point ? blockAt(band, cellAt(rowOf(point.lat), columnOf(point.lng)), floor) : null,
   };
-}
-
-export function bandOfBlock(block: number): number {
-  return Math.floor(block / BLOCKS_PER_BAND);
 }
 
 function floorsAround(home: Blockable): number[] {

@@ -6,6 +6,7 @@ import {
   type Offer,
   type PropertyKind,
 } from '@kvartal/shared';
+import { lookUpKey } from '../../core/hash.ts';
 import type { AddressReading } from '../../places/index.ts';
 
 /** What merging compares, each in the form in which it is compared. Unknown values are left out. */
@@ -24,6 +25,8 @@ export interface MatchFields {
   cadastralNumber?: string;
   share?: number;
   sellerName?: string;
+  /** Of the description. */
+  textKey?: number;
 }
 
 function shareOf(fraction: string): number {
@@ -55,5 +58,6 @@ export function matchFieldsOf(
     cadastralNumber: offer.cadastralNumber?.match(/[1-9]\d*/g)?.join(':'),
     share: facts.shareFraction ? shareOf(facts.shareFraction) : undefined,
     sellerName: sellerKey(offer.sellerName),
+    textKey: offer.description ? lookUpKey(offer.description) : undefined,
   };
 }

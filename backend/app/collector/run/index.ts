@@ -1,36 +1,30 @@
 import { DAY_MS, toIsoTime } from '@kvartal/shared';
-import { OperatorError } from '../../core/operator-error.ts';
-import type { ProgressListener } from '../../core/progress.ts';
-import type { Store } from '../../db/store.ts';
-import { openGazetteer } from '../../places/index.ts';
-import { findCrowdedPoints, insertCrowdedPoints } from '../../repositories/offers.ts';
-import {
-  findSources,
-  insertRun,
-  saveSource,
-  type RunCounts,
-  type RunRecord,
-} from '../../repositories/runs.ts';
-import type { FeedInput, ReadingOptions } from '../formats/index.ts';
-import { settleArrivals } from './arrivals.ts';
-import { reviveOffers, updateLiveOffers } from './known-offers.ts';
+import { jobOn, type Job } from '../../catalogue/batches.ts';
 import { withRunLock } from '../../catalogue/lock.ts';
+import { findSourceNamed, newSource } from '../../catalogue/sources.ts';
+import { lookUpKey } from '../../core/hash.ts';
+import { OperatorError } from '../../core/operator-error.ts';
+import { sourceKey } from '../../core/source-name.ts';
+import { Threads } from '../../core/threads.ts';
+import type { Store } from '../../db/store.ts';
+import type { SourceRow } from '../../db/tables/catalogue.ts';
+import { openGazetteer } from '../../places/index.ts';
+import { findSources, type RunRecord } from '../../repositories/runs.ts';
+import { READER_VERSION, type FeedInput, type ReadingOptions } from '../formats/index.ts';
+import { applyRun } from './apply.ts';
 import { readSource } from './read-source.ts';
-import { endMissingOffers, markAbsences, reasonToHold } from './removals.ts';
+import { judgeRemovals } from './removals.ts';
+import { noCounts, recordFailure } from './report.ts';
 import type { Run } from './run.ts';
+import { diffSource, type SourceDiff } from './source-diff.ts';
 import { Spool } from './spool.ts';
-import { takeStock, type Stock } from './stock.ts';
-import { Threads } from './threads.ts';
 
-const BATCH_SIZE = 2000;
-/** Fewer offers are done before threads would have started and warmed up. */
-const THREADS_FROM = 10_000;
 /** A mistyped year would otherwise shut out all of the source's later runs. */
 const MAX_LEAD_MS = 31 * DAY_MS;
 
-export interface RunRequest {
+export interface RunRequest extends Partial<Omit<Job, 'store'>> {
   source: string;
-  /** What users see; the source's name by default. */
+  /** What users see; the source's name by default. It is kept for later runs, as is `staleAfterDays`. */
   site?: string;
   /** It shows only some of its stock, so absence ends nothing. */
   partial?: boolean;
@@ -41,23 +35,6 @@ export interface RunRequest {
   /** When the stock was as the inputs show it; now by default. */
   at?: number;
   acceptRemovals?: boolean;
-  onProgress?: ProgressListener;
-  /** Offers per transaction. */
-  batchSize?: number;
-  threadsFrom?: number;
-}
-
-function noCounts(): RunCounts {
-  return {
-    read: 0,
-    accepted: 0,
-    rejected: {},
-    created: 0,
-    merged: 0,
-    repriced: 0,
-    removed: 0,
-    republished: 0,
-  };
 }
 
 function checkTime({ at, source }: Run): void {
@@ -70,76 +47,19 @@ function checkTime({ at, source }: Run): void {
     throw new OperatorError(`The run is dated ${toIsoTime(at)}, more than a month ahead`);
 }
 
-function reportOf(
-  { source, at, counts }: Run,
-  status: RunRecord['status'],
-  error: string | null,
-): RunRecord {
-  return { source: source.name, status, ...counts, at, finishedAt: Date.now(), error };
-}
-
-async function recordFailure(run: Run, error: unknown): Promise<RunRecord> {
-  const message = error instanceof Error ? error.message : String(error);
-  // It may quote a feed, and it goes to the database and the terminal.
-  const report = reportOf(run, 'failed', message.replace(/\p{Cc}+/gu, ' '));
-  await run.store.write((transaction) => insertRun(transaction, report));
-  return report;
-}
-
-/** What matching depends on is stored before any offer, so that a repeat of the run sees the same. */
-async function prepare(run: Run, stock: Stock): Promise<Set<number>> {
-  // The repeat of a run sees only the offers that are left, and would learn otherwise from them.
-  if (!run.source.unfinished) await run.gazetteer.learn();
-  const crowdedPoints = await findCrowdedPoints(run.store.reader);
-  const newlyCrowded = stock.crowdedPoints.filter((key) => !crowdedPoints.has(key));
-  await run.store.write(async ({ db }) => {
-    await insertCrowdedPoints(db, newlyCrowded);
-    await saveSource(db, { ...run.source, writtenAt: run.at, unfinished: 1 });
-  });
-  for (const key of newlyCrowded) crowdedPoints.add(key);
-  return crowdedPoints;
-}
-
-async function applyStock(run: Run, stock: Stock, acceptRemovals: boolean): Promise<RunRecord> {
-  const crowdedPoints = await prepare(run, stock);
-  const reused = await updateLiveOffers(run, stock);
-  const arrivals = await reviveOffers(run, stock, stock.unknown.concat(reused));
-  await settleArrivals(run, stock, arrivals, crowdedPoints);
-
-  const holdReason = acceptRemovals ? null : reasonToHold(run, stock);
-  if (!holdReason) await endMissingOffers(run, stock);
-  await markAbsences(run, stock, holdReason !== null);
-
-  const { source, at, counts } = run;
-  const report = reportOf(run, holdReason ? 'held' : 'applied', holdReason);
-  const liveOffers = holdReason ? source.liveOffers : counts.accepted + stock.unreadable.length;
-  await run.store.write(async (transaction) => {
-    await saveSource(transaction.db, {
-      name: source.name,
-      writtenAt: at,
-      readAt: at,
-      liveOffers,
-      unfinished: 0,
-      placesEdition: run.gazetteer.edition,
-    });
-    await insertRun(transaction, report);
-  });
-  return report;
-}
-
 async function perform(
   run: Run,
   { inputs, reading, acceptRemovals = false }: RunRequest,
 ): Promise<RunRecord> {
-  let stock: Stock;
+  let diff: SourceDiff;
   try {
     checkTime(run);
-    stock = await takeStock(run, await readSource(run, inputs, reading));
+    diff = await diffSource(run, await readSource(run, inputs, reading));
   } catch (error) {
     return recordFailure({ ...run, counts: noCounts() }, error);
   }
   try {
-    return await applyStock(run, stock, acceptRemovals);
+    return await applyRun(run, diff, await judgeRemovals(run, diff, acceptRemovals));
   } catch (error) {
     // The fault is in storage, which may well refuse this record too.
     await recordFailure(run, error).catch(() => undefined);
@@ -147,46 +67,46 @@ async function perform(
   }
 }
 
+function sourceFor(sources: SourceRow[], request: RunRequest): SourceRow {
+  const source = findSourceNamed(sources, request.source) ?? newSource(request.source);
+  const site = request.site ?? source.site;
+  const namesake = sources.find(
+    (other) => other !== source && sourceKey(other.site) === sourceKey(site),
+  );
+  return {
+    ...source,
+    site: namesake?.site ?? site,
+    staleAfterDays: request.staleAfterDays ?? source.staleAfterDays,
+    firstReading: source.firstReading ?? JSON.stringify(request.reading),
+    retiredAt: null,
+  };
+}
+
 /** One run of one source, recorded whatever its outcome. It throws only if storage fails. */
 export function runSource(store: Store, request: RunRequest): Promise<RunRecord> {
-  const {
-    source: name,
-    onProgress = () => undefined,
-    batchSize = BATCH_SIZE,
-    threadsFrom = THREADS_FROM,
-  } = request;
-  return withRunLock(store, onProgress, async () => {
-    const known = (await findSources(store.reader)).find((source) => source.name === name);
-    const source = known ?? {
-      name,
-      writtenAt: 0,
-      readAt: null,
-      liveOffers: null,
-      unfinished: 0,
-      placesEdition: 0,
-    };
+  const job = jobOn(store, request);
+  return withRunLock(store, job.onProgress, async () => {
+    const source = sourceFor(await findSources(store.reader), request);
     const gazetteer = await openGazetteer(store);
-    const at = request.at ?? Date.now();
-    const [spool, threads] = [new Spool(), new Threads()];
+    const run: Run = {
+      ...job,
+      gazetteer,
+      spool: new Spool(),
+      threads: new Threads({ name: 'run-thread', source: new URL('./thread.ts', import.meta.url) }),
+      source,
+      at: request.at ?? Date.now(),
+      partial: request.partial ?? false,
+      // Newly imported places may locate any offer better, and a source's name is in its loose points.
+      readingKey: lookUpKey(
+        JSON.stringify([READER_VERSION, request.reading, gazetteer.edition, source.name]),
+      ),
+      counts: noCounts(),
+    };
     try {
-      return await perform(
-        {
-          store,
-          gazetteer,
-          spool,
-          threads,
-          source,
-          at,
-          counts: noCounts(),
-          batchSize,
-          threadsFrom,
-          onProgress,
-        },
-        request,
-      );
+      return await perform(run, request);
     } finally {
-      await threads.stop();
-      spool.close();
+      await run.threads.stop();
+      run.spool.close();
     }
   });
 }

@@ -1,141 +1,71 @@
-import { findEndedOffers } from '../../repositories/offers.ts';
-import {
-  areRivalAgents,
-  contradicts,
-  isAnotherProperty,
-  type Comparable,
-} from '../../catalogue/matching/compare.ts';
+import type { Offer } from '@kvartal/shared';
 import type { MatchFields } from '../../catalogue/matching/fields.ts';
-import type { Incoming } from './read-source.ts';
-import { endOffer } from './removals.ts';
-import { CatalogueWriter } from '../../catalogue/writer.ts';
-import { inBatches, type Run } from './run.ts';
-import type { KnownIncoming, Stock } from './stock.ts';
-import type { StoredOffer } from '../../catalogue/stored-offer.ts';
-import { loadVersions, toStoredOffer, type Version } from './versions.ts';
+import { isAnotherProperty } from '../../catalogue/matching/identity.ts';
+import {
+  loadOfferRecords,
+  type LocatedOffer,
+  type OfferRecord,
+} from '../../catalogue/recording/recorder.ts';
+import { findEndedOffers } from '../../repositories/offers.ts';
+import { recordSpooled } from './record-offers.ts';
+import type { WritingRun } from './run.ts';
+import type { ChangedOffer } from './source-diff.ts';
+import type { SpooledOffer } from './spooled-offer.ts';
 
-/** Applies today's version to a stored offer. False if it has to be matched afresh instead. */
-type Update = (revision: CatalogueWriter, old: StoredOffer, version: Version) => boolean;
+const versionOf = (offer: string | Buffer, fields: string) => ({
+  offer: JSON.parse(offer.toString()) as Offer,
+  fields: JSON.parse(fields) as MatchFields,
+});
 
-function comparable({ row }: StoredOffer): Comparable {
-  return { ...row, traits: JSON.parse(row.traits) as MatchFields, crowded: false };
-}
-
-/** Gives the offers that `update` turned down. */
-async function updateAll(
-  run: Run,
-  stage: string,
-  pairs: KnownIncoming[],
-  update: Update,
-): Promise<Incoming[]> {
-  const refused: Incoming[] = [];
-  pairs.sort((a, b) => a.known.listingId - b.known.listingId || a.known.id - b.known.id);
-  await inBatches(run, stage, pairs, async (batch) => {
-    const versions = await loadVersions(
-      run,
-      batch.map(({ incoming }) => incoming),
-    );
-    await run.store.write(async (transaction) => {
-      const revision = await new CatalogueWriter().load(
-        transaction.db,
-        batch.map(({ known }) => known.listingId),
-      );
-      batch.forEach(({ known, incoming }, index) => {
-        if (!update(revision, revision.offer(known), versions[index] as Version))
-          refused.push(incoming);
-      });
-      await revision.save(transaction);
-    });
-  });
-  return refused;
-}
-
-function noLongerBelongs(revision: CatalogueWriter, old: StoredOffer, now: MatchFields): boolean {
-  const others = revision
-    .dossier(old.row.listingId)
-    .offers.filter((other) => other.live && other !== old);
-  return (
-    isAnotherProperty(comparable(old).traits, now) ||
-    others.some((other) => contradicts(now, comparable(other).traits))
+function hasBecomeAnother({ row, content }: OfferRecord, now: LocatedOffer): boolean {
+  // The same text is the same offer, however differently it is read or located today.
+  if (row.fingerprint !== null && row.fingerprint === now.columns.fingerprint) return false;
+  if (content.offer === now.content.offer.toString()) return false;
+  return isAnotherProperty(
+    versionOf(content.offer, row.fields),
+    versionOf(now.content.offer, now.columns.fields),
   );
 }
 
-/** Gives the offers that now describe another property; their old selves have ended. */
-export function updateLiveOffers(run: Run, { changed }: Stock): Promise<Incoming[]> {
-  return updateAll(run, 'Updating offers', changed, (revision, old, version) => {
-    const next = toStoredOffer(run, version, old.row);
-    const { fingerprint } = next.row;
-    if (
-      String(next.content.offer) === String(old.content.offer) &&
-      next.content.place === old.content.place
-    ) {
-      const marked = old.row.lastSeenAt !== null || old.row.unreadableSince !== null;
-      if (marked || fingerprint !== old.row.fingerprint) {
-        revision.put(old.with({ fingerprint, lastSeenAt: null, unreadableSince: null }));
-      }
-      return true;
-    }
-    if (next.row.traits !== old.row.traits && noLongerBelongs(revision, old, version.traits)) {
-      endOffer(run, revision, old);
-      run.counts.removed++;
-      return false;
-    }
-    revision.put(next);
-    if (next.row.price !== old.row.price) {
-      revision.record(next, 'priceChanged', run.at);
-      run.counts.repriced++;
-    }
-    return true;
-  });
-}
-
-/** While it was away, the listing may have gained an offer that it cannot stand beside. */
-function placeIsTaken(
-  stock: Stock,
-  old: StoredOffer,
-  next: StoredOffer,
-  offers: StoredOffer[],
-): boolean {
-  const returning = comparable(next);
-  return offers.some((other) => {
-    if (!other.live) return false;
-    const isSuccessor = other.source === old.source && other.row.firstSeenAt >= old.row.updatedAt;
-    return (
-      other.row.line === old.row.line ||
-      contradicts(returning.traits, comparable(other).traits) ||
-      (isSuccessor &&
-        (stock.missing.has(other.row.id) || !areRivalAgents(returning, comparable(other))))
+/** Brings stored offers up to date, and gives those whose ids are now on other properties. */
+export async function updateOffers(run: WritingRun, stage: string, changed: ChangedOffer[]) {
+  const { counts } = run;
+  const reused: SpooledOffer[] = [];
+  changed.sort((a, b) => a.id - b.id);
+  await recordSpooled(run, stage, changed, async (recorder, batch, { db }) => {
+    const records = await loadOfferRecords(
+      db,
+      batch.map(([{ id }]) => id),
     );
+    batch.forEach(([spooled, located], index) => {
+      const stored = records[index]!;
+      if (!hasBecomeAnother(stored, located)) {
+        if (recorder.revise(stored, located)) counts.repriced++;
+        if (!stored.row.active) counts.republished++;
+        return;
+      }
+      reused.push(spooled);
+      if (!stored.row.active) return;
+      recorder.end(stored);
+      counts.removed++;
+    });
   });
+  return reused;
 }
 
 /** Brings back ended offers whose id has returned, and gives the candidates that are left. */
 export async function reviveOffers(
-  run: Run,
-  stock: Stock,
-  candidates: Incoming[],
-): Promise<Incoming[]> {
+  run: WritingRun,
+  candidates: SpooledOffer[],
+): Promise<SpooledOffer[]> {
   const externalIds = candidates.map(({ externalId }) => externalId);
   const ended = await findEndedOffers(run.store.reader, run.source.name, externalIds);
-  const latest = new Map(ended.map((row) => [row.externalId, row]));
-  const returning: KnownIncoming[] = [];
-  const unseen: Incoming[] = [];
-  for (const incoming of candidates) {
-    const known = latest.get(incoming.externalId);
-    if (known) returning.push({ known, incoming });
-    else unseen.push(incoming);
-  }
-  const revive: Update = (revision, old, version) => {
-    const next = toStoredOffer(run, version, old.row);
-    const { offers, events } = revision.dossier(old.row.listingId);
-    if (isAnotherProperty(comparable(old).traits, version.traits)) return false;
-    if (placeIsTaken(stock, old, next, offers)) return false;
-    const lastAsked = events.findLast(({ line }) => line === old.row.line)?.price;
-    if (lastAsked !== next.row.price) run.counts.repriced++;
-    run.counts.republished++;
-    revision.put(next);
-    revision.record(next, 'republished', run.at);
-    return true;
-  };
-  return unseen.concat(await updateAll(run, 'Bringing offers back', returning, revive));
+  const latest = new Map(ended.map(({ externalId, id }) => [externalId, id]));
+  const returning = candidates.flatMap((offer) => {
+    const id = latest.get(offer.externalId);
+    return id === undefined ? [] : { ...offer, id };
+  });
+  return candidates
+    .filter(({ externalId }) => !latest.has(externalId))
+    .concat(await updateOffers(run, 'Bringing offers back', returning));
 }

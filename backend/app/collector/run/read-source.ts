@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { findFingerprints } from '../../repositories/offers.ts';
 import { repeatedId, type Rejection } from '../offer.ts';
 import {
@@ -8,23 +7,17 @@ import {
   type FeedInput,
   type ReadingOptions,
 } from '../formats/index.ts';
-import { digest, type Digest, type Digested } from './digest.ts';
 import type { Run } from './run.ts';
-import type { Spooled } from './spool.ts';
+import { prepareToSpool, type ReadyToSpool, type SpooledOffer } from './spooled-offer.ts';
 import { StoredRecords } from './stored-records.ts';
-
-/** With more, the main thread cannot keep up. */
-const READING_THREADS = Math.min(3, Math.max(1, availableParallelism() - 1));
-
-/** An offer that is new, or whose record differs from the stored one. Its text is in the spool. */
-export type Incoming = Spooled & Omit<Digest, 'text' | 'sighting'>;
 
 export interface SourceRead {
   /** By external id. */
-  incoming: Map<string, Incoming>;
-  /** Ids of the live offers whose stored record was not in the read. */
+  incoming: Map<string, SpooledOffer>;
+  /** Ids of the active offers whose stored record was not in the read. */
   unseen: Set<number>;
-  rejectedIds: Set<string | null>;
+  /** By external id. */
+  rejected: Map<string | null, Rejection['reason']>;
 }
 
 type Taken = Omit<SourceRead, 'unseen'>;
@@ -33,17 +26,25 @@ export function countRejection({ counts }: Run, { reason }: Rejection): void {
   counts.rejected[reason] = (counts.rejected[reason] ?? 0) + 1;
 }
 
-function take(run: Run, read: Taken, item: Digested): void {
+function take(run: Run, read: Taken, item: ReadyToSpool): void {
   if ('rejection' in item) {
     countRejection(run, item.rejection);
-    read.rejectedIds.add(item.rejection.id);
+    read.rejected.set(item.rejection.id, item.rejection.reason);
     return;
   }
-  const { externalId, fingerprint, loosePoint, block, text, sighting } = item;
+  const { externalId, fingerprint, loosePoint, block, homeKey, text, sighting } = item;
   if (sighting) run.gazetteer.observe(sighting);
   if (read.incoming.has(externalId)) return countRejection(run, repeatedId(externalId));
   const { offset, bytes } = run.spool.add(text);
-  read.incoming.set(externalId, { externalId, fingerprint, loosePoint, block, offset, bytes });
+  read.incoming.set(externalId, {
+    externalId,
+    fingerprint,
+    loosePoint,
+    block,
+    homeKey,
+    offset,
+    bytes,
+  });
 }
 
 function withProgress(run: Run, input: FeedInput): FeedInput {
@@ -66,28 +67,22 @@ export async function readSource(
   inputs: AsyncIterable<FeedInput> | Iterable<FeedInput>,
   reading: ReadingOptions,
 ): Promise<SourceRead> {
-  const read: Taken = { incoming: new Map(), rejectedIds: new Set() };
-  const stored = new StoredRecords(await findFingerprints(run.store.reader, run.source.name));
-  // Newly imported places may locate any offer better, so after them every record is read again.
-  const samePlaces = run.source.placesEdition === run.gazetteer.edition;
-  const isKnown = (fingerprint: number) => samePlaces && stored.has(fingerprint);
-
+  const read: Taken = { incoming: new Map(), rejected: new Map() };
   const source = run.source.name;
-  let sent = 0;
+  const stored = new StoredRecords(
+    await findFingerprints(run.store.reader, source, run.readingKey),
+  );
+  const known = {
+    isKnown: (fingerprint: number) => stored.has(fingerprint),
+    saltedWith: JSON.parse(run.source.firstReading ?? '{}') as ReadingOptions,
+  };
   const readAside = (excerpt: Excerpt) =>
-    read.incoming.size < run.threadsFrom
-      ? null
-      : run.threads.run(sent++ % READING_THREADS, 'read', { source, excerpt });
+    read.incoming.size < run.threadsFrom ? null : run.threads.run('read', { source, excerpt });
 
   const emptyFiles: EmptyFile[] = [];
   async function* batchesOf(input: FeedInput) {
     try {
-      yield* readOffers(
-        withProgress(run, input),
-        { ...reading, at: run.at },
-        { isKnown },
-        readAside,
-      );
+      yield* readOffers(withProgress(run, input), { ...reading, at: run.at }, known, readAside);
     } catch (error) {
       if (!(error instanceof EmptyFile)) throw error;
       emptyFiles.push(error);
@@ -101,7 +96,7 @@ export async function readSource(
         if ('unchanged' in item) {
           if (!stored.meet(item.unchanged)) countRejection(run, repeatedId(''));
         } else {
-          take(run, read, 'offer' in item ? digest(source, item) : item);
+          take(run, read, 'offer' in item ? prepareToSpool(source, item) : item);
         }
       }
     }

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
+export { sourceKey } from '../../core/source-name.ts';
+
 export const sourceNameSchema = z
   .string()
   .trim()
   .regex(/^\P{Cc}{1,100}$/u, 'must be one line of 1 to 100 characters');
-
-/** Names that differ only in case are one source's. */
-export const sourceKey = (name: string) => name.normalize().toLowerCase();

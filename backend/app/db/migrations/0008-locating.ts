@@ -17,6 +17,4 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema.alterTable('listings').addColumn('locationPrecision', 'text').execute();
   await sql`update listings set "locationPrecision" = 'house'
     where origin = 'user' and lat is not null`.execute(db);
-  // No edition of the places has this number, so each source's next run locates all its offers anew.
-  await sql`update sources set "placesEdition" = -1`.execute(db);
 }

@@ -1,9 +1,9 @@
 import type {
   DealKind,
-  HistoryEntry,
   ListingOrigin,
   ListingState,
   ListingSummary,
+  OwnerAction,
   PropertyKind,
   SellerKind,
 } from '@kvartal/shared';
@@ -68,50 +68,11 @@ export interface ListingRow {
   lastAskedPrice: number | null;
 }
 
-/** What runs and merging look at. The bulky rest is in `offerContents`, so this scans quickly. */
-export interface OfferRow {
-  id: number;
-  listingId: number;
-  /** The price line that it draws: its own id, or that of the first offer of which it is a repost. */
-  line: number;
-  source: string;
-  externalId: string;
-  active: 0 | 1;
-  price: number;
-  sellerType: SellerKind;
-  phone: string | null;
-  /** JSON: the rest of what merging compares. */
-  traits: string;
-  firstSeenAt: number;
-  updatedAt: number;
-  /** Null while its source still shows it: then it was last seen in the source's last run. */
-  lastSeenAt: number | null;
-  unreadableSince: number | null;
-  /** An operator split it from other offers, so its reposts follow it and no others. */
-  pinned: 0 | 1;
-  /** Of the raw record; a record with a known fingerprint is not read again. */
-  fingerprint: number | null;
-  addressBlock: number | null;
-  pointBlock: number | null;
-  /** Its source and point, when it has no house number: see `crowdedPoints`. */
-  loosePoint: number | null;
-  linkKey: number | null;
-}
-
-export interface OfferContentRow {
-  id: number;
-  /** JSON: the offer as it was read. It may be written as UTF-8 bytes, and is read as text. */
-  offer: string | Buffer;
-  /** JSON: where the gazetteer put it. */
-  place: string;
-}
-
-export interface EventRow extends Required<HistoryEntry> {
+/** What the publisher of a user's own listing did. */
+export interface EventRow extends OwnerAction {
   listingId: number;
   /** Counts a listing's entries in the order of writing. */
   position: number;
-  /** Null in a user's own listing. */
-  offerId: number | null;
 }
 
 export interface SourceRow {
@@ -124,8 +85,15 @@ export interface SourceRow {
   liveOffers: number | null;
   /** A run began to write and has not finished. */
   unfinished: 0 | 1;
-  /** Of the imported places with which its offers were located. */
-  placesEdition: number;
+  /** What users see. Many sources may feed one site. */
+  site: string;
+  /** JSON list of the Moscow days of its runs. */
+  daysRead: string;
+  /** Null for the default. */
+  staleAfterDays: number | null;
+  retiredAt: number | null;
+  /** JSON of the options that its fingerprints are salted with, which outlast a change of options. */
+  firstReading: string | null;
 }
 
 export interface RunRow {
@@ -146,13 +114,7 @@ export interface CatalogueTables {
   listings: ListingRow;
   /** Of users' own listings. An aggregated one shows its fullest offer's. */
   descriptions: { listingId: number; text: string };
-  offers: OfferRow;
-  offerContents: OfferContentRow;
   events: EventRow;
-  /** Points that a source gives to several homes, such as a village's centre. */
-  crowdedPoints: { key: number };
-  /** Phones that are on enough active listings to be an agency's. */
-  agencyPhones: { phone: string };
   sources: SourceRow;
   runs: RunRow;
 }

@@ -1,8 +1,7 @@
 export * from './adverts.ts';
 export * from './checks.ts';
 export { describeHistory, type ListingHistory } from './describe.ts';
-export * from './entries.ts';
-export { priceLinesOf, REPOST_OVERLAP_DAYS, type PriceLines } from './price-lines.ts';
+export { priceLinesOf, REPOST_OVERLAP_DAYS, sellerOf, type PriceLines } from './price-lines.ts';
 export * from './sellers.ts';
 export { summarisePrices, type PriceSummary } from './summary.ts';
 export { isLikelyTypo } from './typos.ts';

@@ -1,0 +1,39 @@
+import type { ProgressListener } from '../core/progress.ts';
+import { openStore, type Store, type StoreLocation } from '../db/store.ts';
+import { readSetting, writeSetting } from '../repositories/settings.ts';
+
+/** Raise it with any change to a listing's row or an offer's match fields, and each is derived anew. */
+const DERIVED_VERSION = 1;
+
+const isCurrent = async ({ reader }: Store) =>
+  (await readSetting(reader, 'derivedVersion')) === DERIVED_VERSION;
+
+/** Derives anew what an earlier release stored. Listings keep their offers: regrouping is `rebuild`. */
+export async function upgradeCatalogue(store: Store, onProgress?: ProgressListener): Promise<void> {
+  if (await isCurrent(store)) return;
+  // Every command comes here, and nearly none needs these.
+  const [{ withRunLock }, { rederive }] = await Promise.all([
+    import('./lock.ts'),
+    import('./rebuild.ts'),
+  ]);
+  await withRunLock(store, onProgress, async () => {
+    if (await isCurrent(store)) return;
+    await rederive(store, onProgress);
+    await store.write(({ db }) => writeSetting(db, 'derivedVersion', DERIVED_VERSION));
+  });
+}
+
+/** Opens the catalogue, upgrading what an earlier release stored. If that is killed, the next opening ends it. */
+export async function openCatalogue(
+  location: StoreLocation,
+  onProgress?: ProgressListener,
+): Promise<Store> {
+  const store = await openStore(location, onProgress);
+  try {
+    await upgradeCatalogue(store, onProgress);
+    return store;
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+}

@@ -1,0 +1,73 @@
+import { moscowDay } from '@kvartal/shared';
+import { lapseDueOffers } from '../../catalogue/recording/lapses.ts';
+import { beginRun, forgetOldRuns } from '../../catalogue/recording/undoable-runs.ts';
+import { settleListings } from '../../catalogue/regrouping/passes.ts';
+import type { SourceRow } from '../../db/tables/catalogue.ts';
+import { addCrowdedPoints } from '../../repositories/crowded-points.ts';
+import { insertRun, saveSource, type RunRecord } from '../../repositories/runs.ts';
+import { saveUndoable } from '../../repositories/undo-log.ts';
+import { addOffers } from './arrivals.ts';
+import { reviveOffers, updateOffers } from './known-offers.ts';
+import { endOffers, markAbsences, type Removals } from './removals.ts';
+import { reportOf } from './report.ts';
+import type { Run, WritingRun } from './run.ts';
+import type { SourceDiff } from './source-diff.ts';
+
+/** Endings come first, so a run that is killed never leaves a repost live beside its original. */
+async function recordObservations(run: WritingRun, diff: SourceDiff, removals: Removals) {
+  await endOffers(run, removals.ending);
+  const reused = await updateOffers(run, 'Updating offers', diff.changed);
+  await addOffers(run, await reviveOffers(run, diff.unknown.concat(reused)));
+  await markAbsences(run, diff, removals.waiting);
+  await run.threads.stop();
+}
+
+function sourceAfter(
+  { source, at, counts, partial }: Run,
+  diff: SourceDiff,
+  removals: Removals,
+): SourceRow {
+  const days = new Set([...(JSON.parse(source.daysRead) as number[]), moscowDay(at)]);
+  const live = counts.accepted + diff.unreadable.length + (partial ? removals.waiting.length : 0);
+  return {
+    ...source,
+    writtenAt: at,
+    readAt: at,
+    daysRead: JSON.stringify([...days]),
+    liveOffers: removals.holdReason ? source.liveOffers : live,
+  };
+}
+
+/** Records what the run saw, and then works out the listings that this changes. */
+export async function applyRun(run: Run, diff: SourceDiff, removals: Removals): Promise<RunRecord> {
+  const { store, source, at, counts } = run;
+  // The repeat of a run sees only the offers that are left, and would learn otherwise from them.
+  if (!source.unfinished) await run.gazetteer.learn();
+  const undoable = await store.write(async (transaction) => {
+    const begun = await beginRun(transaction, { ...source, writtenAt: at });
+    await addCrowdedPoints(transaction.db, diff.crowdedPoints, begun.id);
+    return begun;
+  });
+  const runId = undoable.id;
+  await recordObservations({ ...run, id: runId }, diff, removals);
+  const after = sourceAfter(run, diff, removals);
+  await store.write(({ db }) => saveSource(db, { ...after, unfinished: 1 }));
+
+  const { holdReason } = removals;
+  if (!holdReason) counts.lapsed = await lapseDueOffers(run, { at, runId });
+  await settleListings(run, {
+    runId,
+    onCluster: ({ arrivals }) => arrivals.forEach((name) => counts[name]++),
+  });
+  await forgetOldRuns(run);
+
+  const report = reportOf(run, holdReason ? 'held' : 'applied', holdReason);
+  await store.write(async (transaction) => {
+    await saveSource(transaction.db, { ...after, unfinished: 0 });
+    await saveUndoable(transaction.db, {
+      ...undoable,
+      reportId: await insertRun(transaction, report),
+    });
+  });
+  return report;
+}

@@ -1,0 +1,8 @@
+import { openStore, type Store, type StoreLocation } from './store.ts';
+
+let opened: Promise<Store> | undefined;
+
+/** A worker thread's own connections, which its first task opens. */
+export const threadStore = (location: StoreLocation) => (opened ??= openStore(location));
+
+export const closeThreadStore = async () => (await opened)?.close();
