@@ -5,6 +5,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Loadable, Sheet, SlowNotice, Text } from '@/components/ui';
 import { ListingCard, ListingCardSkeleton, openListing } from '@/features/listing';
+import { useFilteredFacts } from '@/features/search';
 import { api } from '@/services/api';
 
 export interface TappedPin {
@@ -28,6 +29,7 @@ export function PinSheet({ pin, onGone }: { pin: TappedPin; onGone: () => void }
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
+  const filteredOn = useFilteredFacts();
   const compact = pin.count > 1;
   const choose = (listing: ListingSummary) => {
     chosen.current = listing;
@@ -54,7 +56,7 @@ export function PinSheet({ pin, onGone }: { pin: TappedPin; onGone: () => void }
             <Text>{t('pinGone')}</Text>
           ) : (
             listings.map((listing) => (
-              <ListingCard key={listing.id} listing={listing} compact={compact} onPress={choose} />
+              <ListingCard key={listing.id} listing={listing} compact={compact} filteredOn={filteredOn} onPress={choose} />
             ))
           )
         }

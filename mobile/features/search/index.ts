@@ -1,4 +1,5 @@
 export { useQueryInUrl } from './query/useQueryInUrl';
+export { useFilteredFacts } from './query/useFilteredFacts';
 export { useSentQuery } from './query/useSentQuery';
 export { QueryBar } from './QueryBar';
 export { CatalogueScreen } from './CatalogueScreen';

@@ -14,6 +14,7 @@ interface TitleWords {
   flat(rooms: number, isNewbuild: boolean): string;
   inFlat(rooms: number): string;
   share(fraction: string | undefined, rooms: number | null): string;
+  houseShare(fraction: string | undefined): string;
   outOf: string;
   inAll(area: string): string;
   floor(position: string): string;
@@ -49,6 +50,7 @@ const WORDS: Record<Language, TitleWords> = {
     inFlat: (rooms) => `in ${aFlatOf(rooms)}`,
     share: (fraction, rooms) =>
       (fraction ? `${fraction} share` : 'Share') + (rooms === null ? '' : ` of ${aFlatOf(rooms)}`),
+    houseShare: (fraction) => (fraction ? `${fraction} share of a house` : 'Part of a house'),
     outOf: 'of',
     inAll: (area) => `${area} in all`,
     floor: (position) => `floor${NBSP}${position}`,
@@ -74,6 +76,7 @@ const WORDS: Record<Language, TitleWords> = {
     },
     inFlat: inRussianFlat,
     share: (fraction, rooms) => phrase('Доля', fraction, rooms !== null && inRussianFlat(rooms)),
+    houseShare: (fraction) => (fraction ? `Доля ${fraction} в доме` : 'Часть дома'),
     outOf: 'из',
     inAll: (area) => `общая площадь ${area}`,
     floor: (position) => `${position}${NBSP}этаж`,
@@ -123,7 +126,7 @@ function titleParts(listing: TitledListing, language: Language, showPlotM2: bool
       floor,
     ],
     room: () => [phrase(kind, area, rooms && words.inFlat(rooms)), floor],
-    share: () => [words.share(facts.shareFraction, rooms), shareAreaPart(listing, language)],
+    share: () => [landM2 ? words.houseShare(facts.shareFraction) : words.share(facts.shareFraction, rooms), shareAreaPart(listing, language), landM2 && landText(landM2, language)],
     house: () => [
       phrase(kind, area),
       landM2 && landText(landM2, language),

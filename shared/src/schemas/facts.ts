@@ -61,3 +61,11 @@ export const listingFactsSchema = factsSchema(storedSchema);
 
 /** Facts as they are taken in, from a publisher or a source. */
 export const boundedFactsSchema = factsSchema(boundedSchema);
+
+export const factOriginsSchema = z
+  .partialRecord(
+    z.enum(FACT_NAMES),
+    z.object({ from: z.enum(['offer', 'building', 'map']), sourceSite: z.string().nullable() }),
+  )
+  .describe('Where each of a collected listing’s facts came from');
+export type FactOrigins = z.infer<typeof factOriginsSchema>;

@@ -6,7 +6,7 @@ import {
   propertyKindSchema,
   sellerKindSchema,
 } from './enums.ts';
-import { listingFactsSchema } from './facts.ts';
+import { factOriginsSchema, listingFactsSchema } from './facts.ts';
 import {
   instantSchema,
   priceEventSchema,
@@ -84,6 +84,7 @@ export const listingDetailSchema = listingSummarySchema.extend({
     .int()
     .nullable()
     .describe('Set when the five-listing rule made the seller an agency'),
+  factOrigins: factOriginsSchema.nullable(),
   sources: z.array(sourceOfferSchema),
   priceEvents: z.array(priceEventSchema),
   publicationEvents: z.array(publicationEventSchema),

@@ -69,6 +69,7 @@ describe('titles', () => {
     ['room', { rooms: 8, floor: 2 }, 'Room in an 8-room flat · floor 2', 'Комната в 8-комн. квартире · 2 этаж'],
     ['share', { rooms: 2, areaM2: 15, facts: { shareFraction: '1/4', wholeAreaM2: 60 } }, '1/4 share of a 2-room flat · ≈15 of 60 m²', 'Доля 1/4 в 2-комн. квартире · ≈15 из 60 м²'],
     ['share', { rooms: 2, facts: { wholeAreaM2: 60 } }, 'Share of a 2-room flat · 60 m² in all', 'Доля в 2-комн. квартире · общая площадь 60 м²'],
+    ['share', { rooms: 3, landM2: 400 }, 'Part of a house · 4 sotki', 'Часть дома · 4 сотки'],
     ['house', { areaM2: 140, landM2: 800, floorsTotal: 2 }, 'House 140 m² · 8 sotki · 2 storeys', 'Дом 140 м² · 8 соток · 2 этажа'],
     ['cottage', { areaM2: 210, floorsTotal: 1 }, 'Cottage 210 m² · 1 storey', 'Коттедж 210 м² · 1 этаж'],
     ['townhouse', { landM2: 200 }, 'Townhouse · 2 sotki', 'Таунхаус · 2 сотки'],

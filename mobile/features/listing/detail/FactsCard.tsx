@@ -1,11 +1,11 @@
-import type { ListingSummary } from '@kvartal/shared';
+import type { ListingDetail } from '@kvartal/shared';
 import { StyleSheet, View } from 'react-native';
 import { Card, Section, Text } from '@/components/ui';
 import { space } from '@/constants';
 import { useListingWords } from '../useListingWords';
 import { factRows } from './fact-rows';
 
-export function FactsCard({ listing }: { listing: ListingSummary }) {
+export function FactsCard({ listing }: { listing: ListingDetail }) {
   const words = useListingWords();
   return (
     <Card>

@@ -8,6 +8,7 @@ import {
   PROPERTY_KIND_RULES,
   propertyKindText,
   type FactName,
+  type ListingDetail,
   type ListingSummary,
 } from '@kvartal/shared';
 import { completionText } from '../card/card-texts';
@@ -27,7 +28,7 @@ function measureRows(listing: ListingSummary, { t, language }: ListingWords): Ro
       t(partOfFlat ? `facts.${title}Area` : 'facts.area'),
       areaM2 && dotted([inSotki || null, areaText(areaM2, language)]),
     ],
-    [t('facts.land'), hasTrait(propertyType, 'land') && landM2 && landText(landM2, language)],
+    [t('facts.land'), areaUnit !== 'sotka' && landM2 && landText(landM2, language)],
     [
       t(partOfFlat ? 'facts.roomsInFlat' : 'facts.rooms'),
       hasTrait(propertyType, 'rooms') && rooms !== null && (rooms ? `${rooms}` : t('facts.studio')),
@@ -38,23 +39,34 @@ function measureRows(listing: ListingSummary, { t, language }: ListingWords): Ro
   ];
 }
 
-function factRow(fact: FactName, { facts }: ListingSummary, words: ListingWords): Row {
+function factText(fact: FactName, { facts }: ListingSummary, words: ListingWords): Row[1] {
   const { t, language } = words;
   const row = FACTS[fact];
-  const label = factLabel(fact, language);
   const value = facts[fact];
-  if (value === undefined || fact === 'completionQuarter') return [label, null];
-  if (fact === 'completionYear') return [label, completionText(facts, words)];
-  if (row.kind === 'flag' && !row.warning) return [label, t(value ? 'facts.yes' : 'facts.no')];
-  const isNone = value === 0 && factWord(fact, 'zero', language);
-  const text = isNone ? t('facts.none') : factValueText(fact, value, language);
-  return row.kind === 'flag'
-    ? [label, value === true && text, factWord(fact, 'hint', language)]
-    : [label, text];
+  if (value === undefined || fact === 'completionQuarter') return null;
+  if (fact === 'completionYear') return completionText(facts, words);
+  if (row.kind === 'flag' && !row.warning) return t(value ? 'facts.yes' : 'facts.no');
+  if (value === 0 && factWord(fact, 'zero', language)) return t('facts.none');
+  return value !== false && factValueText(fact, value, language);
+}
+
+/** With one site, it goes without saying that a fact is that site's. */
+function originText(fact: FactName, { factOrigins, sources }: ListingDetail, { t }: ListingWords) {
+  const origin = factOrigins?.[fact];
+  if (!origin) return null;
+  if (origin.from !== 'offer') return t(origin.from === 'map' ? 'facts.fromMap' : 'facts.fromBuilding');
+  const site = origin.sourceSite;
+  return sources.some(({ sourceSite }) => sourceSite !== site) && t('facts.fromSite', { site });
+}
+
+function factRow(fact: FactName, listing: ListingDetail, words: ListingWords): Row {
+  const hint = FACTS[fact].kind === 'flag' && factWord(fact, 'hint', words.language);
+  const note = dotted([hint, originText(fact, listing, words)]);
+  return [factLabel(fact, words.language), factText(fact, listing, words), note];
 }
 
 /** The known facts that matter for this type of property, in the order of the table of facts. */
-export function factRows(listing: ListingSummary, words: ListingWords) {
+export function factRows(listing: ListingDetail, words: ListingWords) {
   const { t, language } = words;
   const { dealType, propertyType } = listing;
   const rows: Row[] = [

@@ -3,6 +3,7 @@ import { describeHistory, priceLinesOf, summarisePrices } from '../history/index
 import type { ListedOffer } from '../listing/offers.ts';
 import { currentOffers, describeHome, descriptionOf } from '../listing/presentation.ts';
 import { toIsoTime } from '../time.ts';
+import { factOriginsOf, factsOfHome } from './home-facts.ts';
 import { priceOffers, savingOf, type PricedOffer } from './priced-offers.ts';
 import { contactOf, describeSeller, offersToCall } from './seller.ts';
 
@@ -23,6 +24,7 @@ export function deriveCollected(offers: readonly ListedOffer[], agencyPhones: Re
     state: live.length > 0 || prices.lapsed ? ('active' as const) : ('removed' as const),
     dealType,
     propertyType,
+    facts: factsOfHome(offers, ranked),
     saving: savingOf(ranked),
     sourceCount: new Set(live.map(({ site }) => site)).size,
     firstSeenAt: Math.min(...offers.map(({ firstSeenAt }) => firstSeenAt)),
@@ -71,6 +73,7 @@ export function describeCollected(
     ...describeHistory(listingId, lines),
     description: descriptionOf(offers),
     contactOfferId: contact ? String(contact.listed.id) : null,
+    factOrigins: factOriginsOf(offers, ranked),
     sources: ranked.map((priced) => describeSource(listingId, priced)),
   };
 }

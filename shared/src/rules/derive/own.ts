@@ -30,7 +30,12 @@ export function deriveOwn(actions: readonly OwnerAction[]) {
 
 /** What the detail of a user's listing adds to its card. */
 export function describeOwn(listingId: string, actions: readonly OwnerAction[]) {
-  return { ...describeHistory(listingId, linesOf(actions)), contactOfferId: null, sources: [] };
+  return {
+    ...describeHistory(listingId, linesOf(actions)),
+    contactOfferId: null,
+    factOrigins: null,
+    sources: [],
+  };
 }
 
 /** A user's listing before it has a history. */

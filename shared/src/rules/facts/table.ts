@@ -8,6 +8,8 @@ interface Scope {
   deal?: DealKind;
   /** A term belongs to one seller's price, so it is never taken from an offer at another price. */
   term?: true;
+  /** It may have changed since an offer ended, so only current offers speak for it. */
+  mayChange?: true;
 }
 
 export interface NumberFact extends Scope {
@@ -57,6 +59,7 @@ const OUT_OF_TOWN = [...HOUSES, 'plot'] as const;
 const ANY = propertyKindSchema.options;
 
 const RENT_TERM = { deal: 'rent', term: true } as const;
+const UTILITY = { kind: 'flag', types: OUT_OF_TOWN, mayChange: true } as const;
 const YEAR = { kind: 'number', unit: 'year', max: 2100, whole: true } as const;
 const INNER_AREA = { kind: 'number', unit: 'm2', min: 1, max: 10_000, withinArea: true } as const;
 
@@ -75,14 +78,14 @@ const TABLE = {
   kitchenM2: { ...INNER_AREA, types: HOMES, filter: 'min' },
   livingM2: { ...INNER_AREA, types: [...FLATS, ...HOUSES], filter: 'min' },
   ceilingM: { kind: 'number', types: BUILDINGS, unit: 'm', min: 1.8, max: 15, filter: 'min' },
-  repair: { kind: 'choice', types: BUILDINGS, options: ['none', 'cosmetic', 'euro', 'designer'] },
+  repair: { kind: 'choice', types: BUILDINGS, mayChange: true, options: ['none', 'cosmetic', 'euro', 'designer'] },
   bathroom: { kind: 'choice', types: HOMES, options: ['combined', 'separate', 'several'] },
   hasBalcony: { kind: 'flag', types: [...FLATS, ...PARTS] },
-  furnished: { kind: 'flag', types: BUILDINGS, filter: 'either' },
+  furnished: { kind: 'flag', types: BUILDINGS, mayChange: true, filter: 'either' },
 
   complex: { kind: 'name', types: FLATS },
-  completionYear: { ...YEAR, types: ['newbuild'], min: 1900, filter: 'max' },
-  completionQuarter: { kind: 'number', types: ['newbuild'], unit: 'quarter', min: 1, max: 4, whole: true, filter: 'none' },
+  completionYear: { ...YEAR, types: ['newbuild'], mayChange: true, min: 1900, filter: 'max' },
+  completionQuarter: { kind: 'number', types: ['newbuild'], mayChange: true, unit: 'quarter', min: 1, max: 4, whole: true, filter: 'none' },
   officeClass: { kind: 'name', types: ['office'] },
   yearBuilt: { ...YEAR, types: BUILDINGS, min: 1600, filter: 'range' },
   material: { kind: 'choice', types: BUILDINGS, options: ['panel', 'brick', 'monolith', 'block', 'wood'] },
@@ -92,18 +95,18 @@ const TABLE = {
   highway: { kind: 'name', types: OUT_OF_TOWN },
   mkadKm: { kind: 'number', types: OUT_OF_TOWN, unit: 'km', min: 0, max: 500, filter: 'max' },
   landStatus: { kind: 'name', types: OUT_OF_TOWN },
-  hasGas: { kind: 'flag', types: OUT_OF_TOWN },
-  hasWater: { kind: 'flag', types: OUT_OF_TOWN },
-  hasElectricity: { kind: 'flag', types: OUT_OF_TOWN },
-  hasSewer: { kind: 'flag', types: OUT_OF_TOWN },
+  hasGas: UTILITY,
+  hasWater: UTILITY,
+  hasElectricity: UTILITY,
+  hasSewer: UTILITY,
 
-  mortgageAllowed: { kind: 'flag', types: ANY, deal: 'sale' },
+  mortgageAllowed: { kind: 'flag', types: ANY, deal: 'sale', mayChange: true },
   feePct: { kind: 'number', types: ANY, ...RENT_TERM, unit: 'percent', min: 0, max: 300, filter: 'max' },
   deposit: { kind: 'number', types: ANY, ...RENT_TERM, unit: 'roubles', min: 0, max: 10_000_000_000, whole: true, filter: 'max' },
   utilitiesIncluded: { kind: 'flag', types: BUILDINGS, ...RENT_TERM },
   shortTerm: { kind: 'flag', types: BUILDINGS, ...RENT_TERM, filter: 'either' },
-  petsAllowed: { kind: 'flag', types: HOMES, deal: 'rent' },
-  childrenAllowed: { kind: 'flag', types: HOMES, deal: 'rent' },
+  petsAllowed: { kind: 'flag', types: HOMES, deal: 'rent', mayChange: true },
+  childrenAllowed: { kind: 'flag', types: HOMES, deal: 'rent', mayChange: true },
 } as const satisfies Record<string, Fact>;
 
 /** The table with each row's exact values, from which the types of facts and filters follow. */

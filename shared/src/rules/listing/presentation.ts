@@ -17,7 +17,7 @@ function fullness({ offer }: ListedOffer): number {
   return offer.photos.length * CHARACTERS_PER_PHOTO + offer.description.length;
 }
 
-function fullestFirst(offers: readonly ListedOffer[]): ListedOffer[] {
+export function fullestFirst(offers: readonly ListedOffer[]): ListedOffer[] {
   return [...currentOffers(offers)].sort((a, b) => fullness(b) - fullness(a));
 }
 
@@ -57,7 +57,6 @@ export function describeHome(offers: readonly ListedOffer[]) {
     floorsTotal: known(({ offer }) =>
       (offer.floorsTotal ?? 0) >= (floor ?? 0) ? offer.floorsTotal : null,
     ),
-    facts: ranked.reduce((facts, { offer }) => ({ ...offer.facts, ...facts }), {}),
     address: known(({ offer }) => offer.address && withoutFlatNumber(offer.address)),
     region: known(({ place }) => place.region),
     district: known(({ place }) => place.district),
