@@ -1,4 +1,7 @@
-/** Parameters that say how a visitor came, and never which page this is. */
+/**
+ * Parameters that say how a visitor came, and never which page this is. Stored ids lack them, so a
+ * new one needs a migration.
+ */
 const TRACKING =
   /^(?:utm_\w*|context|slocation|from|referrer|_openstat|(?:y|ys|g|fb)clid|mlSearchSessionGuid)(?:=|$)/i;
 

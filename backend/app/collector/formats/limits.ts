@@ -11,3 +11,4 @@ export const PACKING_RATIO_FROM_BYTES = 16 * 1024 ** 2;
 /** These two are held in memory: a zip as it is packed, and a workbook as it unpacks. */
 export const MAX_ZIP_MB = 512;
 export const MAX_WORKBOOK_MB = 200;
+export const MAX_WORKBOOK_CELLS = 20_000_000;

@@ -9,7 +9,7 @@ export const MAX_TITLE_ROWS = 20;
 const BATCH_ROWS = 200;
 
 /** pandas writes every whole number so, ids and phones too, once its column has a gap. */
-const WHOLE_NUMBER = /^(\d+)[.,]0$/;
+const WHOLE_NUMBER = /^\d+[.,]0$/;
 
 export interface TableHeader {
   names: string[];
@@ -75,9 +75,8 @@ export async function* readRows(
     const fingerprint = fingerprints.of(JSON.stringify([headerPrint, cells]));
     const cell: Row = (key, takesNone) => {
       const index = indexes.get(key);
-      return index === undefined
-        ? index
-        : cellValue(cells[index], takesNone)?.replace(WHOLE_NUMBER, '$1');
+      const text = index === undefined ? index : cellValue(cells[index], takesNone);
+      return text && WHOLE_NUMBER.test(text) ? text.slice(0, -2) : text;
     };
     batch.push(
       fingerprints.unchanged(fingerprint) ?? {

@@ -3,6 +3,7 @@ import { fromBufferPromise, type Entry, type ZipFile } from 'yauzl';
 import { quoted } from '../normalise/faults.ts';
 import { checkUnpackedSize, FileFault } from './faults.ts';
 import { MAX_WORKBOOK_MB, MAX_ZIP_MB } from './limits.ts';
+import { checkSheetSizes } from './sheet-size.ts';
 
 const MB = 1024 ** 2;
 const MAX_NAMED_FILES = 3;
@@ -53,6 +54,10 @@ async function* unpacked(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
   }
 }
 
+async function* eachWhole(zip: ZipFile, entries: Entry[]): AsyncGenerator<Buffer> {
+  for (const entry of entries) yield await wholeOf(unpacked(zip, entry));
+}
+
 /** A zip is a workbook, or else holds one feed. */
 export async function openZip(
   chunks: AsyncIterable<Buffer>,
@@ -62,8 +67,13 @@ export async function openZip(
   const size = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
   checkUnpackedSize(size, bytes.length);
   if (entries.some(({ fileName }) => fileName === 'xl/workbook.xml')) {
-    if (size <= MAX_WORKBOOK_MB * MB) return { workbook: bytes };
-    throw new FileFault(`is a workbook that unpacks to over ${MAX_WORKBOOK_MB} MB; save it as CSV`);
+    if (size > MAX_WORKBOOK_MB * MB) {
+      throw new FileFault(
+        `is a workbook that unpacks to over ${MAX_WORKBOOK_MB} MB; save it as CSV`,
+      );
+    }
+    await checkSheetSizes(eachWhole(zip, entries));
+    return { workbook: bytes };
   }
   const files = entries.filter(({ fileName }) => !NO_FEED.test(fileName));
   if (files[0] && files.length === 1) return { feed: unpacked(zip, files[0]) };

@@ -128,6 +128,7 @@ describe('a workbook', () => {
 
   test.each([
     ['needs a --mapping', workbook({ Лист1: [['Номер', 'Цена']] })],
+    ['million cells', workbook({ Лист1: '<row r="99999"><c r="XFD99999"><v>1</v></c></row>' })],
     ['cannot be read', zip({ 'xl/workbook.xml': '<a' })],
   ])('is refused with "%s"', async (cause, file) => {
     await expect(read(file)).rejects.toThrow(cause);
