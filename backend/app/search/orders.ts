@@ -1,5 +1,6 @@
 import { MEASURED_ORDERS, type CatalogueQuery, type GeoPoint } from '@kvartal/shared';
 import { firstSlot, hasSlot } from './bitset.ts';
+import { offerByCommute } from './location/commute-order.ts';
 import { chordOf, unitVector } from './patches.ts';
 import type { Plan } from './plan.ts';
 import type { Segment } from './segment.ts';
@@ -105,11 +106,7 @@ export function rankMatches(
   plan: Plan,
   list: TopK,
 ) {
-  if (sort === 'commute') {
-    for (const { cells, matches } of segments)
-      cells.offerByCommute(matches, plan.location.commute!, list);
-    return;
-  }
+  if (sort === 'commute') return offerByCommute(segments, plan.location.commute!.area, list);
   if (sort !== 'distance') {
     for (const segment of segments) offerByMeasure(segment, MEASURED_ORDERS[sort], plan, list);
     return;

@@ -52,7 +52,7 @@ export class Segment {
     this.matches = emptyBitset(ids.length);
     this.scratch = emptyBitset(ids.length);
     this.patches = new Patches(numbers.lat, numbers.lng);
-    this.cells = new SlotCells(columns, this.patches);
+    this.cells = new SlotCells(columns, this.patches, this.scratch);
   }
 
   remove(id: number): void {
@@ -94,7 +94,7 @@ export class Segment {
     for (const test of facts) this.keepPassing(test);
     for (const { measure, min, max } of ranges) sorted[measure].keepRange(matches, min, max);
     // Last, since it costs a look-up for each match that is left.
-    this.cells.narrow(matches, scratch, location);
+    this.cells.narrow(matches, location);
     const withoutPosition = countSlots(matches, patches.located);
     if (bounds) patches.keepWithin(matches, bounds);
     if (circle) patches.keepNear(matches, circle.centre, circle.km);

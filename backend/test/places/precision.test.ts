@@ -28,6 +28,18 @@ describe('a pin', () => {
       1,
       { lat: 55.491, precision: 'pin' },
     ],
+    [
+      'of a country house in New Moscow stands',
+      ['Москва, Тверская ул., 10', 55.41, 37.01, HOUSE],
+      1,
+      { lat: 55.41, precision: 'pin' },
+    ],
+    [
+      'in the district that its offer names stands',
+      ['Москва, Тверская ул., 10', 55.801, 37.529, { district: 'Сокол' }],
+      1,
+      { lat: 55.801, precision: 'pin' },
+    ],
     ['with no town named stands', ['Тверская ул., 10', 55.43, 37.55], 1, { lat: 55.43 }],
     [
       'of three homes at the Kremlin is none',

@@ -126,7 +126,11 @@ export function suggestPlaces(
   const words = initial
     ? [...searchWords(name).filter((word) => !typeOf(word)), initial]
     : searchWords(name);
-  const { names, matches } = search.find(words, tolerance, initial);
+  const { names, matches } = search.find(
+    words,
+    tolerance,
+    words.length === 1 ? initial : undefined,
+  );
   const suggestions: Suggestion[] = [];
   for (const known of names) {
     const { cost, unmatched, doubtful } = fitName(known, matches);

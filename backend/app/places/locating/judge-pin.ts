@@ -1,7 +1,9 @@
 import { isOutOfTown, type GeoPoint, type Located, type PropertyKind } from '@kvartal/shared';
 import type { BuildingRow } from '../../db/tables/places.ts';
 import { mayHaveNamesake } from '../address/compare.ts';
+import { districtName } from '../address/district.ts';
 import type { AddressReading } from '../address/parse.ts';
+import { nameKey } from '../address/words.ts';
 import { placesCalled } from '../gazetteer/namesakes.ts';
 import { packPin } from '../gazetteer/pins.ts';
 import type { PlaceCache } from '../gazetteer/place-cache.ts';
@@ -17,16 +19,26 @@ const VERY_MIDDLE_KM = 0.1;
 /** Fewer pins may themselves be the wrong ones. */
 const PINS_THAT_OVERRULE = 3;
 
+/** An offer's pin, with what else may speak for it. */
+interface Pinned extends GeoPoint {
+  propertyType?: PropertyKind;
+  district: string | null;
+}
+
 /** True if a known house outweighs a pin that lies far from it. */
-function overrules(cache: PlaceCache, address: AddressReading, house: BuildingRow, pin: GeoPoint) {
+function overrules(cache: PlaceCache, address: AddressReading, house: BuildingRow, pin: Pinned) {
   if (mayHaveNamesake(address) || (!house.imported && house.weight < PINS_THAT_OVERRULE))
     return false;
-  // «Москва, Парковая улица» may as well be in one of the city's outer towns.
+  // «Москва, Радужная улица, 12» may as well be in any village or outer town of New Moscow.
+  const isInVillage = pin.propertyType && isOutOfTown(pin.propertyType) && !address.settlement;
   const isOnNamesake = holdersOf(cache, address).some(
     (street) =>
       isNear(street, pin, SAME_PLACE_KM.street) && !isNear(street, house, 2 * SAME_PLACE_KM.street),
   );
-  return !isOnNamesake;
+  const named = nameKey(districtName(pin.district) ?? address.district ?? '');
+  const liesInNamed = (point: GeoPoint) =>
+    named === nameKey(cache.borders.districtAt(point)?.name ?? '');
+  return !isInVillage && !isOnNamesake && !(named && liesInNamed(pin) && !liesInNamed(house));
 }
 
 function isTownMiddle(cache: PlaceCache, address: AddressReading, pin: GeoPoint): boolean {
@@ -42,11 +54,10 @@ function isTownMiddle(cache: PlaceCache, address: AddressReading, pin: GeoPoint)
 function middleOfWhat(
   cache: PlaceCache,
   address: AddressReading,
-  pin: GeoPoint,
-  type: PropertyKind | undefined,
+  pin: Pinned,
 ): Located['standsFor'] {
   if (isTownMiddle(cache, address, pin)) return 'settlement';
-  if (!type || !isOutOfTown(type)) return undefined;
+  if (!pin.propertyType || !isOutOfTown(pin.propertyType)) return undefined;
   if (address.estate ?? address.complex ?? address.quarter) return 'complex';
   if (address.street) return 'street';
   return (address.settlement ?? address.municipality ?? address.district)
@@ -59,8 +70,7 @@ export function judgePin(
   cache: PlaceCache,
   address: AddressReading,
   buildings: BuildingRow[],
-  pin: GeoPoint,
-  type: PropertyKind | undefined,
+  pin: Pinned,
 ): Position | null {
   const pinned: Position = { lat: pin.lat, lng: pin.lng, precision: 'pin' };
   const building = buildings.find((row) => isNear(row, pin, SAME_BUILDING_KM));
@@ -73,6 +83,6 @@ export function judgePin(
   const isShared = cache.sharedPins.has(packPin(pin));
   const namesOtherTown = address.region === 'oblast' || address.settlement !== null;
   if ((isShared || namesOtherTown) && isNear(pin, KREMLIN, KREMLIN_KM)) return derived();
-  const standsFor = isShared && !address.house && middleOfWhat(cache, address, pin, type);
+  const standsFor = isShared && !address.house && middleOfWhat(cache, address, pin);
   return standsFor ? { ...pinned, standsFor } : pinned;
 }

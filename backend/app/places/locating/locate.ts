@@ -1,10 +1,4 @@
-import {
-  isOutOfTown,
-  pointOf,
-  type GeoPoint,
-  type Located,
-  type PropertyKind,
-} from '@kvartal/shared';
+import { isOutOfTown, type GeoPoint, type Located, type PropertyKind } from '@kvartal/shared';
 import { listAt } from '../../core/lists.ts';
 import type { Db } from '../../db/store.ts';
 import type { BuildingRow } from '../../db/tables/places.ts';
@@ -100,7 +94,6 @@ export async function locateOffers(
 ): Promise<Located[]> {
   const parsed = offers.map((offer, index) => ({
     offer,
-    pin: pointOf(offer),
     address: addresses[index] ?? parseAddress(offer.address),
   }));
   const buildings = new Map<string | null, BuildingRow[]>();
@@ -108,11 +101,13 @@ export async function locateOffers(
   for (const row of keys.size > 0 ? await findBuildings(db, 'key', [...keys]) : []) {
     listAt(buildings, row.key).push(row);
   }
-  return parsed.map(({ offer, pin, address }) => {
+  return parsed.map(({ offer, address }) => {
     const known = buildings.get(address.key) ?? [];
-    const position = pin
-      ? judgePin(cache, address, known, pin, offer.propertyType)
-      : derivePosition(cache, address, known);
+    const { lat, lng, propertyType, district } = offer;
+    const position =
+      lat !== null && lng !== null
+        ? judgePin(cache, address, known, { lat, lng, propertyType, district })
+        : derivePosition(cache, address, known);
     return describe(cache, offer, address, position);
   });
 }

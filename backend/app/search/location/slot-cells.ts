@@ -1,10 +1,17 @@
 import { cellAt, NO_CELL } from '@kvartal/shared';
-import { addSlot, firstSlot, hasSlot, intersect, SLOTS_PER_WORD, type Bitset } from '../bitset.ts';
+import {
+  addSlot,
+  firstSlot,
+  hasSlot,
+  intersect,
+  SLOTS_PER_WORD,
+  subtract,
+  type Bitset,
+} from '../bitset.ts';
 import type { Columns } from '../columns.ts';
 import type { Patches } from '../patches.ts';
-import type { TopK } from '../top-k.ts';
+import type { CellSet } from './cell-set.ts';
 import type { LocationPlan } from './location-plan.ts';
-import { NO_MINUTES, type MinutesGrid } from './minutes-grid.ts';
 
 /** The cell of each of a segment's slots, by which it meets a query's places and minutes. */
 export class SlotCells {
@@ -13,6 +20,7 @@ export class SlotCells {
   constructor(
     private readonly columns: Columns,
     private readonly patches: Patches,
+    private readonly scratch: Bitset,
   ) {
     const { numbers, tags, live } = columns;
     this.cells = new Uint32Array(live.length * SLOTS_PER_WORD);
@@ -21,11 +29,12 @@ export class SlotCells {
         this.cells[slot] = cellAt(numbers.lat[slot]!, numbers.lng[slot]!);
   }
 
-  narrow(matches: Bitset, scratch: Bitset, { places, nearMetro, commute }: LocationPlan): void {
+  narrow(matches: Bitset, { places, nearMetro, commute }: LocationPlan): void {
+    const { scratch } = this;
     if (places) {
       if (places.walks) {
         scratch.set(matches);
-        this.keepReached(scratch, places.walks);
+        this.keepWithin(scratch, places.walks);
       } else scratch.fill(0);
       for (const place of places.named) {
         const slots = this.columns.places.slotsOf(place);
@@ -36,37 +45,37 @@ export class SlotCells {
           if (this.cells[slot] === NO_CELL) addSlot(scratch, slot);
       intersect(matches, scratch);
     }
-    if (nearMetro) this.keepReached(matches, nearMetro);
-    for (const grid of commute ?? []) this.keepReached(matches, grid);
+    if (nearMetro) this.keepWithin(matches, nearMetro);
+    if (commute) this.keepWithin(matches, commute.cells);
   }
 
-  /** Offers each match at its longest journey. */
-  offerByCommute(matches: Bitset, grids: MinutesGrid[], list: TopK): void {
-    const { cells } = this;
-    const { ids } = this.columns;
-    // There are at most three, and a repeat costs less than a loop over them.
-    const first = grids[0]!.cells;
-    const [second, third] = [grids[1]?.cells ?? first, grids[2]?.cells ?? first];
-    let least = NO_MINUTES - Math.min(list.worstKey, NO_MINUTES);
-    for (let word = 0; word < matches.length; word++) {
-      for (let bits = matches[word]!; bits !== 0; bits &= bits - 1) {
+  /** Visits the slots that lie in some cells, and drops them. */
+  takeWithin(slots: Bitset, within: CellSet, visit: (slot: number, cell: number) => void): void {
+    const { scratch } = this;
+    scratch.set(slots);
+    this.keepWithin(scratch, within);
+    for (let word = 0; word < scratch.length; word++) {
+      for (let bits = scratch[word]!; bits !== 0; bits &= bits - 1) {
         const slot = firstSlot(word, bits);
-        const cell = cells[slot]!;
-        if (first[cell]! < least || second[cell]! < least) continue;
-        list.offer(NO_MINUTES - Math.min(first[cell]!, second[cell]!, third[cell]!), ids[slot]!);
-        least = NO_MINUTES - Math.min(list.worstKey, NO_MINUTES);
+        visit(slot, this.cells[slot]!);
       }
     }
+    subtract(slots, scratch);
   }
 
-  private keepReached(slots: Bitset, grid: MinutesGrid): void {
+  private keepWithin(slots: Bitset, within: CellSet): void {
     const { cells, patches } = this;
-    const reached = grid.cells;
-    patches.dropWordsOutside(slots, grid.bounds());
+    const { bits: wanted } = within;
+    const bounds = within.bounds();
+    if (!bounds) return void slots.fill(0);
+    patches.dropWordsOutside(slots, bounds);
     for (let word = 0; word < patches.words; word++) {
       let kept = 0;
-      for (let bits = slots[word]!; bits !== 0; bits &= bits - 1)
-        kept |= bits & -bits & (-reached[cells[firstSlot(word, bits)]!]! >> 31);
+      // With no branch on the answer, which the processor could not guess.
+      for (let bits = slots[word]!; bits !== 0; bits &= bits - 1) {
+        const cell = cells[firstSlot(word, bits)]!;
+        kept |= bits & -bits & -((wanted[cell >>> 5]! >>> cell) & 1);
+      }
       slots[word] = kept;
     }
   }

@@ -2,14 +2,15 @@ import type { GeoPoint } from '../../schemas/geo.ts';
 import { COVERED_BOUNDS } from '../geo.ts';
 
 // Walks start from the middle of a cell of about 100 m, the size of a block of flats. A search then
-// works out each cell's minutes once, and a listing costs it one look-up.
+// draws the cells that are near enough, and a listing costs it one look-up.
 
 export const CELL_LAT = 0.001;
 export const CELL_LNG = 0.0016;
 
 const { west, south, east, north } = COVERED_BOUNDS;
 export const CELL_ROWS = Math.ceil((north - south) / CELL_LAT);
-export const CELL_COLUMNS = Math.ceil((east - west) / CELL_LNG);
+/** A multiple of 32, so that in a set of bits each row starts a word. */
+export const CELL_COLUMNS = 32 * Math.ceil((east - west) / CELL_LNG / 32);
 
 /** Stands for a point that is missing, rough or outside the region. */
 export const NO_CELL = 0;
