@@ -1,10 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, DEFAULT_QUERY, toIsoTime } from '@kvartal/shared';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { up as addMarketTime } from '../../app/db/migrations/0006-market-time.ts';
 import { importOffers } from '../support/runs.ts';
 import { serve } from '../users/people.ts';
-import { flat } from './support.ts';
+import { flat, flats } from './support.ts';
 
 const NOW = Date.now();
 const ago = (days) => NOW - days * DAY_MS;
@@ -59,6 +60,41 @@ test('a home that is back after 90 days is the newest, and published within the 
   const back = { firstSeenAt: toIsoTime(ago(200)), daysOnMarket: 2, priceChangePct: 0 };
   await expect.poll(cards).toMatchObject([back, { daysOnMarket: 150 }]);
   expect(await cards({ filters: { publishedWithin: 7 } })).toMatchObject([back]);
+});
+
+test('a saved search counts what entered or began a new spell since, whatever the run’s date', async () => {
+  const { run, user } = await market();
+  const back = flat('back', { address: 'Москва, Полевая улица, 2' });
+  await run('A', 200, [flat('a'), back]);
+  await run('A', 150, [back]);
+  await run('A', 20, []);
+  const anna = await user();
+  await anna.saveSearch({ name: 'All', query: DEFAULT_QUERY });
+  await sleep(2);
+  await run('A', 1, [flat('a'), back, OTHER]);
+  await expect.poll(() => anna.savedSearches()).toMatchObject({ items: [{ newCount: 2 }] });
+});
+
+test('a user is an agency while four collected listings have their phone', async () => {
+  const { run, user, guest, cards } = await market();
+  const { id, contactPhone } = await (await user()).publish({ sellerType: 'owner' });
+  const collected = (count) => flats(count, 0, { phone: contactPhone, sellerType: 'owner' });
+  await run('A', 2, collected(4));
+  expect(await guest.listing(id)).toMatchObject({ sellerType: 'agency', phoneListingCount: 5 });
+  await expect.poll(() => cards({ filters: { seller: ['owner'] } })).toHaveLength(4);
+  await run('A', 1, collected(3));
+  expect(await guest.listing(id)).toMatchObject({ sellerType: 'owner', phoneListingCount: null });
+});
+
+test('a listing that has lapsed leaves search, and a link still finds it', async () => {
+  const { run, cards } = await market();
+  const url = 'https://a.example/1';
+  await run('A', 400, [flat('a', { url })], { staleAfterDays: 14 });
+  await run('B', 1, [OTHER]);
+  await expect.poll(cards).toMatchObject([{ address: OTHER.address }]);
+  expect(await cards({ filters: { url } })).toMatchObject([
+    { state: 'active', lapsed: true, daysOnMarket: 14, lastCheckedAt: toIsoTime(ago(400)) },
+  ]);
 });
 
 test('an upgrade works out the time and the last asked price of users’ listings', async () => {
