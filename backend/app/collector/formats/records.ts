@@ -1,4 +1,5 @@
 import { quoted } from '../normalise/faults.ts';
+import { linkTo } from '../portals/page.ts';
 import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from './batches.ts';
 import { findHeader } from './csv-header.ts';
 import { readCsv } from './csv.ts';
@@ -34,7 +35,7 @@ async function* endingInLineEnd(texts: AsyncIterable<string>): AsyncGenerator<st
 export async function* readRecords<Aside>(
   content: { head: Buffer; chunks: AsyncIterable<Buffer>; workbook?: Buffer } & Pick<
     FeedInput,
-    'mayBeCutOff' | 'onUnusedColumn' | 'onStated'
+    'name' | 'mayBeCutOff' | 'onUnusedColumn' | 'onStated'
   >,
   { format: expected, mapping, encoding }: ReadingOptions & { encoding: string },
   fingerprints: Fingerprints,
@@ -66,7 +67,9 @@ export async function* readRecords<Aside>(
   function startReading(head: string) {
     if (!expected && !mapping && isPage(head)) {
       const onTotal = (total?: number) => content.onStated?.({ total });
-      return readSavedPage(loadPage(content.chunks, encoding), fingerprints, onTotal);
+      // A download's name is its link, without any secret.
+      const page = loadPage(content.chunks, encoding, linkTo(content.name));
+      return readSavedPage(page, fingerprints, onTotal);
     }
     if (isHtml(head)) throw new FileFault('is an HTML page, not a feed of offers');
     if (/^\s*</.test(head)) {

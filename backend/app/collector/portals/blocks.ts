@@ -1,11 +1,11 @@
 import type { Page } from './page.ts';
 
 const BLOCK_WORDS =
-  /captcha|капч|доступ (?:\S+ ){0,3}(?:ограничен|запрещ|заблокир)|вы (?:не )?робот|вы не бот|подозрительн|проверка браузера|access denied|forbidden|not a robot|just a moment|attention required|checking your browser/i;
+  /captcha|капч|доступ (?:\S+ ){0,3}(?:ограничен|запрещ|заблокир)|вы (?:не )?(?:ро)?бот|подозрительн\S+ (?:трафик|активност|запрос)|проверка браузера|access denied|403 forbidden|not a robot|just a moment|attention required|checking your browser/i;
 const CHALLENGE_PATH = /(?:^|[/_-])(?:show)?captcha(?:[/._-]|$)|^\/(?:blocked|xpvnsulc)\b/i;
 
 /** An ordinary page may have a captcha on its contact form, but it has much else to say too. */
-const MAX_BLOCK_TEXT = 600;
+const MAX_BLOCK_TEXT = 500;
 
 /** Asked only of a page that has no offers. */
 export function isBlockPage({ title, opening, hasCaptcha }: Page): boolean {

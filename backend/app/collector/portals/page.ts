@@ -60,7 +60,8 @@ function readHtml(html: string, page: Page): string | undefined {
       if (rel === 'canonical') canonical = href;
       else if (property === 'og:url') canonical ??= content;
       else if (rel?.split(' ').includes('next')) page.nextLink ??= href;
-      page.hasCaptcha ||= /captcha/i.test(src + id + classes);
+      // Many sites load a captcha's script on every page.
+      page.hasCaptcha ||= tag !== 'script' && /captcha/i.test(src + id + classes);
       if (BREAKS_TEXT.test(tag)) microdata.onText('\n');
       microdata.onOpen(tag, attributes, depth);
     },

@@ -111,10 +111,8 @@ function fetcherOf(entry: Entry, folder: string, environment: NodeJS.ProcessEnv)
   );
   const settings: FetchSettings = { ...entry, headers: Object.fromEntries(headers) };
   if (entry.pages) return pagesFetcher(entry.pages, settings);
-  if (entry.command) {
-    const command = entry.command.map((part) => withSecrets(part));
-    return commandFetcher({ ...entry, command, workingFolder: folder, environment });
-  }
+  const { command } = entry;
+  if (command) return commandFetcher({ ...entry, command, workingFolder: folder, environment });
   return feedFetcher(
     [...entry.files.map((file) => resolve(folder, file)), ...entry.urls.map(linkOf)],
     settings,

@@ -278,6 +278,14 @@ describe('schema.org', () => {
     });
   });
 
+  test('two prices with no links are a list, not the offer of the page', async () => {
+    const flats = [schemaFlat({}, { sku: 'a' }), schemaFlat({ price: 8e6 }, { sku: 'b' })];
+    expect(await read(html(canonical + linkedData(...flats)))).toMatchObject([
+      { id: 'a', url: null },
+      { id: 'b', url: null },
+    ]);
+  });
+
   test('a graph may spread an offer over several items', async () => {
     const graph = [
       {
@@ -353,6 +361,11 @@ test.each([
     'no offer on it',
   ],
   ['an error page', html('<title>Ошибка 404 - Циан</title>'), 'is an error page'],
+  [
+    'a page that only loads a captcha',
+    html('<script src="/recaptcha.js"></script>'),
+    'no offer on it',
+  ],
   ['a captcha', CAPTCHA, 'is a captcha or a block page'],
   [
     "a portal's markup without its state",

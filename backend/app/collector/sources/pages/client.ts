@@ -23,6 +23,8 @@ import type { PagesSettings } from './settings.ts';
 const ROBOT = 'Kvartal';
 const MAX_REDIRECTS = 5;
 const MAX_CRAWL_DELAY_SECONDS = 300;
+/** As much of robots.txt as RFC 9309 has a crawler read. */
+const MAX_ROBOTS_LENGTH = 512 * 1024;
 const REDIRECTS = [301, 302, 303, 307, 308];
 /** Avito's firewall answers 439. */
 const REFUSALS = [401, 403, 439, 451];
@@ -116,7 +118,7 @@ export class PoliteClient {
     }
     const text = file.outcome === 'saved' ? await readFile(this.path, 'utf8') : '';
     if (isHtml(text)) await this.stopIfBlockPage(url);
-    const rules = robotsParser(url.href, text);
+    const rules = robotsParser(url.href, text.slice(0, MAX_ROBOTS_LENGTH));
     if ((rules.getCrawlDelay(ROBOT) ?? 0) > MAX_CRAWL_DELAY_SECONDS) {
       const delay = `a Crawl-delay of over ${MAX_CRAWL_DELAY_SECONDS} seconds`;
       throw new FetchRefused(`${url.href} asks for ${delay}, at which no walk would end`, {});

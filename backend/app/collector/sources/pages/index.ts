@@ -8,7 +8,7 @@ import { FetchRefused, type Fetcher, type Snapshot } from '../snapshot.ts';
 import { PoliteClient } from './client.ts';
 import { WalkDatabase } from './database.ts';
 import { Links } from './links.ts';
-import { deadlineOf, walkOfferPages } from './offer-pages.ts';
+import { walkOfferPages } from './offer-pages.ts';
 import { addSearch } from './search-queue.ts';
 import { walkSearches } from './searches.ts';
 import type { PagesSettings } from './settings.ts';
@@ -57,7 +57,7 @@ async function walkAll(walk: Walk, progress: Progress): Promise<void> {
   await walkSearches(walk);
   // With no list at all, every offer would be missing, and each would be asked after.
   if (walk.db.count('links where seenIn = ?', progress.number) === 0 && gapOf(walk)) return;
-  await walkOfferPages(walk, deadlineOf(walk));
+  await walkOfferPages(walk);
 
   // Counts can agree by chance, when one offer slips between pages as another is added. So before
   // an offer is ended by its absence alone, the lists must miss it twice.

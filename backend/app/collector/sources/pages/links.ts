@@ -108,6 +108,9 @@ export class Links {
         ...[found.offer.id ?? link.url, JSON.stringify(found.conditions), this.walk, link.row],
       );
       this.keep(link.row, 'page', found.offer);
+      // What a list once said is now out of date.
+      if (link.isListed && link.seenIn === this.walk) return;
+      this.db.run('update offers set listed = null where link = ?', link.row);
     });
   }
 

@@ -56,7 +56,7 @@ export async function fetchList(walk: Walk, link: URL): Promise<Listed | NoList>
   if (page.outcome !== 'read') return { problem: page.problem, mayPass: !page.status };
 
   const { list, offers, portal } = page.reading;
-  if (!list) return { problem: `${nameOf(link)} is an offer's page, not a list` };
+  if (!list) return { portal, mentions: [{ url: linkTo(offers[0]?.url)?.href ?? link.href }] };
   if (list.links) {
     return {
       ...list,

@@ -59,8 +59,9 @@ async function checkLayout(walk: Walk, suspects: LinkRow[]): Promise<void> {
   throw await layoutChanged(walk, suspicion);
 }
 
-export async function walkOfferPages(walk: Walk, until: number): Promise<void> {
-  const { links } = walk;
+export async function walkOfferPages(walk: Walk): Promise<void> {
+  const { links, settings } = walk;
+  const until = (walk.offerPagesUntil ??= Date.now() + settings.offerPageHours * HOUR_MS);
   const total = links.countToAsk();
   let [asked, read] = [0, 0];
   let suspects: LinkRow[] = [];
@@ -78,5 +79,3 @@ export async function walkOfferPages(walk: Walk, until: number): Promise<void> {
   }
   if (suspects.length > read) await checkLayout(walk, suspects);
 }
-
-export const deadlineOf = ({ settings }: Walk) => Date.now() + settings.offerPageHours * HOUR_MS;

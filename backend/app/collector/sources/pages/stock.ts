@@ -42,8 +42,6 @@ const pick = (offer: RawOffer, fields: OfferField[]): RawOffer =>
 function offerOf({ links }: Walk, link: LinkRow): RawOffer {
   const { listed, page } = links.offersOf(link);
   if (!listed || !page) return listed ?? page ?? {};
-  if (!link.isListed || link.seenIn < links.walk)
-    return { ...listed, ...page, ...pick(page, TERMS) };
   const isPageCurrent = link.outcome === 'read' && link.askedSummary === link.summary;
   return {
     ...page,

@@ -19,6 +19,8 @@ export interface Walk extends FetchContext {
   db: WalkDatabase;
   links: Links;
   failuresInARow: number;
+  /** When the time for offers' own pages runs out. */
+  offerPagesUntil?: number;
 }
 
 /** The site's pages no longer read as they did. */
