@@ -45,16 +45,18 @@ describe('a run that is shared with threads', () => {
       offer(53, `<![CDATA[${offer(54)}${offer(55)}]]>`),
       `<group>${offer(56)}${offer(57)}</group>`,
       offer(1),
+      offer(59, 'B&B<br>'),
+      offer(60).replace('<price>', '<price><b>'),
       offer(58).replace('9000000', ''),
     ];
     const runs = [
-      ['A', 0, feedWith(offer(50, '<b>'))],
+      ['A', 0, feedWith(offer(50).replace('</offer>', '</a>'))],
       ['A', 0, feedWith(oddities.join(''))],
     ];
     const expected = await outcome(runs, IN_PLACE);
     expect(expected.reports).toMatchObject([
       { status: 'failed', error: expect.stringContaining('at line 64') },
-      { accepted: 43, rejected: { 'repeated-id': 1, 'no-price': 1 } },
+      { accepted: 44, rejected: { 'repeated-id': 1, 'no-price': 1, 'unreadable-value': 1 } },
     ]);
     expect(await outcome(runs, IN_THREADS)).toEqual(expected);
   });

@@ -17,5 +17,7 @@ export function ownLayout(constants: Mapping['constants'] = {}): Layout {
 export function toOwnLine({ facts, publishedAt, reportedPrices, ...offer }: Offer): string {
   const published = publishedAt === null ? null : toIsoTime(publishedAt);
   const reported = reportedPrices?.map(({ at, price }) => ({ at: toIsoTime(at), price }));
-  return JSON.stringify({ ...offer, publishedAt: published, reportedPrices: reported, ...facts });
+  // Joining two texts is far quicker than spreading the offer into a new object.
+  const rest = JSON.stringify({ publishedAt: published, reportedPrices: reported, ...facts });
+  return `${JSON.stringify(offer).slice(0, -1)},${rest.slice(1)}`;
 }
