@@ -4,13 +4,13 @@ import type { ListingRow } from '../db/tables/catalogue.ts';
 export const flag = (holds: boolean) => (holds ? 1 : 0);
 export const jsonOrNull = (value: object | null) => value && JSON.stringify(value);
 
-/** A collected listing's row. `agencyPhones` are those of its phones that are on five listings. */
+/** A collected listing's row. `agencyMarks` are its phones and firms that are on five listings. */
 export function deriveListingRow(
   id: number,
   offers: readonly ListedOffer[],
-  { hidden, agencyPhones }: { hidden: boolean; agencyPhones: ReadonlySet<string> },
+  { hidden, agencyMarks }: { hidden: boolean; agencyMarks: ReadonlySet<string> },
 ): Omit<ListingRow, 'enteredAt'> {
-  const card = deriveCollected(offers, agencyPhones);
+  const card = deriveCollected(offers, agencyMarks);
   const shownBy = offers.filter(({ live, stillShown }) => live && stillShown);
   return {
     id,
@@ -53,6 +53,7 @@ export function deriveListingRow(
     lastMove: jsonOrNull(card.lastMove),
     saving: jsonOrNull(card.saving),
     ownerAlsoAdvertises: flag(card.ownerAlsoAdvertises),
+    probableAgency: flag(card.probableAgency),
     ownerPrice: card.ownerPrice,
     lastAskedPrice: null,
   };

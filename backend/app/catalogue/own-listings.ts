@@ -18,7 +18,7 @@ import type { LiveGazetteer } from '../places/index.ts';
 import { appendEvent } from '../repositories/events.ts';
 import { deleteListings, saveListings, updateListing } from '../repositories/listing-writes.ts';
 import { saveDescription } from '../repositories/listings.ts';
-import { countListingsWithPhone } from '../repositories/offer-phones.ts';
+import { countListingsWithPhone } from '../repositories/seller-marks.ts';
 import { listOwnedListings } from '../repositories/users/own-listings.ts';
 import { queuePhotoSweep } from '../repositories/users/photo-sweeps.ts';
 import { findUser } from '../repositories/users/users.ts';
@@ -71,6 +71,7 @@ function blankDraft(id: number, ownerUserId: string) {
     lapsed: 0,
     unsettled: 0,
     ownerAlsoAdvertises: 0,
+    probableAgency: 0,
   } satisfies Partial<ListingRow>;
 }
 

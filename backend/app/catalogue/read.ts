@@ -3,23 +3,23 @@ import type { Db } from '../db/store.ts';
 import type { ListingRow } from '../db/tables/catalogue.ts';
 import { findEvents } from '../repositories/events.ts';
 import { findDescription, findListing } from '../repositories/listings.ts';
-import { countListingsWithPhone, findAgencyPhones } from '../repositories/offer-phones.ts';
+import { countListingsWithPhone, findAgencyMarks } from '../repositories/seller-marks.ts';
 import { loadListedOffers } from './listed-offers.ts';
+import { marksOf } from './seller-marks.ts';
 import { summariserFor } from './summary.ts';
 
 async function loadCollected(db: Db, { id, sellerType, contactPhone }: ListingRow) {
   const offers = await loadListedOffers(db, id);
-  const phones = offers.flatMap(({ offer }) => offer.phone ?? []);
-  const agencyPhones = await findAgencyPhones(db, phones);
+  const agencyMarks = await findAgencyMarks(db, marksOf(offers));
   const isOverruled =
     sellerType === 'agency' &&
     contactPhone !== null &&
-    agencyPhones.has(contactPhone) &&
+    agencyMarks.has(contactPhone) &&
     offers.some(
       ({ live, offer }) => live && offer.phone === contactPhone && offer.sellerType !== 'agency',
     );
   return {
-    ...describeCollected(String(id), offers, agencyPhones),
+    ...describeCollected(String(id), offers, agencyMarks),
     phoneListingCount: isOverruled ? await countListingsWithPhone(db, contactPhone) : null,
   };
 }

@@ -25,6 +25,7 @@ export function toStoredListing(row: ListingRow): StoredListing {
     lastMove: parseOrNull(row.lastMove),
     saving: parseOrNull(row.saving),
     ownerAlsoAdvertises: row.ownerAlsoAdvertises === 1,
+    probableAgency: row.probableAgency === 1,
   };
 }
 

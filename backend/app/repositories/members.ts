@@ -9,7 +9,8 @@ const selectOffers = (db: Db) =>
     .leftJoin('crowdedPoints', 'crowdedPoints.key', 'offers.loosePoint')
     .select(['id', 'source', 'externalId', 'active', 'lapsed', 'price', 'sellerType', 'phone'])
     .select(['fields', 'firstSeenAt', 'updatedAt', 'lastSeenAt', 'addressBlock', 'pointBlock'])
-    .select(['linkKey', 'listingId', 'anchor', 'livePhone', 'crowdedPoints.key as crowdedPoint']);
+    .select(['linkKey', 'listingId', 'anchor', 'livePhone', 'liveFirm'])
+    .select('crowdedPoints.key as crowdedPoint');
 
 /** An offer with its place in a listing. A new one has none yet. */
 export type PlacedOffer = Awaited<ReturnType<typeof findPlacedOffers>>[number];

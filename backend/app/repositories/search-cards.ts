@@ -56,6 +56,7 @@ const COPIES = new JsonFields<SummaryCopies>({
   ownerPrice: 'column',
   lapsed: { holds: 'lapsed = 1' },
   ownerAlsoAdvertises: { holds: '"ownerAlsoAdvertises" = 1' },
+  probableAgency: { holds: '"probableAgency" = 1' },
 });
 
 /** Ends each part of each card. JSON never holds this character unescaped. */

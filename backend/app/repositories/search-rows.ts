@@ -25,6 +25,7 @@ const INDEXED = new JsonFields<IndexedListing>({
   street: 'column',
   metro: 'json',
   sellerType: 'column',
+  probableAgency: { holds: '"probableAgency" = 1' },
   firstSeenAt: 'column',
   listedAt: 'column',
   marketStartAt: 'column',

@@ -84,6 +84,10 @@ export default {
     title: 'Seller',
     manyListings_one: 'Shown as an agency: this number is on {{count, grouped}} listing.',
     manyListings_other: 'Shown as an agency: this number is on {{count, grouped}} listings.',
+    probably: {
+      fee: 'Probably an agency: the offer has a fee.',
+      name: 'Probably an agency: this firm’s name is on five listings or more.',
+    },
     noPhone: 'No phone was given.',
     phoneWithheld: 'The phone is not shown while the listing is off the market.',
     whosePhone: 'This number is from the offer on {{site}} at {{price}}: {{seller}}.',

@@ -71,6 +71,9 @@ export const listingSummarySchema = z.object({
     .nullable()
     .describe('How far the headline is below the dearest other site'),
   ownerAlsoAdvertises: z.boolean().describe('The owner has a live offer beside someone else’s'),
+  probableAgency: z
+    .boolean()
+    .describe('The seller’s type is not stated, but there is a sign of an agency'),
   ownerPrice: z.int().nullable().describe('What the owner asks, when that is above `price`'),
   daysOnMarket: z.int().describe('Of its current spell, without the days off the market'),
 });
@@ -85,6 +88,10 @@ export const listingDetailSchema = listingSummarySchema.extend({
     .nullable()
     .describe('Set when the five-listing rule made the seller an agency'),
   factOrigins: factOriginsSchema.nullable(),
+  agencySign: z
+    .enum(['fee', 'name'])
+    .nullable()
+    .describe('Why `probableAgency` holds: a fee, or an organisation’s name on five listings'),
   sources: z.array(sourceOfferSchema),
   priceEvents: z.array(priceEventSchema),
   publicationEvents: z.array(publicationEventSchema),

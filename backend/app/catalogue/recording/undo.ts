@@ -34,7 +34,8 @@ import {
 import { inBatches, jobOn, type Job } from '../batches.ts';
 import { withRunLock } from '../lock.ts';
 import { settleListings } from '../regrouping/passes.ts';
-import { applyPhoneRule } from '../regrouping/phones.ts';
+import { applyFiveListingRule } from '../regrouping/five-listing-rule.ts';
+import { liveMarksOf } from '../seller-marks.ts';
 import { sourceNamed } from '../sources.ts';
 import { lapseDueOffers } from './lapses.ts';
 import { queueNeighbours } from './neighbours.ts';
@@ -116,8 +117,8 @@ async function eraseOffers(transaction: Transaction, ids: number[]): Promise<voi
   await deleteOffers(db, ids);
   await queueNeighbours(db, erased);
   await deleteListings(transaction, emptied);
-  const lost = new Set(erased.flatMap(({ livePhone }) => livePhone ?? []));
-  await applyPhoneRule(transaction, { gained: new Set(), lost });
+  const lost = new Set(erased.flatMap(liveMarksOf));
+  await applyFiveListingRule(transaction, { gained: new Set(), lost });
 }
 
 async function takeBack(job: Job, run: UndoableRunRow): Promise<void> {

@@ -5,9 +5,10 @@ import type { AliasRow, MemberRow } from '../../db/tables/offers.ts';
 import { groupBy } from '../../core/lists.ts';
 import { findListings } from '../../repositories/listings.ts';
 import { findAliases } from '../../repositories/members.ts';
-import { findAgencyPhones } from '../../repositories/offer-phones.ts';
+import { findAgencyMarks } from '../../repositories/seller-marks.ts';
 import { deriveListingRow } from '../derive.ts';
 import type { ObservedOffer } from '../listed-offers.ts';
+import { firmOf, marksOf, type LiveMarks } from '../seller-marks.ts';
 
 export interface Group {
   /** Oldest first. */
@@ -25,7 +26,7 @@ export interface ListingPlan {
   /** It is new to searchers, so saved searches count it. */
   enters: boolean;
   /** Only those that change. `before` is null for an offer that was in no listing. */
-  members: { now: MemberRow; before: { livePhone: string | null } | null }[];
+  members: { now: MemberRow; before: LiveMarks | null }[];
   /** Set if the ids that open it change. */
   ids?: { retired: AliasRow[]; revived: boolean; formerListings: number[] };
 }
@@ -53,7 +54,7 @@ class ListingPlanner {
   constructor(
     private readonly stored: Map<number, ListingRow>,
     private readonly aliases: Map<number, AliasRow[]>,
-    readonly agencyPhones: Set<string>,
+    readonly agencyMarks: Set<string>,
   ) {}
 
   /** The oldest id among the group's offers stays, and the others become aliases. */
@@ -66,24 +67,27 @@ class ListingPlanner {
     const { id, offerId: anchorId } = kept ?? { id: NO_ID, offerId: offers[0]!.id };
     const formerListings = [...new Set(offers.flatMap(({ row }) => row.listingId ?? []))];
 
-    const card = deriveListingRow(id, offers, { hidden, agencyPhones: this.agencyPhones });
+    const card = deriveListingRow(id, offers, { hidden, agencyMarks: this.agencyMarks });
     const row = Object.assign(card, { enteredAt: 0 });
     const enters = entersNow(
       row,
       formerListings.map((former) => this.stored.get(former)!),
     );
-    const members = offers.flatMap(({ row: old, live }) => {
+    const members = offers.flatMap(({ row: old, live, offer }) => {
       const now: MemberRow = {
         offerId: old.id,
         listingId: id,
         anchor: old.id === anchorId ? 1 : 0,
         livePhone: live && !hidden ? old.phone : null,
+        liveFirm: live && !hidden ? firmOf(offer) : null,
       };
+      const { livePhone, liveFirm } = old;
       const same =
-        old.listingId === id && old.anchor === now.anchor && old.livePhone === now.livePhone;
-      return same
-        ? []
-        : { now, before: old.listingId === null ? null : { livePhone: old.livePhone } };
+        old.listingId === id &&
+        old.anchor === now.anchor &&
+        livePhone === now.livePhone &&
+        liveFirm === now.liveFirm;
+      return same ? [] : { now, before: old.listingId === null ? null : { livePhone, liveFirm } };
     });
     const plan: ListingPlan = {
       id,
@@ -107,11 +111,11 @@ export async function openListingPlanner(db: Db, offers: ObservedOffer[]) {
     db,
     placed.map(({ id }) => id),
   );
-  const phones = [...new Set(offers.flatMap(({ row }) => row.phone ?? []))];
+  const marks = marksOf(offers);
   const planner = new ListingPlanner(
     new Map(rows.map((row) => [row.id, row])),
     groupBy(aliases, ({ offerId }) => offerId),
-    await findAgencyPhones(db, phones),
+    await findAgencyMarks(db, marks),
   );
-  return { planner, phones };
+  return { planner, marks };
 }

@@ -24,8 +24,8 @@ export interface Plan {
   clusters: ClusterPlan[];
   /** What it assumed, so that the writer can tell whether that still holds. */
   decisionsVersion: number;
-  phones: string[];
-  agencyPhones: Set<string>;
+  marks: string[];
+  agencyMarks: Set<string>;
 }
 
 export type PlanRequest =
@@ -44,7 +44,7 @@ async function planGroups(db: Db, request: Extract<PlanRequest, { offerIds: numb
   const found = await new CandidateLoader(db, sources).clustersOf(request.offerIds);
   const loaded = await loadPasts(db, request.asOne ? asOneCluster(found) : found, sources);
   const observedOf = (offers: FullOffer[]) => offers.map(({ observed }) => observed);
-  const { planner, phones } = await openListingPlanner(
+  const { planner, marks } = await openListingPlanner(
     db,
     loaded.flatMap(({ offers }) => observedOf(offers)),
   );
@@ -70,7 +70,7 @@ async function planGroups(db: Db, request: Extract<PlanRequest, { offerIds: numb
       unknownPhotos,
     });
   }
-  return { clusters, phones, agencyPhones: planner.agencyPhones };
+  return { clusters, marks, agencyMarks: planner.agencyMarks };
 }
 
 async function planCards(db: Db, listingIds: number[]) {
@@ -80,7 +80,7 @@ async function planCards(db: Db, listingIds: number[]) {
     db,
     rows.map(({ id }) => id),
   );
-  const { planner, phones } = await openListingPlanner(db, all);
+  const { planner, marks } = await openListingPlanner(db, all);
   const listings = [...groupBy(all, ({ row }) => row.listingId).values()].map((offers) => {
     const hidden = offers.some(({ id }) =>
       hasDecision({ decisions: decided.get(id) ?? [] }, 'hidden'),
@@ -90,7 +90,7 @@ async function planCards(db: Db, listingIds: number[]) {
   const clusters = [
     { seed: 0, offerIds: [], listings, arrivals: [], changes: [], unknownPhotos: [] },
   ];
-  return { clusters, phones, agencyPhones: planner.agencyPhones };
+  return { clusters, marks, agencyMarks: planner.agencyMarks };
 }
 
 /** Works listings out from their offers' observations. `db` must be one unchanging view. */

@@ -3,8 +3,9 @@ import type { MemberRow } from '../../db/tables/offers.ts';
 import { deleteListings, saveListings } from '../../repositories/listing-writes.ts';
 import { changeAliases, saveMembers } from '../../repositories/members.ts';
 import { moveFollowers } from '../../repositories/users/followers.ts';
+import { liveMarksOf } from '../seller-marks.ts';
 import { NO_ID, type ListingPlan } from './listing-plans.ts';
-import { applyPhoneRule, type PhoneMoves } from './phones.ts';
+import { applyFiveListingRule, type MarkMoves } from './five-listing-rule.ts';
 import type { Plan } from './plan.ts';
 
 async function numberNewListings(transaction: Transaction, listings: ListingPlan[]): Promise<void> {
@@ -17,16 +18,16 @@ async function numberNewListings(transaction: Transaction, listings: ListingPlan
   }
 }
 
-async function moveMembers({ db }: Transaction, listings: ListingPlan[]): Promise<PhoneMoves> {
+async function moveMembers({ db }: Transaction, listings: ListingPlan[]): Promise<MarkMoves> {
   const [added, changed]: [MemberRow[], MemberRow[]] = [[], []];
-  const phones: PhoneMoves = { gained: new Set(), lost: new Set() };
+  const marks: MarkMoves = { gained: new Set(), lost: new Set() };
   for (const { now, before } of listings.flatMap(({ members }) => members)) {
     (before ? changed : added).push(now);
-    if (now.livePhone) phones.gained.add(now.livePhone);
-    if (before?.livePhone) phones.lost.add(before.livePhone);
+    for (const mark of liveMarksOf(now)) marks.gained.add(mark);
+    for (const mark of before ? liveMarksOf(before) : []) marks.lost.add(mark);
   }
   await saveMembers(db, added, changed);
-  return phones;
+  return marks;
 }
 
 async function moveIds(transaction: Transaction, listings: ListingPlan[]): Promise<void> {
@@ -55,7 +56,7 @@ export async function savePlan(transaction: Transaction, plan: Plan): Promise<vo
     transaction,
     listings.flatMap(({ row }) => row ?? []),
   );
-  const phones = await moveMembers(transaction, listings);
+  const marks = await moveMembers(transaction, listings);
   await moveIds(transaction, listings);
-  await applyPhoneRule(transaction, phones, plan);
+  await applyFiveListingRule(transaction, marks, plan);
 }

@@ -63,6 +63,7 @@ export interface ListingRow {
   /** JSON, as the API gives it. */
   saving: string | null;
   ownerAlsoAdvertises: 0 | 1;
+  probableAgency: 0 | 1;
   ownerPrice: number | null;
   /** Set while `price` is one that its publisher typed during a pause. */
   lastAskedPrice: number | null;

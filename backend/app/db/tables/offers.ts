@@ -65,6 +65,8 @@ export interface MemberRow {
   anchor: 0 | 1;
   /** Its phone, while that counts for the five-listing rule. */
   livePhone: string | null;
+  /** Likewise its seller's name, if that is an organisation's. */
+  liveFirm: string | null;
 }
 
 /** The id of a listing that joined an older one. It opens the listing that holds its offer. */
@@ -112,7 +114,8 @@ export interface OfferTables {
   /** Points that a source gives to several homes, such as a village's centre. */
   crowdedPoints: { key: number; runId: number };
   /** Phones that are on enough active listings to be an agency's. */
-  agencyPhones: { phone: string };
+  /** The phones and organisations' names that are on five listings. */
+  agencyMarks: { mark: string };
   /** The offers that had a photo when a merge first depended on it, as a JSON list of ids. */
   photoHolders: { photoKey: number; offerIds: string };
   undoableRuns: UndoableRunRow;

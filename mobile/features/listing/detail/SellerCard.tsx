@@ -11,7 +11,7 @@ import { useListingWords } from '../useListingWords';
 export function SellerCard({ listing }: { listing: ListingDetail }) {
   const words = useListingWords();
   const { t, language } = words;
-  const { sellerName, contactPhone, phoneListingCount, state } = listing;
+  const { sellerName, contactPhone, phoneListingCount, agencySign, state } = listing;
   const other = otherContactOf(listing);
   return (
     <Card>
@@ -42,6 +42,7 @@ export function SellerCard({ listing }: { listing: ListingDetail }) {
             })}
           </IconLine>
         )}
+        {agencySign && <IconLine icon={Info}>{t(`seller.probably.${agencySign}`)}</IconLine>}
         {phoneListingCount !== null && (
           <IconLine icon={Info}>{t('seller.manyListings', { count: phoneListingCount })}</IconLine>
         )}

@@ -5,18 +5,21 @@ import { currentOffers, describeHome, descriptionOf } from '../listing/presentat
 import { toIsoTime } from '../time.ts';
 import { factOriginsOf, factsOfHome } from './home-facts.ts';
 import { priceOffers, savingOf, type PricedOffer } from './priced-offers.ts';
-import { contactOf, describeSeller, offersToCall } from './seller.ts';
+import { agencySignOf, contactOf, describeSeller, offersToCall } from './seller.ts';
 
-function workOut(offers: readonly ListedOffer[], agencyPhones: ReadonlySet<string>) {
+function workOut(offers: readonly ListedOffer[], agencyMarks: ReadonlySet<string>) {
   const lines = priceLinesOf(offers);
   const prices = summarisePrices(lines);
   if (!prices) throw new Error('A collected listing needs an offer that was seen');
-  return { lines, prices, ranked: priceOffers(offers, lines, agencyPhones) };
+  return { lines, prices, ranked: priceOffers(offers, lines, agencyMarks) };
 }
 
-/** The card of a listing with these offers. `agencyPhones` are those that are on five listings. */
-export function deriveCollected(offers: readonly ListedOffer[], agencyPhones: ReadonlySet<string>) {
-  const { lines, prices, ranked } = workOut(offers, agencyPhones);
+/**
+ * The card of a listing with these offers. `agencyMarks` are the phones, and the organisations'
+ * names as `sellerKey` gives them, that are on five listings.
+ */
+export function deriveCollected(offers: readonly ListedOffer[], agencyMarks: ReadonlySet<string>) {
+  const { lines, prices, ranked } = workOut(offers, agencyMarks);
   const current = currentOffers(offers);
   const { dealType, propertyType } = current[0]!.offer;
   const live = offers.filter((listed) => listed.live);
@@ -24,6 +27,7 @@ export function deriveCollected(offers: readonly ListedOffer[], agencyPhones: Re
     state: live.length > 0 || prices.lapsed ? ('active' as const) : ('removed' as const),
     dealType,
     propertyType,
+    probableAgency: agencySignOf(offersToCall(ranked, prices.lapsed), agencyMarks) !== null,
     facts: factsOfHome(offers, ranked),
     saving: savingOf(ranked),
     sourceCount: new Set(live.map(({ site }) => site)).size,
@@ -65,14 +69,16 @@ function describeSource(listingId: string, priced: PricedOffer): SourceOffer {
 export function describeCollected(
   listingId: string,
   offers: readonly ListedOffer[],
-  agencyPhones: ReadonlySet<string>,
+  agencyMarks: ReadonlySet<string>,
 ) {
-  const { lines, prices, ranked } = workOut(offers, agencyPhones);
-  const contact = contactOf(offersToCall(ranked, prices.lapsed));
+  const { lines, prices, ranked } = workOut(offers, agencyMarks);
+  const callable = offersToCall(ranked, prices.lapsed);
+  const contact = contactOf(callable);
   return {
     ...describeHistory(listingId, lines),
     description: descriptionOf(offers),
     contactOfferId: contact ? String(contact.listed.id) : null,
+    agencySign: agencySignOf(callable, agencyMarks),
     factOrigins: factOriginsOf(offers, ranked),
     sources: ranked.map((priced) => describeSource(listingId, priced)),
   };

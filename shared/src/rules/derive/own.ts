@@ -34,6 +34,7 @@ export function describeOwn(listingId: string, actions: readonly OwnerAction[]) 
     ...describeHistory(listingId, linesOf(actions)),
     contactOfferId: null,
     factOrigins: null,
+    agencySign: null,
     sources: [],
   };
 }

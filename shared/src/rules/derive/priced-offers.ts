@@ -15,24 +15,22 @@ export interface PricedOffer {
 }
 
 /** The site's own flag, unless the five-listing rule overrules it. */
-function statedType({ live, offer }: ListedOffer, agencyPhones: ReadonlySet<string>): SellerKind {
-  return live && offer.phone !== null && agencyPhones.has(offer.phone)
-    ? 'agency'
-    : offer.sellerType;
+function statedType({ live, offer }: ListedOffer, agencyMarks: ReadonlySet<string>): SellerKind {
+  return live && offer.phone !== null && agencyMarks.has(offer.phone) ? 'agency' : offer.sellerType;
 }
 
 /** An offer that states no type takes that of its seller's other offers. */
 function sellerTypeOf(
   listed: ListedOffer,
   offers: readonly ListedOffer[],
-  agencyPhones: ReadonlySet<string>,
+  agencyMarks: ReadonlySet<string>,
 ): SellerKind {
-  const stated = statedType(listed, agencyPhones);
+  const stated = statedType(listed, agencyMarks);
   if (stated !== 'unknown' || offers.length === 1) return stated;
   const seller = sellerOf(listed);
   const types = offers
     .filter((other) => other.offer.sellerType !== 'unknown' && sameSeller(seller, sellerOf(other)))
-    .map((other) => statedType(other, agencyPhones));
+    .map((other) => statedType(other, agencyMarks));
   return types.includes('agency') ? 'agency' : (types[0] ?? 'unknown');
 }
 
@@ -40,7 +38,7 @@ function sellerTypeOf(
 export function priceOffers(
   offers: readonly ListedOffer[],
   { stints }: PriceLines,
-  agencyPhones: ReadonlySet<string>,
+  agencyMarks: ReadonlySet<string>,
 ): PricedOffer[] {
   const latest = new Map(stints.map((stint) => [stint.advert, lastQuote(stint)]));
   return offers
@@ -48,7 +46,7 @@ export function priceOffers(
       const quote = latest.get(listed);
       const suspect = quote?.suspect === true && quote.price === listed.offer.price;
       const price = suspect ? quote.believed : listed.offer.price;
-      return { listed, price, suspect, sellerType: sellerTypeOf(listed, offers, agencyPhones) };
+      return { listed, price, suspect, sellerType: sellerTypeOf(listed, offers, agencyMarks) };
     })
     .sort(
       (a, b) =>

@@ -1,5 +1,6 @@
 import { sellerOf } from '../history/price-lines.ts';
-import { sameSeller } from '../listing/same-seller.ts';
+import { isOrganisation } from '../listing/organisations.ts';
+import { sameSeller, sellerKey } from '../listing/same-seller.ts';
 import type { PricedOffer } from './priced-offers.ts';
 
 /** The offers whose sellers can be called: the live ones, or a lapsed listing's lapsed ones. */
@@ -26,6 +27,18 @@ function isSomeoneElse(other: PricedOffer, owner: PricedOffer): boolean {
   return phone && ownersPhone
     ? phone !== ownersPhone && other.sellerType !== 'owner'
     : other.sellerType === 'agency';
+}
+
+/** Why the seller on the badge, whose type no source states, is probably an agency. */
+export function agencySignOf(callable: readonly PricedOffer[], agencyMarks: ReadonlySet<string>) {
+  const front = frontOf(callable);
+  if (front?.sellerType !== 'unknown') return null;
+  const { live, offer } = front.listed;
+  if (offer.facts.feePct) return 'fee' as const;
+  const name = live && agencyMarks.size > 0 && offer.sellerName;
+  return name && agencyMarks.has(sellerKey(name) ?? '') && isOrganisation(name)
+    ? ('name' as const)
+    : null;
 }
 
 /** A listing that has ended names nobody. */

@@ -21,6 +21,7 @@ export interface SearchableListing extends Pick<
   | 'district'
   | 'metro'
   | 'sellerType'
+  | 'probableAgency'
   | 'priceChangePct'
 > {
   firstSeenAt: number;
@@ -59,8 +60,7 @@ export const TAGS = {
   owner: ({ sellerType }) => sellerType === 'owner',
   agency: ({ sellerType }) => sellerType === 'agency',
   unknown: ({ sellerType }) => sellerType === 'unknown',
-  notAgency: ({ sellerType, facts }) =>
-    sellerType === 'owner' || (sellerType === 'unknown' && !facts.feePct),
+  notAgency: ({ sellerType, probableAgency }) => sellerType !== 'agency' && !probableAgency,
   middleFloor: ({ floor, floorsTotal }) =>
     floor !== null && floorsTotal !== null && floor > 1 && floor < floorsTotal,
   newbuild: ({ propertyType }) => propertyType === 'newbuild',

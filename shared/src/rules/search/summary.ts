@@ -104,6 +104,7 @@ export function summariseListing(
     priceChangePct: listing.priceChangePct,
     saving: listing.saving,
     ownerAlsoAdvertises: listing.ownerAlsoAdvertises,
+    probableAgency: listing.probableAgency,
     ownerPrice: listing.ownerPrice,
     lapsed: listing.lapsed,
   });
