@@ -1,4 +1,5 @@
 import { DEFAULT_QUERY } from '@kvartal/shared';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { Linking, Platform } from 'react-native';
@@ -82,7 +83,8 @@ test.each([true, false])(
 
 test('a closed app announces each rise once, and the tap that launches it opens the searches', async () => {
   // As release 1.0.0 left them.
-  keychain.items.set('kvartal.session', { value: '{}' });
+  await AsyncStorage.clear();
+  keychain.items.set('kvartal.session', { value: '{}', accessible: 'whenUnlocked' });
   notifications.channels.set('saved-searches', 5);
   await watchingAccount();
   await publishListing(seller);

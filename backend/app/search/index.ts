@@ -28,6 +28,8 @@ export interface LiveIndex {
   /** Gives a `ResultPage` as JSON, ready to send. */
   search(query: CatalogueQuery, page: PageRequest): Promise<Buffer>;
   count(query: CatalogueQuery, only?: { newAfter?: number }): Promise<ResultCounts>;
+  /** The first of the matches that `count` takes as new, in the query's order. */
+  newIds(query: CatalogueQuery, newAfter: number, limit: number): Promise<string[]>;
   countWithUnstated(query: CatalogueQuery): Promise<SearchCounts>;
   facets(scope: SearchScope): Promise<FilterFacets>;
   clusters(query: CatalogueQuery, zoom: number): Promise<ClusterPage>;
@@ -46,6 +48,10 @@ async function linkedListings(
   return listings.map((listing) => ({ ...listing, links: [link] }));
 }
 
+const newOnly = (after: number) => [atLeast('newAt', after + 1)];
+const newAmong = (listings: PlainListing[], after = -Infinity) =>
+  listings.filter((listing) => MEASURES.newAt(listing) > after);
+
 export function openLiveIndex(
   store: Store,
   log: Logger,
@@ -63,13 +69,18 @@ export function openLiveIndex(
     },
     async count(query, { newAfter } = {}) {
       const linked = await linkedListings(store, query);
-      const since = (newAfter ?? -Infinity) + 1;
-      if (linked) {
-        const recent = linked.filter((listing) => MEASURES.newAt(listing) >= since);
-        return countPlainly(recent, query, Date.now(), metroNow());
-      }
-      const further = newAfter === undefined ? [] : [atLeast('newAt', since)];
+      if (linked) return countPlainly(newAmong(linked, newAfter), query, Date.now(), metroNow());
+      const further = newAfter === undefined ? [] : newOnly(newAfter);
       return (await keeper.current()).index.count(query, Date.now(), metroNow(), further);
+    },
+    async newIds(query, newAfter, limit) {
+      const linked = await linkedListings(store, query);
+      const { index } = await keeper.current();
+      const [now, metro] = [Date.now(), metroNow()];
+      const found = linked
+        ? searchPlainly(newAmong(linked, newAfter), query, { limit }, now, metro).items
+        : index.rank(query, now, null, limit, metro, newOnly(newAfter)).ranks;
+      return found.map(({ id }) => String(id));
     },
     async countWithUnstated(query) {
       const linked = await linkedListings(store, query);

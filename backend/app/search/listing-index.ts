@@ -142,8 +142,9 @@ export class ListingIndex {
     after: Rank<number> | null,
     size: number,
     metro = NO_METRO,
+    further?: Condition[],
   ) {
-    const { counts, segments, plan } = this.match(query, now, metro);
+    const { counts, segments, plan } = this.match(query, now, metro, further);
     const shortlist = new TopK(size, after);
     rankMatches(segments, query, plan, shortlist);
     return { counts, ranks: shortlist.ranks };

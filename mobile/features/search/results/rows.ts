@@ -8,7 +8,7 @@ export type ResultRow =
 export function rowsOf(
   pages: readonly ResultPage[],
   { sort }: CatalogueQuery,
-  lastRunAt?: string,
+  isNew: (listing: ListingSummary) => boolean = () => false,
 ): ResultRow[] {
   // A listing whose price changes during the scroll can come again on a later page.
   const rows = new Map<string, ResultRow>();
@@ -17,8 +17,7 @@ export function rowsOf(
       if (sort === 'distance' && listing.distanceKm === null) {
         rows.set('unplaced', { kind: 'unplaced', key: 'unplaced', count: withoutPosition });
       }
-      const isNew = lastRunAt !== undefined && listing.firstSeenAt > lastRunAt;
-      rows.set(listing.id, { kind: 'listing', key: listing.id, listing, isNew });
+      rows.set(listing.id, { kind: 'listing', key: listing.id, listing, isNew: isNew(listing) });
     }
   }
   return [...rows.values()];

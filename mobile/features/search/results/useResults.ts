@@ -1,17 +1,11 @@
 import { toQueryString, type CatalogueQuery } from '@kvartal/shared';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { useRerun, type Rerun } from '@/stores/rerun';
-import { sentQuery } from '../query/edits';
+import { useRerun } from '@/stores/rerun';
 import { RESULTS_KEY, resultsOptions } from '../query/requests';
 import { rowsOf } from './rows';
+import { useIsNew } from './useIsNew';
 import { useNextPage } from './useNextPage';
-
-/** When a saved search last ran, for as long as it is the search on screen, in any order. */
-function lastRunOf(sent: CatalogueQuery, rerun: Rerun | undefined): string | undefined {
-  const saved = rerun && toQueryString({ ...sentQuery(rerun.query), sort: sent.sort });
-  return saved === toQueryString(sent) ? rerun?.lastRunAt : undefined;
-}
 
 export function useResults(sent: CatalogueQuery) {
   const client = useQueryClient();
@@ -19,10 +13,8 @@ export function useResults(sent: CatalogueQuery) {
   const request = useInfiniteQuery(options);
   const { data } = request;
   const rerun = useRerun();
-  const rows = useMemo(
-    () => rowsOf(data?.pages ?? [], sent, lastRunOf(sent, rerun)),
-    [data, sent, rerun],
-  );
+  const isNew = useIsNew(sent);
+  const rows = useMemo(() => rowsOf(data?.pages ?? [], sent, isNew), [data, sent, isNew]);
   const listKey = `${toQueryString(sent)} ${rerun?.askedAt}`;
   const loadMore = useNextPage(request, listKey);
   const [pulled, setPulled] = useState(false);
