@@ -4,6 +4,9 @@ import type { ListingRow } from '../db/tables/catalogue.ts';
 export const flag = (holds: boolean) => (holds ? 1 : 0);
 export const jsonOrNull = (value: object | null) => value && JSON.stringify(value);
 
+/** It leaves out the source's runs, which are added when a card is read, and can be undone. */
+const sightingFloor = ({ stillShown, updatedAt, lastSeenAt }: ListedOffer) => (stillShown ? updatedAt : lastSeenAt);
+
 /** A collected listing's row. `agencyMarks` are its phones and firms that are on five listings. */
 export function deriveListingRow(
   id: number,
@@ -44,7 +47,7 @@ export function deriveListingRow(
     listedAt: card.listedAt,
     marketStartAt: card.marketStartAt,
     updatedAt: card.updatedAt,
-    checkedAt: card.lastCheckedAt,
+    checkedAt: shownBy.length > 0 ? Math.max(...offers.filter(({ live }) => live).map(sightingFloor)) : card.lastCheckedAt,
     shownBy: JSON.stringify([...new Set(shownBy.map(({ source }) => source))].sort()),
     lapsed: flag(card.lapsed),
     unsettled: flag(card.unsettled),

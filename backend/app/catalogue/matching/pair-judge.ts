@@ -100,9 +100,8 @@ export class PairJudge {
   private isRepost(pair: Pair): boolean {
     const [a, b] = pair;
     if (wereShownTogether(a, b)) return this.isSuccession(a, b);
-    // That neither names a seller shows little, so such adverts must also agree in area.
-    const named = a.name !== undefined || a.phone !== null || a.sellerType === 'owner';
-    return sameSeller(a, b) && (named || hasCloseArea(pair));
+    // An agency may sell the flat next door too, so only an owner may also restate the area.
+    return sameSeller(a, b) && (hasCloseArea(pair) || shareOwnersPhone(pair));
   }
 
   private priceTests(pair: Pair, repost: boolean, sideBySide: boolean): PriceTest[] {

@@ -1,18 +1,18 @@
-import { DAY_MS, REPOST_OVERLAP_DAYS, sameSeller } from '@kvartal/shared';
+import { REPOST_OVERLAP_DAYS, sameSeller } from '@kvartal/shared';
 import { listAt } from '../../core/lists.ts';
 import type { Pair, TrackedOffer } from './candidate.ts';
 import { agree } from './compare.ts';
-import { compareMoments, overlap } from './timeline.ts';
+import { isBefore, overlap } from './timeline.ts';
 
 export const wereShownTogether = (a: TrackedOffer, b: TrackedOffer) =>
   overlap(a.timeline, b.timeline, a.source === b.source);
 
 /** A seller's new advert for a flat, which appeared shortly before the old one ended. */
 function succeeds(next: TrackedOffer, old: TrackedOffer): boolean {
-  const [{ start, end }, later] = [old.timeline, next.timeline];
-  if (end === null || compareMoments(later.start, start) <= 0) return false;
-  if (end.at - later.start.at > REPOST_OVERLAP_DAYS * DAY_MS) return false;
-  if (later.end !== null && compareMoments(later.end, end) <= 0) return false;
+  const [{ start, end, endDay }, later] = [old.timeline, next.timeline];
+  const oneSource = old.source === next.source;
+  if (end === null || endDay - later.startDay > REPOST_OVERLAP_DAYS) return false;
+  if (!isBefore(start, later.start, oneSource) || !isBefore(end, later.end, oneSource)) return false;
   const [was, is] = [old.fields, next.fields];
   return (
     was.propertyType === 'flat' &&

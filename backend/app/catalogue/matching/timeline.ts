@@ -60,11 +60,13 @@ export function wasLiveOn({ spans }: Timeline, day: number): boolean {
 }
 
 /** Between two sources only days count, since the order of a day's runs means nothing. */
+export function isBefore(a: Moment, b: Moment | null, oneSource: boolean): boolean {
+  return b === null || (oneSource ? compareMoments(a, b) < 0 : dayOf(a) < dayOf(b));
+}
+
 export function overlap(a: Timeline, b: Timeline, oneSource: boolean): boolean {
-  const beginsBeforeEnd = ({ from }: Span, { to }: Span) =>
-    to === null || (oneSource ? compareMoments(from, to) < 0 : dayOf(from) < dayOf(to));
   return a.spans.some((one) =>
-    b.spans.some((other) => beginsBeforeEnd(one, other) && beginsBeforeEnd(other, one)),
+    b.spans.some((other) => isBefore(one.from, other.to, oneSource) && isBefore(other.from, one.to, oneSource)),
   );
 }
 
