@@ -5,7 +5,8 @@ export const flag = (holds: boolean) => (holds ? 1 : 0);
 export const jsonOrNull = (value: object | null) => value && JSON.stringify(value);
 
 /** It leaves out the source's runs, which are added when a card is read, and can be undone. */
-const sightingFloor = ({ stillShown, updatedAt, lastSeenAt }: ListedOffer) => (stillShown ? updatedAt : lastSeenAt);
+const sightingFloor = ({ stillShown, updatedAt, lastSeenAt }: ListedOffer) =>
+  stillShown ? updatedAt : lastSeenAt;
 
 /** A collected listing's row. `agencyMarks` are its phones and firms that are on five listings. */
 export function deriveListingRow(
@@ -47,7 +48,10 @@ export function deriveListingRow(
     listedAt: card.listedAt,
     marketStartAt: card.marketStartAt,
     updatedAt: card.updatedAt,
-    checkedAt: shownBy.length > 0 ? Math.max(...offers.filter(({ live }) => live).map(sightingFloor)) : card.lastCheckedAt,
+    checkedAt:
+      shownBy.length > 0
+        ? Math.max(...offers.filter(({ live }) => live).map(sightingFloor))
+        : card.lastCheckedAt,
     shownBy: JSON.stringify([...new Set(shownBy.map(({ source }) => source))].sort()),
     lapsed: flag(card.lapsed),
     unsettled: flag(card.unsettled),

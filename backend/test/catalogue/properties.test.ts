@@ -49,7 +49,8 @@ const play = ({ run }, { site, day, stock, partial }) =>
 const check = (seed, ...property) =>
   fc.assert(fc.asyncProperty(...property), {
     seed,
-    numRuns: Number(process.env.PROPERTY_RUNS ?? 12), endOnFailure: true,
+    numRuns: Number(process.env.PROPERTY_RUNS ?? 12),
+    endOnFailure: true,
   });
 
 it('a rebuild under unchanged rules changes nothing', async () => {
@@ -67,9 +68,10 @@ it('a rebuild under unchanged rules changes nothing', async () => {
       if (decided[index] === 'hide' && all[0]) await hide(store, all.at(-1));
       if (decided[index] === 'split' && merged) await splitOffer(store, merged.sources[0].id);
       if (decided[index] === 'join' && all[1]) await joinListings(store, all[0].id, all.at(-1).id);
-      const version = await latestVersion(store.reader);
+      const rows = () => store.reader.selectFrom('listings').selectAll().orderBy('id').execute();
+      const [before, version] = [await rows(), await latestVersion(store.reader)];
       expect(await rebuild(store, { batchSize: 3 })).toEqual({ joined: 0, split: 0, changes: [] });
-      expect(await latestVersion(store.reader)).toBe(version);
+      expect([await rows(), await latestVersion(store.reader)]).toEqual([before, version]);
     }
   });
 });
@@ -94,7 +96,9 @@ it('undoing runs, the latest first, gives the answers from before each', async (
 });
 
 it('the order of a day’s runs shows in no group and no chart', async () => {
-  const market = fc.array(fc.tuple(stock, stock, stock), { minLength: 2, maxLength: 4 });
+  // An offer with no pin takes its point from those seen before it, so none has one here.
+  const unpinned = stock.map((offers) => offers.map((offer) => ({ ...offer, lat: null, lng: null })));
+  const market = fc.array(fc.tuple(unpinned, unpinned, unpinned), { minLength: 2, maxLength: 4 });
   await check(3, market, mostly(1, 20), async (days, gap) => {
     const outcomes = [];
     for (const order of [

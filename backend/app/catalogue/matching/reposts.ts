@@ -12,7 +12,8 @@ function succeeds(next: TrackedOffer, old: TrackedOffer): boolean {
   const [{ start, end, endDay }, later] = [old.timeline, next.timeline];
   const oneSource = old.source === next.source;
   if (end === null || endDay - later.startDay > REPOST_OVERLAP_DAYS) return false;
-  if (!isBefore(start, later.start, oneSource) || !isBefore(end, later.end, oneSource)) return false;
+  if (!isBefore(start, later.start, oneSource) || !isBefore(end, later.end, oneSource))
+    return false;
   const [was, is] = [old.fields, next.fields];
   return (
     was.propertyType === 'flat' &&

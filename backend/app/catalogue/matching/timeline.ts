@@ -66,7 +66,9 @@ export function isBefore(a: Moment, b: Moment | null, oneSource: boolean): boole
 
 export function overlap(a: Timeline, b: Timeline, oneSource: boolean): boolean {
   return a.spans.some((one) =>
-    b.spans.some((other) => isBefore(one.from, other.to, oneSource) && isBefore(other.from, one.to, oneSource)),
+    b.spans.some(
+      (other) => isBefore(one.from, other.to, oneSource) && isBefore(other.from, one.to, oneSource),
+    ),
   );
 }
 
