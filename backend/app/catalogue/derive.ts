@@ -14,7 +14,8 @@ export function deriveListingRow(
   offers: readonly ListedOffer[],
   { hidden, agencyMarks }: { hidden: boolean; agencyMarks: ReadonlySet<string> },
 ): Omit<ListingRow, 'enteredAt'> {
-  const card = deriveCollected(offers, agencyMarks);
+  // A hidden listing takes no part in the five-listing rule.
+  const card = deriveCollected(offers, hidden ? new Set() : agencyMarks);
   const shownBy = offers.filter(({ live, stillShown }) => live && stillShown);
   return {
     id,

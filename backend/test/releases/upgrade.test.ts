@@ -27,9 +27,16 @@ async function oldCatalogue() {
   if (!config.databaseUrl) return config;
   const [from, to] = [await openSqlite(folder), openPostgres(config.databaseUrl)];
   await to.transact(async (db) => {
-    await sql`create table migrations (name text primary key, "appliedAt" bigint not null)`.execute(db);
+    await sql`create table migrations (name text primary key, "appliedAt" bigint not null)`.execute(
+      db,
+    );
     for (const name of RELEASED) await (await import(`../../app/db/migrations/${name}.ts`)).up(db);
-    await copyTablesByRow(from.reader, db, ['migrations', ...(await dataTables(from.reader))], () => {});
+    await copyTablesByRow(
+      from.reader,
+      db,
+      ['migrations', ...(await dataTables(from.reader))],
+      () => {},
+    );
   });
   await Promise.all([from.close(), to.close()]);
   return config;
@@ -37,13 +44,23 @@ async function oldCatalogue() {
 
 const outline = ({ id, state, price, firstSeenAt, sources, priceEvents }) => ({
   ...{ id, state, price, firstSeenAt },
-  offers: sources.map((offer) => [offer.id, offer.externalId, offer.active, offer.lastSeenAt].join(' ')).sort(),
-  prices: priceEvents.map((event) => [event.at, event.sourceSite, event.oldPrice, event.newPrice].join(' ')).sort(),
+  offers: sources
+    .map((offer) => [offer.id, offer.externalId, offer.active, offer.lastSeenAt].join(' '))
+    .sort(),
+  prices: priceEvents
+    .map((event) => [event.at, event.sourceSite, event.oldPrice, event.newPrice].join(' '))
+    .sort(),
 });
 
 const groupsIn = async (store) =>
   (await allListings(store))
-    .map(({ state, sources }) => `${state}: ${sources.map(({ externalId }) => externalId).sort().join(' ')}`)
+    .map(
+      ({ state, sources }) =>
+        `${state}: ${sources
+          .map(({ externalId }) => externalId)
+          .sort()
+          .join(' ')}`,
+    )
     .sort();
 
 test.each(['Upgrading the database', 'Upgrading offers', 'Refreshing cards'])(
@@ -51,11 +68,14 @@ test.each(['Upgrading the database', 'Upgrading offers', 'Refreshing cards'])(
   async (fatalStage) => {
     const config = await oldCatalogue();
     const die = (stage, done) => {
-      if (stage === fatalStage && (done === 3 || stage !== 'Upgrading the database')) throw new Error('killed');
+      if (stage === fatalStage && (done === 3 || stage !== 'Upgrading the database'))
+        throw new Error('killed');
     };
     await expect(openCatalogue(config, die)).rejects.toThrow('killed');
     const { store } = await serve(config);
-    expect((await allListings(store)).map(outline)).toEqual(JSON.parse(readFileSync(`${FIXTURE}.json`, 'utf8')));
+    expect((await allListings(store)).map(outline)).toEqual(
+      JSON.parse(readFileSync(`${FIXTURE}.json`, 'utf8')),
+    );
   },
 );
 
@@ -68,7 +88,9 @@ test('a rebuild brings today’s rules to it, and keeps what people decided and 
   ]);
   const { store, guest, withToken } = await serve(config);
   const { listingIds } = cases.find(({ kind }) => kind === 'split');
-  expect((await explainListing(store.reader, Number(listingIds[0]))).strangers).toMatchObject([{ rule: 'price-gap' }]);
+  expect((await explainListing(store.reader, Number(listingIds[0]))).strangers).toMatchObject([
+    { rule: 'price-gap' },
+  ]);
 
   expect(await rebuild(store)).toMatchObject({ joined: 1, split: 1 });
   expect(await groupsIn(store)).toEqual([
@@ -82,7 +104,9 @@ test('a rebuild brings today’s rules to it, and keeps what people decided and 
     'removed: gone',
   ]);
   const { token } = await guest.signIn({ email: 'searcher@example.com', password: PASSWORD });
-  expect((await withToken(token).favourites()).items).toMatchObject([{ listing: { sourceCount: 2 } }]);
+  expect((await withToken(token).favourites()).items).toMatchObject([
+    { listing: { sourceCount: 2 } },
+  ]);
   expect(await rebuild(store)).toMatchObject({ joined: 0, split: 0 });
 });
 
@@ -93,10 +117,14 @@ test('its offers are known by their text, so reading them anew records nothing',
     const id = sql`(select id from offers where "externalId" = 'split-b')`;
     await sql`update offers set price = 88 where id = ${id}`.execute(db);
     await sql`update observations set price = 88 where "offerId" = ${id}`.execute(db);
-    await sql`update "offerContents" set offer = replace(offer, '8800000', '88') where id = ${id}`.execute(db);
+    await sql`update "offerContents" set offer = replace(offer, '8800000', '88') where id = ${id}`.execute(
+      db,
+    );
   });
   const feed = [flat('split-b', { address: 'Москва, Лесная улица, 2', price: 8.8e6 })];
   expect(await importFeed(store, 'B', 5, feed, { partial: true })).toMatchObject({ repriced: 0 });
-  const listing = (await allListings(store)).find(({ sources }) => sources[0].externalId === 'split-b');
+  const listing = (await allListings(store)).find(
+    ({ sources }) => sources[0].externalId === 'split-b',
+  );
   expect(listing).toMatchObject({ price: 8.8e6, priceEvents: [{ newPrice: 8.8e6 }] });
 });
