@@ -1,4 +1,4 @@
-import type { MapCluster } from '@kvartal/shared';
+import { locationConditions, type MapCluster } from '@kvartal/shared';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
@@ -29,8 +29,8 @@ export function useFitToResults(
   useEffect(() => {
     if (!free || !everything || inView === undefined) return;
     if (judged.current.filtersKey === filtersKey) return;
-    const { place } = filters.filters;
-    const isNewPlace = Boolean(place) && place !== judged.current.place;
+    const place = JSON.stringify(locationConditions(filters.filters));
+    const isNewPlace = place !== '[]' && place !== judged.current.place;
     judged.current = { filtersKey, place };
     if (isNewPlace || inView < (moved ? 1 : everything.count / 2)) fit(everything);
   });

@@ -3,6 +3,7 @@ import {
   kmToNearest,
   LONGEST_WALK_MINUTES,
   LONGEST_WALK_TO_TRAIN_MINUTES,
+  minutesFromCell,
   minutesToWalk,
   type CommutePlace,
   type Metro,
@@ -36,10 +37,11 @@ export class CommuteArea {
       const cells = SETS[at % 2]!.clear();
       const limit = Math.min(place.minutes, most);
       cells.add(footprintOf(place, Math.min(limit, LONGEST_WALK_MINUTES)), among);
-      this.metro.stations.forEach((station, index) => {
-        const walk = Math.min(limit - this.onward[at]![index]!, LONGEST_WALK_TO_TRAIN_MINUTES);
-        if (walk > 0) cells.add(stationFootprint(station, walk), among);
-      });
+      const onward = this.onward[at]!;
+      for (let station = 0; station < onward.length; station++) {
+        const walk = Math.min(limit - onward[station]!, LONGEST_WALK_TO_TRAIN_MINUTES);
+        if (walk > 0) cells.add(stationFootprint(this.metro.stations[station]!, walk), among);
+      }
       among = cells;
     }
     return among!;
@@ -47,7 +49,7 @@ export class CommuteArea {
 
   /** The longest of a cell's journeys, which is what the sort compares. */
   minutesFrom(cell: number): number {
-    return Math.max(...this.places.map((place) => journeysTo(this.metro, place).minutesFrom(cell)));
+    return Math.max(...minutesFromCell(this.metro, this.places, cell));
   }
 
   /** About the least of those anywhere: at the best station, or on foot midway between the places. */

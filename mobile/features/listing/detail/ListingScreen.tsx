@@ -21,6 +21,7 @@ import { corner } from '@/constants';
 import { HistoryCard } from '../history/HistoryCard';
 import { SourcesCard } from '../history/SourcesCard';
 import { TimelineCard } from '../history/TimelineCard';
+import { LocationCard } from '../location/LocationCard';
 import { listingDetailOptions, tappedSummaryOptions } from '../queries';
 import { dotted, useListingWords } from '../useListingWords';
 import { ContactBar } from './ContactBar';
@@ -70,6 +71,7 @@ export function ListingScreen({ id, actions }: Props) {
             <HistoryCard listing={detail} fetchedAt={request.dataUpdatedAt} />
             <SourcesCard listing={detail} />
             <FactsCard listing={detail} />
+            <LocationCard listing={detail} />
             <DescriptionCard text={detail.description} />
             <SellerCard listing={detail} />
             <TimelineCard listing={detail} />

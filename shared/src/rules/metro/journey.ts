@@ -1,7 +1,7 @@
 import type { GeoPoint } from '../../schemas/geo.ts';
 import type { Route, RouteLeg } from '../../schemas/travel.ts';
 import { cellAt, cellCentre, NO_CELL } from './cells.ts';
-import type { Metro } from './metro.ts';
+import type { Metro, Walk } from './metro.ts';
 import {
   kmToNearest,
   LONGEST_WALK_MINUTES,
@@ -11,6 +11,9 @@ import {
 
 const inMinutes = (seconds: number) => Math.round(seconds / 60);
 
+const walksToTrains = (metro: Metro, cell: number) =>
+  metro.walksFrom(cell, LONGEST_WALK_TO_TRAIN_MINUTES);
+
 /** The quickest ways to one place, from anywhere: on foot, or by the metro with a walk at each end. */
 export class Journeys {
   private readonly paths: ReturnType<Metro['pathsTo']>;
@@ -19,7 +22,7 @@ export class Journeys {
     private readonly metro: Metro,
     readonly place: GeoPoint,
   ) {
-    const lastWalks = metro.walksFrom(cellAt(place.lat, place.lng), LONGEST_WALK_TO_TRAIN_MINUTES);
+    const lastWalks = walksToTrains(metro, cellAt(place.lat, place.lng));
     this.paths = metro.pathsTo(
       lastWalks.map(({ station, minutes }) => [
         station,
@@ -33,13 +36,13 @@ export class Journeys {
     return inMinutes(this.metro.stations[station]!.enterSeconds + this.paths.seconds[station]!);
   }
 
-  /** Infinity if there is no way. */
-  minutesFrom(cell: number): number {
-    return this.quickest(cell).minutes;
+  /** Infinity if there is no way. `walks` are the cell's `walksToTrains`. */
+  minutesFrom(cell: number, walks = walksToTrains(this.metro, cell)): number {
+    return this.quickest(cell, walks).minutes;
   }
 
   routeFrom(cell: number): Route | null {
-    const { minutes, station, walk } = this.quickest(cell);
+    const { minutes, station, walk } = this.quickest(cell, walksToTrains(this.metro, cell));
     if (minutes === Infinity) return null;
     if (station === null) return { minutes, legs: [{ kind: 'walk', minutes, to: null }] };
 
@@ -67,15 +70,12 @@ export class Journeys {
     return { minutes, legs };
   }
 
-  private quickest(cell: number) {
+  private quickest(cell: number, walks: Walk[]) {
     const best = { minutes: Infinity, station: null as number | null, walk: 0 };
     if (cell === NO_CELL || !this.metro.hasRides) return best;
     const onFoot = minutesToWalk(kmToNearest(cellCentre(cell), [this.place]));
     if (onFoot <= LONGEST_WALK_MINUTES) best.minutes = onFoot;
-    for (const { station, minutes: walk } of this.metro.walksFrom(
-      cell,
-      LONGEST_WALK_TO_TRAIN_MINUTES,
-    )) {
+    for (const { station, minutes: walk } of walks) {
       const minutes = walk + this.minutesFromStation(station);
       if (minutes < best.minutes) Object.assign(best, { minutes, station, walk });
     }
@@ -91,4 +91,10 @@ export function journeysTo(metro: Metro, place: GeoPoint): Journeys {
   if (entry?.metro !== metro)
     known.set(place, (entry = { metro, journeys: new Journeys(metro, place) }));
   return entry.journeys;
+}
+
+/** The minutes from a cell to each place; Infinity where there is no way. */
+export function minutesFromCell(metro: Metro, places: readonly GeoPoint[], cell: number): number[] {
+  const walks = walksToTrains(metro, cell);
+  return places.map((place) => journeysTo(metro, place).minutesFrom(cell, walks));
 }

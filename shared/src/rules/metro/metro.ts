@@ -1,4 +1,3 @@
-import type { GeoPoint } from '../../schemas/geo.ts';
 import { stationNameKey } from '../place-names/keys.ts';
 import { cellCentre, NO_CELL } from './cells.ts';
 import type { MetroGraph, MetroLink, MetroStation } from './graph.ts';
@@ -19,8 +18,8 @@ export class Metro {
   readonly hasRides: boolean;
   private readonly linksInto: MetroLink[][];
   private readonly byName = new Map<string, number[]>();
-  /** How far each station's exits lie from its point. */
-  private readonly spreadKm: number[];
+  /** South, north, west and east of each station's exits. */
+  private readonly boxes: Float64Array;
 
   constructor({ stations, links }: MetroGraph) {
     this.stations = stations;
@@ -30,8 +29,13 @@ export class Metro {
     stations.forEach(({ name }, at) =>
       this.byName.set(stationNameKey(name), [...this.named(name), at]),
     );
-    this.spreadKm = stations.map((station) =>
-      Math.max(...station.exits.map((exit) => kmToNearest(station, [exit]))),
+    this.boxes = new Float64Array(
+      stations.flatMap(({ exits }) =>
+        [exits.map(({ lat }) => lat), exits.map(({ lng }) => lng)].flatMap((degrees) => [
+          Math.min(...degrees),
+          Math.max(...degrees),
+        ]),
+      ),
     );
   }
 
@@ -44,11 +48,16 @@ export class Metro {
   walksFrom(cell: number, minutes: number, among?: readonly number[]): Walk[] {
     if (cell === NO_CELL) return [];
     const from = cellCentre(cell);
-    const reach = kmWalkedIn(minutes);
+    const { boxes } = this;
+    const [up, across] = [kmWalkedIn(minutes) / KM_PER_LAT, kmWalkedIn(minutes) / KM_PER_LNG];
+    const [south, north] = [from.lat - up, from.lat + up];
+    const [west, east] = [from.lng - across, from.lng + across];
     const walks: Walk[] = [];
-    for (let at = 0; at < (among ?? this.stations).length; at++) {
+    for (let at = 0, count = (among ?? this.stations).length; at < count; at++) {
       const station = among ? among[at]! : at;
-      if (this.leastKm(from, station) > reach) continue;
+      const box = station * 4;
+      if (boxes[box]! > north || boxes[box + 1]! < south) continue;
+      if (boxes[box + 2]! > east || boxes[box + 3]! < west) continue;
       const km = kmToNearest(from, this.stations[station]!.exits);
       if (minutesToWalk(km) <= minutes) walks.push({ station, km, minutes: minutesToWalk(km) });
     }
@@ -79,15 +88,6 @@ export class Metro {
         improve(link.from, seconds[station]! + link.seconds, link);
     }
     return { seconds, firstLinks };
-  }
-
-  private leastKm(from: GeoPoint, station: number): number {
-    const { lat, lng } = this.stations[station]!;
-    const apart = Math.max(
-      Math.abs(lat - from.lat) * KM_PER_LAT,
-      Math.abs(lng - from.lng) * KM_PER_LNG,
-    );
-    return apart - this.spreadKm[station]!;
   }
 }
 

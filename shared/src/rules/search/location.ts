@@ -1,7 +1,7 @@
 import type { ListingFilters } from '../../schemas/search-query.ts';
 import type { CommutePlace } from '../../schemas/travel.ts';
 import { cellOfListing, NO_CELL, type Positioned } from '../metro/cells.ts';
-import { journeysTo } from '../metro/journey.ts';
+import { minutesFromCell } from '../metro/journey.ts';
 import type { Metro } from '../metro/metro.ts';
 import { DEFAULT_WALK_MINUTES } from '../metro/walking.ts';
 import type { PlaceDictionary, PlaceFields } from '../place-names/dictionary.ts';
@@ -51,8 +51,7 @@ export function choosePlaces(
 
 /** The minutes to each place; Infinity where there is no way. */
 export function minutesTo(metro: Metro, places: readonly CommutePlace[], listing: Positioned) {
-  const cell = cellOfListing(listing);
-  return places.map((place) => journeysTo(metro, place).minutesFrom(cell));
+  return minutesFromCell(metro, places, cellOfListing(listing));
 }
 
 export function locationTest(
