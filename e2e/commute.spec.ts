@@ -52,8 +52,8 @@ test('a couple sets two workplaces, sorts by time to work and opens the first ho
   await expectAccessible(page);
 
   await page.goBack();
-  await button(page, 'Remove Anna: 40 min').click();
-  await button(page, 'Remove Boris: 40 min').click();
+  await button(page, 'Remove: Anna: 40 min').click();
+  await button(page, 'Remove: Boris: 40 min').click();
   await expect(page).not.toHaveURL(/commute/);
   await expect(page.getByTestId('card-commute')).toHaveCount(0);
 });
@@ -73,8 +73,8 @@ test('a station and a street of one name are two chips, and the walk narrows the
   await sheet(page).getByRole('radio', { name: '10 min' }).click();
   await apply(page);
 
-  await button(page, 'Remove Тверская улица').click();
-  await expect(button(page, 'Remove Тверская station')).toBeVisible();
+  await button(page, 'Remove: Тверская улица').click();
+  await expect(button(page, 'Remove: Тверская station')).toBeVisible();
   await expect(page).toHaveURL(/\?stations=[^&]+&walkMax=10$/);
   await expect(async () => {
     const stations = await list(page).getByTestId('card-station').allTextContents();
