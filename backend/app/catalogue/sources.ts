@@ -22,6 +22,7 @@ export function newSource(name: string): SourceRow {
     staleAfterDays: null,
     retiredAt: null,
     firstReading: null,
+    track: null,
   };
 }
 

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
 import pLimit from 'p-limit';
-import { sourceKey } from '../collector/sources/source-name.ts';
 import { loadSourcesFile, type SourcesFile } from '../collector/sources/sources-file.ts';
 import { OperatorError } from '../core/operator-error.ts';
+import { sourceKey } from '../core/source-name.ts';
 import { collectIfDue, collectSource } from '../tasks/collect.ts';
 import { dataCommand, withRealStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
@@ -16,6 +16,7 @@ interface CollectFlags extends DataOption {
   source?: string;
   due?: boolean;
   acceptRemovals?: boolean;
+  acceptChanges?: boolean;
   json?: boolean;
 }
 
@@ -30,7 +31,7 @@ function narrowedTo(file: SourcesFile, name?: string): SourcesFile {
 
 async function collect(flags: CollectFlags): Promise<void> {
   const file = narrowedTo(await loadSourcesFile(flags.sources), flags.source);
-  const { acceptRemovals } = flags;
+  const { acceptRemovals, acceptChanges } = flags;
   const limit = pLimit(SOURCES_AT_ONCE);
   await withRealStore(flags, async (store) => {
     const outcomes = await Promise.allSettled(
@@ -39,6 +40,7 @@ async function collect(flags: CollectFlags): Promise<void> {
           const report = await withProgressBar((onProgress) =>
             (flags.due ? collectIfDue : collectSource)(store, source, {
               acceptRemovals,
+              acceptChanges,
               onProgress,
             }),
           );
@@ -57,6 +59,7 @@ export function addCollectCommand(program: Command): void {
     .option('--source <name>', 'run only this source')
     .option('--due', 'run only the sources whose scheduled run has not happened')
     .option('--accept-removals', 'end the missing offers, however many they are')
+    .option('--accept-changes', 'apply a run that changes many offers, or an older feed')
     .option('--json', 'print each outcome as JSON')
     .action(collect);
 }

@@ -17,6 +17,7 @@ interface ImportFlags extends DataOption, ReadingFlags {
   staleAfter?: number;
   at?: number;
   acceptRemovals?: boolean;
+  acceptChanges?: boolean;
   json?: boolean;
 }
 
@@ -58,9 +59,10 @@ export function addImportCommand(program: Command): void {
       parseTime,
     )
     .option('--accept-removals', 'end the missing offers, however many they are')
+    .option('--accept-changes', 'apply a run that changes many offers, or an older feed')
     .option('--json', 'print the outcome as JSON');
   addReadingOptions(command).action(async (locations: string[], flags: ImportFlags) => {
-    const { source, site, partial, staleAfter: staleAfterDays, at, acceptRemovals } = flags;
+    const { source, site, partial, staleAfter: staleAfterDays, at, acceptRemovals, acceptChanges } = flags;
     const reading = await readingOptionsOf(flags);
     const report = await withRealStore(flags, (store) =>
       withProgressBar((onProgress) =>
@@ -72,6 +74,7 @@ export function addImportCommand(program: Command): void {
           reading,
           at,
           acceptRemovals,
+          acceptChanges,
           onProgress,
         }),
       ),

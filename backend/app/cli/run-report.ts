@@ -1,9 +1,8 @@
-import { numberText } from '@kvartal/shared';
+import { figure } from '../collector/run/judging/many.ts';
+import { qualityLines } from '../collector/tally.ts';
 import type { RunRecord } from '../repositories/runs.ts';
 
 const OUTCOMES = ['created', 'merged', 'repriced', 'removed', 'republished'] as const;
-
-const figure = (count: number) => numberText(count, 'en');
 
 /** What a run read and did, or why it failed, on one line. */
 export function describeRun(run: RunRecord): string {
@@ -16,6 +15,7 @@ export function describeRun(run: RunRecord): string {
     reasons.length > 0 ? ` (rejected: ${reasons.join(', ')})` : '',
     `; ${OUTCOMES.map((name) => `${figure(run[name])} ${name}`).join(', ')}`,
     run.lapsed > 0 ? `; ${figure(run.lapsed)} lapsed, as no run has seen them for too long` : '',
+    run.partial ? `; partial, so absence ended nothing${run.gap ? `: ${run.gap}` : ''}` : '',
   ].join('');
 }
 
@@ -26,10 +26,13 @@ export function runAsJson({ at, finishedAt, ...run }: RunRecord): string {
 /** Prints a run's outcome. Any but `applied` also says why on stderr and fails the command. */
 export function printRunReport(run: RunRecord, json = false): void {
   if (json) console.log(runAsJson(run));
-  else if (run.status !== 'failed') console.log(`${run.source} ${describeRun(run)}`);
+  else if (run.status !== 'failed') {
+    console.log(`${run.source} ${describeRun(run)}`);
+    // Fill rates are for `runs` to show; what was lost is said at once.
+    const losses = run.quality ? qualityLines({ ...run.quality, filled: {} }) : [];
+    for (const line of losses) console.log(`  ${line}`);
+  }
   if (run.status === 'applied') return;
-  const advice =
-    run.status === 'held' ? '. Removals wait: if they are real, repeat with --accept-removals' : '';
-  console.error(`error: ${run.source}: ${run.error}${advice}`);
+  console.error(`error: ${run.source}: ${run.error}`);
   process.exitCode = 1;
 }

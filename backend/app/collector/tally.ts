@@ -1,7 +1,8 @@
 import { FACT_NAMES, type Offer } from '@kvartal/shared';
-import type { AcceptedReading, DroppedValue, Rejection, RejectionReason } from './offer.ts';
+import type { Occurrences, RunQuality } from '../repositories/runs.ts';
+import type { AcceptedReading, DroppedValue, Rejection } from './offer.ts';
 
-const MAX_EXAMPLES = 3;
+export const MAX_EXAMPLES = 3;
 const MAX_UNUSED_COLUMNS = 100;
 
 // prettier-ignore
@@ -24,22 +25,6 @@ export interface OfferNotes {
   dropped: DroppedValue[];
 }
 
-export interface Occurrences {
-  count: number;
-  examples: string[];
-}
-
-/** A finished tally, as plain JSON. */
-export interface ReadingQuality {
-  /** The accepted offers that were counted. */
-  offers: number;
-  /** How many of them have each field. */
-  filled: Record<string, number>;
-  dropped: Record<string, Occurrences>;
-  rejected: Partial<Record<RejectionReason, Occurrences>>;
-  unusedColumns: string[];
-}
-
 function isFilled(value: Offer[(typeof OPTIONAL_FIELDS)[number]]): boolean {
   return Array.isArray(value)
     ? value.length > 0
@@ -56,6 +41,20 @@ export function notesOf({
   return { filled, dropped };
 }
 
+const BITS_PER_DIGIT = 4;
+
+/**
+ * An offer's notes without their details, as a short text such as "f3a01 floor phone". It is stored,
+ * so that an unchanged record is counted without being read.
+ */
+export function profileOf({ filled, dropped }: OfferNotes): string {
+  const digits = new Array<number>(Math.ceil(COUNTED.length / BITS_PER_DIGIT)).fill(0);
+  for (const place of filled)
+    digits[Math.floor(place / BITS_PER_DIGIT)]! |= 1 << (place % BITS_PER_DIGIT);
+  const mask = digits.map((digit) => digit.toString(16)).join('');
+  return [mask, ...dropped.map(({ field }) => field)].join(' ');
+}
+
 function count(occurrences: Occurrences, example: string): void {
   if (occurrences.count++ < MAX_EXAMPLES) occurrences.examples.push(example);
 }
@@ -64,16 +63,36 @@ function count(occurrences: Occurrences, example: string): void {
 export class ReadingTally {
   private offers = 0;
   private readonly filled = COUNTED.map(() => 0);
-  private readonly dropped: ReadingQuality['dropped'] = {};
-  private readonly rejected: ReadingQuality['rejected'] = {};
+  private readonly dropped: RunQuality['dropped'] = {};
+  private readonly rejected: RunQuality['rejected'] = {};
   private readonly unusedColumns = new Set<string>();
 
   addOffer({ filled, dropped }: OfferNotes): void {
     this.offers += 1;
     for (const place of filled) this.filled[place]! += 1;
+    for (const { field, detail } of dropped) count(this.droppedFrom(field), detail);
+  }
+
+  /** Counts offers by their profile. `addDropExamples` gives the details. */
+  addProfile(profile: string, offers: number): void {
+    const [mask = '', ...dropped] = profile.split(' ');
+    this.offers += offers;
+    this.filled.forEach((_, place) => {
+      const digit = parseInt(mask.charAt(Math.floor(place / BITS_PER_DIGIT)), 16);
+      if (digit & (1 << (place % BITS_PER_DIGIT))) this.filled[place]! += offers;
+    });
+    for (const field of dropped) this.droppedFrom(field).count += offers;
+  }
+
+  addDropExamples(dropped: DroppedValue[]): void {
     for (const { field, detail } of dropped) {
-      count((this.dropped[field] ??= { count: 0, examples: [] }), detail);
+      const { examples } = this.droppedFrom(field);
+      if (examples.length < MAX_EXAMPLES) examples.push(detail);
     }
+  }
+
+  private droppedFrom(field: string): Occurrences {
+    return (this.dropped[field] ??= { count: 0, examples: [] });
   }
 
   addRejection({ id, reason, detail }: Rejection): void {
@@ -85,7 +104,7 @@ export class ReadingTally {
     if (this.unusedColumns.size < MAX_UNUSED_COLUMNS) this.unusedColumns.add(name);
   };
 
-  quality(): ReadingQuality {
+  quality(): RunQuality {
     const { offers, dropped, rejected } = this;
     const counts = COUNTED.map((name, place) => [name, this.filled[place] ?? 0] as const);
     const filled = Object.fromEntries(counts.filter(([, count]) => count > 0));
@@ -101,7 +120,7 @@ export function percentText(part: number, whole: number): string {
 }
 
 /** What was filled, dropped and left unused, for a person. */
-export function qualityLines({ offers, filled, dropped, unusedColumns }: ReadingQuality): string[] {
+export function qualityLines({ offers, filled, dropped, unusedColumns }: RunQuality): string[] {
   const shares = Object.entries(filled).map(([name, n]) => `${name} ${percentText(n, offers)}`);
   return [
     ...(shares.length > 0 ? [`filled: ${shares.join(', ')}`] : []),

@@ -9,6 +9,7 @@ import * as accounts from './migrations/0004-accounts.ts';
 import * as observations from './migrations/0005-observations.ts';
 import * as marketTime from './migrations/0006-market-time.ts';
 import * as locating from './migrations/0008-locating.ts';
+import * as judging from './migrations/0009-judging.ts';
 import * as probableAgencies from './migrations/0010-probable-agencies.ts';
 import * as linkIds from './migrations/0014-link-ids.ts';
 
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '0005-observations': observations,
   '0006-market-time': marketTime,
   '0008-locating': locating,
+  '0009-judging': judging,
   '0010-probable-agencies': probableAgencies,
   '0014-link-ids': linkIds,
 };

@@ -77,6 +77,7 @@ const KNOWN_COLUMNS = [
   'id',
   'externalId',
   'lapsed',
+  'fingerprint',
   'loosePoint',
   'lastSeenAt',
   'unreadableSince',
@@ -84,20 +85,23 @@ const KNOWN_COLUMNS = [
 
 export type KnownOffer = Pick<OfferRow, (typeof KNOWN_COLUMNS)[number]>;
 
+export type StoredRecord = [id: number, fingerprint: number, profile: string];
+
 /**
- * Ids and fingerprints of a source's active offers, with −1 for one that must be read again.
+ * A source's active offers, with the fingerprint −1 for one that must be read again.
  * One long text costs far less than many rows.
  */
 export async function findFingerprints(
   db: Db,
   source: string,
   readingKey: number,
-): Promise<[id: number, fingerprint: number][]> {
-  const print = sql`coalesce(case when "readingKey" = ${readingKey} then fingerprint end, -1)`;
-  const { pairs } = await offersOf(db, source, 1)
-    .select(sql<string | null>`string_agg('[' || id || ',' || ${print} || ']', ',')`.as('pairs'))
+): Promise<StoredRecord[]> {
+  const print = sql`coalesce(case when "readingKey" = ${readingKey} and profile is not null then fingerprint end, -1)`;
+  const record = sql`'[' || id || ',' || ${print} || ',"' || coalesce(profile, '') || '"]'`;
+  const { records } = await offersOf(db, source, 1)
+    .select(sql<string | null>`string_agg(${record}, ',')`.as('records'))
     .executeTakeFirstOrThrow();
-  return JSON.parse(`[${pairs ?? ''}]`) as [number, number][];
+  return JSON.parse(`[${records ?? ''}]`) as StoredRecord[];
 }
 
 /** The active offers that are marked as absent, or have one of these ids, external ids or loose points. */

@@ -19,7 +19,31 @@ export interface RunCounts {
   lapsed: number;
 }
 
-export type RunRecord = Omit<RunRow, 'id' | 'counts'> & RunCounts;
+export interface Occurrences {
+  count: number;
+  examples: string[];
+}
+
+/** How well a source was read. */
+export interface RunQuality {
+  /** The accepted offers that were counted. */
+  offers: number;
+  /** How many of them have each field. */
+  filled: Record<string, number>;
+  dropped: Record<string, Occurrences>;
+  rejected: Record<string, Occurrences>;
+  unusedColumns: string[];
+}
+
+interface RunDetails {
+  /** Absent if nothing was read. */
+  quality?: RunQuality;
+  partial?: boolean;
+  /** Why it was partial, unless its source always is. */
+  gap?: string;
+}
+
+export type RunRecord = Omit<RunRow, 'id' | 'counts'> & RunCounts & RunDetails;
 
 export async function insertRun(transaction: Transaction, run: RunRecord): Promise<number> {
   const { source, status, at, finishedAt, error, ...counts } = run;
@@ -48,31 +72,35 @@ export async function findLatestAppliedRun(db: Db) {
   return run && { at: run.at, runId: run.runId ?? 0 };
 }
 
+const REPORT_COLUMNS = ['source', 'status', 'at', 'finishedAt', 'error', 'counts'] as const;
+
+function toRunRecord({ counts, ...run }: Omit<RunRow, 'id'>): RunRecord {
+  return { ...run, lapsed: 0, ...(JSON.parse(counts) as Omit<RunCounts, 'lapsed'>) };
+}
+
 /** Each source's latest runs, by source and then newest first. */
 export async function recentRuns(db: Db, perSource: number): Promise<RunRecord[]> {
+  const aged = db.selectFrom('runs').select(({ fn }) => [
+    'id',
+    fn
+      .agg<number>('row_number')
+      .over((over) => over.partitionBy('source').orderBy('id', 'desc'))
+      .as('age'),
+  ]);
   const rows = await db
-    .selectFrom((query) =>
-      query
-        .selectFrom('runs')
-        .selectAll()
-        .select(({ fn }) =>
-          fn
-            .agg<number>('row_number')
-            .over((over) => over.partitionBy('source').orderBy('id', 'desc'))
-            .as('age'),
-        )
-        .as('runs'),
-    )
-    .select(['source', 'status', 'at', 'finishedAt', 'error', 'counts'])
-    .where('age', '<=', perSource)
+    .selectFrom('runs')
+    .select(REPORT_COLUMNS)
+    .where('id', 'in', db.selectFrom(aged.as('aged')).select('id').where('age', '<=', perSource))
     .orderBy('source')
-    .orderBy('age')
+    .orderBy('id', 'desc')
     .execute();
-  return rows.map(({ counts, ...run }) => ({
-    ...run,
-    lapsed: 0,
-    ...(JSON.parse(counts) as Omit<RunCounts, 'lapsed'>),
-  }));
+  return rows.map(toRunRecord);
+}
+
+/** Newest first. */
+export async function latestRunsOf(db: Db, source: string, count: number): Promise<RunRecord[]> {
+  const runs = db.selectFrom('runs').select(REPORT_COLUMNS).where('source', '=', source);
+  return (await runs.orderBy('id', 'desc').limit(count).execute()).map(toRunRecord);
 }
 
 export function findSources(db: Db): Promise<SourceRow[]> {

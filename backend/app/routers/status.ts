@@ -1,6 +1,7 @@
 import { Refusal, serverInfoSchema } from '@kvartal/shared';
 import { z } from 'zod';
-import { collectorHealth, collectorHealthSchema, isReady } from '../services/health.ts';
+import { collectorHealth, collectorHealthSchema } from '../services/collector-health.ts';
+import { isReady } from '../services/health.ts';
 import { describeServer } from '../services/server-info.ts';
 import type { Router } from './router.ts';
 
@@ -30,7 +31,7 @@ export const statusRouter: Router = async (app, { context }) => {
     '/health/collector',
     {
       schema: {
-        summary: 'No source is overdue, failing or held',
+        summary: 'Every source is being collected well',
         response: { 200: collectorHealthSchema, 503: collectorHealthSchema },
       },
     },

@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
+import { trySourceLock } from '../catalogue/lock.ts';
 import { runSource, type RunRequest } from '../collector/run/index.ts';
-import { isDue } from '../collector/sources/schedule.ts';
+import { isDue } from '../core/schedule.ts';
 import { FetchRefused, type Refusal, type Snapshot } from '../collector/sources/snapshot.ts';
-import { sourceKey } from '../collector/sources/source-name.ts';
 import type { Source } from '../collector/sources/sources-file.ts';
-import { lookUpKey } from '../core/hash.ts';
+import { sourceKey } from '../core/source-name.ts';
 import type { Store } from '../db/store.ts';
 import { recentRuns, type RunRecord } from '../repositories/runs.ts';
 import { readSetting, writeSetting } from '../repositories/settings.ts';
@@ -48,13 +48,14 @@ export async function fetchAndRun(
   request: Omit<RunRequest, 'inputs'>,
 ): Promise<RunRecord> {
   const snapshot = await fetching.catch(failedSnapshot);
-  const { whole, blocked, held } = snapshot;
-  const { inputs } = held ? failedSnapshot(new Error(held)) : snapshot;
+  const { inputs, whole, statedTotal, blocked, held, gap = blocked } = snapshot;
   let applied = false;
   try {
     await noteRefusal(store, request.source, snapshot);
     const partial = !whole || blocked !== undefined || request.partial;
-    const report = await inTurn(() => runSource(store, { ...request, inputs, partial }));
+    const report = await inTurn(() =>
+      runSource(store, { ...request, inputs, partial, statedTotal, held, gap }),
+    );
     applied = report.status === 'applied';
     return report;
   } finally {
@@ -62,13 +63,8 @@ export async function fetchAndRun(
   }
 }
 
-/** Held while a source is fetched and run, so that no two processes share its downloads. */
-export function trySourceLock(store: Store, { name }: Source) {
-  return store.tryLock(`source-${lookUpKey(sourceKey(name))}`);
-}
-
 function collectLocked(store: Store, source: Source, options: RunOptions): Promise<RunRecord> {
-  const { name, site, partial, staleAfterDays, reading } = source;
+  const { name, site = null, partial, staleAfterDays = null, reading } = source;
   const { onProgress = () => undefined } = options;
   const folderName = Buffer.from(name).toString('base64url').slice(0, MAX_FILE_NAME);
   const folder = join(store.location.dataDir, 'downloads', folderName);
@@ -82,7 +78,7 @@ export async function collectSource(
   options: RunOptions = {},
 ): Promise<RunRecord> {
   for (;;) {
-    const release = await trySourceLock(store, source);
+    const release = await trySourceLock(store, source.name);
     if (release) return collectLocked(store, source, options).finally(release);
     options.onProgress?.(`Waiting for another run of ${source.name}`, 0, 1);
     await sleep(LOCK_RETRY_MS);
@@ -95,7 +91,7 @@ export async function collectIfDue(
   source: Source,
   options: RunOptions = {},
 ): Promise<RunRecord | null> {
-  const release = await trySourceLock(store, source);
+  const release = await trySourceLock(store, source.name);
   if (!release) return null;
   try {
     const [due] = await dueSources(store, [source]);

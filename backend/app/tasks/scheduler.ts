@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { trySourceLock } from '../catalogue/lock.ts';
 import { loadSourcesFile, type SourcesFile } from '../collector/sources/sources-file.ts';
 import { writeSetting } from '../repositories/settings.ts';
 import type { Context } from '../services/context.ts';
-import { dueSources, trySourceLock } from './collect.ts';
+import { dueSources } from './collect.ts';
 
 const CHECK_EVERY_MS = 5000;
 /** A child has this long to take up a source, and one that crashes is started no more often. */
@@ -66,7 +67,7 @@ export async function startScheduler(
     let isAnyWaiting = false;
     for (const source of await dueSources(store, file.sources)) {
       if (now - (startedAt.get(source.name) ?? -Infinity) < RESTART_AFTER_MS) continue;
-      const release = await trySourceLock(store, source);
+      const release = await trySourceLock(store, source.name);
       if (!release) continue;
       await release();
       startedAt.set(source.name, now);

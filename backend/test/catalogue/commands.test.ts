@@ -38,6 +38,6 @@ it('imports, holds and lists runs, and exits 0 only for one that is applied', as
     stderr: expect.stringContaining('--at'),
   });
   expect(await kvartal(config, 'runs')).toMatch(
-    /^A\n.*09:30 +held: 0 of 0 accepted.*\n.*00:00 +applied: 4 of 4 accepted; 4 created.*\n$/,
+    /^A\n.*09:30 +held: 0 of 0 accepted.*\n.*00:00 +applied: 4 of 4 accepted; 4 created.*\n +filled: .*\n$/,
   );
 });

@@ -206,3 +206,26 @@ test.each([
     .executeTakeFirst();
   expect(address).toContain('Лесная');
 });
+
+test.each([
+  ['its body', undefined, (total) => [{ meta: { total } }]],
+  ['a header', undefined, (total) => [{}, { 'x-total-count': total }]],
+  ['a key of its own', { next: 'next', total: 'found' }, (found) => [{ found }]],
+])('a link with fewer offers than %s states is a partial run', async (_, paging, stating) => {
+  const page = (count, total) => (_, response) => {
+    const [body, headers] = stating(total);
+    response.writeHead(200, headers).end(JSON.stringify({ ...body, offers: flats(count) }));
+  };
+  const mapping = join(scratchDir(), 'mapping.json');
+  writeFileSync(mapping, '{"records": "offers"}');
+  const { portal, collect } = await setUp(page(3, 3), undefined, { paging, mapping });
+  await collect();
+  portal.answer = page(2, 3);
+  expect(await collect()).toMatchObject({
+    partial: true,
+    removed: 0,
+    gap: expect.stringContaining('2 of the 3'),
+  });
+  portal.answer = page(2, 2);
+  expect(await collect()).toMatchObject({ status: 'applied', removed: 1 });
+});

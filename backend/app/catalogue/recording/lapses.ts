@@ -9,13 +9,17 @@ import { lastSighting } from '../listed-offers.ts';
 
 const DEFAULT_STALE_AFTER_DAYS = 14;
 
+/** How long a source's offers may go unseen. */
+export const staleAfterMs = ({ staleAfterDays }: SourceRow) =>
+  (staleAfterDays ?? DEFAULT_STALE_AFTER_DAYS) * DAY_MS;
+
 interface Clock {
   at: number;
   runId: number;
 }
 
 async function lapseOffersOf(job: Job, source: SourceRow, { at, runId }: Clock): Promise<number> {
-  const allowance = (source.staleAfterDays ?? DEFAULT_STALE_AFTER_DAYS) * DAY_MS;
+  const allowance = staleAfterMs(source);
   const { retiredAt, writtenAt } = source;
   const seenBy = retiredAt === null ? at - allowance : Number.MAX_SAFE_INTEGER;
   const ids = await findUnseenOffers(job.store.reader, source.name, seenBy, writtenAt < seenBy);

@@ -39,7 +39,7 @@ export interface OfferRecord {
 /** An offer as a run has read and located it. */
 export interface LocatedOffer extends Pick<Offer, 'publishedAt' | 'reportedPrices'> {
   columns: OfferColumns &
-    Pick<OfferRow, 'externalId' | 'fingerprint' | 'readingKey' | 'loosePoint'>;
+    Pick<OfferRow, 'externalId' | 'fingerprint' | 'readingKey' | 'loosePoint' | 'profile'>;
   content: Omit<OfferContentRow, 'id'>;
 }
 

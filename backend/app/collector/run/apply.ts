@@ -8,7 +8,9 @@ import { insertRun, saveSource, type RunRecord } from '../../repositories/runs.t
 import { saveUndoable } from '../../repositories/undo-log.ts';
 import { addOffers } from './arrivals.ts';
 import { reviveOffers, updateOffers } from './known-offers.ts';
-import { endOffers, markAbsences, type Removals } from './removals.ts';
+import type { Removals } from './judging/missing.ts';
+import { trackAfter } from './judging/track.ts';
+import { endOffers, markAbsences } from './removals.ts';
 import { reportOf } from './report.ts';
 import type { Run, WritingRun } from './run.ts';
 import type { SourceDiff } from './source-diff.ts';
@@ -23,10 +25,12 @@ async function recordObservations(run: WritingRun, diff: SourceDiff, removals: R
 }
 
 function sourceAfter(
-  { source, at, counts, partial }: Run,
+  run: Run,
   diff: SourceDiff,
   removals: Removals,
 ): SourceRow {
+  const { source, at, counts, partial } = run;
+  const same = !diff.isReworded && diff.unknown.length + counts.removed + counts.repriced === 0;
   const days = new Set([...(JSON.parse(source.daysRead) as number[]), moscowDay(at)]);
   const live = counts.accepted + diff.unreadable.length + (partial ? removals.waiting.length : 0);
   return {
@@ -35,6 +39,7 @@ function sourceAfter(
     readAt: at,
     daysRead: JSON.stringify([...days]),
     liveOffers: removals.holdReason ? source.liveOffers : live,
+    track: JSON.stringify(trackAfter(run, { applied: !removals.holdReason, same })),
   };
 }
 
@@ -61,7 +66,7 @@ export async function applyRun(run: Run, diff: SourceDiff, removals: Removals): 
   });
   await forgetOldRuns(run);
 
-  const report = reportOf(run, holdReason ? 'held' : 'applied', holdReason);
+  const report = await reportOf(run, holdReason ? 'held' : 'applied', holdReason);
   await store.write(async (transaction) => {
     await saveSource(transaction.db, { ...after, unfinished: 0 });
     await saveUndoable(transaction.db, {

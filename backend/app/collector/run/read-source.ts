@@ -16,13 +16,17 @@ export interface SourceRead {
   incoming: Map<string, SpooledOffer>;
   /** Ids of the active offers whose stored record was not in the read. */
   unseen: Set<number>;
+  /** Of the offers whose stored record was in it. */
+  unchangedProfiles: string[];
   /** By external id. */
   rejected: Map<string | null, Rejection['reason']>;
 }
 
-type Taken = Omit<SourceRead, 'unseen'>;
+type Taken = Omit<SourceRead, 'unseen' | 'unchangedProfiles'>;
 
-export function countRejection({ counts }: Run, { reason }: Rejection): void {
+export function countRejection({ counts, tally }: Run, rejection: Rejection): void {
+  const { reason } = rejection;
+  tally.addRejection(rejection);
   counts.rejected[reason] = (counts.rejected[reason] ?? 0) + 1;
 }
 
@@ -32,9 +36,10 @@ function take(run: Run, read: Taken, item: ReadyToSpool): void {
     read.rejected.set(item.rejection.id, item.rejection.reason);
     return;
   }
-  const { externalId, fingerprint, loosePoint, block, homeKey, text, sighting } = item;
+  const { externalId, fingerprint, loosePoint, block, homeKey, profile, text, sighting } = item;
   if (sighting) run.gazetteer.observe(sighting);
   if (read.incoming.has(externalId)) return countRejection(run, repeatedId(externalId));
+  run.tally.addDropExamples(item.dropped);
   const { offset, bytes } = run.spool.add(text);
   read.incoming.set(externalId, {
     externalId,
@@ -42,14 +47,22 @@ function take(run: Run, read: Taken, item: ReadyToSpool): void {
     loosePoint,
     block,
     homeKey,
+    profile,
     offset,
     bytes,
   });
 }
 
-function withProgress(run: Run, input: FeedInput): FeedInput {
+function watched(run: Run, input: FeedInput): FeedInput {
   return {
     ...input,
+    onUnusedColumn: run.tally.addUnusedColumn,
+    onStated({ date, total = 0, incomplete }) {
+      if (date !== undefined) run.stated.dates.push(date);
+      run.stated.total = Math.max(run.stated.total, total);
+      if (incomplete)
+        Object.assign(run, { partial: true, gap: run.gap ?? 'a page could not be read' });
+    },
     async *open() {
       let done = 0;
       for await (const chunk of await input.open()) {
@@ -82,7 +95,7 @@ export async function readSource(
   const emptyFiles: EmptyFile[] = [];
   async function* batchesOf(input: FeedInput) {
     try {
-      yield* readOffers(withProgress(run, input), { ...reading, at: run.at }, known, readAside);
+      yield* readOffers(watched(run, input), { ...reading, at: run.at }, known, readAside);
     } catch (error) {
       if (!(error instanceof EmptyFile)) throw error;
       emptyFiles.push(error);
@@ -102,5 +115,5 @@ export async function readSource(
     }
   }
   if (emptyFiles[0] && run.counts.read > 0) throw emptyFiles[0];
-  return { ...read, unseen: stored.unmetIds() };
+  return { ...read, unseen: stored.unmetIds(), unchangedProfiles: stored.metProfiles() };
 }

@@ -64,11 +64,11 @@ export function recordSpooled<Item extends SpooledOffer>(
     const texts = spool.read(batch);
     const located = batch.map((item, index): [Item, LocatedOffer] => {
       const { columns, place, publishedAt, reportedPrices } = found[index]!;
-      const { externalId, fingerprint, loosePoint } = item;
+      const { externalId, fingerprint, loosePoint, profile } = item;
       return [
         item,
         {
-          columns: Object.assign(columns, { externalId, fingerprint, readingKey, loosePoint }),
+          columns: Object.assign(columns, { externalId, fingerprint, readingKey, loosePoint, profile }),
           content: { offer: texts[index]!, place },
           publishedAt,
           reportedPrices,

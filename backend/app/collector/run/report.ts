@@ -1,5 +1,14 @@
-import { insertRun, type RunCounts, type RunRecord } from '../../repositories/runs.ts';
+import {
+  insertRun,
+  latestRunsOf,
+  type RunCounts,
+  type RunQuality,
+  type RunRecord,
+} from '../../repositories/runs.ts';
 import type { Run } from './run.ts';
+
+/** Failed runs, which have no quality, come as often as hourly. */
+const RUNS_TO_LOOK_BACK = 100;
 
 export function noCounts(): RunCounts {
   return {
@@ -15,18 +24,51 @@ export function noCounts(): RunCounts {
   };
 }
 
-export function reportOf(
-  { source, at, counts }: Run,
-  status: RunRecord['status'],
-  error: string | null,
-): RunRecord {
-  return { source: source.name, status, ...counts, at, finishedAt: Date.now(), error };
+/** A value that was dropped from an unchanged record was last read, and quoted, by an earlier run. */
+async function qualityOf({ store, source, tally }: Run): Promise<RunQuality> {
+  const quality = tally.quality();
+  const unquoted = Object.entries(quality.dropped).filter(([, { examples }]) => !examples.length);
+  if (unquoted.length === 0) return quality;
+  const earlier = await latestRunsOf(store.reader, source.name, RUNS_TO_LOOK_BACK);
+  for (const [field, dropped] of unquoted) {
+    const quoting = earlier.find((run) => run.quality?.dropped[field]?.examples.length);
+    dropped.examples = quoting?.quality?.dropped[field]?.examples ?? [];
+  }
+  return quality;
 }
 
-export async function recordFailure(run: Run, error: unknown): Promise<RunRecord> {
-  const message = error instanceof Error ? error.message : String(error);
-  // It may quote a feed, and it goes to the database and the terminal.
-  const report = reportOf(run, 'failed', message.replace(/\p{Cc}+/gu, ' '));
+/** A message may quote a feed, and it goes to the database and the terminal. */
+const printable = (message: string) => message.replace(/\p{Cc}+/gu, ' ');
+
+export async function reportOf(
+  run: Run,
+  status: RunRecord['status'],
+  error: string | null,
+): Promise<RunRecord> {
+  const { source, at, counts, partial, gap } = run;
+  return {
+    source: source.name,
+    status,
+    ...counts,
+    at,
+    finishedAt: Date.now(),
+    error: error && printable(error),
+    ...(counts.read > 0 && { quality: await qualityOf(run) }),
+    ...(partial && status !== 'failed' && { partial, ...(gap && { gap: printable(gap) }) }),
+  };
+}
+
+/** Records a run that leaves its source as it was. */
+export async function recordUnapplied(
+  run: Run,
+  status: 'held' | 'failed',
+  cause: unknown,
+): Promise<RunRecord> {
+  const report = await reportOf(
+    run,
+    status,
+    cause instanceof Error ? cause.message : String(cause),
+  );
   await run.store.write((transaction) => insertRun(transaction, report));
   return report;
 }

@@ -3,6 +3,7 @@ import type { Threads } from '../../core/threads.ts';
 import type { SourceRow } from '../../db/tables/catalogue.ts';
 import type { Gazetteer } from '../../places/index.ts';
 import type { RunCounts } from '../../repositories/runs.ts';
+import type { ReadingTally } from '../tally.ts';
 import type { Spool } from './spool.ts';
 import type { RunTasks } from './thread.ts';
 
@@ -14,11 +15,15 @@ export interface Run extends Job {
   /** As it was before the run, but for the settings that the run gives it. */
   source: SourceRow;
   at: number;
-  /** It shows only some of its stock, so absence ends nothing. */
+  /** It shows only some of its stock, so absence ends nothing. Reading may find that it does. */
   partial: boolean;
+  gap?: string;
   /** Of all but the record's text that decides what an offer is read as. */
   readingKey: number;
   counts: RunCounts;
+  tally: ReadingTally;
+  /** What the source says of itself: its files' own dates, and how many offers it has. */
+  stated: { dates: number[]; total: number };
 }
 
 /** A run that has begun to write. */

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@kvartal/shared';
 import { findActiveOffers, type KnownOffer } from '../../repositories/offers.ts';
-import { repeatedId } from '../offer.ts';
+import { repeatedId, type RejectionReason } from '../offer.ts';
 import { countRejection, type SourceRead } from './read-source.ts';
 import type { Run } from './run.ts';
 import type { SpooledOffer } from './spooled-offer.ts';
@@ -20,10 +20,12 @@ export interface SourceDiff {
   missing: KnownOffer[];
   /** Active offers of which the source says that they are no longer on offer. */
   withdrawn: KnownOffer[];
-  unreadable: KnownOffer[];
+  unreadable: (KnownOffer & { reason: RejectionReason })[];
   /** Unchanged offers that had lapsed, or that an earlier run marked as missing or unreadable. */
   recovered: KnownOffer[];
   crowdedPoints: number[];
+  /** Some known offer's record is not the same text as before. */
+  isReworded: boolean;
 }
 
 function crowded(points: (number | null)[]): number[] {
@@ -32,9 +34,17 @@ function crowded(points: (number | null)[]): number[] {
   return [...counts].filter(([, count]) => count >= CROWD).map(([point]) => point);
 }
 
+function countProfiles({ tally }: Run, unchanged: string[], { changed, unknown }: SourceDiff) {
+  const counts = new Map<string, number>();
+  const count = (profile: string) => counts.set(profile, (counts.get(profile) ?? 0) + 1);
+  unchanged.forEach(count);
+  for (const offers of [changed, unknown]) for (const { profile } of offers) count(profile);
+  for (const [profile, offers] of counts) tally.addProfile(profile, offers);
+}
+
 export async function diffSource(
   run: Run,
-  { incoming, unseen, rejected }: SourceRead,
+  { incoming, unseen, unchangedProfiles, rejected }: SourceRead,
 ): Promise<SourceDiff> {
   const { store, source, counts, at } = run;
   const concerned = await findActiveOffers(store.reader, source.name, {
@@ -50,6 +60,7 @@ export async function diffSource(
     unreadable: [],
     recovered: [],
     crowdedPoints: [],
+    isReworded: false,
   };
   const points: (number | null)[] = [];
   for (const known of concerned) {
@@ -64,11 +75,12 @@ export async function diffSource(
       points.push(known.loosePoint);
     } else if (today) {
       diff.changed.push({ ...today, id: known.id });
+      diff.isReworded ||= today.fingerprint !== known.fingerprint;
       points.push(today.loosePoint);
     } else if (reason === 'not-on-offer') {
       diff.withdrawn.push(known);
     } else if (reason && at - (known.unreadableSince ?? at) < UNREADABLE_GRACE_MS) {
-      diff.unreadable.push(known);
+      diff.unreadable.push({ ...known, reason });
     } else {
       diff.missing.push(known);
     }
@@ -79,5 +91,6 @@ export async function diffSource(
     (left, count) => left - count,
     counts.read,
   );
+  countProfiles(run, unchangedProfiles, diff);
   return diff;
 }

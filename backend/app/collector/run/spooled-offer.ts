@@ -2,7 +2,8 @@ import { pointOf, type Offer } from '@kvartal/shared';
 import { blocksOf } from '../../catalogue/matching/blocks.ts';
 import { lookUpKey } from '../../core/hash.ts';
 import { sightingOf, type Sighting } from '../../places/index.ts';
-import type { OfferReading, Rejection } from '../offer.ts';
+import type { DroppedValue, OfferReading, Rejection } from '../offer.ts';
+import { notesOf, profileOf } from '../tally.ts';
 import type { Spooled } from './spool.ts';
 
 /** What a run keeps in memory of an offer that is new, or whose record differs from the stored one. */
@@ -13,6 +14,7 @@ export interface SpooledOffer extends Spooled {
   /** Sorts offers that may be for one home close together. */
   block: number;
   homeKey: number;
+  profile: string;
 }
 
 /** Working it out needs no other offer and no database, so threads can do it. */
@@ -22,6 +24,7 @@ export type ReadyToSpool =
       text: string;
       /** What the gazetteer learns from, if the offer has a pin. */
       sighting: Sighting | null;
+      dropped: DroppedValue[];
     })
   | { rejection: Rejection };
 
@@ -54,6 +57,8 @@ export function prepareToSpool(source: string, reading: OfferReading): ReadyToSp
     loosePoint: point && !address.house ? lookUpKey(`${source} ${point.lat} ${point.lng}`) : null,
     block: addressBlock ?? pointBlock ?? 0,
     homeKey: homeKeyOf(offer),
+    profile: profileOf(notesOf(reading)),
+    dropped: reading.dropped,
     text: JSON.stringify(offer),
     sighting: sightingOf(offer, address),
   };

@@ -16,6 +16,8 @@ export interface Snapshot {
   inputs: AsyncIterable<FeedInput> | Iterable<FeedInput>;
   /** False if some of the stock may be left out, so that absence ends nothing. */
   whole: boolean;
+  /** Why it is not whole, for the operator. */
+  gap?: string;
   /** How many offers the source says that it has. */
   statedTotal?: number;
   /** Why fetching stopped early, if the site refused the collector. The inputs still apply. */

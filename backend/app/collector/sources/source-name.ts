@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-export { sourceKey } from '../../core/source-name.ts';
-
 export const sourceNameSchema = z
   .string()
   .trim()

@@ -3,15 +3,16 @@ import { sellerKindSchema } from '@kvartal/shared';
 import { z } from 'zod';
 import { readJsonFile } from '../../core/json-file.ts';
 import { OperatorError } from '../../core/operator-error.ts';
+import { sourceKey } from '../../core/source-name.ts';
 import { FEED_FORMATS, loadMapping, type ReadingOptions } from '../formats/index.ts';
 import { commandFetcher } from './command.ts';
 import { fetchSettingsSchema, type FetchSettings } from './fetch-settings.ts';
 import { feedFetcher } from './inputs.ts';
 import { parseLink } from './link.ts';
 import { pagesFetcher, pagesSchema } from './pages/index.ts';
-import { lastDueTime } from './schedule.ts';
+import { lastDueTime } from '../../core/schedule.ts';
 import type { Fetcher } from './snapshot.ts';
-import { sourceKey, sourceNameSchema } from './source-name.ts';
+import { sourceNameSchema } from './source-name.ts';
 
 const VARIABLE = /\$\{(\w+)\}/g;
 const CREDENTIALS = /(?<=\/\/)[^/]*@/;

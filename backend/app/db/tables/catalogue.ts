@@ -95,6 +95,8 @@ export interface SourceRow {
   retiredAt: number | null;
   /** JSON of the options that its fingerprints are salted with, which outlast a change of options. */
   firstReading: string | null;
+  /** JSON SourceTrack; null until a run has written one. */
+  track: string | null;
 }
 
 export interface RunRow {

@@ -22,6 +22,8 @@ export interface OfferRow {
   fingerprint: number | null;
   /** Of the reader, options and places that it was read with. A record is read again when this or its text changes. */
   readingKey: number | null;
+  /** Which fields its record filled, and which values were dropped. */
+  profile: string | null;
   addressBlock: number | null;
   pointBlock: number | null;
   /** Its source and point, when it has no house number: see `crowdedPoints`. */

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { isDue } from '../../../app/collector/sources/schedule.ts';
+import { isDue } from '../../../app/core/schedule.ts';
 import { loadSourcesFile } from '../../../app/collector/sources/sources-file.ts';
 import { mockPortal } from '../../support/mock-portal.ts';
 import { scratchDir } from '../../support/store.ts';

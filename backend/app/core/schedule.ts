@@ -1,5 +1,4 @@
 import { Cron } from 'croner';
-import type { RunRecord } from '../../repositories/runs.ts';
 
 const RETRY_FAILED_AFTER_MS = 3_600_000;
 /** Machines that share a database may disagree about the time by this much. */
@@ -16,7 +15,7 @@ export const isAhead = (time: number, now: number) => time > now + CLOCK_SKEW_MS
 /** Judged from the recorded runs, so a run missed during downtime is made up, and only once. */
 export function isDue(
   pattern: string,
-  lastRun: Pick<RunRecord, 'status' | 'finishedAt'> | undefined,
+  lastRun: { status: string; finishedAt: number } | undefined,
   now: number,
   retryAt = 0,
 ): boolean {
