@@ -4,7 +4,6 @@ import {
   choosePhotos,
   cutOffApi,
   expireSessions,
-  field,
   newAccount,
   openTab,
   publishListing,
@@ -15,35 +14,7 @@ import {
   submitSignIn,
 } from './account-page.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
-
-const ownListings = async ({ call }) => (await call('GET', '/me/listings')).items;
-
-async function startListing(page, request) {
-  const account = await newAccount(request);
-  await signInAt(page, '/my-listings', account);
-  await button(page, 'New listing').click();
-  return account;
-}
-
-async function fill(page, values) {
-  for (const [name, value] of Object.entries(values)) await field(page, name).fill(String(value));
-}
-
-async function fillWithPin(page, values = { Area: 41 }) {
-  await fill(page, {
-    Price: rarePrice(),
-    Address: 'Нигде не записанный адрес',
-    'Contact phone': '8 (916) 123-45-67',
-    ...values,
-  });
-  await button(page, 'Place a pin on the map').click();
-  await button(page, 'Place the pin at the centre').click();
-}
-
-async function manage(page, action) {
-  await button(page, 'Manage listing').click();
-  await button(page, action).click();
-}
+import { fill, fillWithPin, manage, ownListings, startListing } from './trouble-page.ts';
 
 test('acceptance 7: a published listing is active in My listings and found in Search', async ({
   page,
@@ -130,25 +101,23 @@ test('a failed photo is marked, survives a restart and keeps its place after Ret
   const account = await startListing(page, request);
   await fillWithPin(page);
   await choosePhotos(page, 'red', 'blue');
-  await page.route('**/listings/*/photos', (route) => route.abort(), { times: 1 });
+  await page.route('**/listings/*/photos?*', (route) => route.abort(), { times: 1 });
   await button(page, 'Publish').click();
   await expect(button(page, 'Retry photo 1')).toBeVisible();
   await expect(button(page, 'Retry photo 2')).toBeHidden();
-  const [
-    {
-      state,
-      photos: [second],
-    },
-  ] = await ownListings(account);
-  expect(state).toBe('draft');
+  expect(await ownListings(account)).toMatchObject([{ state: 'draft', photos: [] }]);
 
   await page.reload();
-  await button(page, 'Retry photo 1').click();
-  await expect(button(page, 'Remove photo 1')).toBeVisible();
+  const [uploaded] = await Promise.all([
+    page.waitForResponse('**/photos?*'),
+    button(page, 'Retry photo 1').click(),
+  ]);
   await expect(button(page, 'Retry photo 1')).toBeHidden();
   await button(page, 'Publish').click();
   await expect(cards(page)).toContainText(['Active']);
-  expect(await ownListings(account)).toMatchObject([{ photos: [expect.any(String), second] }]);
+  expect(await ownListings(account)).toMatchObject([
+    { photos: [(await uploaded.json()).url, expect.any(String)] },
+  ]);
 });
 
 test('a draft outlasts no network, a restart, a lost answer and an expired session', async ({

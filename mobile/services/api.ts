@@ -1,4 +1,4 @@
-import { Refusal } from '@kvartal/shared';
+import { isRefusal, Refusal } from '@kvartal/shared';
 import { BACKEND_ADDRESS } from './backend-address';
 import { noteReachable } from './connectivity';
 import { createHttpClient, UnreachableError, type AppApi, type TokenSource } from './http-client';
@@ -7,6 +7,7 @@ interface SessionLink {
   readToken: TokenSource;
   /** Asks the user to sign in again; true once the same account has. */
   renew(refusedToken: string): Promise<boolean>;
+  onAccountDeleted?: () => void;
 }
 
 type ApiCall = (...args: unknown[]) => Promise<unknown>;
@@ -43,7 +44,10 @@ async function call(name: keyof AppApi, args: unknown[]): Promise<unknown> {
     return await attempt(name, args);
   } catch (error) {
     const expired = token && error instanceof Refusal && error.code === 'unauthenticated';
-    if (expired && name !== 'signOut' && (await session.renew(token))) return attempt(name, args);
+    if (!expired || name === 'signOut') throw error;
+    if (isRefusal(error, 'accountDeleted')) {
+      if (readToken() === token) session.onAccountDeleted?.();
+    } else if (await session.renew(token)) return attempt(name, args);
     throw error;
   }
 }

@@ -21,6 +21,8 @@ interface Call {
   json?: unknown;
   form?: FormData;
   signal?: AbortSignal;
+  /** In place of the session's. */
+  token?: string;
 }
 
 const escape = encodeURIComponent;
@@ -37,8 +39,8 @@ function withQuery(
 }
 
 export function createHttpClient(baseUrl: string, readToken: TokenSource): AppApi {
-  async function exchange(method: string, path: string, { json, form, signal }: Call) {
-    const token = readToken();
+  async function exchange(method: string, path: string, call: Call) {
+    const { json, form, signal, token = readToken() } = call;
     const timeout = AbortSignal.timeout(form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
     try {
       const response = await fetch(baseUrl + path, {
@@ -63,9 +65,9 @@ export function createHttpClient(baseUrl: string, readToken: TokenSource): AppAp
   async function send<Answer>(method: string, path: string, call: Call = {}): Promise<Answer> {
     const { ok, body } = await exchange(method, path, call);
     if (ok) return body as Answer;
-    const error = errorEnvelopeSchema.safeParse(body).data?.error;
-    if (!error) throw new UnreachableError('A gateway answered in place of the server');
-    throw new Refusal(error.code, error.message, error.details);
+    const envelope = errorEnvelopeSchema.safeParse(body).data;
+    if (!envelope) throw new UnreachableError('A gateway answered in place of the server');
+    throw Refusal.fromEnvelope(envelope);
   }
 
   const get = <Answer>(path: string, signal?: AbortSignal) => send<Answer>('GET', path, { signal });
@@ -88,7 +90,7 @@ export function createHttpClient(baseUrl: string, readToken: TokenSource): AppAp
     signIn: (input) => post('/auth/signin', input),
     signInWithApple: (input) => post('/auth/apple', input),
     resetPassword: (input) => post('/auth/reset', input),
-    signOut: () => post('/auth/signout'),
+    signOut: (token) => send('POST', '/auth/signout', { token }),
 
     profile: (signal) => get('/me', signal),
     changeProfile: (json) => send('PATCH', '/me', { json }),
@@ -97,7 +99,9 @@ export function createHttpClient(baseUrl: string, readToken: TokenSource): AppAp
     deleteAccount: () => send('DELETE', '/me'),
 
     favourites: (signal) => get('/me/favourites', signal),
-    addFavourite: (listingId) => send('PUT', `/me/favourites/${escape(listingId)}`),
+    favouriteDetails: (ids, signal) =>
+      get(`/me/favourites/details?ids=${ids.map(escape).join()}`, signal),
+    addFavourite: (listingId, json) => send('PUT', `/me/favourites/${escape(listingId)}`, { json }),
     removeFavourite: (listingId) => send('DELETE', `/me/favourites/${escape(listingId)}`),
 
     savedSearches: (signal) => get('/me/searches', signal),
@@ -106,20 +110,26 @@ export function createHttpClient(baseUrl: string, readToken: TokenSource): AppAp
     deleteSearch: (id) => send('DELETE', `/me/searches/${escape(id)}`),
 
     ownListings: (signal) => get('/me/listings', signal),
-    createListing: (input) => post('/listings', input),
-    changeListing: (id, json) => send('PATCH', `/listings/${escape(id)}`, { json }),
+    createListing: (json, signal) => send('POST', '/listings', { json, signal }),
+    changeListing: (id, json, signal) => send('PATCH', `/listings/${escape(id)}`, { json, signal }),
     moveListing: (id, move) => post(`/listings/${escape(id)}/${move}`),
     deleteListing: (id) => send('DELETE', `/listings/${escape(id)}`),
-    uploadPhoto(id, photo) {
+    uploadPhoto(id, photo, options, signal) {
       const form = new FormData();
       form.append('photo', photo, 'photo');
-      return send('POST', `/listings/${escape(id)}/photos`, { form });
+      return send(
+        'POST',
+        `/listings/${escape(id)}/photos${options?.staged ? '?staged=true' : ''}`,
+        { form, signal },
+      );
     },
 
     report: (listingId, input) => post(`/listings/${escape(listingId)}/reports`, input),
     splitOffer: (listingId, offerId) =>
       post(`/moderation/listings/${escape(listingId)}/offers/${escape(offerId)}/split`),
     openReports: (signal) => get('/moderation/reports', signal),
-    moderate: (listingId, verdict) => post(`/moderation/listings/${escape(listingId)}/${verdict}`),
+    hiddenListings: (signal) => get('/moderation/hidden', signal),
+    moderate: (listingId, action, reportIds) =>
+      post(`/moderation/listings/${escape(listingId)}/${action}`, { reportIds }),
   };
 }

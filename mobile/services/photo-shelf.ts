@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { ImagePickerAsset } from 'expo-image-picker';
 
 // The picker's copies lie in the cache, which the system may empty at any time. Files are found
 // by id, since the path of the documents folder changes when iOS updates the app.
@@ -7,13 +6,13 @@ const shelf = () => new Directory(Paths.document, 'draft-photos');
 const fileOf = (id: string) => new File(shelf(), id);
 
 /** The picker's output. On Android the asset's own type and size describe the original instead. */
-export function pickedFile(asset: ImagePickerAsset): Blob {
-  return new File(asset.uri);
+export function readPickedPhoto(uri: string): Promise<Blob> {
+  return Promise.resolve(new File(uri));
 }
 
-export async function shelvePhoto(id: string, asset: ImagePickerAsset): Promise<void> {
+export async function shelvePhoto(id: string, uri: string): Promise<void> {
   shelf().create({ idempotent: true });
-  await new File(asset.uri).copy(fileOf(id));
+  await new File(uri).copy(fileOf(id));
 }
 
 /** A File, because Expo's fetch cannot send React Native's `{ uri }` form parts. */

@@ -1,17 +1,16 @@
-import type { ImagePickerAsset } from 'expo-image-picker';
 import { createStore, del, get, set } from 'idb-keyval';
 
 // A picked file's `blob:` address dies with the page, and localStorage is too small for photos.
 const shelf = createStore('kvartal', 'draft-photos');
 const addresses = new Map<string, string>();
 
-export function pickedFile({ file }: ImagePickerAsset): Blob {
-  return file ?? new Blob();
+export async function readPickedPhoto(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
 }
 
-export async function shelvePhoto(id: string, asset: ImagePickerAsset): Promise<void> {
+export async function shelvePhoto(id: string, uri: string): Promise<void> {
   // A copy of the bytes: a stored File still points at the original, which its owner may move.
-  const file = pickedFile(asset);
+  const file = await readPickedPhoto(uri);
   await set(id, new Blob([await file.arrayBuffer()], { type: file.type }), shelf);
 }
 

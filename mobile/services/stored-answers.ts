@@ -1,7 +1,8 @@
 import {
   favouriteSchema,
+  goneFavouriteSchema,
   listingDetailSchema,
-  listingSummarySchema,
+  ownSummarySchema,
   resultPageSchema,
   savedSearchSchema,
   serverInfoSchema,
@@ -14,16 +15,22 @@ const ANSWERS: Record<string, z.ZodType> = {
   info: serverInfoSchema,
   search: z.object({ pages: z.array(resultPageSchema), pageParams: z.array(z.unknown()) }),
   listing: listingDetailSchema,
-  favourites: z.array(favouriteSchema),
+  favourites: z.array(z.union([favouriteSchema, goneFavouriteSchema])),
   'saved-searches': z.array(savedSearchSchema),
-  'own-listings': z.array(listingSummarySchema),
+  'own-listings': z.array(ownSummarySchema),
 };
 
 /** What stands for a field that an earlier release did not have: nothing is claimed. */
 const BLANKS = [undefined, null, false, []];
 
-/** New fields that cannot be blank, each with the earlier field that meant the same. */
-const EARLIER_NAMES: Record<string, string> = { listedAt: 'firstSeenAt' };
+type Stored = Record<string, unknown>;
+
+/** New fields that cannot be blank, each from the older fields beside it. */
+const FILLERS: Record<string, (stored: Stored) => unknown> = {
+  listedAt: ({ firstSeenAt }) => firstSeenAt,
+  believedPrice: ({ price }) => price,
+  change: ({ oldPrice, newPrice }) => Number(newPrice) - Number(oldPrice ?? newPrice),
+};
 
 function withNewFields(schema: z.core.$ZodType, value: unknown): unknown {
   if (value === undefined) return BLANKS.find((blank) => z.safeParse(schema, blank).success);
@@ -36,10 +43,10 @@ function withNewFields(schema: z.core.$ZodType, value: unknown): unknown {
   if (schema instanceof z.ZodArray && Array.isArray(value))
     return value.map((item) => withNewFields(schema.element, item));
   if (!(schema instanceof z.ZodObject)) return value;
-  const stored = value as Record<string, unknown>;
+  const stored = value as Stored;
   const fields = Object.entries<z.ZodType>(schema.shape).map(([name, field]) => [
     name,
-    withNewFields(field, stored[name in stored ? name : (EARLIER_NAMES[name] ?? name)]),
+    withNewFields(field, name in stored ? stored[name] : FILLERS[name]?.(stored)),
   ]);
   return Object.fromEntries(fields.filter(([, field]) => field !== undefined));
 }

@@ -6,6 +6,7 @@ import { persist } from 'zustand/middleware';
 import { linkSession } from '@/services/api';
 import { secretStorage } from '@/services/secret-storage';
 import { storedAs } from '@/services/stored';
+import { discardDrafts } from './drafts';
 
 const storedSessionSchema = z.object({
   token: z.string().nullable(),
@@ -56,6 +57,12 @@ export function endSession(): void {
   useSessionStore.setState(GUEST);
 }
 
+export function forgetDeletedAccount(): void {
+  const { accountId } = useSessionStore.getState();
+  endSession();
+  discardDrafts((draft) => draft.accountId === accountId);
+}
+
 export function rememberProfile(user: UserProfile): void {
   if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
 }
@@ -81,6 +88,7 @@ export function noteSignInClosed(): void {
 
 linkSession({
   readToken: () => useSessionStore.getState().token,
+  onAccountDeleted: forgetDeletedAccount,
   async renew(refusedToken) {
     const { token, user, accountId } = useSessionStore.getState();
     if (token === refusedToken)

@@ -69,7 +69,7 @@ test('a refused pause shows the server’s message and leaves the listing active
   expect(screen.getByText('Active')).toBeOnTheScreen();
 });
 
-test('a failed photo stays marked across a restart, and its file goes once it is sent', async () => {
+test('a failed photo stays marked across a restart, and its file goes once it is saved', async () => {
   const account = await signedInAccount();
   await openApp('/editor');
   await fill(VALID_FLAT);
@@ -77,15 +77,15 @@ test('a failed photo stays marked across a restart, and its file goes once it is
   await choosePhoto('hall.jpg');
   standIn.setTrouble({ calls: ['uploadPhoto'], fail: true, times: 1 });
   await press('Publish');
-  expect(shelvedPhotos()).toHaveLength(1);
+  expect(shelvedPhotos()).toHaveLength(2);
   await closeApp();
 
   await openApp('/my-listings');
   await press('Manage listing');
   await press('Edit');
   await press('Retry photo 1');
-  expect(shelvedPhotos()).toEqual([]);
   await press('Publish');
+  expect(shelvedPhotos()).toEqual([]);
   const { items } = await account.api.ownListings();
   expect(items).toMatchObject([
     { state: 'active', photos: [expect.any(String), expect.any(String)] },
@@ -95,7 +95,7 @@ test('a failed photo stays marked across a restart, and its file goes once it is
 test('a picture of another kind is turned away when it is picked', async () => {
   await signedInAccount();
   await openApp('/editor');
-  await choosePhoto('moving.gif', 'image/gif');
+  await choosePhoto('moving.gif', Buffer.from('GIF89a'));
   expect(screen.getByText('A photo must be a JPEG or PNG picture')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Remove photo 1')).toBeNull();
 });

@@ -1,5 +1,6 @@
 import {
   deriveOwn,
+  ensurePinNear,
   greatCircleKm,
   OWNER_MOVES,
   ownSellerBadge,
@@ -19,6 +20,7 @@ import { appendEvent } from '../repositories/events.ts';
 import { deleteListings, saveListings, updateListing } from '../repositories/listing-writes.ts';
 import { saveDescription } from '../repositories/listings.ts';
 import { countListingsWithPhone } from '../repositories/seller-marks.ts';
+import { noteFavouritesGone } from '../repositories/users/favourites.ts';
 import { listOwnedListings } from '../repositories/users/own-listings.ts';
 import { queuePhotoSweep } from '../repositories/users/photo-sweeps.ts';
 import { findUser } from '../repositories/users/users.ts';
@@ -31,7 +33,7 @@ async function findPlace(gazetteer: LiveGazetteer, address: string, pin: GeoPoin
   const named = await gazetteer.resolve(address, null);
   const house = named.precision === 'house' ? pointOf(named) : null;
   const agrees = !pin || (house !== null && greatCircleKm(pin, house) <= SAME_HOUSE_KM);
-  return { place: agrees ? named : await gazetteer.resolve(address, pin), point: pin ?? house };
+  return { place: agrees ? named : await gazetteer.resolve(address, pin), house };
 }
 
 /** A listing on the market needs a point: its publisher's pin, or the very house from the gazetteer. */
@@ -40,7 +42,8 @@ async function placeColumns(
   listing: Pick<ListingRow, 'address' | 'lat' | 'lng'>,
   state: ListingState,
 ) {
-  const { place, point } = await findPlace(gazetteer, listing.address ?? '', pointOf(listing));
+  const pin = pointOf(listing);
+  const { place, house } = await findPlace(gazetteer, listing.address ?? '', pin);
   const { region, district, settlement, street } = place;
   const hasPoint = state === 'active' || pointOf(listing) !== null;
   const locationPrecision = hasPoint ? ('house' as const) : null;
@@ -48,6 +51,8 @@ async function placeColumns(
   const columns = { region, district, settlement, street, metro, locationPrecision };
   if (state !== 'active') return columns;
   if (place.outside) throw refusal('outsideRegion');
+  ensurePinNear(house, pin);
+  const point = pin ?? house;
   if (!point) throw refusal('noPoint');
   return { ...columns, ...point };
 }
@@ -158,6 +163,7 @@ export async function refreshSeller(transaction: Transaction, userId: string): P
 
 /** Follow it with `sweepPhotos`, once the transaction has committed. */
 export async function eraseListings(transaction: Transaction, ids: number[]): Promise<void> {
+  for (const id of ids) await noteFavouritesGone(transaction.db, id);
   await deleteListings(transaction, ids);
   for (const id of ids) await queuePhotoSweep(transaction.db, id);
 }

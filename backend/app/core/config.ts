@@ -1,3 +1,5 @@
+import { createPrivateKey } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './operator-error.ts';
@@ -15,6 +17,8 @@ const environmentSchema = z.object({
   KVARTAL_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   KVARTAL_APPLE_AUDIENCES: list.default([]),
   KVARTAL_APPLE_KEYS_URL: z.url().default('https://appleid.apple.com/auth/keys'),
+  KVARTAL_APPLE_KEY_ID: z.string().optional(),
+  KVARTAL_APPLE_KEY_FILE: z.string().optional(),
   KVARTAL_TILE_URL: z
     .string()
     .regex(/^https?:\/\/.*\{z\}/, 'must be a URL with {z}, {x} and {y}')
@@ -42,6 +46,27 @@ const environmentSchema = z.object({
   KVARTAL_WEB_DIR: z.string().default(join(import.meta.dirname, 'web')),
 });
 
+/** The Sign in with Apple key, with which the server speaks to Apple for the app. */
+function appleSigning(env: z.infer<typeof environmentSchema>) {
+  const {
+    KVARTAL_APPLE_TEAM_ID: teamId,
+    KVARTAL_APPLE_KEY_ID: keyId,
+    KVARTAL_APPLE_KEY_FILE: file,
+  } = env;
+  if (!file && !keyId) return null;
+  if (!file || !keyId || !teamId)
+    throw new OperatorError(
+      'Set KVARTAL_APPLE_KEY_FILE, KVARTAL_APPLE_KEY_ID and KVARTAL_APPLE_TEAM_ID together',
+    );
+  try {
+    return { teamId, keyId, key: createPrivateKey(readFileSync(file)) };
+  } catch (error) {
+    throw new OperatorError(
+      `KVARTAL_APPLE_KEY_FILE: ${file} is not a private key that can be read (${String(error)})`,
+    );
+  }
+}
+
 export type Config = ReturnType<typeof readConfig>;
 
 export function readConfig(dataDir: string, environment: NodeJS.ProcessEnv = process.env) {
@@ -60,7 +85,11 @@ export function readConfig(dataDir: string, environment: NodeJS.ProcessEnv = pro
     trustedProxies: env.KVARTAL_TRUSTED_PROXIES,
     corsOrigins: env.KVARTAL_CORS_ORIGINS,
     logLevel: env.KVARTAL_LOG_LEVEL,
-    apple: { audiences: env.KVARTAL_APPLE_AUDIENCES, keysUrl: env.KVARTAL_APPLE_KEYS_URL },
+    apple: {
+      audiences: env.KVARTAL_APPLE_AUDIENCES,
+      keysUrl: env.KVARTAL_APPLE_KEYS_URL,
+      signing: appleSigning(env),
+    },
     phoneApp: {
       id: env.KVARTAL_APP_ID,
       appleTeamId: env.KVARTAL_APPLE_TEAM_ID,

@@ -8,6 +8,7 @@ import * as places from './migrations/0003-places.ts';
 import * as accounts from './migrations/0004-accounts.ts';
 import * as observations from './migrations/0005-observations.ts';
 import * as marketTime from './migrations/0006-market-time.ts';
+import * as safeWrites from './migrations/0007-safe-writes.ts';
 import * as locating from './migrations/0008-locating.ts';
 import * as judging from './migrations/0009-judging.ts';
 import * as probableAgencies from './migrations/0010-probable-agencies.ts';
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '0004-accounts': accounts,
   '0005-observations': observations,
   '0006-market-time': marketTime,
+  '0007-safe-writes': safeWrites,
   '0008-locating': locating,
   '0009-judging': judging,
   '0010-probable-agencies': probableAgencies,

@@ -12,6 +12,7 @@ import type { Context } from '../services/context.ts';
 import { appLinksRouter } from './app-links.ts';
 import { sendError } from './errors.ts';
 import { placesRouter } from './places.ts';
+import { accountOrAddress } from './rate-keys.ts';
 import { RATE_TIERS } from './router.ts';
 import { searchRouter } from './search.ts';
 import { statusRouter } from './status.ts';
@@ -76,7 +77,10 @@ export function buildServer(context: Context): FastifyInstance {
   });
   // Before the limiter, which would count each of the app's files as a request.
   serveWebApp(app, config.webDir);
-  if (config.rateLimits) app.register(rateLimit, RATE_TIERS.browsing.rateLimit);
+  if (config.rateLimits) {
+    const keyGenerator = accountOrAddress(context.store);
+    app.register(rateLimit, { ...RATE_TIERS.browsing.rateLimit, keyGenerator });
+  }
   app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { expectRefusal } from '../users/samples.ts';
 import { onBothBackends } from './backends.ts';
 
@@ -13,11 +13,11 @@ onBothBackends((world) => {
       await world.moderator(),
     ];
     const id = world.ids[home];
-    const first = await anna.report(id, { reason: 'sold' });
+    await anna.report(id, { reason: 'sold' });
     await Promise.all([1, 2].map(() => anna.report(id, { reason: 'fake', note: 'Stock photos' })));
     await boris.report(id, { reason: 'wrongPrice' });
     expect((await moderator.openReports()).items).toMatchObject([
-      { id: first.id, listingId: id, reason: 'fake', note: 'Stock photos', listing: { id } },
+      { listingId: id, reason: 'fake', note: 'Stock photos', listing: { id } },
       { reason: 'wrongPrice', state: 'open' },
     ]);
 
@@ -40,6 +40,64 @@ onBothBackends((world) => {
     expect((await moderator.openReports()).items).toMatchObject([{ reason: 'sold' }]);
     await anna.deleteListing(id);
     expect(await moderator.openReports()).toEqual({ items: [] });
+  });
+
+  test('a verdict closes only the reports that were shown, even if one of them was reworded', async () => {
+    const [anna, boris, vera, moderator] = [
+      await world.user(),
+      await world.user(),
+      await world.user(),
+      await world.moderator(),
+    ];
+    const { id } = await anna.publish();
+    const shown = [
+      await anna.report(id, { reason: 'sold' }),
+      await boris.report(id, { reason: 'sold' }),
+    ];
+    await boris.report(id, { reason: 'fake' });
+    await vera.report(id, { reason: 'other' });
+    await moderator.moderate(
+      id,
+      'dismiss',
+      shown.map((report) => report.id),
+    );
+    expect((await moderator.openReports()).items).toMatchObject([
+      { reason: 'fake' },
+      { reason: 'other' },
+    ]);
+    await anna.deleteListing(id);
+  });
+
+  test.each([
+    ['hide', 'unhide', 'own'],
+    ['hide', 'unhide', 'collected'],
+    ['dismiss', 'reopen', 'own'],
+  ])(
+    '%s is undone by %s on an %s listing, and each can be repeated',
+    async (verdict, undo, origin) => {
+      const [anna, moderator] = [await world.user(), await world.moderator()];
+      const id = origin === 'own' ? (await anna.publish()).id : world.ids.reduced;
+      const reportIds = [(await anna.report(id, { reason: 'sold' })).id];
+      const isListedHidden = async () =>
+        (await moderator.hiddenListings()).items.some((item) => item.id === id);
+      for (const action of [verdict, verdict]) await moderator.moderate(id, action, reportIds);
+      expect(await isListedHidden()).toBe(verdict === 'hide');
+
+      for (const action of [undo, undo]) await moderator.moderate(id, action, reportIds);
+      expect(await isListedHidden()).toBe(false);
+      expect(await world.found()).toContain(id);
+      expect((await moderator.openReports()).items).toMatchObject([{ id: reportIds[0] }]);
+      await moderator.moderate(id, 'dismiss');
+    },
+  );
+
+  test('a user’s listing that is unhidden later waits, paused, for its owner', async () => {
+    const [anna, moderator] = [await world.user(), await world.moderator()];
+    const { id } = await anna.publish();
+    await moderator.moderate(id, 'hide');
+    const clock = vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 11 * 60_000);
+    await moderator.moderate(id, 'unhide').finally(() => clock.mockRestore());
+    expect((await anna.listing(id)).state).toBe('paused');
   });
 
   test('a draft opens for its owner alone, and cannot be reported', async () => {

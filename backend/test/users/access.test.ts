@@ -34,6 +34,7 @@ const ROUTES = [
   ['GET /clusters', anyone(200), { query: 'zoom=10' }],
   ['GET /geocode', anyone(200), { query: 'q=a' }],
   ['GET /places', anyone(200), { query: 'q=a' }],
+  ['GET /travel', anyone(200), { query: 'from=55.75,37.61' }],
   ['GET /basemap', anyone(200)],
   ['GET /.well-known/apple-app-site-association', anyone(200)],
   ['GET /.well-known/assetlinks.json', anyone(200)],
@@ -64,6 +65,7 @@ const ROUTES = [
   ],
   ['PUT /me/device', signedIn(204), { body: () => ({ platform: 'ios', token: 'device' }) }],
   ['GET /me/favourites', signedIn(200)],
+  ['GET /me/favourites/details', signedIn(200), { query: 'ids=1' }],
   ['PUT /me/favourites/:id', signedIn(200)],
   ['PUT /me/favourites/:id', [401, 404, 200, 200], { state: 'hidden' }],
   ['DELETE /me/favourites/:id', signedIn(204)],
@@ -89,6 +91,9 @@ const ROUTES = [
   ['GET /moderation/reports', moderatorOnly(200)],
   ['POST /moderation/listings/:id/hide', moderatorOnly(204)],
   ['POST /moderation/listings/:id/offers/:offerId/split', moderatorOnly(404)],
+  ['GET /moderation/hidden', moderatorOnly(200)],
+  ['POST /moderation/listings/:id/unhide', moderatorOnly(204), { state: 'hidden' }],
+  ['POST /moderation/listings/:id/reopen', moderatorOnly(204)],
   ['POST /moderation/listings/:id/dismiss', moderatorOnly(204)],
 ].map(([route, statuses, options]) => ({ route, statuses, state: 'active', ...options }));
 

@@ -107,7 +107,7 @@ test(
         newPassword: PASSWORD,
       },
       ...{ code: '0', identityToken: '0', platform: 'ios', token: '0', name: 'All', query: {} },
-      ...{ reason: 'fake', q: 'Москва', zoom: 10 },
+      ...{ reason: 'fake', q: 'Москва', zoom: 10, ids: '1', from: '55.75,37.61' },
     };
 
     const statuses = {};

@@ -1,6 +1,8 @@
 import { DAY_MS } from '@kvartal/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { ensureModerator } from '../../app/services/accounts/operator.ts';
+import { startSession } from '../../app/services/accounts/sessions.ts';
+import { createUser } from '../../app/services/accounts/user-rows.ts';
 import { emptyConfig } from '../support/store.ts';
 import { serve } from './people.ts';
 import { everyRow, expectRefusal, newEmail, outcomes, PASSWORD } from './samples.ts';
@@ -75,6 +77,23 @@ test('sign-in, details and writes each have a rate limit, which guests meet too'
     unauthenticated: 120,
     rateLimited: 1,
   });
+});
+
+test('accounts behind one address each have their own limit, up to twenty of them', async () => {
+  const { guest, store, withToken } = await serve(await emptyConfig({ KVARTAL_RATE_LIMITS: 'on' }));
+  const accounts = [];
+  while (accounts.length < 21) {
+    const { token } = await store.write(async ({ db }) =>
+      startSession(db, await createUser(db, {})),
+    );
+    accounts.push(withToken(token));
+  }
+  const read = (api, count) => repeat(count, (_, id) => api.listing(id));
+  expect(await read(guest, 91)).toEqual({ notFound: 90, rateLimited: 1 });
+  expect(await read(accounts[0], 91)).toEqual({ notFound: 90, rateLimited: 1 });
+  for (const account of accounts.slice(1, 20))
+    expect(await read(account, 1)).toEqual({ notFound: 1 });
+  expect(await read(accounts[20], 1)).toEqual({ rateLimited: 1 });
 });
 
 test('a device token belongs to the last session that sent it, and ends with it', async () => {

@@ -10,23 +10,26 @@ import { boundsAround, centreOf, CITY_BOUNDS } from './viewport';
 
 interface Props {
   value: GeoPoint | null;
+  /** Where to look while there is no pin. */
+  nearby?: GeoPoint | null;
   onChange: (point: GeoPoint) => void;
 }
 
 const neighbourhoodOf = (point: GeoPoint) => boundsAround(point, 0.02, 0.02);
 
 /** A small map on which a tap places the pin. The button does it without a pointer. */
-export function PinPicker({ value, onChange }: Props) {
+export function PinPicker({ value, nearby, onChange }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('map');
   const canvas = useRef<CanvasHandle>(null);
-  const [bounds, setBounds] = useState(value ? neighbourhoodOf(value) : CITY_BOUNDS);
+  const focus = value ?? nearby;
+  const [bounds, setBounds] = useState(focus ? neighbourhoodOf(focus) : CITY_BOUNDS);
 
   // Choosing another address moves the pin from outside, perhaps out of view.
   const bringIntoView = useEffectEvent((point: GeoPoint) => {
     if (!isWithin(point, bounds)) canvas.current?.show(neighbourhoodOf(point));
   });
-  const { lat, lng } = value ?? {};
+  const { lat, lng } = focus ?? {};
   useEffect(() => {
     if (lat !== undefined && lng !== undefined) bringIntoView({ lat, lng });
   }, [lat, lng]);

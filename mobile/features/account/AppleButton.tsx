@@ -1,3 +1,4 @@
+import { appleSignInSchema } from '@kvartal/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import {
   AppleAuthenticationButton,
@@ -12,19 +13,27 @@ import { Platform, StyleSheet } from 'react-native';
 import { FormFailure } from '@/components/form';
 import { size, useAppTheme } from '@/constants';
 import { api } from '@/services/api';
-import { beginSession } from '@/stores/session';
+import { signInBy } from '@/stores/session';
+
+const MAX_NAME_LENGTH = appleSignInSchema.shape.displayName.unwrap().maxLength ?? undefined;
+
+/** Apple gives the name once, at the first sign-in, so it must outlast an attempt that fails. */
+let given: { user: string; name: string } | undefined;
 
 async function signInThroughApple(): Promise<void> {
   const nonce = randomUUID();
-  const { identityToken, fullName } = await signInAsync({
+  const { user, identityToken, authorizationCode, fullName } = await signInAsync({
     // Apple copies this into the token as it is, so it gets the hash and only the server the secret.
     nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     requestedScopes: [Scope.FULL_NAME, Scope.EMAIL],
   });
   if (!identityToken) throw new Error('Apple gave no identity token');
-  // Apple gives the name once, at the first sign-in, and never puts it in the token.
-  const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-  beginSession(await api.signInWithApple({ identityToken, nonce, displayName }));
+  const name = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
+  if (name || given?.user !== user) given = { user, name };
+  const proof = { identityToken, nonce, authorizationCode: authorizationCode ?? undefined };
+  await signInBy(
+    api.signInWithApple({ ...proof, displayName: given.name.slice(0, MAX_NAME_LENGTH) }),
+  );
 }
 
 const wasCancelled = (error: Error) => 'code' in error && error.code === 'ERR_REQUEST_CANCELED';

@@ -1,11 +1,19 @@
-import { passwordResetSchema, signInSchema, signUpSchema, type SignedIn } from '@kvartal/shared';
+import {
+  passwordResetSchema,
+  signInSchema,
+  signUpSchema,
+  type PasswordResetInput,
+  type SignedIn,
+  type SignUpInput,
+} from '@kvartal/shared';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormFailure, FormField, useServerForm } from '@/components/form';
 import { Button } from '@/components/ui';
 import { api } from '@/services/api';
-import { beginSession } from '@/stores/session';
+import { withRecovery } from '@/services/retries';
+import { signInBy } from '@/stores/session';
 import { NameField } from './NameField';
 import { PasswordField } from './PasswordField';
 
@@ -18,10 +26,22 @@ function wayIn<Input>(schema: z.ZodType<Input>, send: (input: Input) => Promise<
     .transform((input) => () => send(input));
 }
 
+const signUp = withRecovery(
+  (input: SignUpInput) => api.signUp(input),
+  'emailTaken',
+  (_, { email, password }) => api.signIn({ email, password }),
+);
+
+const resetPassword = withRecovery(
+  (input: PasswordResetInput) => api.resetPassword(input),
+  'wrongResetCode',
+  (_, { email, newPassword }) => api.signIn({ email, password: newPassword }),
+);
+
 const WAYS_IN = {
   signIn: wayIn(signInSchema, (input) => api.signIn(input)),
-  signUp: wayIn(signUpSchema, (input) => api.signUp(input)),
-  reset: wayIn(passwordResetSchema, (input) => api.resetPassword(input)),
+  signUp: wayIn(signUpSchema, signUp),
+  reset: wayIn(passwordResetSchema, resetPassword),
 };
 
 export type SignInMode = keyof typeof WAYS_IN;
@@ -40,7 +60,7 @@ export function CredentialsForm({ mode }: { mode: SignInMode }) {
     clearFailure();
   }, [mode, form, clearFailure]);
 
-  const submit = submitWith((send) => send().then(beginSession));
+  const submit = submitWith((send) => signInBy(send()));
   const resetting = mode === 'reset';
   const password = resetting ? 'newPassword' : 'password';
   return (

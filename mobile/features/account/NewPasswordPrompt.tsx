@@ -1,24 +1,31 @@
-import { passwordChangeSchema } from '@kvartal/shared';
+import { passwordChangeSchema, type PasswordChangeInput } from '@kvartal/shared';
 import { useTranslation } from 'react-i18next';
 import { FormFailure, useServerForm } from '@/components/form';
 import { ConfirmPrompt, toast } from '@/components/ui';
 import { api } from '@/services/api';
+import { withRecovery } from '@/services/retries';
 import { PasswordField } from './PasswordField';
 
-export function NewPasswordPrompt({ onClose }: { onClose: () => void }) {
+const changePassword = withRecovery(
+  (input: PasswordChangeInput) => api.changePassword(input),
+  'wrongPassword',
+  (unanswered, input) => api.changePassword({ ...input, currentPassword: unanswered.newPassword }),
+);
+
+export function NewPasswordPrompt({ open, onClose }: { open: boolean; onClose: () => void }) {
   const { t } = useTranslation(['account', 'common']);
   const { control, busy, failure, submitWith } = useServerForm(passwordChangeSchema, {
     currentPassword: '',
     newPassword: '',
   });
   const submit = submitWith(async (input) => {
-    await api.changePassword(input);
+    await changePassword(input);
     onClose();
     toast(t('passwordChanged'));
   });
   return (
     <ConfirmPrompt
-      open
+      open={open}
       title={t('changePassword')}
       confirmTitle={t('common:save')}
       loading={busy}

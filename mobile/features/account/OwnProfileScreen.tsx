@@ -13,7 +13,7 @@ import { Card, ConfirmPrompt, Screen, Section, Text, toast } from '@/components/
 import { useAction } from '@/components/useAction';
 import { useRefreshOnFocus } from '@/components/useRefreshOnFocus';
 import { space } from '@/constants';
-import { useSignedInUser } from '@/stores/session';
+import { useSessionStore, useSignedInUser } from '@/stores/session';
 import { AlertsToggle } from './AlertsToggle';
 import { NewPasswordPrompt } from './NewPasswordPrompt';
 import { eraseAccount, signOut, useProfileRefresh } from './profile';
@@ -24,9 +24,11 @@ import { SignInInvitation } from './SignInInvitation';
 function AccountActions({ user }: { user: UserProfile }) {
   const { t } = useTranslation(['account', 'common', 'moderation']);
   const [dialog, setDialog] = useState<'password' | 'deletion' | null>(null);
+  // A dialog would cover Sign in, so it steps aside while an expired session is renewed.
+  const signedIn = useSignedInUser() !== null;
   const close = () => setDialog(null);
   const deletion = useAction(async () => {
-    await eraseAccount(user.id).finally(close);
+    await eraseAccount().finally(close);
     toast(t('deleted'));
   });
   return (
@@ -52,10 +54,10 @@ function AccountActions({ user }: { user: UserProfile }) {
         title={t('deleteAccount')}
         onPress={() => setDialog('deletion')}
       />
-      {dialog === 'password' && <NewPasswordPrompt onClose={close} />}
+      {dialog === 'password' && <NewPasswordPrompt open={signedIn} onClose={close} />}
       <ConfirmPrompt
         destructive
-        open={dialog === 'deletion'}
+        open={dialog === 'deletion' && signedIn}
         title={t('deleteTitle')}
         message={t('deleteMessage')}
         confirmTitle={t('common:delete')}
@@ -91,7 +93,8 @@ function OwnProfile({ user }: { user: UserProfile }) {
 
 export function OwnProfileScreen() {
   const { t } = useTranslation(['account', 'common']);
-  const user = useSignedInUser();
+  // The forms outlast an expired session, to show what came of the call that met it.
+  const user = useSessionStore((session) => session.user ?? session.lapsedUser);
   return (
     <Screen title={t('common:tabs.profile')} scroll={user !== null}>
       {user ? (

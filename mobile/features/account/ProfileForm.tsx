@@ -1,40 +1,19 @@
-import {
-  phoneText,
-  profileChangeSchema,
-  type ProfileChange,
-  type UserProfile,
-} from '@kvartal/shared';
+import type { UserProfile } from '@kvartal/shared';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { FormFailure, PhoneField, useServerForm } from '@/components/form';
+import { ClashNotice, FormFailure, PhoneField } from '@/components/form';
 import { Button, toast } from '@/components/ui';
 import { NameField } from './NameField';
-import { saveProfile } from './profile';
-
-const typedProfileSchema = z
-  .object({ displayName: z.string(), phone: z.string() })
-  .transform(({ displayName, phone }): ProfileChange => ({
-    displayName,
-    phone: phone.trim() || null,
-  }))
-  .pipe(profileChangeSchema);
-
-const typedProfile = ({ displayName, phone }: ProfileChange) => ({
-  displayName,
-  phone: phoneText(phone ?? ''),
-});
+import { typedProfile, useProfileForm } from './useProfileForm';
 
 export function ProfileForm({ user }: { user: UserProfile }) {
   const { t } = useTranslation(['account', 'common']);
-  const { form, control, busy, failure, submitWith } = useServerForm(
-    typedProfileSchema,
-    typedProfile(user),
+  const { control, busy, failure, isDirty, submit, clashing, settle } = useProfileForm(user, () =>
+    toast(t('saved')),
   );
-  const submit = submitWith(async (change) => {
-    await saveProfile(change);
-    form.reset(typedProfile(change));
-    toast(t('saved'));
-  });
+  const theirs = clashing.map((name) => ({
+    label: t(name === 'phone' ? 'phone' : 'name'),
+    value: typedProfile(user)[name],
+  }));
   return (
     <>
       <NameField control={control} name="displayName" />
@@ -46,8 +25,10 @@ export function ProfileForm({ user }: { user: UserProfile }) {
         onSubmitEditing={submit}
       />
       <FormFailure error={failure} />
-      {form.formState.isDirty && (
-        <Button title={t('common:save')} loading={busy} onPress={submit} />
+      {theirs.length > 0 ? (
+        <ClashNotice theirs={theirs} onChoose={settle} />
+      ) : (
+        isDirty && <Button title={t('common:save')} loading={busy} onPress={submit} />
       )}
     </>
   );

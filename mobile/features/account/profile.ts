@@ -1,9 +1,15 @@
-import type { ProfileChange } from '@kvartal/shared';
+import { Refusal, type ProfileChange, type UserProfile } from '@kvartal/shared';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-cache';
-import { discardDrafts } from '@/stores/drafts';
-import { endSession, rememberProfile, useSignedInUser } from '@/stores/session';
+import { unlessGone } from '@/services/retries';
+import {
+  endSession,
+  forgetDeletedAccount,
+  rememberProfile,
+  useSessionStore,
+  useSignedInUser,
+} from '@/stores/session';
 
 const profileKeys = { own: ['profile'] } as const;
 
@@ -20,20 +26,35 @@ export function useProfileRefresh() {
   });
 }
 
-export async function saveProfile(change: ProfileChange): Promise<void> {
+export async function saveProfile(change: ProfileChange): Promise<UserProfile> {
   const profile = await api.changeProfile(change);
   await queryClient.cancelQueries({ queryKey: profileKeys.own });
   rememberProfile(profile);
+  return profile;
 }
 
-/** Works offline too: the device forgets the token whether or not the server hears of it. */
+/** Few, since the keychain takes about 2 KB. */
+const MAX_SIGNED_OUT = 10;
+
+/** Works offline too: the device stops using the token now, and `revokeSignedOut` tells the server. */
 export function signOut(): void {
-  api.signOut().catch(() => undefined);
+  const { token, signedOut } = useSessionStore.getState();
+  if (token) useSessionStore.setState({ signedOut: [...signedOut, token].slice(-MAX_SIGNED_OUT) });
   endSession();
 }
 
-export async function eraseAccount(accountId: string): Promise<void> {
-  await api.deleteAccount();
-  endSession();
-  discardDrafts((draft) => draft.accountId === accountId);
+export async function revokeSignedOut(token: string): Promise<void> {
+  const ended = await api.signOut(token).then(
+    () => true,
+    (error: unknown) => error instanceof Refusal && error.code === 'unauthenticated',
+  );
+  if (ended)
+    useSessionStore.setState(({ signedOut }) => ({
+      signedOut: signedOut.filter((other) => other !== token),
+    }));
+}
+
+export async function eraseAccount(): Promise<void> {
+  await unlessGone(api.deleteAccount(), 'accountDeleted');
+  forgetDeletedAccount();
 }

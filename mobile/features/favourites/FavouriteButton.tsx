@@ -3,6 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { IconButton, toast } from '@/components/ui';
 import { useErrorText } from '@/components/useErrorText';
+import { useUndoToast } from '@/components/useUndoToast';
 import { whenSignedIn } from '@/features/account';
 import { useIsFavourite, wishFavourite } from './favourites';
 
@@ -16,7 +17,11 @@ export function FavouriteButton({ listing: { id }, ground = 'plate' }: Props) {
   const { t } = useTranslation('favourites');
   const errorText = useErrorText();
   const saved = useIsFavourite(id);
-  const toggle = () => void wishFavourite(id, !saved).catch((error) => toast(errorText(error)));
+  const undoToast = useUndoToast();
+  const toggle = () => {
+    wishFavourite(id, !saved).catch((error) => toast(errorText(error)));
+    if (saved) undoToast(t('removed'), () => wishFavourite(id, true));
+  };
   return (
     <IconButton
       icon={Heart}

@@ -1,4 +1,11 @@
-import { moneyChangeText, type Favourite } from '@kvartal/shared';
+import {
+  dayText,
+  moneyChangeText,
+  priceText,
+  propertyKindText,
+  type Favourite,
+  type GoneFavourite,
+} from '@kvartal/shared';
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -7,10 +14,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { RefreshedList } from '@/components/RefreshedList';
 import { Banner, EmptyNotice } from '@/components/ui';
+import { useAction } from '@/components/useAction';
 import { ListingCard, ListingCardSkeleton } from '@/features/listing';
 import { useLanguage } from '@/locales';
 import { FavouriteButton } from './FavouriteButton';
-import { useFavourites } from './favourites';
+import { isListed, useWishedFavourites, wishFavourite } from './favourites';
 
 function FavouriteCard({ favourite: { listing, priceAtSave } }: { favourite: Favourite }) {
   const { t } = useTranslation(['favourites', 'listing']);
@@ -42,15 +50,41 @@ function FavouriteCard({ favourite: { listing, priceAtSave } }: { favourite: Fav
   );
 }
 
+function GoneNotice({ favourite }: { favourite: GoneFavourite }) {
+  const { t } = useTranslation('favourites');
+  const language = useLanguage();
+  const { listingId, propertyType, dealType, priceAtSave, savedAt } = favourite;
+  const removal = useAction(() => wishFavourite(listingId, false));
+  return (
+    <Banner
+      tone="warning"
+      icon={CircleOff}
+      title={t('gone.title')}
+      detail={t('gone.detail', {
+        kind: propertyKindText(propertyType, language),
+        day: dayText(savedAt, language),
+        price: priceText(priceAtSave, dealType, language),
+      })}
+      action={{ title: t('gone.remove'), onPress: () => removal.mutate() }}
+    />
+  );
+}
+
 export function FavouriteList() {
   const { t } = useTranslation('favourites');
-  const request = useFavourites();
+  const { request, rows } = useWishedFavourites();
   return (
     <RefreshedList
       request={request}
-      rows={request.data ?? []}
+      rows={rows}
       keyOf={({ listingId }) => listingId}
-      renderRow={(favourite) => <FavouriteCard favourite={favourite} />}
+      renderRow={(favourite) =>
+        isListed(favourite) ? (
+          <FavouriteCard favourite={favourite} />
+        ) : (
+          <GoneNotice favourite={favourite} />
+        )
+      }
       skeleton={<ListingCardSkeleton />}
       empty={
         <EmptyNotice

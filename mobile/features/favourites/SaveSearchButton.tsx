@@ -18,7 +18,9 @@ interface Props {
 export function SaveSearchButton({ query, defaultName }: Props) {
   const { t } = useTranslation(['favourites', 'common']);
   const user = useSignedInUser();
-  const { form, control, busy, failure, submitWith } = useServerForm(nameSchema, { name: '' });
+  const { form, control, busy, failure, clearFailure, submitWith } = useServerForm(nameSchema, {
+    name: '',
+  });
   const dialog = useGatedDialog(busy);
   const { data: searches } = useSavedSearches();
   const saved = Boolean(
@@ -28,6 +30,7 @@ export function SaveSearchButton({ query, defaultName }: Props) {
   const start = () => {
     if (saved) return toast(t('alreadySaved'));
     form.reset({ name: defaultName.slice(0, maxLength) });
+    clearFailure();
     dialog.show();
   };
   const submit = submitWith(async ({ name }) => {

@@ -1,13 +1,18 @@
-import type { Favourite } from '@kvartal/shared';
+import type { Favourite, GoneFavourite, Saving } from '@kvartal/shared';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-cache';
-import { useSignedInUser } from '@/stores/session';
+import { useSessionStore, useSignedInUser } from '@/stores/session';
+
+export const isListed = (favourite: Favourite | GoneFavourite) => 'listing' in favourite;
 
 const favouritesOptions = queryOptions({
   queryKey: ['favourites'],
-  queryFn: async ({ signal }) => (await api.favourites(signal)).items,
+  async queryFn({ signal }): Promise<(Favourite | GoneFavourite)[]> {
+    const { items, gone } = await api.favourites(signal);
+    return [...gone, ...items];
+  },
   meta: { offline: true },
 });
 
@@ -17,6 +22,16 @@ export function useFavourites() {
 
 /** What the user last asked of each heart that the server has yet to confirm. */
 const useWishes = create<Record<string, boolean | undefined>>(() => ({}));
+
+/** The list as it will be once the server has heard of the hearts that were taken off. */
+export function useWishedFavourites() {
+  const request = useFavourites();
+  const wishes = useWishes();
+  return {
+    request,
+    rows: request.data?.filter(({ listingId }) => wishes[listingId] !== false) ?? [],
+  };
+}
 
 export function useIsFavourite(listingId: string): boolean {
   const signedIn = useSignedInUser() !== null;
@@ -30,19 +45,36 @@ export function useIsFavourite(listingId: string): boolean {
   return signedIn && (wish ?? saved ?? false);
 }
 
-async function sendWish(listingId: string, wish: boolean): Promise<void> {
-  let added: Favourite[] = [];
-  if (wish) added = [await api.addFavourite(listingId)];
-  else await api.removeFavourite(listingId);
+/** Hearting it again is an undo, so it keeps the price that it was first saved at. */
+let lastRemoved: { key: string; saving: Saving } | undefined;
 
+const latestFirst = (one: Saving, other: Saving) => other.savedAt.localeCompare(one.savedAt);
+
+async function sendWish(listingId: string, wish: boolean): Promise<void> {
   const { queryKey } = favouritesOptions;
+  const key = `${useSessionStore.getState().accountId} ${listingId}`;
+  let added: Favourite[] = [];
+  if (wish) {
+    added = [
+      await api.addFavourite(listingId, lastRemoved?.key === key ? lastRemoved.saving : undefined),
+    ];
+  } else {
+    const saved = queryClient
+      .getQueryData(queryKey)
+      ?.find((other) => other.listingId === listingId);
+    if (saved)
+      lastRemoved = { key, saving: { priceAtSave: saved.priceAtSave, savedAt: saved.savedAt } };
+    await api.removeFavourite(listingId);
+  }
+
   // A list that was asked for before this change would undo it on arrival.
   const outdated = queryClient.isFetching({ queryKey }) > 0 || !queryClient.getQueryData(queryKey);
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, (favourites = []) => [
-    ...added,
-    ...favourites.filter((favourite) => favourite.listingId !== listingId),
-  ]);
+  queryClient.setQueryData(queryKey, (favourites = []) => {
+    const others = favourites.filter((favourite) => favourite.listingId !== listingId);
+    const listed = [...added, ...others.filter(isListed)].sort(latestFirst);
+    return [...others.filter((favourite) => !isListed(favourite)), ...listed];
+  });
   if (outdated) void queryClient.invalidateQueries({ queryKey });
 }
 

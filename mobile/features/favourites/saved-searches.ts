@@ -2,6 +2,7 @@ import type { SearchToSave, StoredSearch } from '@kvartal/shared';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-cache';
+import { unlessGone } from '@/services/retries';
 import { useSessionStore, useSignedInUser } from '@/stores/session';
 import { announceNewMatches } from './new-matches';
 
@@ -26,7 +27,7 @@ function record(change: (searches: StoredSearch[]) => StoredSearch[]): void {
 }
 
 export async function keepSearch(search: SearchToSave): Promise<void> {
-  const saved = await api.saveSearch(search);
+  const saved = await api.saveSearch({ ...search, unique: true });
   record((searches) => [saved, ...searches.filter(({ id }) => id !== saved.id)]);
 }
 
@@ -36,6 +37,6 @@ export async function markSearchOpened(id: string): Promise<void> {
 }
 
 export async function dropSearch(id: string): Promise<void> {
-  await api.deleteSearch(id);
+  await unlessGone(api.deleteSearch(id), 'noSearch');
   record((searches) => searches.filter((search) => search.id !== id));
 }

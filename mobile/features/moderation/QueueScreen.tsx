@@ -1,51 +1,33 @@
-import { dayText, type ListingSummary, type QueuedReport } from '@kvartal/shared';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { dayText } from '@kvartal/shared';
+import { useQuery } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RefreshedList } from '@/components/RefreshedList';
-import { Badge, Button, EmptyNotice, Screen, Text, toast } from '@/components/ui';
+import { Badge, Button, EmptyNotice, Screen, Segmented, Text } from '@/components/ui';
 import { useAction } from '@/components/useAction';
+import { useUndoToast } from '@/components/useUndoToast';
 import { space, themedStyles } from '@/constants';
 import { SignInInvitation } from '@/features/account';
 import { ListingCard, ListingCardSkeleton } from '@/features/listing';
 import { useLanguage } from '@/locales';
-import { api } from '@/services/api';
-import { queryClient, refreshCatalogue } from '@/services/query-cache';
 import { useSignedInUser } from '@/stores/session';
+import { HiddenList } from './HiddenList';
+import { moderate, queueOptions, type ReportedListing } from './queue';
 
-interface ReportedListing {
-  listing: ListingSummary;
-  reports: QueuedReport[];
-}
-
-function byListing(reports: QueuedReport[]): ReportedListing[] {
-  const groups = new Map<string, ReportedListing>();
-  for (const report of reports) {
-    const group = groups.get(report.listingId) ?? { listing: report.listing, reports: [] };
-    group.reports.push(report);
-    groups.set(report.listingId, group);
-  }
-  return [...groups.values()];
-}
-
-const queueOptions = queryOptions({
-  queryKey: ['reports'],
-  queryFn: async ({ signal }) => byListing((await api.openReports(signal)).items),
-});
+const UNDOING = { hide: 'unhide', dismiss: 'reopen' } as const;
 
 function Verdict({ listing, reports }: ReportedListing) {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
   const language = useLanguage();
+  const undoToast = useUndoToast();
   const { mutate, isPending, variables } = useAction(async (verdict: 'hide' | 'dismiss') => {
-    await api.moderate(listing.id, verdict);
-    queryClient.setQueryData(queueOptions.queryKey, (queue) =>
-      queue?.filter((entry) => entry.listing.id !== listing.id),
-    );
-    refreshCatalogue();
-    toast(t(`done.${verdict}`));
+    const shown = reports.map(({ id }) => id);
+    await moderate(listing.id, verdict, shown);
+    undoToast(t(`done.${verdict}`), () => moderate(listing.id, UNDOING[verdict], shown));
   });
   return (
     <View style={styles.verdict}>
@@ -93,6 +75,27 @@ function Queue() {
   );
 }
 
+function ModeratorLists() {
+  const { t } = useTranslation('moderation');
+  const styles = useStyles();
+  const [list, setList] = useState<'reported' | 'hidden'>('reported');
+  return (
+    <>
+      <Segmented
+        label={t('queue')}
+        options={(['reported', 'hidden'] as const).map((value) => ({
+          value,
+          label: t(`lists.${value}`),
+        }))}
+        value={list}
+        onChange={setList}
+        style={styles.switch}
+      />
+      {list === 'reported' ? <Queue /> : <HiddenList />}
+    </>
+  );
+}
+
 export function QueueScreen() {
   const { t } = useTranslation('moderation');
   const user = useSignedInUser();
@@ -100,7 +103,7 @@ export function QueueScreen() {
   return (
     <Screen back title={t('queue')} scroll={false}>
       {user?.isModerator ? (
-        <Queue />
+        <ModeratorLists />
       ) : (
         <Closed icon={ShieldOff} title={t('closed')} message={t('closedHint')} />
       )}
@@ -109,6 +112,7 @@ export function QueueScreen() {
 }
 
 const useStyles = themedStyles((colors) => ({
+  switch: { marginHorizontal: space.md, marginBottom: space.sm },
   verdict: { gap: 12, paddingTop: 12, borderTopWidth: 1, borderColor: colors.divider },
   report: { gap: space.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },

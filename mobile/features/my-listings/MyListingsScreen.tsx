@@ -1,4 +1,4 @@
-import type { ListingSummary } from '@kvartal/shared';
+import type { OwnSummary } from '@kvartal/shared';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,18 +10,18 @@ import { SignInInvitation, whenSignedIn } from '@/features/account';
 import { ListingCardSkeleton } from '@/features/listing';
 import { useDraftStore, type ListingDraft } from '@/stores/drafts';
 import { useSignedInUser } from '@/stores/session';
-import { useOwnListings } from './own-listings';
+import { isDraftOf, useOwnListings } from './own-listings';
 import { OwnActions } from './OwnActions';
 import { OwnRow, type OwnEntry } from './OwnRow';
 import { randomId } from './random-id';
 
-function entriesOf(listings: ListingSummary[], drafts: ListingDraft[]): OwnEntry[] {
-  const isListed = (draft: ListingDraft) => listings.some(({ id }) => id === draft.listingId);
+function entriesOf(listings: OwnSummary[], drafts: ListingDraft[]): OwnEntry[] {
+  const isListed = (draft: ListingDraft) => listings.some((listing) => isDraftOf(draft, listing));
   return [
     ...drafts.filter((draft) => !isListed(draft)).map((draft) => ({ draft })),
     ...listings.map((listing) => ({
       listing,
-      draft: drafts.find(({ listingId }) => listingId === listing.id),
+      draft: drafts.find((draft) => isDraftOf(draft, listing)),
     })),
   ];
 }

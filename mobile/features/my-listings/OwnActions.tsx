@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionRow } from '@/components/ActionRow';
 import { ConfirmPrompt, Sheet, toast } from '@/components/ui';
-import { useAction } from '@/components/useAction';
+import { useErrorText } from '@/components/useErrorText';
 import { openListing } from '@/features/listing';
 import { discardDrafts } from '@/stores/drafts';
 import { deleteOwnListing, moveOwnListing } from './own-listings';
@@ -30,7 +30,10 @@ export function OwnActions({ entry: { listing, draft }, open, onClose }: Props) 
   const [confirming, setConfirming] = useState<'delete' | 'discard'>('delete');
   const [asking, setAsking] = useState(false);
   const chosen = useRef<(() => void) | null>(null);
-  const { mutate } = useAction((work: () => Promise<void>) => work());
+  const errorText = useErrorText();
+  // One menu serves every row, so a slow call for one must not hold up the next.
+  const mutate = (work: () => Promise<void>) =>
+    void work().catch((error) => toast(errorText(error)));
 
   /** What was chosen runs once the sheet is gone, since it may open a screen or a dialog. */
   const choose = (action: () => void) => {
@@ -48,13 +51,16 @@ export function OwnActions({ entry: { listing, draft }, open, onClose }: Props) 
   const confirm = () => {
     setAsking(false);
     if (listing && confirming === 'delete') {
-      mutate(() => deleteOwnListing(listing.id).then(() => toast(t('outcome.deleted'))));
+      mutate(() => deleteOwnListing(listing).then(() => toast(t('outcome.deleted'))));
     } else discardDrafts(({ id }) => id === draft?.id);
   };
   const edit = () =>
     router.push({
       pathname: '/editor',
-      params: listing ? { listing: listing.id } : { draft: draft.id },
+      params:
+        draft && !draft.listingId
+          ? { draft: draft.id }
+          : { listing: listing?.id ?? draft?.listingId },
     });
 
   // A draft is published from the editor, where a missing pin or photo can be put right.
@@ -86,7 +92,7 @@ export function OwnActions({ entry: { listing, draft }, open, onClose }: Props) 
               }
             />
           )}
-          {draft?.listingId && (
+          {draft && (listing ?? draft.listingId) && (
             <ActionRow icon={Undo} title={t('discard')} onPress={() => ask('discard')} />
           )}
           {(listing ?? !draft.listingId) && (

@@ -3,7 +3,7 @@ import {
   priceText,
   propertyKindText,
   type ListingState,
-  type ListingSummary,
+  type OwnSummary,
 } from '@kvartal/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import type { ListingDraft } from '@/stores/drafts';
 
 /** A listing on the server, a draft on the device, or a listing with changes that are not yet sent. */
 export type OwnEntry =
-  { listing: ListingSummary; draft?: ListingDraft } | { listing?: undefined; draft: ListingDraft };
+  { listing: OwnSummary; draft?: ListingDraft } | { listing?: undefined; draft: ListingDraft };
 
 const STATE_TONES: Record<ListingState, Tone> = {
   draft: 'neutral',

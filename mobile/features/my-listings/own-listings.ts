@@ -1,9 +1,10 @@
-import type { ListingSummary, OwnerMove } from '@kvartal/shared';
+import type { ListingSummary, OwnerMove, OwnSummary } from '@kvartal/shared';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { listingDetailOptions } from '@/features/listing';
 import { api } from '@/services/api';
 import { queryClient, refreshCatalogue } from '@/services/query-cache';
-import { discardDrafts } from '@/stores/drafts';
+import { unlessGone } from '@/services/retries';
+import { discardDrafts, type ListingDraft } from '@/stores/drafts';
 
 const ownListingsOptions = queryOptions({
   queryKey: ['own-listings'],
@@ -13,7 +14,11 @@ const ownListingsOptions = queryOptions({
 
 export const useOwnListings = () => useQuery(ownListingsOptions);
 
-function record(change: (listings: ListingSummary[]) => ListingSummary[]): void {
+/** A draft does not know its listing if the answer to creating that was lost. */
+export const isDraftOf = (draft: ListingDraft, { id, clientId }: OwnSummary) =>
+  draft.listingId === id || draft.id === clientId;
+
+function record(change: (listings: OwnSummary[]) => OwnSummary[]): void {
   queryClient.setQueryData(ownListingsOptions.queryKey, (listings) => listings && change(listings));
   refreshCatalogue();
 }
@@ -22,8 +27,8 @@ function record(change: (listings: ListingSummary[]) => ListingSummary[]): void 
 export function recordOwnListing(saved: ListingSummary): void {
   record((listings) =>
     listings.some(({ id }) => id === saved.id)
-      ? listings.map((listing) => (listing.id === saved.id ? saved : listing))
-      : [saved, ...listings],
+      ? listings.map((listing) => (listing.id === saved.id ? { ...listing, ...saved } : listing))
+      : [{ ...saved, clientId: null }, ...listings],
   );
 }
 
@@ -31,9 +36,10 @@ export async function moveOwnListing(id: string, move: OwnerMove): Promise<void>
   recordOwnListing(await api.moveListing(id, move));
 }
 
-export async function deleteOwnListing(id: string): Promise<void> {
-  await api.deleteListing(id);
-  discardDrafts((draft) => draft.listingId === id);
+export async function deleteOwnListing(listing: OwnSummary): Promise<void> {
+  const { id } = listing;
+  await unlessGone(api.deleteListing(id), 'noListing');
+  discardDrafts((draft) => isDraftOf(draft, listing));
   queryClient.removeQueries({ queryKey: listingDetailOptions(id).queryKey });
-  record((listings) => listings.filter((listing) => listing.id !== id));
+  record((listings) => listings.filter((other) => other.id !== id));
 }

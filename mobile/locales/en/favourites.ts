@@ -1,6 +1,12 @@
 export default {
   add: 'Favourite',
   remove: 'Remove from favourites',
+  removed: 'Removed from favourites',
+  gone: {
+    title: 'This listing was taken down',
+    detail: '{{kind}}, saved on {{day}} at {{price}}',
+    remove: 'Remove',
+  },
   listings: 'Listings',
   searches: 'Saved searches',
   searchesTab: 'Saved searches',

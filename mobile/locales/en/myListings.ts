@@ -73,13 +73,20 @@ export default {
     phoneHint: 'Anyone who opens the listing can see it.',
     seller: 'Seller',
   },
-  pin: { place: 'Place a pin on the map', placed: 'Placed on the map', adjust: 'Adjust' },
+  pin: {
+    place: 'Place a pin on the map',
+    placed: 'Placed on the map',
+    adjust: 'Adjust',
+    asked: 'Tap the map to put the pin on the house',
+    moved: 'the pin was moved',
+  },
   photos: {
     add: 'Add photos',
     photo: 'Photo {{number}}',
     remove: 'Remove photo {{number}}',
+    moveEarlier: 'Move photo {{number}} earlier',
     retry: 'Retry photo {{number}}',
     failed: 'The marked photos were not sent. Retry or remove them.',
-    hint: '{{held}} of {{most}}. JPEG or PNG, up to {{megabytes}} MB each. The first is the cover.',
+    hint: '{{held}} of {{most}}. JPEG or PNG; large ones are made smaller. The first is the cover.',
   },
 };

@@ -4,6 +4,12 @@ import type { RussianOf } from '../translation';
 export default {
   add: 'В избранное',
   remove: 'Убрать из избранного',
+  removed: 'Убрано из избранного',
+  gone: {
+    title: 'Это объявление удалено',
+    detail: '{{kind}}, сохранено {{day}} по цене {{price}}',
+    remove: 'Убрать',
+  },
   listings: 'Объявления',
   searches: 'Сохранённые поиски',
   searchesTab: 'Поиски',

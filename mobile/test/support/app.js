@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
@@ -13,6 +12,7 @@ import { BUILDINGS, createStandIn } from '../../services/stand-in';
 import { useDraftStore } from '../../stores/drafts';
 import { changeQuery } from '../../stores/query';
 import { beginSession, endSession } from '../../stores/session';
+import { cachedFile } from './phone/photos';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -130,12 +130,12 @@ export async function choose(label, option) {
   await (Platform.OS === 'ios' ? press('Done') : wait(500));
 }
 
-export async function choosePhoto(name, type = 'image/jpeg') {
-  const file = new File(Paths.cache, name);
-  file.write(Uint8Array.from([0xff, 0xd8, 0xff, ...Buffer.from(name)]));
-  // The library's mock gives its files no type.
-  jest.spyOn(Object.getPrototypeOf(File.prototype), 'type', 'get').mockReturnValue(type);
-  launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: file.uri }] });
+export async function choosePhoto(name, bytes) {
+  const file = cachedFile(name, bytes);
+  launchImageLibraryAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: file.uri, width: 1200, height: 900 }],
+  });
   await press('Add photos');
   // The system may empty its cache at any time.
   file.delete();

@@ -51,12 +51,16 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
+jest.mock('expo-image-manipulator', () => require('./phone/photos').manipulator);
+
+jest.mock(
+  'expo-apple-authentication/build/ExpoAppleAuthentication',
+  () => require('./phone/apple').nativeModule,
+);
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   AppleAuthenticationButton: ({ onPress }) => {
     const { Button } = require('react-native');
     return <Button title="Continue with Apple" onPress={onPress} />;
   },
-  isAvailableAsync: async () => true,
-  signInAsync: jest.fn(),
 }));

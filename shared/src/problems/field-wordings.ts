@@ -59,8 +59,8 @@ export const FIELD_WORDINGS = {
   },
   floorAboveTotal: { en: 'Floor exceeds total floors', ru: 'Этаж выше, чем этажей в доме' },
   partAboveArea: {
-    en: 'The kitchen and living areas must be less than the total, {area} m²',
-    ru: 'Кухня и жилая площадь должны быть меньше общей, {area} м²',
+    en: 'A part of the home cannot be larger than all of it, {area} m²',
+    ru: 'Не может быть больше общей площади, {area} м²',
   },
   wholeBelowArea: {
     en: 'The whole flat must be larger than the room, {area} m²',

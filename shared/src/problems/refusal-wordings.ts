@@ -7,6 +7,11 @@ export const REFUSAL_WORDINGS = {
     en: 'Sign in to continue',
     ru: 'Войдите, чтобы продолжить',
   },
+  accountDeleted: {
+    code: 'unauthenticated',
+    en: 'This account has been deleted',
+    ru: 'Этот аккаунт удалён',
+  },
   wrongSignIn: {
     code: 'wrongCredentials',
     en: 'Wrong email or password',
@@ -88,6 +93,11 @@ export const REFUSAL_WORDINGS = {
     code: 'wrongState',
     en: 'This listing is paused. Resume it instead.',
     ru: 'Объявление приостановлено. Возобновите его.',
+  },
+  noLongerDraft: {
+    code: 'wrongState',
+    en: 'This listing is already published, so saving would change it for everyone',
+    ru: 'Объявление уже опубликовано: изменения увидят все',
   },
   changedElsewhere: {
     code: 'wrongState',

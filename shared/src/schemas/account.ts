@@ -1,3 +1,4 @@
+import punycode from 'punycode/punycode.js';
 import { z } from 'zod';
 import { because } from '../problems/schema-messages.ts';
 import { MIN_PASSWORD_LENGTH } from '../rules/accounts/limits.ts';
@@ -10,12 +11,27 @@ export const phoneSchema = z
   .transform(normalisePhone)
   .pipe(z.string(because('badPhone')));
 
+const LABEL = String.raw`[\p{L}\p{N}][\p{L}\p{N}-]*`;
+const WORD = String.raw`[\p{L}\p{N}_'+-]+`;
+const EMAIL = new RegExp(String.raw`^${WORD}(\.${WORD})*@(${LABEL}\.)+\p{L}{2,}$`, 'u');
+
+/** One spelling for each address: a browser's email field gives «почта.рф» as `xn--80a1acny.xn--p1ai`. */
+export function canonicalEmail(typed: string): string {
+  const email = typed.normalize();
+  try {
+    return punycode.toUnicode(email);
+  } catch {
+    return email;
+  }
+}
+
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254)
-  .pipe(z.email(because('badEmail')));
+  .transform(canonicalEmail)
+  .refine((email) => EMAIL.test(email), because('badEmail'));
 const passwordSchema = z.string().min(1, because('noPassword')).max(200);
 const newPasswordSchema = z
   .string()
@@ -51,6 +67,11 @@ export type SignUpInput = z.input<typeof signUpSchema>;
 export const appleSignInSchema = z.object({
   identityToken: z.string().max(8000),
   nonce: z.string().min(16).max(200).describe('The secret whose SHA-256, in hex, Apple was given'),
+  authorizationCode: z
+    .string()
+    .max(1000)
+    .optional()
+    .describe('Lets the server revoke the grant when the account is deleted'),
   displayName: displayNameSchema.optional(),
 });
 export type AppleSignInInput = z.input<typeof appleSignInSchema>;
@@ -73,6 +94,10 @@ export const profileChangeSchema = z
     displayName: displayNameSchema,
     phone: phoneSchema.nullable(),
     notifySavedSearches: z.boolean(),
+    base: userProfileSchema
+      .pick({ displayName: true, phone: true })
+      .partial()
+      .describe('The values that the changed fields had when the edit began'),
   })
   .partial();
 export type ProfileChange = z.input<typeof profileChangeSchema>;

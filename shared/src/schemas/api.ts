@@ -13,10 +13,16 @@ import type {
 } from './account.ts';
 import type { GeoPoint } from './geo.ts';
 import type { ListingDetail, ListingSummary } from './listing.ts';
-import type { ListingReport, QueuedReport, ReportInput, Split } from './moderation.ts';
-import type { OwnListingChange, OwnListingInput } from './own-listing.ts';
+import type {
+  ListingReport,
+  ModeratorAction,
+  QueuedReport,
+  ReportInput,
+  Split,
+} from './moderation.ts';
+import type { OwnListingChange, OwnListingInput, OwnSummary } from './own-listing.ts';
 import type { Basemap, GeocodeMatch, PlaceName } from './places.ts';
-import type { Favourite, SearchToSave, StoredSearch } from './saved.ts';
+import type { Favourite, FavouriteList, Saving, SearchToSave, StoredSearch } from './saved.ts';
 import type { CatalogueQuery } from './search-query.ts';
 import type { ClusterPage, FilterFacets, ResultPage, SearchCounts } from './search-results.ts';
 import type { ServerInfo } from './server-info.ts';
@@ -61,8 +67,8 @@ export interface CatalogueApi<Signal, Photo> {
   signInWithApple(input: AppleSignInInput): Promise<SignedIn>;
   /** POST /auth/reset */
   resetPassword(input: PasswordResetInput): Promise<SignedIn>;
-  /** POST /auth/signout */
-  signOut(): Promise<void>;
+  /** POST /auth/signout, for the given token or else the caller's */
+  signOut(token?: string): Promise<void>;
 
   /** GET /me */
   profile(signal?: Signal): Promise<UserProfile>;
@@ -76,9 +82,11 @@ export interface CatalogueApi<Signal, Photo> {
   deleteAccount(): Promise<void>;
 
   /** GET /me/favourites */
-  favourites(signal?: Signal): Promise<{ items: Favourite[] }>;
+  favourites(signal?: Signal): Promise<FavouriteList>;
+  /** GET /me/favourites/details?ids= */
+  favouriteDetails(ids: string[], signal?: Signal): Promise<{ items: ListingDetail[] }>;
   /** PUT /me/favourites/:listingId */
-  addFavourite(listingId: string): Promise<Favourite>;
+  addFavourite(listingId: string, restored?: Saving): Promise<Favourite>;
   /** DELETE /me/favourites/:listingId */
   removeFavourite(listingId: string): Promise<void>;
 
@@ -92,24 +100,31 @@ export interface CatalogueApi<Signal, Photo> {
   deleteSearch(id: string): Promise<void>;
 
   /** GET /me/listings */
-  ownListings(signal?: Signal): Promise<{ items: ListingSummary[] }>;
+  ownListings(signal?: Signal): Promise<{ items: OwnSummary[] }>;
   /** POST /listings */
-  createListing(input: OwnListingInput): Promise<ListingDetail>;
+  createListing(input: OwnListingInput, signal?: Signal): Promise<ListingDetail>;
   /** PATCH /listings/:id */
-  changeListing(id: string, change: OwnListingChange): Promise<ListingDetail>;
+  changeListing(id: string, change: OwnListingChange, signal?: Signal): Promise<ListingDetail>;
   /** POST /listings/:id/publish, /pause, /resume */
   moveListing(id: string, move: OwnerMove): Promise<ListingDetail>;
   /** DELETE /listings/:id */
   deleteListing(id: string): Promise<void>;
   /** POST /listings/:id/photos. Sending the same picture again adds nothing. */
-  uploadPhoto(id: string, photo: Photo): Promise<ListingDetail & { url: string }>;
+  uploadPhoto(
+    id: string,
+    photo: Photo,
+    options?: { staged: boolean },
+    signal?: Signal,
+  ): Promise<ListingDetail & { url: string }>;
 
   /** POST /listings/:id/reports */
   report(listingId: string, input: ReportInput): Promise<ListingReport>;
   /** GET /moderation/reports */
   openReports(signal?: Signal): Promise<{ items: QueuedReport[] }>;
-  /** POST /moderation/listings/:id/hide, /dismiss */
-  moderate(listingId: string, verdict: 'hide' | 'dismiss'): Promise<void>;
+  /** GET /moderation/hidden */
+  hiddenListings(signal?: Signal): Promise<{ items: ListingSummary[] }>;
+  /** POST /moderation/listings/:id/hide, /dismiss, /unhide, /reopen */
+  moderate(listingId: string, action: ModeratorAction, reportIds?: string[]): Promise<void>;
   /** POST /moderation/listings/:id/offers/:offerId/split */
   splitOffer(listingId: string, offerId: string): Promise<Split>;
 }

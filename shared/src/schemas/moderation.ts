@@ -29,3 +29,18 @@ export const splitSchema = z.object({
   listingId: z.string().describe('The listing that now has the offer'),
 });
 export type Split = z.infer<typeof splitSchema>;
+
+/** `unhide` undoes `hide`, and `reopen` undoes `dismiss`. */
+export const MODERATOR_ACTIONS = ['hide', 'dismiss', 'unhide', 'reopen'] as const;
+export type ModeratorAction = (typeof MODERATOR_ACTIONS)[number];
+
+/** The most reports, or hidden listings, that one call gives. */
+export const QUEUE_LENGTH = 200;
+
+export const shownReportsSchema = z.object({
+  reportIds: z
+    .array(typedText(100))
+    .max(QUEUE_LENGTH)
+    .optional()
+    .describe('The reports that the moderator saw'),
+});

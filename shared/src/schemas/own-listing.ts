@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { because } from '../problems/schema-messages.ts';
+import { because, toMessage } from '../problems/schema-messages.ts';
+import { areaProblems } from '../rules/accounts/area-checks.ts';
 import { MAX_DESCRIPTION_LENGTH, MAX_PHOTOS } from '../rules/accounts/limits.ts';
 import { phoneSchema } from './account.ts';
 import { dealKindSchema, propertyKindSchema } from './enums.ts';
-import { boundedFactsSchema } from './facts.ts';
+import { boundedFactsSchema, listingFactsSchema } from './facts.ts';
 import { latitudeSchema, longitudeSchema } from './geo.ts';
+import { listingSummarySchema } from './listing.ts';
 import { typedText } from './typed-text.ts';
 
 type RangeReason = `${'price' | 'area' | 'land' | 'rooms' | 'floor' | 'floors'}Range`;
@@ -36,6 +38,12 @@ const ownListingFields = z.object({
 });
 
 const bothFloors = ownListingFields.pick({ floor: true, floorsTotal: true });
+const allAreas = ownListingFields.pick({
+  dealType: true,
+  propertyType: true,
+  areaM2: true,
+  facts: true,
+});
 
 /** A user's listing, as the editor and the server both check it. Unfinished drafts stay on the device. */
 export const ownListingSchema = ownListingFields
@@ -48,12 +56,29 @@ export const ownListingSchema = ownListingFields
       // Otherwise zod would wait until every other field is valid.
       when: ({ value }) => bothFloors.safeParse(value).success,
     },
+  )
+  .superRefine(
+    (listing, context) => {
+      for (const [name, why] of areaProblems(listing))
+        context.addIssue({ code: 'custom', path: ['facts', name], message: toMessage(why) });
+    },
+    { when: ({ value }) => allAreas.safeParse(value).success },
   );
 export type OwnListingInput = z.input<typeof ownListingSchema>;
 
 export const ownListingChangeSchema = ownListingFields
   .extend({
     photos: z.array(z.string()).max(MAX_PHOTOS).describe('The uploaded photos to keep, in order'),
+    base: z
+      .looseObject({
+        facts: listingFactsSchema.optional(),
+        photos: z.array(z.string()).max(MAX_PHOTOS).optional(),
+      })
+      .describe('The values that the changed fields had when the edit began'),
+    publish: z.boolean().describe('True also publishes the draft. False refuses unless it is one'),
   })
   .partial();
 export type OwnListingChange = z.input<typeof ownListingChangeSchema>;
+
+export const ownSummarySchema = listingSummarySchema.extend({ clientId: z.string().nullable() });
+export type OwnSummary = z.infer<typeof ownSummarySchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { because } from '../problems/schema-messages.ts';
+import { dealKindSchema, propertyKindSchema } from './enums.ts';
 import { instantSchema } from './history.ts';
 import { listingSummarySchema } from './listing.ts';
 import { catalogueQuerySchema } from './search-query.ts';
@@ -13,13 +14,30 @@ export const favouriteSchema = z.object({
 });
 export type Favourite = z.infer<typeof favouriteSchema>;
 
+/** When, and at what price, a favourite was first saved. Undoing its removal sends this back. */
+export const savingSchema = z.object({ priceAtSave: z.int().min(1), savedAt: z.iso.datetime() });
+export type Saving = z.infer<typeof savingSchema>;
+
+/** All that is told of a favourite whose listing was deleted or hidden. */
+export const goneFavouriteSchema = favouriteSchema
+  .omit({ listing: true })
+  .extend({ dealType: dealKindSchema, propertyType: propertyKindSchema });
+export type GoneFavourite = z.infer<typeof goneFavouriteSchema>;
+
+export const favouriteListSchema = z.object({
+  items: z.array(favouriteSchema),
+  gone: z.array(goneFavouriteSchema),
+});
+export type FavouriteList = z.infer<typeof favouriteListSchema>;
+
 export const searchToSaveSchema = z.object({
   name: typedText(100).min(1, because('noSearchName')),
   query: catalogueQuerySchema,
+  unique: z.boolean().optional().describe('Renames a search with the same query, if there is one'),
 });
 export type SearchToSave = z.infer<typeof searchToSaveSchema>;
 
-export const savedSearchSchema = searchToSaveSchema.extend({
+export const savedSearchSchema = searchToSaveSchema.omit({ unique: true }).extend({
   id: z.string(),
   lastRunAt: instantSchema,
   newCount: z.int(),

@@ -1,4 +1,12 @@
-import type { DeviceRegistration, ListingReport, ReportReason, SellerKind } from '@kvartal/shared';
+import type {
+  DealKind,
+  DeviceRegistration,
+  ListingReport,
+  ListingState,
+  PropertyKind,
+  ReportReason,
+  SellerKind,
+} from '@kvartal/shared';
 
 export interface UserRow {
   id: string;
@@ -62,6 +70,19 @@ export interface OwnListingRow {
   declaredSellerType: SellerKind;
 }
 
+/** What an Apple ID granted to the app. It has no user once the account is deleted, until it is revoked. */
+export interface AppleGrantRow {
+  refreshToken: string;
+  audience: string;
+  userId: string | null;
+}
+
+export interface HideRow {
+  listingId: number;
+  hiddenAt: number;
+  stateBefore: ListingState;
+}
+
 export interface AccountTables {
   users: UserRow;
   sessions: SessionRow;
@@ -69,7 +90,15 @@ export interface AccountTables {
   devices: DeviceRegistration & { sessionHash: string };
   /** Wrong passwords in a row for an email, whether or not it has an account. */
   signInFailures: { emailHash: string; count: number; lastAt: number };
+  /** The sessions of deleted accounts, so that their devices can be told. Nothing says whose they were. */
+  deletedSessions: Omit<SessionRow, 'userId'>;
+  appleGrants: AppleGrantRow;
   favourites: FavouriteRow;
+  /** Favourites whose listing its publisher has deleted. */
+  goneFavourites: FavouriteRow & { dealType: DealKind; propertyType: PropertyKind };
+  hides: HideRow;
+  /** Uploads that wait for the edit that will show them. */
+  stagedPhotos: { listingId: number; name: string; stagedAt: number };
   savedSearches: SavedSearchRow;
   reports: ReportRow;
   ownListings: OwnListingRow;

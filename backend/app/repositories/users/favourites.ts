@@ -19,9 +19,38 @@ export async function insertFavourite(db: Db, favourite: FavouriteRow): Promise<
 }
 
 export async function deleteFavourite(db: Db, userId: string, listingId: number): Promise<void> {
-  await db
-    .deleteFrom('favourites')
+  for (const table of ['favourites', 'goneFavourites'] as const)
+    await db
+      .deleteFrom(table)
+      .where('userId', '=', userId)
+      .where('listingId', '=', listingId)
+      .execute();
+}
+
+export function listGoneFavourites(db: Db, userId: string) {
+  return db
+    .selectFrom('goneFavourites')
+    .selectAll()
     .where('userId', '=', userId)
-    .where('listingId', '=', listingId)
+    .orderBy('savedAt', 'desc')
     .execute();
+}
+
+/** Call it before the listing is deleted. Its publisher needs no telling. */
+export async function noteFavouritesGone(db: Db, listingId: number): Promise<void> {
+  const columns = [
+    'userId',
+    'listingId',
+    'priceAtSave',
+    'savedAt',
+    'dealType',
+    'propertyType',
+  ] as const;
+  const saved = db
+    .selectFrom('favourites')
+    .innerJoin('listings', 'listings.id', 'favourites.listingId')
+    .select(columns)
+    .where('listingId', '=', listingId)
+    .whereRef('userId', '!=', 'ownerUserId');
+  await db.insertInto('goneFavourites').columns(columns).expression(saved).execute();
 }

@@ -23,12 +23,20 @@ export function saveReport(db: Db, report: ReportRow): Promise<void> {
   return insertRows(db, 'reports', [report], 'id');
 }
 
-export async function resolveReports(db: Db, listingId: number): Promise<void> {
-  await db
-    .updateTable('reports')
-    .set({ state: 'resolved' })
-    .where('listingId', '=', listingId)
-    .execute();
+export async function deleteReport(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('reports').where('id', '=', id).execute();
+}
+
+/** Sets the state of the listing's reports: of those in `ids`, or else of all. */
+export async function setReportState(
+  db: Db,
+  listingId: number,
+  state: ReportRow['state'],
+  ids?: string[],
+): Promise<void> {
+  if (ids?.length === 0) return;
+  const update = db.updateTable('reports').set({ state }).where('listingId', '=', listingId);
+  await (ids ? update.where('id', 'in', ids) : update).execute();
 }
 
 /** The note goes with the author, since it may name them. */

@@ -15,8 +15,12 @@ export async function insertSearch(db: Db, search: SavedSearchRow): Promise<void
   await db.insertInto('savedSearches').values(search).execute();
 }
 
-export async function setSearchRunAt(db: Db, id: string, lastRunAt: number): Promise<void> {
-  await db.updateTable('savedSearches').set({ lastRunAt }).where('id', '=', id).execute();
+export async function updateSearch(
+  db: Db,
+  id: string,
+  change: Partial<SavedSearchRow>,
+): Promise<void> {
+  await db.updateTable('savedSearches').set(change).where('id', '=', id).execute();
 }
 
 export async function deleteSearchRow(db: Db, id: string): Promise<void> {

@@ -33,7 +33,24 @@ export async function deleteSessionsOf(db: Db, userId: string, keptHash = ''): P
 }
 
 export async function deleteExpiredSessions(db: Db, now: number): Promise<void> {
-  await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+  for (const table of ['sessions', 'deletedSessions'] as const)
+    await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+}
+
+/** Call it before the account is deleted. */
+export async function noteSessionsDeleted(db: Db, userId: string): Promise<void> {
+  const columns = ['tokenHash', 'expiresAt'] as const;
+  const sessions = db.selectFrom('sessions').select(columns).where('userId', '=', userId);
+  await db.insertInto('deletedSessions').columns(columns).expression(sessions).execute();
+}
+
+export async function isDeletedSession(db: Db, tokenHash: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('deletedSessions')
+    .select('tokenHash')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 /** A session has one device, and a device belongs to the last session that named it. */

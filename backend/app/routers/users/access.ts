@@ -1,14 +1,21 @@
 import { refusal } from '@kvartal/shared';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Store } from '../../db/store.ts';
-import { findCaller, type Caller } from '../../services/accounts/sessions.ts';
+import { findCaller, refuseToken, type Caller } from '../../services/accounts/sessions.ts';
 
 const callers = new WeakMap<FastifyRequest, Caller>();
+const lookUps = new WeakMap<FastifyRequest, Promise<Caller | null>>();
 
-/** Null for a guest, and for a token that has expired or been revoked. */
+const tokenOf = ({ headers }: FastifyRequest) =>
+  /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+
+/** Null for a guest, and for a token that has expired or been revoked. A request is looked up once. */
 export async function identify(store: Store, request: FastifyRequest): Promise<Caller | null> {
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  return token ? findCaller(store, token) : null;
+  const token = tokenOf(request);
+  if (!token) return null;
+  const lookUp = lookUps.get(request) ?? findCaller(store, token);
+  lookUps.set(request, lookUp);
+  return lookUp;
 }
 
 /** The user behind a request to a route that `admitOnly` guards. */
@@ -25,7 +32,7 @@ export function admitOnly(role: 'users' | 'moderators', app: FastifyInstance, st
   });
   app.addHook('preParsing', async (request) => {
     const caller = await identify(store, request);
-    if (!caller) throw refusal('signInNeeded');
+    if (!caller) throw await refuseToken(store, tokenOf(request));
     if (role === 'moderators' && !caller.isModerator) throw refusal('moderatorsOnly');
     callers.set(request, caller);
   });

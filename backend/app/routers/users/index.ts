@@ -1,3 +1,6 @@
+import type { FastifyInstance } from 'fastify';
+import { finishDeletions } from '../../services/accounts/deletion.ts';
+import type { Context } from '../../services/context.ts';
 import type { Router } from '../router.ts';
 import { authRouter } from './auth.ts';
 import { favouritesRouter } from './favourites.ts';
@@ -8,8 +11,18 @@ import { ownListingsRouter } from './own-listings.ts';
 import { photosRouter, photoUploadRouter } from './photos.ts';
 import { savedSearchesRouter } from './saved-searches.ts';
 
+const HOUR_MS = 3_600_000;
+
+/** Takes up what the last process did not live to complete, and what Apple has yet to confirm. */
+function keepFinishingDeletions(app: FastifyInstance, context: Context): void {
+  const timer = setInterval(() => void finishDeletions(context), HOUR_MS).unref();
+  app.addHook('onReady', () => finishDeletions(context));
+  app.addHook('onClose', async () => clearInterval(timer));
+}
+
 /** Each router is a scope of its own, so its guard reaches no other. */
 export const usersRouter: Router = async (app, { context }) => {
+  keepFinishingDeletions(app, context);
   // Many clients label every request as JSON, and Fastify would refuse those that have no body.
   app.addHook('onRequest', ({ headers }, _reply, done) => {
     const hasBody = headers['transfer-encoding'] ?? Number(headers['content-length']);

@@ -4,8 +4,9 @@ import {
   profileChangeSchema,
   userProfileSchema,
 } from '@kvartal/shared';
+import { deleteAccount } from '../../services/accounts/deletion.ts';
 import { changePassword } from '../../services/accounts/passwords.ts';
-import { changeProfile, deleteAccount } from '../../services/accounts/profile.ts';
+import { changeProfile } from '../../services/accounts/profile.ts';
 import { registerDevice, signOut } from '../../services/accounts/sessions.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';

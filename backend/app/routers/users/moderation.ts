@@ -1,6 +1,15 @@
-import { queuedReportSchema, reportInputSchema, reportSchema, splitSchema } from '@kvartal/shared';
-import { moderate, reportListing, reportQueue } from '../../services/moderation/reports.ts';
+import {
+  listingSummarySchema,
+  MODERATOR_ACTIONS,
+  queuedReportSchema,
+  reportInputSchema,
+  reportSchema,
+  shownReportsSchema,
+  splitSchema,
+} from '@kvartal/shared';
+import { reportListing, reportQueue } from '../../services/moderation/reports.ts';
 import { splitOff } from '../../services/moderation/splitting.ts';
+import { hiddenListings, moderate } from '../../services/moderation/verdicts.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
 import { idParams, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';
@@ -22,7 +31,8 @@ export const reportsRouter: Router = async (app, { context: { store } }) => {
   );
 };
 
-export const moderationRouter: Router = async (app, { context: { store } }) => {
+export const moderationRouter: Router = async (app, { context }) => {
+  const { store } = context;
   admitOnly('moderators', app, store);
 
   app.get(
@@ -37,11 +47,20 @@ export const moderationRouter: Router = async (app, { context: { store } }) => {
     { config, schema: { params: offerParams, response: { 200: splitSchema } } },
     (request) => splitOff(store, callerOf(request), request.params.id, request.params.offerId),
   );
-  for (const verdict of ['hide', 'dismiss'] as const) {
+  app.get(
+    '/moderation/hidden',
+    { schema: { response: listOf(listingSummarySchema) } },
+    async () => ({ items: await hiddenListings(store) }),
+  );
+  for (const action of MODERATOR_ACTIONS) {
     app.post(
-      `/moderation/listings/:id/${verdict}`,
-      { config, schema: { params: idParams, response: NO_CONTENT } },
-      ({ params }, reply) => whenDone(reply, moderate(store, params.id, verdict)),
+      `/moderation/listings/:id/${action}`,
+      {
+        config,
+        schema: { params: idParams, body: shownReportsSchema.nullish(), response: NO_CONTENT },
+      },
+      ({ params, body }, reply) =>
+        whenDone(reply, moderate(context, params.id, action, body?.reportIds)),
     );
   }
 };

@@ -1,9 +1,9 @@
 import {
   listingDetailSchema,
-  listingSummarySchema,
   OWNER_MOVE_NAMES,
   ownListingChangeSchema,
   ownListingSchema,
+  ownSummarySchema,
 } from '@kvartal/shared';
 import {
   changeListing,
@@ -12,6 +12,7 @@ import {
   listingsOf,
   moveListing,
 } from '../../services/publishing/publishing.ts';
+import { withStation } from '../../services/travel.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
 import { idParams as params, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';
@@ -22,11 +23,11 @@ const response = { 200: listingDetailSchema };
 export const ownListingsRouter: Router = async (app, { context }) => {
   admitOnly('users', app, context.store);
 
-  app.get(
-    '/me/listings',
-    { schema: { response: listOf(listingSummarySchema) } },
-    async (request) => ({ items: await listingsOf(context.store, callerOf(request)) }),
-  );
+  app.get('/me/listings', { schema: { response: listOf(ownSummarySchema) } }, async (request) => ({
+    items: (await listingsOf(context.store, callerOf(request))).map((card) =>
+      withStation(context, card),
+    ),
+  }));
   app.post(
     '/listings',
     { config, schema: { body: ownListingSchema, response: { 201: listingDetailSchema } } },

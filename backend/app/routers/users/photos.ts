@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import { listingDetailSchema, MAX_PHOTO_BYTES, refusal } from '@kvartal/shared';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { addPhoto, readPhoto, sweepPhotos } from '../../services/photos/photos.ts';
+import { addPhoto, readPhoto } from '../../services/photos/photos.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf, identify } from './access.ts';
 import { idParams, whenCreated } from './shapes.ts';
@@ -44,8 +44,6 @@ export const photoUploadRouter: Router = async (app, { context }) => {
   await app.register(multipart, {
     limits: { files: 1, fileSize: MAX_FORM_BYTES, fields: 10, fieldSize: 1000 },
   });
-  // Finishes any deletion that the last process did not live to complete.
-  app.addHook('onReady', () => sweepPhotos(context));
 
   app.post(
     '/listings/:id/photos',
@@ -54,13 +52,21 @@ export const photoUploadRouter: Router = async (app, { context }) => {
       schema: {
         description: 'Takes one JPEG or PNG as the file of a multipart/form-data body',
         params: idParams,
+        querystring: z.object({
+          staged: z
+            .stringbool()
+            .default(false)
+            .describe('Keeps it out of the listing until an edit names it'),
+        }),
         response: { 201: listingDetailSchema.extend({ url: z.string() }) },
       },
     },
     (request, reply) =>
       whenCreated(
         reply,
-        addPhoto(context, callerOf(request), request.params.id, () => readUpload(request)),
+        addPhoto(context, callerOf(request), { ...request.params, ...request.query }, () =>
+          readUpload(request),
+        ),
       ),
   );
 };

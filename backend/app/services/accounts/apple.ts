@@ -1,12 +1,13 @@
 import { emailSchema, refusal, type AppleSignInInput, type SignedIn } from '@kvartal/shared';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+import type { Db } from '../../db/store.ts';
+import { replaceAppleGrant } from '../../repositories/users/apple-grants.ts';
 import { findUser } from '../../repositories/users/users.ts';
 import type { Context } from '../context.ts';
+import { APPLE_ISSUER, redeemCode } from './apple-grants.ts';
 import { sha256 } from './secrets.ts';
 import { startSession } from './sessions.ts';
 import { createUser } from './user-rows.ts';
-
-const ISSUER = 'https://appleid.apple.com';
 
 /** Tells keys that cannot be fetched, which is no fault of the token's, from a key that is unknown. */
 function appleKeys({ config, log }: Context): JWTVerifyGetKey {
@@ -28,7 +29,7 @@ async function verifyIdentity(
   audience: string[],
 ) {
   const { payload } = await jwtVerify(identityToken, keys, {
-    issuer: ISSUER,
+    issuer: APPLE_ISSUER,
     audience,
     algorithms: ['RS256'],
     requiredClaims: ['exp'],
@@ -39,7 +40,21 @@ async function verifyIdentity(
   if (!payload.sub || payload.nonce !== sha256(nonce)) throw refusal('wrongAppleToken');
   // Apple sends this claim as a boolean or as a string.
   const isVerified = String(payload.email_verified) === 'true';
-  return { subject: payload.sub, email: isVerified && emailSchema.safeParse(payload.email).data };
+  return {
+    subject: payload.sub,
+    audience: String(payload.aud),
+    email: isVerified && emailSchema.safeParse(payload.email).data,
+  };
+}
+
+type Identity = Awaited<ReturnType<typeof verifyIdentity>>;
+
+async function accountOf(db: Db, { subject, email }: Identity, displayName = '') {
+  const known = await findUser(db, 'appleSubject', subject);
+  if (known) return known;
+  // Anyone can sign up under another's email, so a match never joins the two accounts.
+  const freeEmail = email && !(await findUser(db, 'email', email)) ? email : null;
+  return createUser(db, { appleSubject: subject, email: freeEmail, displayName });
 }
 
 /** Made once per server, since it keeps Apple's keys between calls. */
@@ -49,14 +64,13 @@ export function createAppleSignIn(context: Context) {
 
   return async (input: AppleSignInInput): Promise<SignedIn> => {
     if (audiences.length === 0) throw refusal('appleNotSetUp');
-    const { subject, email } = await verifyIdentity(input, keys, audiences);
-    const { displayName = '' } = input;
+    const identity = await verifyIdentity(input, keys, audiences);
+    const { authorizationCode: code, displayName } = input;
+    const refreshToken = code && (await redeemCode(context, code, identity));
     return context.store.write(async ({ db }) => {
-      const known = await findUser(db, 'appleSubject', subject);
-      if (known) return startSession(db, known);
-      // Anyone can sign up under another's email, so a match never joins the two accounts.
-      const freeEmail = email && !(await findUser(db, 'email', email)) ? email : null;
-      const user = await createUser(db, { appleSubject: subject, email: freeEmail, displayName });
+      const user = await accountOf(db, identity, displayName);
+      if (refreshToken)
+        await replaceAppleGrant(db, { refreshToken, audience: identity.audience, userId: user.id });
       return startSession(db, user);
     });
   };

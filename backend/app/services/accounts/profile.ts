@@ -1,12 +1,12 @@
-import type { ProfileChange, UserProfile } from '@kvartal/shared';
+import {
+  clashingFields,
+  refuseClashes,
+  type ProfileChange,
+  type UserProfile,
+} from '@kvartal/shared';
+import { refreshSeller } from '../../catalogue/own-listings.ts';
 import type { Store } from '../../db/store.ts';
-import { listOwnedListings } from '../../repositories/users/own-listings.ts';
-import { anonymiseReports } from '../../repositories/users/reports.ts';
-import { deleteUser, updateUser } from '../../repositories/users/users.ts';
-import type { Context } from '../context.ts';
-import { liftLockOut } from './lock-out.ts';
-import { eraseListings, refreshSeller } from '../../catalogue/own-listings.ts';
-import { sweepPhotos } from '../photos/photos.ts';
+import { updateUser } from '../../repositories/users/users.ts';
 import { writeAs, type Caller } from './sessions.ts';
 import { profileOf } from './user-rows.ts';
 
@@ -16,6 +16,7 @@ export function changeProfile(
   change: ProfileChange,
 ): Promise<UserProfile> {
   return writeAs(store, caller, async (transaction, user) => {
+    refuseClashes(clashingFields(profileOf(user), change, change.base ?? {}));
     const { displayName, phone, notifySavedSearches } = { ...profileOf(user), ...change };
     const changed = await updateUser(transaction.db, user.id, {
       displayName,
@@ -25,17 +26,4 @@ export function changeProfile(
     await refreshSeller(transaction, user.id);
     return profileOf(changed);
   });
-}
-
-export async function deleteAccount(context: Context, caller: Caller): Promise<void> {
-  await writeAs(context.store, caller, async (transaction, user) => {
-    const { db } = transaction;
-    const listingIds = (await listOwnedListings(db, user.id)).map(({ id }) => id);
-    await eraseListings(transaction, listingIds);
-    await anonymiseReports(db, user.id);
-    if (user.email) await liftLockOut(db, user.email);
-    await deleteUser(db, user.id);
-  });
-  await sweepPhotos(context);
-  await context.store.purgeDeleted();
 }

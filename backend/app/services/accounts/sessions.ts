@@ -2,6 +2,7 @@ import {
   DAY_MS,
   refusal,
   type DeviceRegistration,
+  type Refusal,
   type SignedIn,
   type UserProfile,
 } from '@kvartal/shared';
@@ -12,6 +13,7 @@ import {
   deleteSession,
   findSessionUser,
   insertSession,
+  isDeletedSession,
   replaceDevice,
 } from '../../repositories/users/sessions.ts';
 import { randomSecret, sha256 } from './secrets.ts';
@@ -43,6 +45,15 @@ export async function findCaller(store: Store, token: string): Promise<Caller | 
   return user ? { ...profileOf(user), sessionHash } : null;
 }
 
+async function whyEnded(db: Db, sessionHash: string): Promise<Refusal> {
+  return refusal((await isDeletedSession(db, sessionHash)) ? 'accountDeleted' : 'signInNeeded');
+}
+
+/** The refusal for a token, or the lack of one, that `findCaller` found nobody for. */
+export function refuseToken(store: Store, token = ''): Promise<Refusal> {
+  return whyEnded(store.reader, sha256(token));
+}
+
 /** Checks the session again as the only writer: the account may have gone since the request began. */
 export function writeAs<Result>(
   store: Store,
@@ -51,7 +62,7 @@ export function writeAs<Result>(
 ): Promise<Result> {
   return store.write(async (transaction) => {
     const user = await findSessionUser(transaction.db, caller.sessionHash, Date.now());
-    if (!user) throw refusal('signInNeeded');
+    if (!user) throw await whyEnded(transaction.db, caller.sessionHash);
     return work(transaction, user);
   });
 }

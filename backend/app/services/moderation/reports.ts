@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   ensureReportable,
-  refusal,
+  QUEUE_LENGTH,
   toIsoTime,
   type ListingReport,
   type QueuedReport,
@@ -11,23 +11,20 @@ import type { Store } from '../../db/store.ts';
 import type { ReportRow } from '../../db/tables/accounts.ts';
 import { findListing } from '../../repositories/listings.ts';
 import {
+  deleteReport,
   findOpenReport,
   listOpenReports,
-  resolveReports,
   saveReport,
 } from '../../repositories/users/reports.ts';
-import { hideListing } from '../../catalogue/corrections.ts';
 import { summariserFor } from '../../catalogue/summary.ts';
 import { listingRow } from '../listing-access.ts';
 import { writeAs, type Caller } from '../accounts/sessions.ts';
-
-const QUEUE_LENGTH = 200;
 
 function toReport({ id, listingId, reason, note, state, createdAt }: ReportRow): ListingReport {
   return { id, listingId: String(listingId), reason, note, state, createdAt: toIsoTime(createdAt) };
 }
 
-/** A second report from one user replaces their open one. */
+/** A second report from one user replaces their open one. Its id is new, since no moderator has seen it. */
 export function reportListing(
   store: Store,
   caller: Caller,
@@ -36,13 +33,15 @@ export function reportListing(
 ): Promise<ListingReport> {
   return writeAs(store, caller, async ({ db }) => {
     const listing = ensureReportable(caller, await listingRow(db, id));
+    const earlier = await findOpenReport(db, caller.id, listing.id);
+    if (earlier?.reason === reason && earlier.note === note) return toReport(earlier);
+    if (earlier) await deleteReport(db, earlier.id);
     const report: ReportRow = {
       id: randomUUID(),
       listingId: listing.id,
       userId: caller.id,
       state: 'open',
-      createdAt: Date.now(),
-      ...(await findOpenReport(db, caller.id, listing.id)),
+      createdAt: earlier?.createdAt ?? Date.now(),
       reason,
       note,
     };
@@ -60,13 +59,4 @@ export async function reportQueue({ reader }: Store): Promise<QueuedReport[]> {
     if (row) queue.push({ ...toReport(report), listing: summarise(row) });
   }
   return queue;
-}
-
-export function moderate(store: Store, id: string, verdict: 'hide' | 'dismiss'): Promise<void> {
-  return store.write(async (transaction) => {
-    const listing = await listingRow(transaction.db, id);
-    if (!listing) throw refusal('noListing');
-    await resolveReports(transaction.db, listing.id);
-    if (verdict === 'hide') await hideListing(transaction, listing);
-  });
 }

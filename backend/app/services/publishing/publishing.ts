@@ -1,15 +1,14 @@
 import {
+  applyEdit,
   ensureOwned,
   ensureRoomFor,
   nextListingState,
-  revisePhotos,
-  reviseStatement,
   statementOf,
   type ListingDetail,
-  type ListingSummary,
   type OwnerMove,
   type OwnListingChange,
   type OwnListingInput,
+  type OwnSummary,
 } from '@kvartal/shared';
 import type { Store, Transaction } from '../../db/store.ts';
 import {
@@ -18,6 +17,7 @@ import {
   setDeclaredSellerType,
 } from '../../repositories/users/own-listings.ts';
 import { queuePhotoSweep } from '../../repositories/users/photo-sweeps.ts';
+import { unstagePhotos } from '../../repositories/users/staged-photos.ts';
 import type { Context } from '../context.ts';
 import { summariserFor } from '../../catalogue/summary.ts';
 import { listingRow, openListing } from '../listing-access.ts';
@@ -30,35 +30,39 @@ import {
   saveDraft,
   setPhotos,
 } from '../../catalogue/own-listings.ts';
-import { sweepPhotos } from '../photos/photos.ts';
+import { photoName } from '../photos/addresses.ts';
+import { stagedPhotosOf } from '../photos/photos.ts';
+import { sweepPhotos } from '../photos/sweep.ts';
+import { withStation } from '../travel.ts';
 import { writeAs, type Caller } from '../accounts/sessions.ts';
 
-export async function listingsOf(store: Store, caller: Caller): Promise<ListingSummary[]> {
+export async function listingsOf(store: Store, caller: Caller): Promise<OwnSummary[]> {
   const rows = await listOwnedListings(store.reader, caller.id);
-  return rows.map(await summariserFor(store.reader, caller));
+  const summarise = await summariserFor(store.reader, caller);
+  return rows.map((row) => ({ ...summarise(row), clientId: row.clientId }));
 }
 
 /** `work` gives the id of the listing that it changed. */
 function writeListing(
-  store: Store,
+  context: Context,
   caller: Caller,
   work: (transaction: Transaction) => Promise<number>,
 ): Promise<ListingDetail> {
-  return writeAs(store, caller, async (transaction) => {
+  return writeAs(context.store, caller, async (transaction) => {
     const id = await work(transaction);
     await refreshSeller(transaction, caller.id);
-    return openListing(transaction.db, caller, String(id));
+    return withStation(context, await openListing(transaction.db, caller, String(id)));
   });
 }
 
 export function createListing(
-  { store, gazetteer }: Context,
+  context: Context,
   caller: Caller,
   input: OwnListingInput,
 ): Promise<ListingDetail> {
   const statement = statementOf(input);
   const { clientId = null } = input;
-  return writeListing(store, caller, async (transaction) => {
+  return writeListing(context, caller, async (transaction) => {
     const { db } = transaction;
     const owned = await listOwnedListings(db, caller.id);
     const earlier = owned.find((row) => clientId !== null && row.clientId === clientId);
@@ -69,7 +73,7 @@ export function createListing(
     const id = earlier?.id ?? (await transaction.reserveIds('listings'));
     await saveDraft(
       transaction,
-      gazetteer,
+      context.gazetteer,
       { id, ownerUserId: caller.id, photos: earlier?.photos },
       statement,
     );
@@ -83,53 +87,67 @@ export function createListing(
   });
 }
 
+/** Gives the listing's id. A move that has already been made changes nothing. */
+async function makeMove(
+  { gazetteer }: Context,
+  transaction: Transaction,
+  caller: Caller,
+  id: string,
+  move: OwnerMove,
+): Promise<number> {
+  const listing = ensureOwned(caller, await listingRow(transaction.db, id));
+  const state = nextListingState(listing.state, move);
+  if (state === listing.state) return listing.id;
+  if (state === 'active') {
+    const owned = await listOwnedListings(transaction.db, caller.id);
+    ensureRoomFor('active listings', owned.filter((row) => row.state === 'active').length);
+  }
+  await recordMove(transaction, gazetteer, listing, move);
+  return listing.id;
+}
+
+/** Fields, photos and publishing are one transaction, so a refusal of any leaves the listing as it was. */
 export async function changeListing(
   context: Context,
   caller: Caller,
   id: string,
   change: OwnListingChange,
 ): Promise<ListingDetail> {
-  const changed = await writeListing(context.store, caller, async (transaction) => {
+  const changed = await writeListing(context, caller, async (transaction) => {
     const { db } = transaction;
     const current = ensureOwned(caller, await openListing(db, caller, id));
     const listingId = Number(current.id);
-    const wasPublished = current.priceEvents.length > 0;
-    const statement = reviseStatement(current, change, wasPublished);
+    const staged = change.photos ? await stagedPhotosOf(context, db, listingId) : [];
+    const { statement, photos, isRepriced } = applyEdit(current, change, staged);
     await restate(
       transaction,
       context.gazetteer,
       { id: listingId, state: current.state },
       statement,
     );
-    await setPhotos(transaction, listingId, revisePhotos(current.photos, change.photos));
     if (change.sellerType) await setDeclaredSellerType(db, listingId, change.sellerType);
-    if (change.photos) await queuePhotoSweep(db, listingId);
-    if (wasPublished && statement.price !== current.price) {
-      await recordHistory(transaction, { id: listingId, price: statement.price }, 'priceChanged');
+    if (change.photos) {
+      await setPhotos(transaction, listingId, photos);
+      await unstagePhotos(db, listingId, photos.map(photoName));
+      await queuePhotoSweep(db, listingId);
     }
-    return listingId;
+    if (isRepriced)
+      await recordHistory(transaction, { id: listingId, price: statement.price }, 'priceChanged');
+    return change.publish ? makeMove(context, transaction, caller, id, 'publish') : listingId;
   });
   if (change.photos) await sweepPhotos(context);
   return changed;
 }
 
 export function moveListing(
-  { store, gazetteer }: Context,
+  context: Context,
   caller: Caller,
   id: string,
   move: OwnerMove,
 ): Promise<ListingDetail> {
-  return writeListing(store, caller, async (transaction) => {
-    const listing = ensureOwned(caller, await listingRow(transaction.db, id));
-    const state = nextListingState(listing.state, move);
-    if (state === listing.state) return listing.id;
-    if (state === 'active') {
-      const owned = await listOwnedListings(transaction.db, caller.id);
-      ensureRoomFor('active listings', owned.filter((row) => row.state === 'active').length);
-    }
-    await recordMove(transaction, gazetteer, listing, move);
-    return listing.id;
-  });
+  return writeListing(context, caller, (transaction) =>
+    makeMove(context, transaction, caller, id, move),
+  );
 }
 
 export async function deleteListing(context: Context, caller: Caller, id: string): Promise<void> {

@@ -3,6 +3,7 @@ import {
   ensureRoomFor,
   refusal,
   toIsoTime,
+  toQueryString,
   type CatalogueQuery,
   type SearchToSave,
   type StoredSearch,
@@ -13,7 +14,7 @@ import {
   deleteSearchRow,
   insertSearch,
   listSearches,
-  setSearchRunAt,
+  updateSearch,
 } from '../../repositories/users/saved-searches.ts';
 import type { Context } from '../context.ts';
 import { writeAs, type Caller } from '../accounts/sessions.ts';
@@ -48,10 +49,17 @@ export async function searchesOf({ store, index }: Context, caller: Caller) {
 export function saveSearch(
   store: Store,
   caller: Caller,
-  { name, query }: SearchToSave,
+  { name, query, unique }: SearchToSave,
 ): Promise<StoredSearch> {
   return writeAs(store, caller, async ({ db }) => {
-    ensureRoomFor('saved searches', (await listSearches(db, caller.id)).length);
+    const saved = await listSearches(db, caller.id);
+    const same =
+      unique && saved.find((row) => toQueryString(freshlyRun(row).query) === toQueryString(query));
+    if (same) {
+      await updateSearch(db, same.id, { name });
+      return freshlyRun({ ...same, name });
+    }
+    ensureRoomFor('saved searches', saved.length);
     const now = Date.now();
     const row = {
       id: randomUUID(),
@@ -70,7 +78,7 @@ export function openSearch(store: Store, caller: Caller, id: string): Promise<St
   return writeAs(store, caller, async ({ db }) => {
     const search = await ownSearch(db, caller, id);
     const lastRunAt = Date.now();
-    await setSearchRunAt(db, id, lastRunAt);
+    await updateSearch(db, id, { lastRunAt });
     return freshlyRun({ ...search, lastRunAt });
   });
 }

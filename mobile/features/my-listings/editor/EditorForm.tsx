@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FormFailure, FormField } from '@/components/form';
-import { Button, Card, Screen, Section } from '@/components/ui';
+import { FormField } from '@/components/form';
+import { Card, Screen, Section } from '@/components/ui';
 import { space } from '@/constants';
 import type { ListingDraft } from '@/stores/drafts';
 import { ContactFields } from './ContactFields';
 import type { EditorControl } from './draft-values';
+import { EditorFooter } from './EditorFooter';
 import { LocationFields } from './LocationFields';
 import { OfferFields } from './OfferFields';
 import { PhotoGrid } from './PhotoGrid';
@@ -40,24 +41,9 @@ function DescriptionField({ control }: { control: EditorControl }) {
 
 export function EditorForm({ draft }: { draft: ListingDraft }) {
   const { t } = useTranslation('myListings');
-  const { form, control, published, failure, clearFailure, busy, intent, run } = useEditor(draft);
-  const button = (action: typeof intent) => ({
-    disabled: busy,
-    loading: busy && intent === action,
-    onPress: () => run(action),
-    style: styles.button,
-  });
-  const footer = (
-    <>
-      <FormFailure error={failure} onRetry={() => run(intent)} />
-      <View style={styles.buttons}>
-        {!published && (
-          <Button title={t('saveDraft')} variant="secondary" {...button('saveDraft')} />
-        )}
-        <Button title={t(published ? 'saveChanges' : 'publish')} {...button('submit')} />
-      </View>
-    </>
-  );
+  const editor = useEditor(draft);
+  const { form, control, published, clearFailure, busy } = editor;
+  const footer = <EditorFooter draft={draft} editor={editor} />;
   return (
     <Screen back title={t(published ? 'editTitle' : 'newListing')} footer={footer}>
       <View style={[styles.groups, busy && styles.locked]}>
@@ -86,6 +72,4 @@ const styles = StyleSheet.create({
   groups: { gap: space.lg },
   fields: { gap: space.md },
   locked: { pointerEvents: 'none' },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1, paddingHorizontal: space.sm },
 });

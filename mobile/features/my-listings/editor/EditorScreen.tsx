@@ -1,4 +1,4 @@
-import { refusal, type ListingDetail } from '@kvartal/shared';
+import { refusal } from '@kvartal/shared';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -10,6 +10,7 @@ import { api } from '@/services/api';
 import { useDraftStore, type ListingDraft } from '@/stores/drafts';
 import { useSessionStore } from '@/stores/session';
 import { randomId } from '../random-id';
+import { caughtUp } from './draft-edits';
 import { toDraftValues } from './draft-values';
 import { EditorForm } from './EditorForm';
 
@@ -19,14 +20,17 @@ interface Target {
   listingId?: string;
 }
 
-function startDraft(accountId: string, id: string, listing: Partial<ListingDetail>): ListingDraft {
+function blankDraft(accountId: string, id: string): ListingDraft {
+  const values = toDraftValues({ contactPhone: useSessionStore.getState().user?.phone });
   return {
     id,
     accountId,
-    listingId: listing.id ?? null,
-    published: (listing.state ?? 'draft') !== 'draft',
-    values: toDraftValues(listing),
-    photos: (listing.photos ?? []).map((url) => ({ id: url, url })),
+    listingId: null,
+    published: false,
+    values,
+    photos: [],
+    base: {},
+    sent: {},
   };
 }
 
@@ -39,14 +43,14 @@ function draftOnDevice({ accountId, draftId, listingId }: Target): ListingDraft 
         (draftId ? draft.id === draftId : draft.listingId === listingId),
     );
   if (stored || !draftId) return stored;
-  return startDraft(accountId, draftId, { contactPhone: useSessionStore.getState().user?.phone });
+  return blankDraft(accountId, draftId);
 }
 
-/** Edits start from the server's copy as it is now: a cached one could undo a later change. */
+/** Edits start from the server's copy as it is now, never from a cached one. */
 async function draftFromServer({ accountId, listingId = '' }: Target, signal: AbortSignal) {
   const listing = await api.listing(listingId, signal);
   if (listing.ownerUserId !== accountId) throw refusal('notYours');
-  return startDraft(accountId, listingId, listing);
+  return caughtUp({ ...blankDraft(accountId, listingId), values: toDraftValues({}) }, listing);
 }
 
 function OpenedEditor(target: Target) {

@@ -1,19 +1,20 @@
-import { MAX_PHOTO_MB, MAX_PHOTOS } from '@kvartal/shared';
+import { MAX_PHOTOS } from '@kvartal/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormFailure } from '@/components/form';
-import { Icon, Tappable, Text } from '@/components/ui';
+import { Icon, ShiftGuard, Tappable, Text } from '@/components/ui';
 import { useAction } from '@/components/useAction';
 import { usePhotoSource } from '@/components/usePhotoSource';
 import { corner, size, space, themedStyles, useAppTheme } from '@/constants';
 import { shelvedPhotoUri } from '@/services/photo-shelf';
 import { latestOf, useDraftStore, type DraftPhoto, type ListingDraft } from '@/stores/drafts';
-import { pickPhotos, removePhoto, sendPhoto } from './draft-photos';
+import { movePhotoEarlier, pathOf, pickPhotos, removePhoto, stagePhoto } from './draft-photos';
 
 /** On a narrower screen, a tap on the middle of a third-width tile would land on Remove. */
 const THREE_ACROSS_FROM = 375;
@@ -39,8 +40,8 @@ function PhotoTile({ draft, photo, number, sending, onResent }: TileProps) {
   });
   // The editor does not know whether a moderator has hidden the listing.
   const uploaded = usePhotoSource(url, true);
-  const retry = useAction((target: string) => sendPhoto(draft, target, id).then(onResent));
-  const uploading = !url && (sending || retry.isPending);
+  const retry = useAction((target: string) => stagePhoto(draft, target, id).then(onResent));
+  const uploading = !pathOf(photo) && (sending || retry.isPending);
   return (
     <View style={styles.tile}>
       <Image
@@ -65,11 +66,22 @@ function PhotoTile({ draft, photo, number, sending, onResent }: TileProps) {
           </Text>
         </Tappable>
       )}
-      {!uploading && (
+      {!sending && number > 1 && (
+        <Tappable
+          aria-label={t('photos.moveEarlier', { number })}
+          onPress={() => movePhotoEarlier(draft, number - 1)}
+          style={styles.corner}
+        >
+          <View style={styles.disc}>
+            <Icon icon={ChevronLeft} color="onPlate" size={16} />
+          </View>
+        </Tappable>
+      )}
+      {!sending && (
         <Tappable
           aria-label={t('photos.remove', { number })}
           onPress={() => removePhoto(draft, photo)}
-          style={styles.remove}
+          style={[styles.corner, styles.remove]}
         >
           <View style={styles.disc}>
             <Icon icon={X} color="onPlate" size={16} />
@@ -93,7 +105,7 @@ export function PhotoGrid({
   const cell = [styles.cell, useWindowDimensions().width < THREE_ACROSS_FROM && styles.wideCell];
   return (
     <>
-      <View style={styles.grid}>
+      <ShiftGuard keys={photos.map(({ id }) => id)} style={styles.grid}>
         {photos.map((photo, index) => (
           <View key={photo.id} style={cell}>
             <PhotoTile
@@ -115,16 +127,14 @@ export function PhotoGrid({
             </Tappable>
           </View>
         )}
-      </View>
+      </ShiftGuard>
       <FormFailure error={picking.error} />
       {!sending && photos.some(({ failed }) => failed) && (
         <Text variant="caption" color="bad">
           {t('photos.failed')}
         </Text>
       )}
-      <Text variant="caption">
-        {t('photos.hint', { held: photos.length, most: MAX_PHOTOS, megabytes: MAX_PHOTO_MB })}
-      </Text>
+      <Text variant="caption">{t('photos.hint', { held: photos.length, most: MAX_PHOTOS })}</Text>
     </>
   );
 }
@@ -157,13 +167,13 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.bad,
   },
-  remove: {
+  remove: { right: 0, alignItems: 'flex-end' },
+  corner: {
     position: 'absolute',
     top: 0,
-    right: 0,
     width: size.touch,
     height: size.touch,
-    alignItems: 'flex-end',
+    alignItems: 'flex-start',
     padding: space.xs,
   },
   disc: { padding: 6, borderRadius: corner.full, backgroundColor: colors.plate },

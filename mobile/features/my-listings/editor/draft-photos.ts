@@ -1,31 +1,21 @@
-import { ensureRoomFor, MAX_PHOTO_BYTES, MAX_PHOTOS, refusal } from '@kvartal/shared';
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode as Representation,
-  type ImagePickerAsset,
-} from 'expo-image-picker';
+import { ensureRoomFor, MAX_PHOTOS } from '@kvartal/shared';
 import { api } from '@/services/api';
+import { fitForUpload, pickFromLibrary } from '@/services/photo-picker';
+import { dropShelvedPhoto, readShelvedPhoto, shelvePhoto } from '@/services/photo-shelf';
 import {
-  dropShelvedPhoto,
-  pickedFile,
-  readShelvedPhoto,
-  shelvePhoto,
-} from '@/services/photo-shelf';
-import { changeDraft, latestOf, type DraftPhoto, type ListingDraft } from '@/stores/drafts';
+  changeDraft,
+  latestOf,
+  storedStateOf,
+  type DraftPhoto,
+  type ListingDraft,
+} from '@/stores/drafts';
 import { randomId } from '../random-id';
+
+/** Where the server has the photo, if it has it yet. */
+export const pathOf = ({ url, stagedUrl }: DraftPhoto) => url ?? stagedUrl;
 
 function changePhotos(draft: ListingDraft, change: (photos: DraftPhoto[]) => DraftPhoto[]): void {
   changeDraft(draft, { photos: change(latestOf(draft).photos) });
-}
-
-async function addPhoto(draft: ListingDraft, asset: ImagePickerAsset): Promise<void> {
-  ensureRoomFor('photos on a listing', latestOf(draft).photos.length);
-  const { type, size } = pickedFile(asset);
-  if (type !== 'image/jpeg' && type !== 'image/png') throw refusal('notAPhoto');
-  if (size > MAX_PHOTO_BYTES) throw refusal('photoTooLarge');
-  const id = `${randomId()}.${type === 'image/png' ? 'png' : 'jpg'}`;
-  await shelvePhoto(id, asset);
-  changePhotos(draft, (photos) => [...photos, { id }]);
 }
 
 /** Tries every item, then throws the first failure. */
@@ -36,16 +26,13 @@ async function tryEach<Item>(items: Item[], work: (item: Item) => Promise<void>)
 }
 
 export async function pickPhotos(draft: ListingDraft): Promise<void> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    allowsMultipleSelection: true,
-    orderedSelection: true,
-    selectionLimit: MAX_PHOTOS - latestOf(draft).photos.length,
-    // These turn a phone's HEIC into JPEG: the first on iOS, the second on Android.
-    preferredAssetRepresentationMode: Representation.Compatible,
-    quality: 0.9,
+  const assets = await pickFromLibrary(MAX_PHOTOS - latestOf(draft).photos.length);
+  await tryEach(assets, async (asset) => {
+    ensureRoomFor('photos on a listing', latestOf(draft).photos.length);
+    const id = `${randomId()}.jpg`;
+    await shelvePhoto(id, await fitForUpload(asset));
+    changePhotos(draft, (photos) => [...photos, { id }]);
   });
-  await tryEach(assets ?? [], (asset) => addPhoto(draft, asset));
 }
 
 export function removePhoto(draft: ListingDraft, photo: DraftPhoto): void {
@@ -53,23 +40,50 @@ export function removePhoto(draft: ListingDraft, photo: DraftPhoto): void {
   if (!photo.url) dropShelvedPhoto(photo.id);
 }
 
-export async function sendPhoto(draft: ListingDraft, listingId: string, id: string): Promise<void> {
-  // A photo that another attempt has sent meanwhile stays sent.
+export function movePhotoEarlier(draft: ListingDraft, index: number): void {
+  changePhotos(draft, (photos) => [
+    ...photos.slice(0, index - 1),
+    ...photos.slice(index - 1, index + 1).reverse(),
+    ...photos.slice(index + 1),
+  ]);
+}
+
+/** Uploads a photo without changing the listing. Its file stays on the shelf until the draft is saved. */
+export async function stagePhoto(
+  draft: ListingDraft,
+  listingId: string,
+  id: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  // Meanwhile another attempt may have sent the photo, or the whole draft.
   const mark = (marked: DraftPhoto) =>
+    storedStateOf(draft) &&
     changePhotos(draft, (photos) =>
-      photos.map((photo) => (photo.id === id && !photo.url ? marked : photo)),
+      photos.map((photo) => (photo.id === id && !pathOf(photo) ? marked : photo)),
     );
   try {
-    const { url } = await api.uploadPhoto(listingId, await readShelvedPhoto(id));
-    mark({ id, url });
-    dropShelvedPhoto(id);
+    const { url } = await api.uploadPhoto(
+      listingId,
+      await readShelvedPhoto(id),
+      { staged: true },
+      signal,
+    );
+    mark({ id, stagedUrl: url });
   } catch (error) {
-    mark({ id, failed: true });
+    if (!signal?.aborted) mark({ id, failed: true });
     throw error;
   }
 }
 
-export async function sendWaitingPhotos(draft: ListingDraft, listingId: string): Promise<void> {
-  const waiting = latestOf(draft).photos.filter(({ url }) => !url);
-  await tryEach(waiting, ({ id }) => sendPhoto(draft, listingId, id));
+export async function stageWaitingPhotos(
+  draft: ListingDraft,
+  listingId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const waiting = latestOf(draft).photos.filter((photo) => !pathOf(photo));
+  await tryEach(waiting, ({ id }) => stagePhoto(draft, listingId, id, signal));
+}
+
+export function forgetUploads(draft: ListingDraft): void {
+  changePhotos(draft, (photos) => photos.map(({ id, url }) => ({ id, url })));
 }

@@ -1,4 +1,6 @@
 import {
+  because,
+  fromMessage,
   hasTrait,
   M2_PER_SOTKA,
   ownListingSchema,
@@ -7,7 +9,8 @@ import {
   phoneText,
   pointOf,
   PROPERTY_KIND_RULES,
-  type ListingDetail,
+  WITH_REASONS,
+  type EditableListing,
   type OwnListingInput,
   type PropertyKind,
 } from '@kvartal/shared';
@@ -39,7 +42,7 @@ function readShare(typedFraction: string, wholeAreaM2: number) {
 }
 
 /** Fields that the type hides keep their text, in case the user switches back, and are not sent. */
-function toListingInput(values: DraftValues): OwnListingInput {
+export function toListingInput(values: DraftValues): OwnListingInput {
   const { dealType, propertyType, address, point, description, contactPhone, sellerType } = values;
   const hasFloor = hasTrait(propertyType, 'floor');
   const hasLand = hasTrait(propertyType, 'land');
@@ -64,10 +67,23 @@ function toListingInput(values: DraftValues): OwnListingInput {
   };
 }
 
-export const draftValuesSchema = z
-  .custom<DraftValues>()
-  .transform(toListingInput)
-  .pipe(ownListingSchema);
+/** The schema's limits are in m², and land is typed in sotki. */
+function inTypedUnits(message: string, kind: PropertyKind): string {
+  const { reason, values } = fromMessage(message);
+  const isLand = reason === 'landRange' || (reason === 'areaRange' && m2PerAreaUnit(kind) > 1);
+  if (!isLand) return message;
+  return because('sotkaRange', {
+    min: Number(values.min) / M2_PER_SOTKA,
+    max: Number(values.max) / M2_PER_SOTKA,
+  });
+}
+
+export const draftValuesSchema = z.custom<DraftValues>().transform((values, context) => {
+  const { data, error } = ownListingSchema.safeParse(toListingInput(values), WITH_REASONS);
+  for (const { path, message } of error?.issues ?? [])
+    context.addIssue({ code: 'custom', path, message: inTypedUnits(message, values.propertyType) });
+  return data ?? z.NEVER;
+});
 export type CheckedListing = z.output<typeof draftValuesSchema>;
 export type EditorControl = Control<DraftValues, unknown, CheckedListing>;
 
@@ -78,7 +94,7 @@ function typed(value: number | null | undefined, perUnit = 1): string {
 }
 
 /** The editor's fields for a listing, or for as much of one as is known. */
-export function toDraftValues(listing: Partial<ListingDetail>): DraftValues {
+export function toDraftValues(listing: Partial<EditableListing>): DraftValues {
   const { dealType = 'sale', propertyType = 'flat', facts = {}, lat = null, lng = null } = listing;
   const area = propertyType === 'share' ? facts.wholeAreaM2 : listing.areaM2;
   return {
@@ -95,7 +111,6 @@ export function toDraftValues(listing: Partial<ListingDetail>): DraftValues {
     point: pointOf({ lat, lng }),
     description: listing.description ?? '',
     contactPhone: phoneText(listing.contactPhone ?? ''),
-    // An owner whom the five-listing rule shows as an agency has not declared that.
-    sellerType: listing.sellerType === 'agency' && !listing.phoneListingCount ? 'agency' : 'owner',
+    sellerType: listing.sellerType ?? 'owner',
   };
 }

@@ -1,35 +1,32 @@
+import { editableOf, isRefusal, type EditableListing } from '@kvartal/shared';
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useServerForm } from '@/components/form';
 import { toast } from '@/components/ui';
+import { useInterruptible } from '@/components/useInterruptible';
 import { UnreachableError } from '@/services/http-client';
 import { changeDraft, latestOf, useDraftStore, type ListingDraft } from '@/stores/drafts';
-import { draftValuesSchema } from './draft-values';
-import { ensureOneHouse, sendDraft } from './send-draft';
+import { settled } from './draft-edits';
+import { findListing, sendDraft, type SaveIntent } from './send-draft';
+import { useDraftForm } from './useDraftForm';
 
 type Outcome = 'published' | 'changed' | 'draftSent' | 'draftKept';
+
+/** The fields that both devices changed, and the listing as the other one left it. */
+export interface Clash {
+  fields: string[];
+  current: EditableListing;
+}
 
 export function useEditor(draft: ListingDraft) {
   const { t } = useTranslation('myListings');
   const navigation = useNavigation();
-  const { form, control, busy, failure, clearFailure, submitWith } = useServerForm(
-    draftValuesSchema,
-    draft.values,
-  );
+  const { form, control, busy, failure, clearFailure, submitWith } = useDraftForm(draft);
   const published = useDraftStore(({ drafts }) => latestOf(draft, drafts).published);
-  const [intent, setIntent] = useState<'submit' | 'saveDraft'>('submit');
-
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        // The form changes its values in place, and the store needs a value of its own.
-        callback: ({ values }) => changeDraft(draft, { values: structuredClone(values) }),
-      }),
-    [form, draft],
-  );
+  const [intent, setIntent] = useState<SaveIntent>('publish');
+  const [clash, setClash] = useState<Clash | null>(null);
+  const sending = useInterruptible();
 
   function finish(outcome: Outcome) {
     toast(t(`outcome.${outcome}`));
@@ -37,35 +34,54 @@ export function useEditor(draft: ListingDraft) {
     if (navigation.isFocused()) router.dismissTo('/my-listings');
   }
 
-  const submit = submitWith(async (fields) => {
-    Keyboard.dismiss();
-    if (fields.lat == null) await ensureOneHouse(fields.address);
-    await sendDraft(draft, fields, !published);
-    finish(published ? 'changed' : 'published');
-  });
-
-  // An unfinished draft, or one that cannot reach the server, stays on the device.
-  const saveDraft = submitWith(
-    async (fields) => {
-      try {
-        await sendDraft(draft, fields, false);
-        finish('draftSent');
-      } catch (error) {
-        if (!(error instanceof UnreachableError)) throw error;
-        finish('draftKept');
-      }
-    },
-    () => {
-      changeDraft(draft, {});
-      finish('draftKept');
-    },
-  );
-
-  const actions = { submit, saveDraft };
-  function run(action: typeof intent) {
-    setIntent(action);
-    actions[action]();
+  async function send(wanted: SaveIntent, signal: AbortSignal) {
+    try {
+      const { state } = await sendDraft(draft, wanted, signal);
+      finish(wanted === 'saveChanges' ? 'changed' : state === 'draft' ? 'draftSent' : 'published');
+    } catch (error) {
+      if (wanted === 'saveDraft' && error instanceof UnreachableError) return finish('draftKept');
+      if (!isRefusal(error, 'changedElsewhere')) throw error;
+      const listing = await findListing(draft, signal);
+      if (listing)
+        setClash({ fields: error.details.map(({ field }) => field), current: editableOf(listing) });
+    }
   }
 
-  return { form, control, published, failure, clearFailure, busy, intent, run };
+  function keepUnfinished() {
+    changeDraft(draft, {});
+    finish('draftKept');
+  }
+
+  function run(wanted: SaveIntent) {
+    setIntent(wanted);
+    setClash(null);
+    Keyboard.dismiss();
+    const onInvalid = wanted === 'saveDraft' ? keepUnfinished : undefined;
+    submitWith(() => sending.run((signal) => send(wanted, signal)), onInvalid)();
+  }
+
+  function settle(side: 'mine' | 'theirs') {
+    if (!clash) return;
+    changeDraft(draft, settled(latestOf(draft), clash.current, clash.fields, side));
+    setClash(null);
+    if (side === 'mine') run(intent);
+  }
+
+  const { cancel, restart } = sending;
+  return {
+    form,
+    control,
+    published,
+    failure,
+    clearFailure,
+    busy,
+    intent,
+    run,
+    cancel,
+    restart,
+    clash,
+    settle,
+  };
 }
+
+export type Editor = ReturnType<typeof useEditor>;

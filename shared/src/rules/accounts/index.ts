@@ -1,4 +1,7 @@
+export * from './edits.ts';
+export * from './hides.ts';
 export * from './limits.ts';
+export * from './listing-edit.ts';
 export * from './listing-state.ts';
 export * from './own-listing.ts';
 export * from './phone.ts';

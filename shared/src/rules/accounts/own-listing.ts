@@ -1,13 +1,15 @@
 import type { z } from 'zod';
-import { parseOrRefuse } from '../../schemas/errors.ts';
 import type { ListingFacts } from '../../schemas/facts.ts';
-import { ownListingSchema, type OwnListingChange } from '../../schemas/own-listing.ts';
+import type { GeoPoint } from '../../schemas/geo.ts';
+import type { ownListingSchema } from '../../schemas/own-listing.ts';
 import { factNamesOf } from '../facts/table.ts';
-import { COVERED_BOUNDS, isWithin, pointOf } from '../geo.ts';
+import { greatCircleKm, pointOf } from '../geo.ts';
 import { hasTrait } from '../property-types.ts';
 import { refusal } from './refusals.ts';
+import { isInRegion } from './region.ts';
 
 const ROUNDING_M2 = 0.5;
+const MAX_PIN_OFFSET_KM = 2;
 
 type CheckedInput = z.output<typeof ownListingSchema>;
 
@@ -22,7 +24,7 @@ function factsThatFit({ facts = {}, propertyType, dealType }: CheckedInput): Lis
 function checkedPoint({ lat = null, lng = null }: CheckedInput) {
   const point = pointOf({ lat, lng });
   if ((lat === null) !== (lng === null)) throw refusal('halfPoint');
-  if (point && !isWithin(point, COVERED_BOUNDS)) throw refusal('outsideRegion');
+  if (point && !isInRegion(point)) throw refusal('outsideRegion');
   return { lat, lng };
 }
 
@@ -60,33 +62,8 @@ export function statementOf(input: CheckedInput) {
   };
 }
 
-/** The result of an edit is checked whole, so a new floor still meets the old total. */
-export function reviseStatement(
-  current: Partial<Record<keyof ListingStatement, unknown>>,
-  change: OwnListingChange,
-  wasPublished: boolean,
-): ListingStatement {
-  const sent = Object.fromEntries(
-    Object.entries(change).filter(([, value]) => value !== undefined),
-  );
-  const changes = (name: keyof ListingStatement) => name in sent && sent[name] !== current[name];
-  // A rent in a sale's price history would pass for a price cut.
-  if (wasPublished && changes('dealType')) throw refusal('dealFixed');
-  const dropsPoint = changes('address') || 'lat' in sent || 'lng' in sent;
-  const dropsFloor = change.propertyType && !hasTrait(change.propertyType, 'floor');
-  return statementOf(
-    parseOrRefuse(ownListingSchema, {
-      ...current,
-      ...(dropsPoint && { lat: null, lng: null }),
-      ...(dropsFloor && { floor: null }),
-      ...sent,
-    }),
-  );
-}
-
-/** An edit can drop and reorder photos. Only an upload adds one. */
-export function revisePhotos(uploaded: string[], kept: string[] = uploaded): string[] {
-  const known = new Set(kept.filter((photo) => uploaded.includes(photo)));
-  if (known.size < kept.length) throw refusal('foreignPhoto');
-  return kept;
+/** A house that the geocoder knows is where it is, whatever the pin says. */
+export function ensurePinNear(house: GeoPoint | null, pin: GeoPoint | null): void {
+  const km = house && pin ? greatCircleKm(house, pin) : 0;
+  if (km > MAX_PIN_OFFSET_KM) throw refusal('pinFarFromHouse', { km: Math.round(km) });
 }
