@@ -104,7 +104,8 @@ export async function* readRecords<Aside>(
 
   if (content.workbook) {
     confirm('xlsx');
-    return yield* readWorkbook(content.workbook, fingerprints, mapping, onUnusedColumn);
+    yield* readWorkbook(content.workbook, fingerprints, mapping, onUnusedColumn);
+    return;
   }
   for await (const batch of startReading(decoding(encoding)(content.head))) {
     if (batch.length === 0) continue;

@@ -22,7 +22,7 @@ async function sheetsOf(bytes: Buffer): Promise<Sheet[]> {
   // Most runs meet no workbook, so they do not wait for its library to load.
   const { default: readExcelFile } = await import('read-excel-file/universal');
   try {
-    const sheets = await readExcelFile(new Blob([bytes as Buffer<ArrayBuffer>]));
+    const sheets = await readExcelFile(new Blob([bytes]));
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
   } catch (error) {
     throw new FileFault(`is a workbook that cannot be read: ${quoted((error as Error).message)}`);
@@ -45,12 +45,13 @@ export async function* readWorkbook(
   onUnusedColumn: (name: string) => void,
 ): AsyncGenerator<RecordBatch> {
   const sheets = (await sheetsOf(bytes)).filter(({ rows }) => rows.length > 0);
-  const skipped: { sheet: Sheet; fault: unknown }[] = [];
+  const skipped: { sheet: Sheet; fault: FileFault }[] = [];
   for (const sheet of sheets) {
     let header;
     try {
       header = headerOf(sheet, mapping);
     } catch (fault) {
+      if (!(fault instanceof FileFault)) throw fault;
       skipped.push({ sheet, fault });
       continue;
     }

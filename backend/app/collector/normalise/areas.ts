@@ -1,5 +1,5 @@
 import { hasTrait, type PropertyKind } from '@kvartal/shared';
-import { LAND_BOUNDS, ONE_ROOM_FLAT_AREA, POSSIBLE_AREAS, type Bounds } from './bounds.ts';
+import { LAND_BOUNDS, POSSIBLE_AREAS, type Bounds } from './bounds.ts';
 import type { ValueContext } from './context.ts';
 import { readFraction } from './fractions.ts';
 import { areaOf, hasTwoReadings, toHundredths } from './quantities.ts';
@@ -33,9 +33,7 @@ function readArea(
 }
 
 function offeredArea(raw: RawOffer, type: PropertyKind, context: ValueContext) {
-  const isOneRoomFlat = parseInt(raw.rooms ?? '') === 1 && (type === 'flat' || type === 'newbuild');
-  const bounds = isOneRoomFlat ? ONE_ROOM_FLAT_AREA : POSSIBLE_AREAS[type];
-  const area = (text?: string) => readArea('areaM2', text, bounds, context);
+  const area = (text?: string) => readArea('areaM2', text, POSSIBLE_AREAS[type], context);
   if (type === 'room') return area(raw.areaM2);
   if (type === 'plot') return area(raw.landM2) ?? area(raw.areaM2 ?? raw.wholeAreaM2);
   if (type !== 'share') return area(raw.areaM2) ?? area(raw.wholeAreaM2);

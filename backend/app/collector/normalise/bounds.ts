@@ -6,7 +6,6 @@ export type Bounds = readonly [min: number, max: number];
 const MAX_AREA_M2 = 1e9;
 const FLAT_AREA: Bounds = [5, 3000];
 const HOUSE_AREA: Bounds = [5, 20_000];
-export const ONE_ROOM_FLAT_AREA: Bounds = [FLAT_AREA[0], 300];
 export const LAND_BOUNDS: Bounds = [10, MAX_AREA_M2];
 
 /** In m². An office may be one desk or a whole tower. */
@@ -61,6 +60,8 @@ const POSSIBLE_PRICES: Partial<Record<PropertyKind, Record<DealKind, PriceBounds
   townhouse: BOUNDS.house,
 };
 
+const LARGE_FOR_ONE_ROOM = { areaM2: 200, minPricePerM2: 100_000 };
+
 type Priced = Pick<Offer, 'dealType' | 'propertyType' | 'price' | 'areaM2'>;
 
 export function checkPriceIsPossible(offer: Priced, isInMoscow: boolean): void {
@@ -77,4 +78,12 @@ export function checkPriceIsPossible(offer: Priced, isInMoscow: boolean): void {
     `price ${price} is ${side} the ${bound} that this ${propertyType} for ${dealType} could cost; ` +
       'check its unit and its deal type',
   );
+}
+
+/** A penthouse with one room costs what its size does. At a small flat's price, 495 m² is 49.5. */
+export function isTooLargeForOneRoom(offer: Priced, rooms: number | null): boolean {
+  const { dealType, propertyType, price, areaM2 } = offer;
+  const isOneRoomFlat = rooms === 1 && POSSIBLE_PRICES[propertyType] === BOUNDS.flat;
+  if (!isOneRoomFlat || dealType !== 'sale' || !areaM2) return false;
+  return areaM2 > LARGE_FOR_ONE_ROOM.areaM2 && price / areaM2 < LARGE_FOR_ONE_ROOM.minPricePerM2;
 }

@@ -9,7 +9,7 @@ import {
 import { memoize } from '../../core/memo.ts';
 import { FACT_WORDS, SILENT } from './fact-words.ts';
 import { readFraction } from './fractions.ts';
-import { plainLine } from './plain-text.ts';
+import { plainName } from './plain-text.ts';
 import { splitAmount } from './price.ts';
 import { areaOf, numberOf, splitQuantity, toHundredths } from './quantities.ts';
 import type { Notation } from './raw-offer.ts';
@@ -89,6 +89,8 @@ const isNone = (text: string) => /^(?:без [а-я]+|нет)$/i.test(text);
 /** «2027», «2027-12-31», «31.12.2027» or «Сдача корпуса в 4 кв. 2027 г.». */
 const YEAR =
   /^(?:.*(?:кв(?:\.|артале?)|сда[а-я]+(?: в)?|постро[а-я]+(?: в)?):? |\d\d?\.\d\d\.|q[1-4] )?(\d{4})(?:[.,]0| ?г(?:\.|ода?|оду)?|-\d\d-\d\d.*)?$/i;
+/** A spreadsheet may format a year as any other number. */
+const THOUSANDS_IN_YEAR = /^([12])[\s.,](\d{3})$/;
 const QUARTER =
   /^([1-4])(?:[.,]0)?$|^(?:.* )?([1-4]|I{1,3}|IV)(?:-?[йм])? ?кв(?:\.|артале?)?(?: \d{4}|$)/i;
 const DEPOSIT_UNIT = /^\s*(?:(мес[а-я]*)|₽|р|руб[а-я]*|rub)?\.?\s*$/i;
@@ -106,7 +108,10 @@ const BY_UNIT: Record<FactUnit, NumberReader> = {
   },
   km: measured(/^~/, /^(?:(?:км|km)\.?(?: (?:от|до) мкад)?)?$/i),
   percent: (text, notation) => (isNone(text) ? 0 : percent(text, notation)),
-  year: (text) => (Number(text) === 0 ? 0 : Number(YEAR.exec(text)?.[1]) || null),
+  year: (text) =>
+    Number(text) === 0
+      ? 0
+      : Number(YEAR.exec(text.replace(THOUSANDS_IN_YEAR, '$1$2'))?.[1]) || null,
   quarter(text) {
     const [, bare, worded = ''] = QUARTER.exec(text) ?? [];
     const quarter = Number(bare ?? worded) || ROMAN_QUARTERS.indexOf(worded.toUpperCase()) + 1;
@@ -141,7 +146,7 @@ function numberReader({ unit, min, max, whole }: NumberFact): FactReader {
 
 /** A name has one line. */
 const nameReader: FactReader = (text) =>
-  text.length > MAX_VALUE_LENGTH || text.includes('\n') ? undefined : plainLine(text);
+  text.length > MAX_VALUE_LENGTH || text.includes('\n') ? undefined : plainName(text);
 
 export function factReader(name: FactName): FactReader {
   const fact = FACTS[name];

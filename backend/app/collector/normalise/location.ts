@@ -9,7 +9,7 @@ import { parseAddress } from '../../places/index.ts';
 import type { ValueContext } from './context.ts';
 import { OfferFault, quoted } from './faults.ts';
 import { MAX_ADDRESS_LENGTH } from './limits.ts';
-import { plainLine } from './plain-text.ts';
+import { plainLine, plainName } from './plain-text.ts';
 import type { RawOffer } from './raw-offer.ts';
 import { vocabulary } from './vocabulary.ts';
 
@@ -33,7 +33,7 @@ export function readLocation(raw: RawOffer, type: PropertyKind, context: ValueCo
   if (raw.country && !countryNamed(raw.country)) {
     throw new OfferFault('outside-region', `the country is ${quoted(raw.country)}`);
   }
-  const address = plainLine(raw.address, MAX_ADDRESS_LENGTH);
+  const address = plainName(raw.address, MAX_ADDRESS_LENGTH);
   const parsed = parseAddress(address);
   if (address && parsed.region === 'elsewhere') {
     throw new OfferFault('outside-region', `the address is ${quoted(address)}`);

@@ -3,7 +3,7 @@ import { detached } from '../../core/memo.ts';
 import type { OfferReading } from '../offer.ts';
 import { readAreas, withAreasInPlace } from './areas.ts';
 import { checkIsOnOffer } from './availability.ts';
-import { checkPriceIsPossible } from './bounds.ts';
+import { checkPriceIsPossible, isTooLargeForOneRoom } from './bounds.ts';
 import { ValueContext } from './context.ts';
 import { readDate } from './dates.ts';
 import { readFacts } from './facts.ts';
@@ -13,7 +13,7 @@ import { readPhotos, readStations } from './lists.ts';
 import { readLocation } from './location.ts';
 import type { NormaliseOptions } from './options.ts';
 import { readPhone } from './phones.ts';
-import { plainDescription, plainLine, webUrl } from './plain-text.ts';
+import { plainDescription, plainLine, plainName, webUrl } from './plain-text.ts';
 import { readPrice } from './price.ts';
 import { readFloors, readRooms } from './quantities.ts';
 import type { RawOffer, SourceRecord } from './raw-offer.ts';
@@ -54,6 +54,9 @@ function toReading(id: string, record: SourceRecord, options: NormaliseOptions):
   const priced = { dealType, propertyType, price, areaM2 };
   checkPriceIsPossible(priced, parsed.region === 'moscow');
   const rooms = hasTrait(propertyType, 'rooms') ? readRooms(raw.rooms, context) : null;
+  if (isTooLargeForOneRoom(priced, rooms)) {
+    priced.areaM2 = context.drop('areaM2', `${areaM2}`, 'is too large for one room at this price');
+  }
   const { floor, floorsTotal } = readFloors(
     hasTrait(propertyType, 'floor') ? raw.floor : undefined,
     propertyType === 'plot' ? undefined : raw.floorsTotal,
@@ -66,7 +69,7 @@ function toReading(id: string, record: SourceRecord, options: NormaliseOptions):
     dealType,
     propertyType,
     price,
-    areaM2,
+    areaM2: priced.areaM2,
     landM2,
     // No house is a studio: its 0 stands for unknown.
     rooms: rooms === 0 && PROPERTY_KIND_RULES[propertyType].title === 'house' ? null : rooms,
@@ -76,14 +79,14 @@ function toReading(id: string, record: SourceRecord, options: NormaliseOptions):
     address,
     lat: point?.lat ?? null,
     lng: point?.lng ?? null,
-    district: plainLine(raw.district),
+    district: plainName(raw.district),
     metro: readStations(raw.metro),
     unitNumber,
     cadastralNumber: readCadastralNumber(raw.cadastralNumber),
     description: plainDescription(raw.description),
     photos: readPhotos(raw.photos, options.keepLocalPhotos, context),
     sellerType: sellerNamed(raw.sellerType) ?? options.defaultSellerType ?? 'unknown',
-    sellerName: plainLine(raw.sellerName),
+    sellerName: plainName(raw.sellerName),
     phone: readPhone(raw.phone, context),
     publishedAt: readDate('publishedAt', raw.publishedAt, context),
   };

@@ -42,6 +42,11 @@ function withoutMarkup(html: string): string {
   return text;
 }
 
+/** A name or an address. Scrapers leave entities in them, as in ГК &quot;А101&quot;. */
+export function plainName(text: string | undefined, maxLength?: number): string | null {
+  return plainLine(text?.includes('&') ? withoutMarkup(text) : text, maxLength);
+}
+
 /** Tags go and line breaks stay. */
 export function plainDescription(html: string | undefined): string {
   if (!html) return '';

@@ -27,6 +27,7 @@ describe('impossible values', () => {
       fields,
       { price: 15_000_000, areaM2: null, ...dropped('areaM2') },
     ]),
+    [{ areaM2: 495, rooms: 1, price: 400e6 }, { areaM2: 495 }],
     [{ kitchenM2: 60 }, { areaM2: 54, ...dropped('kitchenM2', 'larger than the home') }],
     [{ propertyType: 'room', areaM2: 9, wholeAreaM2: 70, kitchenM2: 12 }, { kitchenM2: 12 }],
   ])('%j gives %j', async (fields, expected) => {
@@ -154,6 +155,7 @@ describe('cells as people fill them', () => {
     [{ phone: 'звоните' }, { phone: null, ...dropped('phone') }],
     [{ phone: '8,91612E+10' }, { phone: null, ...dropped('phone', 'spreadsheet') }],
     [{ id: '3,12E+08' }, { id: null, reason: 'unreadable-value', detail: SPREADSHEET }],
+    [{ sellerName: 'ГК &quot;А&amp;Б&quot;' }, { sellerName: 'ГК "А&Б"' }],
     [{ id: '3E08' }, { id: '3E08' }],
     [{ areaM2: '45/22.4' }, { areaM2: 45 }],
   ])('%j gives %j', async (fields, expected) => {

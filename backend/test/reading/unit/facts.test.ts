@@ -128,6 +128,7 @@ test.each([
   ['isApartments', 'Вторичка Апартаменты', true],
   ['isApartments', false, undefined],
   ['completionYear', 'Секция 4 • Сдача корпуса 2 кв. 2023', 2023],
+  ['yearBuilt', '2 005', 2005],
   ['completionYear', '2027-12-31', 2027],
   ['completionQuarter', 'IV квартал 2027', 4],
   ['completionQuarter', 'Сдача в 2 кв. 2026 — 3 кв. 2026', 3],

@@ -51,7 +51,7 @@ test('a price and a title give back the numbers that they were written from', as
   const flat = fc.record({
     price: fc.integer({ min: 1e6, max: 2e8 }),
     rooms: fc.integer({ min: 1, max: 9 }),
-    areaM2: fc.integer({ min: 100, max: 3000 }).map((tenths) => tenths / 10),
+    areaM2: fc.integer({ min: 100, max: 2000 }).map((tenths) => tenths / 10),
     floor: fc.integer({ min: 1, max: 99 }),
   });
   await fc.assert(

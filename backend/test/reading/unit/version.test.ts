@@ -41,11 +41,9 @@ test('what records are read as changes only with the version of the reading rule
   for (const [feedOf, fields] of FIELDS) {
     for (const field of fields.split(/\s+/)) {
       for (const text of TEXTS) {
-        const [{ reason, detail: _, dropped: __, ...offer }] = await read(
-          feedOf(nested(field, text)),
-          options,
-        );
-        output.push(reason ?? offer);
+        const [reading] = await read(feedOf(nested(field, text)), options);
+        // The wording of a message is no part of an offer.
+        output.push(reading.reason ?? { ...reading, dropped: undefined });
       }
     }
   }
