@@ -6,7 +6,7 @@ onBothBackends((world) => {
   test('a moderator splits off an offer that is reported as another home', async () => {
     const [anna, moderator] = [await world.user(), await world.moderator()];
     const id = world.ids.onTwoSites;
-    await anna.report(id, { reason: 'other' });
+    await anna.report(id, { reason: 'notSameHome' });
     const [cheaper, dearer] = (await moderator.listing(id)).sources;
     expect([cheaper, dearer]).toMatchObject(Array(2).fill({ areaM2: 54, floor: 7, rooms: 2 }));
     await expectRefusal(anna.splitOffer(id, cheaper.id), 'forbidden');
@@ -24,7 +24,7 @@ onBothBackends((world) => {
       priceEvents: [{ sourceSite: 'beta' }],
     });
     expect(await world.found()).toEqual(expect.arrayContaining([id, listingId]));
-    expect((await moderator.openReports()).items).toMatchObject([{ reason: 'other' }]);
+    expect((await moderator.openReports()).items).toMatchObject([{ reason: 'notSameHome' }]);
 
     await expectRefusal(moderator.splitOffer(id, cheaper.id), 'notFound');
     await expectRefusal(moderator.splitOffer(id, dearer.id), 'wrongState');

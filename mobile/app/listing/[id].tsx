@@ -13,7 +13,7 @@ export default function ListingRoute() {
       id={id}
       actions={(listing) => (
         <>
-          <ReportButton listingId={listing.id} />
+          <ReportButton listing={listing} />
           <FavouriteButton listing={listing} ground="none" />
         </>
       )}

@@ -14,6 +14,7 @@ import { SignInInvitation } from '@/features/account';
 import { ListingCard, ListingCardSkeleton } from '@/features/listing';
 import { useLanguage } from '@/locales';
 import { useSignedInUser } from '@/stores/session';
+import { SplitOffers } from './SplitOffers';
 import { HiddenList } from './HiddenList';
 import { moderate, queueOptions, type ReportedListing } from './queue';
 
@@ -40,6 +41,9 @@ function Verdict({ listing, reports }: ReportedListing) {
           {note ? <Text variant="small">{note}</Text> : null}
         </View>
       ))}
+      {reports.some(({ reason }) => reason === 'notSameHome') && (
+        <SplitOffers listingId={listing.id} />
+      )}
       <View style={styles.row}>
         {(['dismiss', 'hide'] as const).map((verdict) => (
           <Button

@@ -1,4 +1,4 @@
-import { reportInputSchema, reportReasonSchema } from '@kvartal/shared';
+import { reportInputSchema, reportReasonSchema, type ListingSummary } from '@kvartal/shared';
 import Flag from 'lucide-react-native/icons/flag';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +9,19 @@ import { api } from '@/services/api';
 
 const MAX_NOTE_LENGTH = reportInputSchema.shape.note.unwrap().maxLength ?? undefined;
 
-export function ReportButton({ listingId }: { listingId: string }) {
+export function ReportButton({ listing }: { listing: ListingSummary }) {
   const { t } = useTranslation('moderation');
   const { form, control, busy, failure, submitWith } = useServerForm(reportInputSchema, {
     note: '',
   });
   const { field: reason, fieldState } = useController({ control, name: 'reason' });
   const dialog = useGatedDialog(busy);
+  // Only a collected listing is made of several offers.
+  const reasons = reportReasonSchema.options.filter(
+    (option) => option !== 'notSameHome' || listing.origin === 'aggregated',
+  );
   const submit = submitWith(async (input) => {
-    await api.report(listingId, input);
+    await api.report(listing.id, input);
     dialog.hide();
     form.reset();
     toast(t('sent'));
@@ -38,7 +42,7 @@ export function ReportButton({ listingId }: { listingId: string }) {
       >
         <Labelled label={t('reason')} error={fieldState.error && t('chooseReason')}>
           <ChipGroup label={t('reason')}>
-            {reportReasonSchema.options.map((option) => (
+            {reasons.map((option) => (
               <Chip
                 key={option}
                 single

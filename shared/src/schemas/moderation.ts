@@ -3,7 +3,14 @@ import { instantSchema } from './history.ts';
 import { listingSummarySchema } from './listing.ts';
 import { typedText } from './typed-text.ts';
 
-export const reportReasonSchema = z.enum(['sold', 'wrongPrice', 'fake', 'agentAsOwner', 'other']);
+export const reportReasonSchema = z.enum([
+  'sold',
+  'wrongPrice',
+  'fake',
+  'agentAsOwner',
+  'notSameHome',
+  'other',
+]);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const reportInputSchema = z.object({
