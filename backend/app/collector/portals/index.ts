@@ -23,7 +23,7 @@ export interface PageReading extends PageContent {
 
 export const isPageJson = (head: string) => PORTALS.some(({ jsonMark }) => jsonMark?.test(head));
 
-/** Throws a PageFault that says why a page has neither an offer nor a list. */
+/** Throws a FileFault that says why a page has neither an offer nor a list. */
 export function readPage(page: Page): PageReading {
   for (const portal of PORTALS) {
     const content = portal.read(page);

@@ -1,6 +1,14 @@
+import { FileFault } from '../formats/faults.ts';
 import { numberText } from '../formats/layout.ts';
 
-/** A value in a page's state. Any key may be missing or of another type, and nothing here throws. */
+/** A portal's page has some dozens of offers. */
+const MAX_LIST_LENGTH = 2000;
+
+export function checkLength(items: unknown[]): void {
+  if (items.length > MAX_LIST_LENGTH) throw new FileFault(`lists over ${MAX_LIST_LENGTH} items`);
+}
+
+/** A value in a page's state. Any key may be missing or of another type. */
 export class JsonNode {
   constructor(readonly value: unknown) {}
 
@@ -44,13 +52,16 @@ export class JsonNode {
 
   /** A lone value counts as a list of one. */
   list(path = ''): JsonNode[] {
-    const items: unknown[] = [this.at(path).value].flat();
+    const { value } = this.at(path);
+    const items: unknown[] = Array.isArray(value) ? value : [value];
+    checkLength(items);
     return items.map((item) => new JsonNode(item)).filter((node) => node.exists);
   }
 
   /** The values of an object, whatever their keys. */
   children(): JsonNode[] {
-    const values = typeof this.value === 'object' ? Object.values(this.value ?? {}) : [];
+    const isObject = typeof this.value === 'object' && !this.isList();
+    const values = isObject ? Object.values(this.value ?? {}) : [];
     return values.map((value) => new JsonNode(value));
   }
 }

@@ -1,7 +1,7 @@
 // A page's schema.org items, from JSON-LD or microdata, and the adverts among them.
 import { readTitle } from '../normalise/titles.ts';
 import { vocabulary } from '../normalise/vocabulary.ts';
-import { JsonNode, parseJson } from './json-node.ts';
+import { checkLength, JsonNode, parseJson } from './json-node.ts';
 import { linkTo, type Page } from './page.ts';
 
 /** The properties by which an advert, its terms and its home point to each other. */
@@ -19,7 +19,9 @@ export const isA = (type: string) => (node: JsonNode) => typesOf(node).includes(
 
 /** The first value at a path, any step of which may be a list. */
 export function first(node: JsonNode, path: string): JsonNode {
-  return path.split('.').reduce((inner, key) => inner.list(key)[0] ?? inner.at(key), node);
+  return path
+    .split('.')
+    .reduce((inner, key) => inner.at(inner.isList(key) ? `${key}.0` : key), node);
 }
 
 export const textOf = (node: JsonNode) =>
@@ -33,7 +35,7 @@ export class Advert {
     this.parts = [root];
     for (const part of this.parts) {
       for (const inner of PARTS.map((key) => first(part, key))) {
-        const whole = (inner.children().length === 1 && byId.get(inner.text('@id'))) || inner;
+        const whole = (!inner.at('@type').exists && byId.get(inner.text('@id'))) || inner;
         const isNew = whole.exists && !this.parts.some(({ value }) => value === whole.value);
         if (isNew && this.parts.length < MAX_PARTS) this.parts.push(whole);
       }
@@ -60,9 +62,7 @@ export class Advert {
   /** A search or a complex has an `AggregateOffer` or many offers, and no one price. */
   get isOneOffer(): boolean {
     const isMany = (part: JsonNode) =>
-      part.list('offers').length > 1 ||
-      isA('AggregateOffer')(part) ||
-      isA('ApartmentComplex')(part);
+      part.at('offers.1').exists || isA('AggregateOffer')(part) || isA('ApartmentComplex')(part);
     const isEvent = typesOf(this.parts[0]!).some((type) => type?.endsWith('Event'));
     return this.parts.some(isA('Offer')) && !this.parts.some(isMany) && !isEvent;
   }
@@ -85,7 +85,9 @@ export function itemsOf({ scripts, microdata }: Page): JsonNode[] {
     .filter(({ attributes }) => attributes.type === 'application/ld+json')
     .flatMap(({ text }) => parseJson(text).list())
     .flatMap((node) => (node.isList('@graph') ? node.list('@graph') : node));
-  return [...linked, ...microdata];
+  const items = [...linked, ...microdata];
+  checkLength(items);
+  return items;
 }
 
 /** Those that describe one home for one price, each once, however many of its parts are items. */

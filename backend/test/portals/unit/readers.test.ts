@@ -374,6 +374,7 @@ test.each([
   ],
   ['cut-off JSON', '{"data":{"offersSerialized":[{"cianId":1', 'malformed or cut off'],
   ['a page over the limit', html('', 'x '.repeat(6 * 2 ** 20)), 'over 10 MB'],
+  ['an endless list', cianSearch(Array(3000).fill({})), 'lists over 2000 items'],
   ['endless nesting', html('', '<div>'.repeat(100_000)), 'nested over 1000 deep'],
   [
     'a script of endless nesting',

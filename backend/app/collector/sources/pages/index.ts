@@ -73,14 +73,14 @@ function snapshotOf(walk: Walk, stop: FetchRefused | LayoutChanged | undefined):
   const standings = countStandings(walk);
   const whole = !stop && isWhole(walk, standings);
   if (standings.live + standings.ended === 0 && (!whole || standings.other > 0)) {
-    throw (
-      stop ?? new OperatorError(gapOf(walk) ?? 'None of the pages that were found holds an offer')
-    );
+    throw stop ?? new OperatorError(gapOf(walk) ?? 'No page that was found gave an offer');
   }
+  const gap = stop?.message ?? gapOf(walk) ?? `Pages that are yet to be read: ${standings.unknown}`;
   const open = () => Readable.from(stockLines(walk, stop !== undefined));
   return {
     inputs: [{ name: 'The walk', open }],
     whole,
+    gap: whole ? undefined : gap,
     blocked: stop?.refusal.blocked ? stop.message : undefined,
     retryAt: stop?.refusal.retryAt,
   };
