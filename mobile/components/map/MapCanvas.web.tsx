@@ -95,7 +95,7 @@ export function MapCanvas(props: CanvasProps) {
           inert={still}
           style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.page }}
         />
-        {map && viewport && <Backdrop map={map} viewport={viewport} />}
+        {map && viewport && <Backdrop map={map} viewport={viewport} unlabelled={still} />}
         {map && pins.map((pin) => <LeafletPin key={pin.key} map={map} pin={pin} />)}
       </View>
       {!still && (

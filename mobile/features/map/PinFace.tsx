@@ -22,9 +22,9 @@ export function PinFace({ cluster }: { cluster: MapCluster }) {
           </Text>
         </View>
       ) : (
-        <View style={styles.count}>
+        <View style={[styles.count, rough && styles.rough]}>
           <Text {...FIXED_TEXT} color="heading">
-            {numberText(count, language)}
+            {mark + numberText(count, language)}
           </Text>
         </View>
       )}
@@ -47,7 +47,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.card,
     backgroundColor: colors.accent,
   },
-  rough: { borderStyle: 'dashed', borderColor: colors.accent, backgroundColor: colors.card },
   count: {
     minWidth: 34,
     height: 34,
@@ -59,4 +58,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentTint,
   },
+  rough: { borderStyle: 'dashed', borderColor: colors.accent, backgroundColor: colors.card },
 }));

@@ -16,8 +16,15 @@ function useLayer(map: LeafletMap, layer: Layer | null | undefined): void {
   }, [map, layer]);
 }
 
+interface Props {
+  map: LeafletMap;
+  viewport: Viewport;
+  /** Leaves the naming of places to the map's pins. */
+  unlabelled?: boolean;
+}
+
 /** The operator's tiles if there are any, else the outlines and names that the backend holds. */
-export function Backdrop({ map, viewport }: { map: LeafletMap; viewport: Viewport }) {
+export function Backdrop({ map, viewport, unlabelled }: Props) {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const tiles = useServerInfo()?.tiles;
@@ -40,7 +47,7 @@ export function Backdrop({ map, viewport }: { map: LeafletMap; viewport: Viewpor
     [basemap, viewport, colors],
   );
   useLayer(map, ground);
-  useLayer(map, names);
+  useLayer(map, unlabelled ? null : names);
 
   if (!tiles?.attribution) return null;
   return (

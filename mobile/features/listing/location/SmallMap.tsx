@@ -16,7 +16,7 @@ interface Props {
 
 const LEAST_DEGREES = { exact: 0.008, rough: 0.04 };
 /** Leaves room for the names of the outermost stations. */
-const MARGIN = 2.8;
+const MARGIN = { lat: 3, lng: 3.6 };
 
 /** The home in the middle, with its nearest stations around it. */
 export function SmallMap({ home, isRough, stations }: Props) {
@@ -25,16 +25,27 @@ export function SmallMap({ home, isRough, stations }: Props) {
   const span = (axis: keyof GeoPoint) =>
     Math.max(
       LEAST_DEGREES[isRough ? 'rough' : 'exact'],
-      ...stations.map((station) => Math.abs(station[axis] - home[axis]) * MARGIN),
+      ...stations.map((station) => Math.abs(station[axis] - home[axis]) * MARGIN[axis]),
     );
 
   const stationPins = stations.map(({ name, color, lat, lng }): CanvasPin => {
+    const label = (
+      <Text
+        variant="caption"
+        color="heading"
+        weight="semibold"
+        allowFontScaling={false}
+        style={styles.name}
+      >
+        {name}
+      </Text>
+    );
+    // A pin is centred on its point, and the name goes on the side away from the home.
     const face = (
-      <View style={styles.station}>
-        <LineDot color={color} />
-        <Text variant="caption" color="heading" weight="semibold" allowFontScaling={false}>
-          {name}
-        </Text>
+      <View style={[styles.station, lat > home.lat && styles.upwards]}>
+        <View style={styles.half} />
+        <LineDot color={color} size={14} />
+        <View style={styles.half}>{label}</View>
       </View>
     );
     return { key: name, label: name, lat, lng, face };
@@ -71,17 +82,10 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  station: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: corner.full,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.card,
-  },
+  station: { alignItems: 'center' },
+  upwards: { flexDirection: 'column-reverse' },
+  half: { height: 22, justifyContent: 'center' },
+  name: { paddingHorizontal: space.xs, borderRadius: corner.sm, backgroundColor: colors.card },
   home: {
     width: 30,
     height: 30,
