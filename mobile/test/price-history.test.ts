@@ -66,6 +66,10 @@ describe('the chart', () => {
     expect(sites.map(({ stretches }) => stretches.at(-1).to)).toEqual([20 + RUN_OUT, PLOT.right]);
   });
 
+  it('claims no price between a lapse and the next sighting', () => {
+    expect(chart('0 A=9, 20 A~, 50 A=9').unchecked).toEqual([{ from: 20, to: 50 }]);
+  });
+
   it('stops soon after a removal', () => {
     expect(chart('0 A=9, 10 A-').lowest[0].to).toBeGreaterThan(85);
   });

@@ -128,6 +128,7 @@ export default {
     today: 'Today',
     lowest: 'Lowest price',
     offMarket: 'Off the market',
+    unchecked: 'Not checked',
     reported: 'Reported by the site',
     reportedBy: 'as {{site}} reports',
     table: 'Price changes',

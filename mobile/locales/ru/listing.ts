@@ -141,6 +141,7 @@ export default {
     today: 'Сегодня',
     lowest: 'Лучшая цена',
     offMarket: 'Снято с публикации',
+    unchecked: 'Не проверялось',
     reported: 'По данным сайта',
     reportedBy: 'по данным {{site}}',
     table: 'Изменения цены',

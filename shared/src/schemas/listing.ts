@@ -97,6 +97,9 @@ export const listingDetailSchema = listingSummarySchema.extend({
   publicationEvents: z.array(publicationEventSchema),
   priceMoves: z.array(priceMoveSchema).describe('The headline’s moves that sellers made'),
   priceSeries: z.array(priceStepSchema),
+  lapses: z
+    .array(z.object({ from: instantSchema, until: instantSchema.nullable() }))
+    .describe('The times for which it had only lapsed offers, so that no price is known'),
   siteSeries: z.array(z.object({ sourceSite: z.string(), steps: z.array(priceStepSchema) })),
 });
 export type ListingDetail = z.infer<typeof listingDetailSchema>;

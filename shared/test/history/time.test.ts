@@ -91,6 +91,16 @@ describe('a lapsed offer', () => {
     expect([listing.lapsed, cardOf(listing)]).toEqual([false, [9, -1, -10]]);
   });
 
+  it.each([
+    ['0 A=9, 0 B=9, 20 A~', []],
+    ['0 A=9, 20 A~', [{ from: iso(20), until: null }]],
+    ['0 A=9, 20 A~, 50 A=9', [{ from: iso(20), until: iso(50) }]],
+    ['0 A=9, 0 B=9, 9 B-, 20 A~, 50 C=8', [{ from: iso(20), until: iso(50) }]],
+    ['0 A=9, 20 A~, 50 A-, 60 A=9', [{ from: iso(20), until: iso(50) }]],
+  ])('leaves no price known while it is the only one: %s', (story, lapses) => {
+    expect(told(story).lapses).toEqual(lapses);
+  });
+
   it.each(['0 A=9, 20 A~, 50 A-', '0 A=9, 0 B=9, 20 A~, 50 B-'])(
     'does not keep %s from ending',
     (story) => {

@@ -28,7 +28,7 @@ interface Props {
 export function ChartDrawing({ geometry, width, height, selected }: Props) {
   const { colors } = useAppTheme();
   const looks = useLineLooks(geometry);
-  const { plot, lowest, sites } = geometry;
+  const { plot, lowest, sites, unchecked } = geometry;
   const radius = lowest.length > MAX_LARGE_POINTS ? 2 : 4;
   return (
     <Svg width={width} height={height}>
@@ -58,6 +58,15 @@ export function ChartDrawing({ geometry, width, height, selected }: Props) {
       {sites.map(({ name, stretches }, index) => (
         <Path key={name} d={stepPath(stretches)} {...looks.site(index)} testID="chart-site" />
       ))}
+      {unchecked.map(({ from, to }) => {
+        const band = { x: from, y: plot.top, width: to - from, height: plot.bottom - plot.top };
+        return (
+          <G key={from} testID="chart-unchecked">
+            <Rect {...band} fill={colors.card} />
+            <Rect {...band} fill={looks.unchecked.stroke} />
+          </G>
+        );
+      })}
       {lowest.map((stretch, index) => {
         const { from, y, step } = stretch;
         if (y === null) return null;

@@ -18,6 +18,7 @@ export function useLineLooks({ sites }: ChartGeometry) {
     lowest: { fill: 'none', stroke: colors.accent, ...(overlaid ? BAND : { strokeWidth: 3 }) },
     point: { fill: 'none', stroke: colors.accent, strokeWidth: 2 },
     gap: { stroke: colors.skeleton, strokeWidth: 12 },
+    unchecked: { stroke: colors.warningTint, strokeWidth: 12 },
     site: (index: number) => ({
       fill: 'none',
       stroke: colors[SITE_INKS[index % SITE_INKS.length] ?? 'label'],
@@ -28,13 +29,14 @@ export function useLineLooks({ sites }: ChartGeometry) {
 }
 
 export function ChartLegend({ geometry }: { geometry: ChartGeometry }) {
-  const { lowest, sites } = geometry;
+  const { lowest, sites, unchecked } = geometry;
   const { t } = useTranslation('listing');
   const looks = useLineLooks(geometry);
   const entries = [
     sites.length > 0 && { name: t('history.lowest'), look: looks.lowest },
     ...sites.map(({ name }, index) => ({ name, look: looks.site(index) })),
     lowest.some(({ y }) => y === null) && { name: t('history.offMarket'), look: looks.gap },
+    unchecked.length > 0 && { name: t('history.unchecked'), look: looks.unchecked },
     lowest.some(({ step }) => step.reported) && {
       name: t('history.reported'),
       look: { ...looks.point, d: pointPath(9, 6, 3.5, true) },

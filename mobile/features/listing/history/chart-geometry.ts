@@ -1,7 +1,7 @@
 import { DAY_MS, type ListingDetail, type PriceStep } from '@kvartal/shared';
 import { priceScaleOf, type PriceScale } from './chart-scale';
 
-type PriceLines = Pick<ListingDetail, 'priceSeries' | 'siteSeries' | 'sources'>;
+type PriceLines = Pick<ListingDetail, 'priceSeries' | 'siteSeries' | 'sources' | 'lapses'>;
 
 /** The part of the picture that the lines are drawn in. */
 export interface Plot {
@@ -23,6 +23,8 @@ export interface ChartGeometry {
   plot: Plot;
   lowest: Stretch[];
   sites: { name: string; stretches: Stretch[] }[];
+  /** Where nothing was checked, between two times at which something was. */
+  unchecked: { from: number; to: number }[];
   priceTicks: { price: number; y: number }[];
   timeTicks: { at: number; x: number }[];
   low: Stretch | undefined;
@@ -112,6 +114,9 @@ export function chartGeometry(lines: PriceLines, plot: Plot, until: number): Cha
       name: sourceSite,
       stretches: stretchesOf(steps, lastSightingOn(sourceSite, lines)),
     })),
+    unchecked: lines.lapses.flatMap(({ from, until }) =>
+      until === null ? [] : { from: xOf(Date.parse(from)), to: xOf(Date.parse(until)) },
+    ),
     priceTicks: ticks
       .filter((_, index) => !crowded || index % 2 === 0)
       .map((price) => ({ price, y: yOf(price) })),

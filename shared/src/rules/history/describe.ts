@@ -8,7 +8,7 @@ import { describeMove } from './summary.ts';
 
 export type ListingHistory = Pick<
   ListingDetail,
-  'priceEvents' | 'publicationEvents' | 'priceSeries' | 'siteSeries' | 'priceMoves'
+  'priceEvents' | 'publicationEvents' | 'priceSeries' | 'siteSeries' | 'priceMoves' | 'lapses'
 >;
 type Unnumbered<Event> = Omit<Event, 'id' | 'listingId' | 'at'> & { at: number };
 
@@ -100,6 +100,10 @@ export function describeHistory(listingId: string, { stints }: PriceLines): List
     publicationEvents: numbered('publication', withWholeListing(ofSites, headline?.steps ?? [])),
     priceSeries: describeSteps(headline?.steps),
     priceMoves: headline?.moves.map(describeMove) ?? [],
+    lapses: (headline?.lapses ?? []).map(({ from, until }) => ({
+      from: toIsoTime(from),
+      until: until === null ? null : toIsoTime(until),
+    })),
     siteSeries: [...sites].map((site) => ({
       sourceSite: site,
       steps: describeSteps(headlineOf(stints.filter(({ advert }) => advert.site === site))?.steps),

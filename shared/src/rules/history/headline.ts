@@ -1,5 +1,6 @@
 import type { PriceStep } from '../../schemas/history.ts';
 import { daysOf, type Change, type Day } from './days.ts';
+import { apply, direction, leaderOf, netChanges, type NetChange } from './live-prices.ts';
 import { quoteBefore, type Quote, type Stint } from './stints.ts';
 
 /** A step of the chart. A null price starts a gap. */
@@ -26,59 +27,11 @@ export interface Headline {
   leader: Stint;
   market: 'on' | 'removed' | 'lapsed';
   steps: HeadlineStep[];
+  /** The times for which it had only lapsed adverts. The last may not have ended. */
+  lapses: { from: number; until: number | null }[];
   moves: SellersMove[];
   /** The last of `moves`, unless the headline has since moved for another reason. */
   lastMove: SellersMove | null;
-}
-
-/** What a line did in one day: its last change, and the price that it had before the day. */
-interface NetChange {
-  quote: Quote;
-  from: number | null;
-}
-
-const direction = ({ quote, from }: NetChange) =>
-  Math.sign(quote.believed - (from ?? quote.believed));
-
-function netChanges({ changes }: Day): Map<Stint, NetChange> {
-  const net = new Map<Stint, NetChange>();
-  for (const { stint, quote, index } of changes) {
-    const earlier = net.get(stint) ?? (stint.previous && net.get(stint.previous));
-    const from = earlier?.from ?? quoteBefore(stint, index)?.believed ?? null;
-    net.set(stint, { quote, from });
-  }
-  return net;
-}
-
-/** On a tie the leader stays, so a dearer copy that comes down to its price is no discount. */
-function leaderOf(asking: Map<Stint, Quote>, old: Stint | null, net: Map<Stint, NetChange>) {
-  const claim = (stint: Stint) => {
-    if (old && (stint === old || stint.previous === old)) return 2;
-    const change = net.get(stint);
-    return change && direction(change) < 0 ? 1 : 0;
-  };
-  let best: [Stint, Quote] | null = null;
-  for (const entry of asking) {
-    const gap = best ? entry[1].believed - best[1].believed : -1;
-    if (gap < 0 || (gap === 0 && claim(entry[0]) > claim(best![0]))) best = entry;
-  }
-  return best;
-}
-
-/** Applies the day to the live stints, and gives those that ended with their last prices. */
-function apply({ changes, endings }: Day, live: Map<Stint, Quote>): Map<Stint, Quote> {
-  for (const { stint, quote } of changes) live.set(stint, quote);
-  const ended = new Map<Stint, Quote>();
-  for (const { stint } of endings) {
-    const quote = live.get(stint);
-    if (quote && live.delete(stint)) ended.set(stint, quote);
-  }
-  for (const { stint } of changes) {
-    if (!stint.previous) continue;
-    live.delete(stint.previous);
-    ended.delete(stint.previous);
-  }
-  return ended;
 }
 
 /** One advert's edits have a true order, so each of them that reaches the headline is a move. */
@@ -151,10 +104,18 @@ function isOneAdvertsDay({ changes, endings }: Day): boolean {
   );
 }
 
+/** Any sighting ends it, and so does a run that finds an advert missing. */
+function endLapse({ lapses }: Headline, { changes, endings }: Day): void {
+  const news = [...changes.map(({ quote }) => quote), ...endings.filter(({ removed }) => removed)];
+  if (news.length > 0) lapses[lapses.length - 1]!.until = Math.min(...news.map(({ at }) => at));
+}
+
 function closeMarket(headline: Headline, { endings }: Day): void {
   const removal = endings.filter(({ removed }) => removed).sort((a, b) => b.at - a.at)[0];
   if (!removal) {
-    if (headline.market === 'on') headline.market = 'lapsed';
+    if (headline.market !== 'on') return;
+    headline.market = 'lapsed';
+    headline.lapses.push({ from: Math.max(...endings.map(({ at }) => at)), until: null });
     return;
   }
   if (headline.market !== 'removed') {
@@ -177,9 +138,18 @@ export function headlineOf(stints: readonly Stint[]): Headline | null {
   const at = Math.min(...opening.changes.map((change) => change.quote.at));
   const price = quote.believed;
   const steps = [{ ...stepBy(leader, quote, 'firstSeen'), at, price }];
-  const headline: Headline = { price, leader, market: 'on', steps, moves: [], lastMove: null };
+  const headline: Headline = {
+    price,
+    leader,
+    market: 'on',
+    steps,
+    lapses: [],
+    moves: [],
+    lastMove: null,
+  };
 
   for (const day of days) {
+    if (headline.market === 'lapsed') endLapse(headline, day);
     const net = netChanges(day);
     const ended = apply(day, live);
     // A home that leaves all its sites in one day keeps the lowest of their last prices.
