@@ -1,3 +1,4 @@
+import { cutOffApi } from './account-page.ts';
 import { flat, openWith, pinsOf } from './listing-fixtures.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
 
@@ -76,13 +77,15 @@ test('the map follows the filters, and offers Retry while the server is out of r
 }) => {
   await page.goto('/map');
   await expect(pinsOf(page).first()).toBeVisible();
-  await page.route('**/clusters?*', (route) => route.abort());
+  // Any other answer would tell the app that the server is back, and it would retry by itself.
+  await page.waitForLoadState('networkidle');
+  await cutOffApi(page);
   await page.getByRole('radio', { name: 'Rent' }).click();
   const retry = page.getByRole('button', { name: 'Retry' });
   await expect(retry).toBeVisible();
   await expect(pinsOf(page)).toHaveCount(0);
 
-  await page.unroute('**/clusters?*');
+  await page.route('**/clusters?*', (route) => route.continue());
   await retry.click();
   await expect(pinsOf(page).first()).toHaveAccessibleName(/\/month$/);
 });

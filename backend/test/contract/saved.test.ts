@@ -79,7 +79,8 @@ onBothBackends((world) => {
       unopened,
     ]);
 
-    const opened = await buyer.openSearch(saved.id);
+    const { newIds, ...opened } = await buyer.openSearch(saved.id);
+    expect(newIds).toEqual([draft.id]);
     expect(opened).toMatchObject({ query, newCount: 0 });
     expect(await buyer.savedSearches()).toEqual({ items: [opened] });
   });

@@ -3,6 +3,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-cache';
 import { unlessGone } from '@/services/retries';
+import { noteNewIds } from '@/stores/rerun';
 import { useSessionStore, useSignedInUser } from '@/stores/session';
 import { announceNewMatches } from './new-matches';
 
@@ -32,7 +33,8 @@ export async function keepSearch(search: SearchToSave): Promise<void> {
 }
 
 export async function markSearchOpened(id: string): Promise<void> {
-  const opened = await api.openSearch(id);
+  const { newIds, ...opened } = await api.openSearch(id);
+  noteNewIds(id, newIds);
   record((searches) => searches.map((search) => (search.id === id ? opened : search)));
 }
 

@@ -22,7 +22,14 @@ import type {
 } from './moderation.ts';
 import type { OwnListingChange, OwnListingInput, OwnSummary } from './own-listing.ts';
 import type { Basemap, GeocodeMatch, PlaceName } from './places.ts';
-import type { Favourite, FavouriteList, Saving, SearchToSave, StoredSearch } from './saved.ts';
+import type {
+  Favourite,
+  FavouriteList,
+  OpenedSearch,
+  Saving,
+  SearchToSave,
+  StoredSearch,
+} from './saved.ts';
 import type { CatalogueQuery } from './search-query.ts';
 import type { ClusterPage, FilterFacets, ResultPage, SearchCounts } from './search-results.ts';
 import type { ServerInfo } from './server-info.ts';
@@ -95,7 +102,7 @@ export interface CatalogueApi<Signal, Photo> {
   /** POST /me/searches */
   saveSearch(search: SearchToSave): Promise<StoredSearch>;
   /** POST /me/searches/:id/open */
-  openSearch(id: string): Promise<StoredSearch>;
+  openSearch(id: string): Promise<OpenedSearch>;
   /** DELETE /me/searches/:id */
   deleteSearch(id: string): Promise<void>;
 

@@ -43,3 +43,11 @@ export const savedSearchSchema = searchToSaveSchema.omit({ unique: true }).exten
   newCount: z.int(),
 });
 export type StoredSearch = z.infer<typeof savedSearchSchema>;
+
+export const MOST_NEW_IDS = 500;
+
+export const openedSearchSchema = savedSearchSchema.extend({
+  /** The listings that `newCount` had counted, or the first of them in the search's order. */
+  newIds: z.array(z.string()),
+});
+export type OpenedSearch = z.infer<typeof openedSearchSchema>;

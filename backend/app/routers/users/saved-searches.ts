@@ -1,4 +1,4 @@
-import { savedSearchSchema, searchToSaveSchema } from '@kvartal/shared';
+import { openedSearchSchema, savedSearchSchema, searchToSaveSchema } from '@kvartal/shared';
 import { deleteSearch, openSearch, saveSearch, searchesOf } from '../../services/saved/searches.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
@@ -20,8 +20,8 @@ export const savedSearchesRouter: Router = async (app, { context }) => {
   );
   app.post(
     '/me/searches/:id/open',
-    { config, schema: { params: idParams, response: { 200: savedSearchSchema } } },
-    (request) => openSearch(store, callerOf(request), request.params.id),
+    { config, schema: { params: idParams, response: { 200: openedSearchSchema } } },
+    (request) => openSearch(context, callerOf(request), request.params.id),
   );
   app.delete(
     '/me/searches/:id',

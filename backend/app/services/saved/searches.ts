@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
   ensureRoomFor,
+  MOST_NEW_IDS,
   refusal,
   toIsoTime,
   toQueryString,
   type CatalogueQuery,
+  type OpenedSearch,
   type SearchToSave,
   type StoredSearch,
 } from '@kvartal/shared';
@@ -74,13 +76,18 @@ export function saveSearch(
   });
 }
 
-export function openSearch(store: Store, caller: Caller, id: string): Promise<StoredSearch> {
-  return writeAs(store, caller, async ({ db }) => {
-    const search = await ownSearch(db, caller, id);
+export async function openSearch(
+  { store, index }: Context,
+  caller: Caller,
+  id: string,
+): Promise<OpenedSearch> {
+  const { search, since } = await writeAs(store, caller, async ({ db }) => {
+    const row = await ownSearch(db, caller, id);
     const lastRunAt = Date.now();
     await updateSearch(db, id, { lastRunAt });
-    return freshlyRun({ ...search, lastRunAt });
+    return { search: freshlyRun({ ...row, lastRunAt }), since: row.lastRunAt };
   });
+  return { ...search, newIds: await index.newIds(search.query, since, MOST_NEW_IDS) };
 }
 
 export function deleteSearch(store: Store, caller: Caller, id: string): Promise<void> {
