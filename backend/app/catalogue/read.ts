@@ -1,4 +1,10 @@
-import { describeCollected, describeOwn, type ListingDetail, type Viewer } from '@kvartal/shared';
+import {
+  describeCollected,
+  describeOwn,
+  NO_MARKET_CONTEXT,
+  type ListingDetail,
+  type Viewer,
+} from '@kvartal/shared';
 import type { Db } from '../db/store.ts';
 import type { ListingRow } from '../db/tables/catalogue.ts';
 import { findEvents } from '../repositories/events.ts';
@@ -43,6 +49,7 @@ export async function loadListingDetail(
   const summarise = await summariserFor(db, viewer);
   return {
     ...summarise(listing),
+    ...NO_MARKET_CONTEXT,
     ...(await (listing.origin === 'user' ? loadOwn : loadCollected)(db, listing)),
     contactPhone: listing.contactPhone,
   };

@@ -6,6 +6,12 @@ import {
   propertyKindSchema,
   sellerKindSchema,
 } from './enums.ts';
+import {
+  adjustmentSchema,
+  marketLineSchema,
+  priceEstimateSchema,
+  priceVerdictSchema,
+} from './estimate.ts';
 import { factOriginsSchema, listingFactsSchema } from './facts.ts';
 import {
   instantSchema,
@@ -75,11 +81,36 @@ export const listingSummarySchema = z.object({
     .boolean()
     .describe('The seller’s type is not stated, but there is a sign of an agency'),
   ownerPrice: z.int().nullable().describe('What the owner asks, when that is above `price`'),
+  vsEstimatePct: z.number().nullable().describe('The price against its estimate'),
+  priceVerdict: priceVerdictSchema.nullable(),
   daysOnMarket: z.int().describe('Of its current spell, without the days off the market'),
 });
 export type ListingSummary = z.infer<typeof listingSummarySchema>;
 
+/** A listing among the homes around it. */
+const marketContextSchema = z.object({
+  estimate: priceEstimateSchema
+    .extend({
+      comparables: z
+        .array(listingSummarySchema.extend({ adjustment: adjustmentSchema }))
+        .describe('The weightiest first, each with its `distanceKm` from this home'),
+    })
+    .nullable(),
+  market: marketLineSchema.nullable(),
+  building: z
+    .object({
+      liveCount: z.int(),
+      goneCount: z.int(),
+      homes: z.array(listingSummarySchema).describe('Some of them, the live ones first'),
+    })
+    .nullable()
+    .describe('The other homes of its building, of the same deal'),
+});
+export type MarketContext = z.infer<typeof marketContextSchema>;
+export const NO_MARKET_CONTEXT: MarketContext = { estimate: null, market: null, building: null };
+
 export const listingDetailSchema = listingSummarySchema.extend({
+  ...marketContextSchema.shape,
   description: z.string(),
   contactPhone: z.string().nullable(),
   contactOfferId: z.string().nullable().describe('The one of `sources` that gives that phone'),

@@ -13,6 +13,8 @@ type Derived =
   | 'nearestStation'
   | 'commuteMinutes'
   | 'priceDropped'
+  | 'vsEstimatePct'
+  | 'priceVerdict'
   | 'daysOnMarket';
 
 type Times = 'firstSeenAt' | 'listedAt' | 'updatedAt' | 'lastCheckedAt';
@@ -72,6 +74,8 @@ export function workOutFigures(
     updatedAt: toIsoTime(listing.updatedAt),
     lastCheckedAt: listing.lastCheckedAt === null ? null : toIsoTime(listing.lastCheckedAt),
     daysOnMarket: wholeDaysBetween(listing.marketStartAt, listing.endedAt ?? now),
+    vsEstimatePct: null,
+    priceVerdict: null,
     lastMove: listing.lastMove,
     priceDropped: listing.lastMove !== null && listing.lastMove.amount < 0,
   };
