@@ -1,5 +1,5 @@
 import { apply, expectTotal, list, openFilters, readCards, sheet, tick } from './search-page.ts';
-import { startBackend } from './support/backend.ts';
+import { startBackendWith } from './support/backend.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
 
 const offer = (propertyType, price, rest) => ({
@@ -34,11 +34,7 @@ const OFFERS = [
 
 let backend;
 test.beforeAll(async () => {
-  backend = await startBackend(['serve']);
-  await backend.importOffers('portal', OFFERS);
-  await expect
-    .poll(async () => (await (await fetch(`${backend.url}/listings/count`)).json()).total)
-    .toBe(10);
+  backend = await startBackendWith(OFFERS, 10);
 });
 test.afterAll(() => backend.stop());
 

@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { expect } from '@playwright/test';
 import { kvartal, spawnServer } from '../../backend/test/support/command.ts';
 import { jsonLines } from '../../backend/test/support/stock.ts';
 
@@ -23,4 +24,14 @@ export async function startBackend(args, keptDir = undefined) {
       if (!keptDir) rmSync(dataDir, { recursive: true });
     },
   };
+}
+
+/** A server that holds just these offers, once `forSale` of them can be found. */
+export async function startBackendWith(offers, forSale) {
+  const backend = await startBackend(['serve']);
+  await backend.importOffers('portal', offers);
+  await expect
+    .poll(async () => (await (await fetch(`${backend.url}/listings/count`)).json()).total)
+    .toBe(forSale);
+  return backend;
 }

@@ -48,6 +48,12 @@ export async function buildEach<Name extends string, Entry, Built>(
   return Object.fromEntries(built) as Record<Name, Built>;
 }
 
+/** Batches wait for their segment to fill, and most facts need two bytes meanwhile, not eight. */
+function narrowest(codes: number[]) {
+  const fit = codes.every((code) => code === (code & 0xffff));
+  return fit ? new Uint16Array(codes) : new Float64Array(codes);
+}
+
 /** Goes by what each listing states, which is far less than the whole table of facts. */
 function statedFactsOf(listings: IndexedListing[], factCodes: FactCodes) {
   const stated = new Map(
@@ -69,7 +75,7 @@ function statedFactsOf(listings: IndexedListing[], factCodes: FactCodes) {
   const packed = new Map<SearchedFact, StatedFact>();
   for (const [fact, { codes, slots }] of stated)
     if (slots.length > 0)
-      packed.set(fact, { codes: new Float64Array(codes), slots: new Uint16Array(slots) });
+      packed.set(fact, { codes: narrowest(codes), slots: new Uint16Array(slots) });
   return packed;
 }
 

@@ -6,7 +6,7 @@ const CHECKPOINTS = 16;
 
 /** The listings that state a fact: `slots[n]` has the value `codes[n]`. */
 export interface StatedFact {
-  codes: Float64Array;
+  codes: Float64Array | Uint16Array;
   slots: Uint16Array;
 }
 

@@ -61,6 +61,7 @@ export function listingRow(serial, change = {}) {
     lastMove: null,
     saving: null,
     ownerAlsoAdvertises: 0,
+    probableAgency: 0,
     ...change,
   };
 }
@@ -131,6 +132,7 @@ export function someRow(chance, serial) {
     rooms: maybe(chance, chance.whole(0, 6)),
     floor: maybe(chance, chance.whole(-1, 9)),
     floorsTotal: maybe(chance, chance.whole(5, 9)),
+    probableAgency: Number(chance.odds(0.2)),
     facts: JSON.stringify(someFacts(chance)),
     district: maybe(chance, chance.pick(NAMES), 0.2),
     settlement: maybe(chance, chance.pick(NAMES), 0.2),

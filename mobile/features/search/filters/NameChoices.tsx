@@ -33,6 +33,7 @@ export function NameChoices({ fact, form: { picked, pick, offered } }: Props) {
   const isChosen = (name: string) => chosen.some(isSameAs(name));
   const shown = found.map(({ name }) => name);
   const searchable = known.length > MOST_CHIPS;
+  if (!searchable) shown.sort();
   const toggle = (name: string) =>
     isChosen(name)
       ? chosen.filter((other) => !isSameAs(name)(other))

@@ -32,6 +32,10 @@ export function TypedRangeRow({ range, form }: { range: TypedRange; form: Filter
   const { name, unit } = rangeWordsOf(range, query, language);
   const ends = endsOf(range, query.filters);
   const endLabels = ends.length > 1 ? (['min', 'max'] as const) : (['atLeast', 'atMost'] as const);
+  const labelOf = (end: 'Min' | 'Max') =>
+    t(`filters.${endLabels[end === 'Min' ? 0 : 1]}`, { name });
+  // A lone field's "from" or "to" goes once it is filled in, so its heading says it.
+  const heading = ends.length > 1 ? name : labelOf(ends[0]!);
   const zero = isRangeFact(range) && factWord(range, 'zero', language);
   const isZero = form.meant[`${range}Max`] === 0;
 
@@ -43,7 +47,7 @@ export function TypedRangeRow({ range, form }: { range: TypedRange; form: Filter
 
   return (
     <RangeRow
-      label={unit ? `${name}, ${unit}` : name}
+      label={unit ? `${heading}, ${unit}` : heading}
       ends={ends}
       beside={
         zero && (
@@ -58,7 +62,7 @@ export function TypedRangeRow({ range, form }: { range: TypedRange; form: Filter
       renderEnd={(end, invalid) => (
         <Field
           labelHidden
-          label={t(`filters.${endLabels[end === 'Min' ? 0 : 1]}`, { name })}
+          label={labelOf(end)}
           placeholder={t(end === 'Min' ? 'filters.from' : 'filters.to')}
           inputMode="decimal"
           autoComplete="off"

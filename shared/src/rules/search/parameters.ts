@@ -19,7 +19,7 @@ export const AS_FLAG: Spelling = {
 };
 
 /** Unlike a switch, it asks for something when it is `false`. */
-export const AS_YES_OR_NO: Spelling = { read: AS_FLAG.read, write: String };
+export const AS_YES_OR_NO: Spelling = { ...AS_FLAG, write: String };
 
 /** A plus that was not escaped, as in `officeClass=B+`, arrives as a space. */
 export const AS_NAME: Spelling = { read: (text) => text.replace(/^(\S) $/, '$1+'), write: String };
