@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { describe, expect, it } from 'vitest';
+import { loadListingDetail } from '../../app/catalogue/read.ts';
 import { recentRuns } from '../../app/repositories/runs.ts';
 import { day, emptyCatalogue, flat, flats, importFeed, iso } from './support.ts';
 
@@ -103,6 +104,20 @@ describe('a run', () => {
       ...Array(5).fill('active 9000000'),
       ...Array(2).fill('removed 9000000'),
     ]);
+  });
+
+  it('never shows a page whose price and history disagree', async () => {
+    const { store, run, listings } = await emptyCatalogue();
+    await run('A', 0, [flat('a')]);
+    const [{ id }] = await listings();
+    const onProgress = (stage) => {
+      if (stage === 'Working out listings') throw new Error('killed');
+    };
+    await expect(run('A', 1, [flat('a', { price: 8e6 })], { onProgress })).rejects.toThrow();
+    expect(await loadListingDetail(store.reader, Number(id))).toMatchObject({
+      price: 8e6,
+      priceEvents: [{}, { newPrice: 8e6 }],
+    });
   });
 
   it('waits for another one', async () => {

@@ -2,6 +2,7 @@ import { DAY_MS } from '@kvartal/shared';
 import { runSource } from '../../app/collector/run/index.ts';
 import { hideListing } from '../../app/catalogue/corrections.ts';
 import { loadListingDetail } from '../../app/catalogue/read.ts';
+import { summariserFor } from '../../app/catalogue/summary.ts';
 import { emptyStore } from '../support/store.ts';
 
 export const day = (number) => Date.UTC(2026, 2, 1, 3) + number * DAY_MS;
@@ -38,9 +39,13 @@ export function importFeed(store, source, dayNumber, feed, options = {}) {
   return runSource(store, { source, at: day(dayNumber), inputs: [input], reading: {}, ...options });
 }
 
+/** Each listing's page, with its card as that is stored for search. */
 export async function allListings({ reader }) {
-  const rows = await reader.selectFrom('listings').select('id').orderBy('id').execute();
-  return Promise.all(rows.map(({ id }) => loadListingDetail(reader, id)));
+  const rows = await reader.selectFrom('listings').selectAll().orderBy('id').execute();
+  const summarise = await summariserFor(reader, null);
+  return Promise.all(
+    rows.map(async (row) => ({ ...(await loadListingDetail(reader, row.id)), ...summarise(row) })),
+  );
 }
 
 export async function emptyCatalogue() {
