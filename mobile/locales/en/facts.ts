@@ -37,6 +37,7 @@ export default {
   deposit: { label: 'Deposit', zero: 'No deposit' },
   utilitiesIncluded: { label: 'Utilities included', yes: 'Utilities included', no: 'Utilities extra' },
   shortTerm: { label: 'Short let', yes: 'For a few months', no: 'Long let' },
+  hasWasher: { label: 'Washing machine', yes: 'Washing machine', no: 'No washing machine' },
   petsAllowed: { label: 'Pets allowed', yes: 'Pets allowed', no: 'No pets' },
   childrenAllowed: { label: 'Children allowed', yes: 'Children allowed', no: 'No children' },
 };

@@ -35,6 +35,7 @@ export default {
   deposit: { label: 'Залог', zero: 'Без залога' },
   utilitiesIncluded: { label: 'ЖКУ включены', yes: 'ЖКУ включены', no: 'ЖКУ отдельно' },
   shortTerm: { label: 'Короткий срок', yes: 'На несколько месяцев', no: 'На длительный срок' },
+  hasWasher: { label: 'Стиральная машина', yes: 'Стиральная машина', no: 'Без стиральной машины' },
   petsAllowed: { label: 'Можно с животными', yes: 'Можно с животными', no: 'Без животных' },
   childrenAllowed: { label: 'Можно с детьми', yes: 'Можно с детьми', no: 'Без детей' },
 } satisfies RussianOf<typeof english>;

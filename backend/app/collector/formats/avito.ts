@@ -95,6 +95,7 @@ export const avito: XmlFormat = {
       feePct: ad.text('LeaseCommissionSize'),
       deposit: ad.text('DepositAmount') ?? ad.text('LeaseDeposit'),
       utilitiesIncluded: ad.text('OtherUtilities'),
+      hasWasher: /стиральная/i.test(options(ad, 'LeaseAppliances') ?? '') ? 'true' : undefined,
       petsAllowed: ad.text('PetsAllowed'),
       childrenAllowed: ad.text('ChildrenAllowed'),
       address:

@@ -73,6 +73,7 @@ export const cian: XmlFormat = {
       deposit: object.text('BargainTerms/Deposit') ?? object.text('BargainTerms/SecurityDeposit'),
       utilitiesIncluded: object.text('BargainTerms/UtilitiesTerms/IncludedInPrice'),
       shortTerm: object.text('BargainTerms/LeaseTermType'),
+      hasWasher: object.text('HasWasher'),
       petsAllowed: object.text('PetsAllowed'),
       childrenAllowed: object.text('ChildrenAllowed'),
       address: object.text('Address') ?? object.text('SettlementName'),

@@ -89,6 +89,7 @@ export const yrl: XmlFormat = {
       feePct: offer.text('agent-fee') ?? offer.text('commission'),
       deposit: offer.text('rent-deposit'),
       utilitiesIncluded: offer.text('utilities-included'),
+      hasWasher: offer.text('washing-machine'),
       petsAllowed: offer.text('with-pets'),
       childrenAllowed: offer.text('with-children'),
       country: offer.text('location/country'),

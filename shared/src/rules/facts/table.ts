@@ -105,6 +105,7 @@ const TABLE = {
   deposit: { kind: 'number', types: ANY, ...RENT_TERM, unit: 'roubles', min: 0, max: 10_000_000_000, whole: true, filter: 'max' },
   utilitiesIncluded: { kind: 'flag', types: BUILDINGS, ...RENT_TERM },
   shortTerm: { kind: 'flag', types: BUILDINGS, ...RENT_TERM, filter: 'either' },
+  hasWasher: { kind: 'flag', types: HOMES, deal: 'rent', mayChange: true },
   petsAllowed: { kind: 'flag', types: HOMES, deal: 'rent', mayChange: true },
   childrenAllowed: { kind: 'flag', types: HOMES, deal: 'rent', mayChange: true },
 } as const satisfies Record<string, Fact>;
