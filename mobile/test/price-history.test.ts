@@ -67,7 +67,8 @@ describe('the chart', () => {
   });
 
   it('claims no price between a lapse and the next sighting', () => {
-    expect(chart('0 A=9, 20 A~, 50 A=9').unchecked).toEqual([{ from: 20, to: 50 }]);
+    const { unchecked, high } = chart('0 A=9, 20 A~, 50 A=8');
+    expect([unchecked, high.to]).toEqual([[{ from: 20, to: 50 }], 20]);
   });
 
   it('stops soon after a removal', () => {

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { up as addMarketTime } from '../../app/db/migrations/0006-market-time.ts';
 import { importOffers } from '../support/runs.ts';
+import { emptyConfig } from '../support/store.ts';
 import { serve } from '../users/people.ts';
 import { flat, flats } from './support.ts';
 
@@ -98,7 +99,8 @@ test('a listing that has lapsed leaves search, and a link still finds it', async
 });
 
 test('an upgrade works out the time and the last asked price of users’ listings', async () => {
-  const { store, guest, user } = await market();
+  const config = await emptyConfig();
+  const { store, user } = await serve(config);
   const anna = await user();
   const [{ id }, draft] = [await anna.publish({ price: 10_000_000 }), await anna.draft()];
   for (const move of ['pause', 'resume', 'pause']) await anna.moveListing(id, move);
@@ -115,10 +117,14 @@ test('an upgrade works out the time and the last asked price of users’ listing
       await db.schema.alterTable('listings').dropColumn(column).execute();
     await addMarketTime(db);
   });
+  // The first server's prepared statements know the columns in their old order.
+  const { guest, withToken } = await serve(config);
   expect(await guest.listing(id)).toMatchObject({
     price: 10_000_000,
     daysOnMarket: 30,
     listedAt: toIsoTime(ago(95)),
   });
-  expect(await anna.listing(draft.id)).toMatchObject({ listedAt: draft.firstSeenAt });
+  expect(await withToken(anna.token).listing(draft.id)).toMatchObject({
+    listedAt: draft.firstSeenAt,
+  });
 });

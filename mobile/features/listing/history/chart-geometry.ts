@@ -101,8 +101,16 @@ export function chartGeometry(lines: PriceLines, plot: Plot, until: number): Cha
     });
 
   const lowest = stretchesOf(lines.priceSeries);
+  const unchecked = lines.lapses.flatMap(({ from, until }) =>
+    until === null ? [] : { from: xOf(Date.parse(from)), to: xOf(Date.parse(until)) },
+  );
+  const checkedPart = (stretch: Stretch): Stretch => {
+    const lapse = unchecked.find(({ from }) => from > stretch.from);
+    return { ...stretch, to: Math.min(stretch.to, lapse?.from ?? Infinity) };
+  };
   const byPrice = lowest
     .filter(({ step }) => step.price !== null)
+    .map(checkedPart)
     .sort((a, b) => (a.step.price ?? 0) - (b.step.price ?? 0));
   const crowded = (plot.bottom - plot.top) / ticks.length < PRICE_TICK_SPACING;
   const wholeDays = Math.floor((end - start) / DAY_MS);
@@ -114,9 +122,7 @@ export function chartGeometry(lines: PriceLines, plot: Plot, until: number): Cha
       name: sourceSite,
       stretches: stretchesOf(steps, lastSightingOn(sourceSite, lines)),
     })),
-    unchecked: lines.lapses.flatMap(({ from, until }) =>
-      until === null ? [] : { from: xOf(Date.parse(from)), to: xOf(Date.parse(until)) },
-    ),
+    unchecked,
     priceTicks: ticks
       .filter((_, index) => !crowded || index % 2 === 0)
       .map((price) => ({ price, y: yOf(price) })),
