@@ -99,6 +99,8 @@ test(
 
     if (process.env.PORTAL_OFFERS) console.table(days);
     expect(days[BLOCKED_DAY].requests).toBe(2);
+    // A walk that began again would make half as many requests again.
+    expect(days[KILLED_DAY].requests).toBeLessThan(days[KILLED_DAY - 1].requests * 1.4);
     for (const { offerPages } of days.slice(1)) expect(offerPages).toBeLessThan(OFFERS * 0.2);
   },
 );
