@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type Ref, type RefObject } from 'react';
+import { useImperativeHandle, useRef, type Ref, type RefObject } from 'react';
 import { Animated, Platform, type ScrollView, type ScrollViewProps } from 'react-native';
 
 interface Props extends ScrollViewProps {
@@ -11,8 +11,7 @@ interface Props extends ScrollViewProps {
 export function SheetScroller({ ref, scrollRef, keyboardDismissMode, onLayout, ...rest }: Props) {
   const view = useRef<ScrollView>(null);
   useImperativeHandle(ref, () => view.current as ScrollView, []);
-  const [start] = useState(() => scrollRef?.current ?? 0);
-  const started = useRef(start === 0);
+  const started = useRef(false);
   return (
     <Animated.ScrollView
       {...rest}
@@ -24,7 +23,8 @@ export function SheetScroller({ ref, scrollRef, keyboardDismissMode, onLayout, .
       // The panel gets its height over several layouts, and cannot scroll until it has it.
       onLayout={(event) => {
         onLayout?.(event);
-        if (!started.current) view.current?.scrollTo({ y: start, animated: false });
+        const y = scrollRef?.current;
+        if (y && !started.current) view.current?.scrollTo({ y, animated: false });
       }}
       onScroll={({ nativeEvent }) => {
         started.current = true;

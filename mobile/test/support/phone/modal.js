@@ -15,6 +15,7 @@ export default function Modal({ visible = true, onShow, onDismiss, children }) {
   const dismissed = useEffectEvent(() => onDismiss?.());
   useEffect(() => {
     if (!visible) return;
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the system's answer to presenting
     present();
     if (Platform.OS !== 'ios') return;
     return () => {
