@@ -123,6 +123,7 @@ test('a wrong current password is told across an expired session', async ({ page
   await expect(button(page, 'Sign out')).toBeVisible();
   await expireSessions(account);
   await submitPassword(page, 'not the password');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await submitSignIn(page, account);
   await expect(shown(page, 'The current password is wrong')).toBeVisible();
 });

@@ -77,7 +77,8 @@ for (const [choice, price] of [
     const { elsewhere, onServer } = await startEditing(page, request);
     await fill(page, { Price: 8_800_000, Description: 'Тихий двор' });
     await elsewhere({ price: 8_500_000 });
-    await button(page, 'Save changes').click();
+    // The second tap lands where the choices appear.
+    await doubleTap(page, button(page, 'Save changes'), 0.75);
     await expect(page.getByRole('alert')).toContainText(/Changed on another device.*8,500,000/);
     await expectAccessible(page);
     expect(await onServer()).toMatchObject({ price: 8_500_000, description: '' });

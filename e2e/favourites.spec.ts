@@ -99,7 +99,7 @@ test('quick taps on a heart end on the last of them', async ({ page, request }) 
   const sent = [];
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  await page.route('**/me/favourites/*', async (route) => {
+  await page.route(`**/me/favourites/${listing.id}`, async (route) => {
     sent.push(route.request().method());
     await held;
     await route.fallback();

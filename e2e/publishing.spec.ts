@@ -14,7 +14,7 @@ import {
   submitSignIn,
 } from './account-page.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
-import { fill, fillWithPin, manage, ownListings, startListing } from './trouble-page.ts';
+import { CUTS, fill, fillWithPin, manage, ownListings, startListing } from './trouble-page.ts';
 
 test('acceptance 7: a published listing is active in My listings and found in Search', async ({
   page,
@@ -135,7 +135,7 @@ test('a draft outlasts no network, a restart, a lost answer and an expired sessi
   await expect(shown(page, 'On this device')).toBeVisible();
   await manage(page, 'Edit');
   await page.unrouteAll();
-  await page.route('**/listings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await CUTS.answer(page, 'POST', /^\/listings$/);
   await button(page, 'Publish').click();
   await expect(button(page, 'Retry')).toBeVisible();
 

@@ -29,12 +29,12 @@ export async function hang(page, method, path) {
 }
 
 /** Two taps on one spot of the screen, whatever lies there by the second. */
-export async function doubleTap(page, target, gapMs = 250) {
+export async function doubleTap(page, target, across = 0.5) {
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
-  await page.waitForTimeout(gapMs);
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.touchscreen.tap(x + width * across, y + height / 2);
+  await page.waitForTimeout(250);
+  await page.touchscreen.tap(x + width * across, y + height / 2);
 }
 
 export const ownListings = async ({ call }) => (await call('GET', '/me/listings')).items;

@@ -10,6 +10,10 @@ import { z } from 'zod';
 // Each field falls back on its own, so that one which cannot be read costs no other.
 const text = z.string().catch('');
 
+const factTextsSchema: z.ZodType<Partial<Record<FactName, string>>> = z
+  .record(z.string(), text)
+  .catch({});
+
 /** The editor's fields as they were typed, right or wrong. */
 const valuesSchema = z.object({
   dealType: dealKindSchema.catch('sale'),
@@ -23,7 +27,7 @@ const valuesSchema = z.object({
   floor: text,
   floorsTotal: text,
   /** A yes or no is 'true' or 'false'. A draft that is older than a fact lacks it. */
-  facts: z.record(z.string(), text).catch({}) as z.ZodType<Partial<Record<FactName, string>>>,
+  facts: factTextsSchema,
   address: text,
   point: geoPointSchema.nullable().catch(null),
   description: text,

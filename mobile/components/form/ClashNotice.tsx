@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/constants';
-import { Banner, Button } from '../ui';
+import { Banner, Button, ShiftGuard } from '../ui';
 
 const SHOWN_CHARACTERS = 80;
 
@@ -24,7 +24,7 @@ export function ClashNotice({ theirs, onChoose }: Props) {
   return (
     <>
       <Banner tone="bad" icon={TriangleAlert} title={t('clash.title')} detail={lines.join('\n')} />
-      <View style={styles.choices}>
+      <ShiftGuard replacing keys={[]} style={styles.choices}>
         <Button
           small
           variant="secondary"
@@ -39,7 +39,7 @@ export function ClashNotice({ theirs, onChoose }: Props) {
           onPress={() => onChoose('mine')}
           style={styles.choice}
         />
-      </View>
+      </ShiftGuard>
     </>
   );
 }

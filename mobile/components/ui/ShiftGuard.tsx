@@ -7,14 +7,16 @@ const GUARD_MS = 600;
 interface Props {
   /** What is shown, in order. Adding to its end moves nothing. */
   keys: readonly string[];
+  /** It takes the place of something else, so its arrival counts as a move. */
+  replacing?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Swallows taps for a moment after its contents move, since they were aimed at what was there before. */
-export function ShiftGuard({ keys, style, children }: Props) {
+export function ShiftGuard({ keys, replacing = false, style, children }: Props) {
   const order = keys.map((key) => `${key}\n`).join('');
-  const [seen, setSeen] = useState({ order, guarded: false });
+  const [seen, setSeen] = useState({ order, guarded: replacing });
   if (order !== seen.order)
     setSeen({ order, guarded: seen.guarded || !order.startsWith(seen.order) });
 

@@ -3,6 +3,7 @@ import {
   clashingFields,
   confirmedBase,
   isRefusal,
+  parseOrRefuse,
   phoneText,
   pickFields,
   profileChangeSchema,
@@ -48,8 +49,12 @@ export function useProfileForm(user: UserProfile, onSaved: () => void) {
     }
   }, [form, user]);
 
-  async function save(typed: Details): Promise<void> {
+  async function save(): Promise<void> {
     const current = await api.profile();
+    // Read after the wait, since an untouched field and its base may both have followed the profile.
+    const texts = { ...form.getValues() };
+    const { displayName = '', phone = null } = parseOrRefuse(typedProfileSchema, texts);
+    const typed = { displayName, phone };
     base.current = confirmedBase(base.current, sent.current, current);
     const edited = changedFields(base.current, typed);
     const edit = { ...pickFields(typed, edited), base: pickFields(base.current, edited) };
@@ -60,16 +65,18 @@ export function useProfileForm(user: UserProfile, onSaved: () => void) {
     sent.current = pickFields(typed, edited);
     const saved = await saveProfile(edit);
     [base.current, sent.current] = [pickFields(saved, FIELDS), {}];
+    const typedSince = pickFields(form.getValues(), changedFields(texts, form.getValues()));
     form.reset(typedProfile(saved));
+    form.reset({ ...typedProfile(saved), ...typedSince }, { keepDefaultValues: true });
     onSaved();
   }
 
   const submit = () =>
-    submitWith(({ displayName = '', phone = null }) =>
-      save({ displayName, phone }).catch((error: unknown) => {
+    submitWith(() =>
+      save().catch((error: unknown) => {
         // The other device saved between the two calls, so asking again shows what it wrote.
         if (!isRefusal(error, 'changedElsewhere')) throw error;
-        return save({ displayName, phone });
+        return save();
       }),
     )();
 
