@@ -97,10 +97,17 @@ export async function recentRuns(db: Db, perSource: number): Promise<RunRecord[]
   return rows.map(toRunRecord);
 }
 
-/** Newest first. */
-export async function latestRunsOf(db: Db, source: string, count: number): Promise<RunRecord[]> {
-  const runs = db.selectFrom('runs').select(REPORT_COLUMNS).where('source', '=', source);
-  return (await runs.orderBy('id', 'desc').limit(count).execute()).map(toRunRecord);
+/** Of the source's latest run that applied. */
+export async function findLatestQuality(db: Db, source: string): Promise<RunQuality | undefined> {
+  const row = await db
+    .selectFrom('runs')
+    .select(REPORT_COLUMNS)
+    .where('source', '=', source)
+    .where('status', '=', 'applied')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row && toRunRecord(row).quality;
 }
 
 export function findSources(db: Db): Promise<SourceRow[]> {

@@ -143,6 +143,11 @@ describe('missing offers', () => {
     );
   });
 
+  it('wait if the run accepts nothing, which says why', async () => {
+    const { error } = await (await stocked(flats(3))).run('A', 1, flats(3, 0, { price: null }));
+    expect(error).toMatch(/accepted no offers \(0: line 1: the price is missing; 1: .*; 2: .*\)/);
+  });
+
   it('end once three complete runs on three days have missed them', async () => {
     const { run } = await stocked();
     const outcomes = [];

@@ -8,7 +8,7 @@ import { emptyConfig } from '../support/store.ts';
 
 const [one, two, three, four, five] = flats(5);
 const MONDAY = [
-  { ...one, floor: 'Мансарда', hasLift: true },
+  { ...one, floor: 'Мансарда', hasLift: true, colour: 'red' },
   { ...two, phone: '+79161234567' },
   { ...three, areaM2: 1 },
   { ...four, price: null },
@@ -20,6 +20,7 @@ test('a run’s quality is the same whether its records are read or skipped as u
   const { quality: monday } = await daily.run('A', 0, MONDAY);
   expect(monday).toMatchObject({
     offers: 3,
+    unusedColumns: [expect.stringContaining('colour')],
     filled: { areaM2: 2, floor: 2, address: 3, phone: 1, hasLift: 1 },
     dropped: {
       floor: { count: 1, examples: [expect.stringContaining('Мансарда')] },

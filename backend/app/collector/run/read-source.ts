@@ -107,6 +107,7 @@ export async function readSource(
       run.counts.read += batch.length;
       for (const item of batch) {
         if ('unchanged' in item) {
+          run.skipped = true;
           if (!stored.meet(item.unchanged)) countRejection(run, repeatedId(''));
         } else {
           take(run, read, 'offer' in item ? prepareToSpool(source, item) : item);

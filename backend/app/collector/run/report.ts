@@ -1,14 +1,11 @@
 import {
+  findLatestQuality,
   insertRun,
-  latestRunsOf,
   type RunCounts,
   type RunQuality,
   type RunRecord,
 } from '../../repositories/runs.ts';
 import type { Run } from './run.ts';
-
-/** Failed runs, which have no quality, come as often as hourly. */
-const RUNS_TO_LOOK_BACK = 100;
 
 export function noCounts(): RunCounts {
   return {
@@ -24,15 +21,14 @@ export function noCounts(): RunCounts {
   };
 }
 
-/** A value that was dropped from an unchanged record was last read, and quoted, by an earlier run. */
-async function qualityOf({ store, source, tally }: Run): Promise<RunQuality> {
+/** What only parsing a record shows comes, for the unchanged ones, from the run before. */
+async function qualityOf({ store, source, tally, skipped }: Run): Promise<RunQuality> {
+  if (!skipped) return tally.quality();
+  const before = await findLatestQuality(store.reader, source.name);
+  before?.unusedColumns.forEach(tally.addUnusedColumn);
   const quality = tally.quality();
-  const unquoted = Object.entries(quality.dropped).filter(([, { examples }]) => !examples.length);
-  if (unquoted.length === 0) return quality;
-  const earlier = await latestRunsOf(store.reader, source.name, RUNS_TO_LOOK_BACK);
-  for (const [field, dropped] of unquoted) {
-    const quoting = earlier.find((run) => run.quality?.dropped[field]?.examples.length);
-    dropped.examples = quoting?.quality?.dropped[field]?.examples ?? [];
+  for (const [field, dropped] of Object.entries(quality.dropped)) {
+    if (dropped.examples.length === 0) dropped.examples = before?.dropped[field]?.examples ?? [];
   }
   return quality;
 }

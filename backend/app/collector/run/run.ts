@@ -22,6 +22,8 @@ export interface Run extends Job {
   readingKey: number;
   counts: RunCounts;
   tally: ReadingTally;
+  /** Some records were unchanged, and so were not parsed. */
+  skipped?: boolean;
   /** What the source says of itself: its files' own dates, and how many offers it has. */
   stated: { dates: number[]; total: number };
 }

@@ -35,6 +35,11 @@ function describe(run: Run, finding: string, offers: KnownOffer[]): string {
   return `${describeFinding(finding, { count: offers.length, examples }, liveOf(run))}. ${WAIT}`;
 }
 
+function causeOfNone({ tally }: Run): string {
+  const [commonest] = Object.values(tally.quality().rejected).sort((a, b) => b.count - a.count);
+  return commonest ? ` (${commonest.examples.join('; ')})` : '';
+}
+
 /** The missing offers that are in the run under new ids. */
 async function findReposted({ store, batchSize }: Run, { missing, unknown }: SourceDiff) {
   const arrivals = new Map<number, number>();
@@ -63,7 +68,10 @@ async function judgeMissing(run: Run, diff: SourceDiff): Promise<Omit<Removals, 
   const none = { waiting: [], holdReason: null };
   // A partial source may have nothing to show but what has ended.
   if (accepted === 0 && (!run.partial || read > withdrawn.length))
-    return { waiting: missing, holdReason: `The run accepted no offers. ${WAIT}` };
+    return {
+      waiting: missing,
+      holdReason: `The run accepted no offers${causeOfNone(run)}. ${WAIT}`,
+    };
   if (run.partial) return { waiting: missing, holdReason: null };
   const allowed = allowedMissing(run);
   if (missing.length <= allowed) return none;
