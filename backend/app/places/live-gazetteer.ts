@@ -17,6 +17,7 @@ import { parseAddress } from './address/parse.ts';
 import { PlaceCache } from './gazetteer/place-cache.ts';
 import { drawBasemap } from './gazetteer/basemap.ts';
 import { Geocoder } from './geocoding/geocoder.ts';
+import { BuildingCache } from './locating/building-cache.ts';
 import { locateOffers } from './locating/locate.ts';
 
 const POLL_MS = 500;
@@ -96,7 +97,7 @@ export async function openLiveGazetteer(store: Store, log: Logger): Promise<Live
         district: null,
         metro: [],
       };
-      const [located] = await locateOffers(store.reader, view.cache, [offer]);
+      const [located] = await locateOffers(new BuildingCache(store.reader), view.cache, [offer]);
       const outside =
         parseAddress(address).region === 'elsewhere' ||
         (pin !== null && !isWithin(pin, COVERED_BOUNDS));

@@ -3,6 +3,7 @@ import type { Store } from '../db/store.ts';
 import { readPlaceEdition } from '../repositories/places.ts';
 import type { AddressReading } from './address/parse.ts';
 import { openPlaceCache } from './gazetteer/place-cache.ts';
+import { BuildingCache } from './locating/building-cache.ts';
 import { locateOffers, type Locatable } from './locating/locate.ts';
 import type { Sighting } from './learning/sighting.ts';
 import { PinTally } from './learning/pin-tally.ts';
@@ -28,14 +29,16 @@ export async function openGazetteer(store: Store): Promise<Gazetteer> {
   const edition = await readPlaceEdition(store.reader);
   const cache = await openPlaceCache(store);
   let tally = new PinTally(cache.borders, 0);
+  let buildings = new BuildingCache(store.reader);
   return {
     edition,
     observe: (sighting) => void tally.add(sighting),
     async learn() {
       await saveTally(store, tally);
       tally = new PinTally(cache.borders, 0);
+      buildings = new BuildingCache(store.reader);
       await cache.refresh();
     },
-    locate: (offers, addresses) => locateOffers(store.reader, cache, offers, addresses),
+    locate: (offers, addresses) => locateOffers(buildings, cache, offers, addresses),
   };
 }

@@ -81,6 +81,22 @@ describe('a pin', () => {
     expect(located.standsFor).toBe(expected.standsFor);
   });
 
+  test.each([
+    [2, { lat: 55.7, precision: 'pin' }],
+    [3, { lat: 55.78, precision: 'house' }],
+  ])('far from a house that %i other pins agree on gives %j', async (pins, expected) => {
+    const store = await emptyStore();
+    const stray = ['Москва, Лесная ул., 5', 55.7, 37.59];
+    await learnFrom(store, [
+      ...Array(pins).fill(offerAt('Москва, Лесная ул., 5', 55.78, 37.59)),
+      ...[1, 3, 7, 9].map((house) =>
+        offerAt(`Москва, Лесная ул., ${house}`, 55.78 + house / 10_000, 37.59),
+      ),
+      offerAt(...stray),
+    ]);
+    expect(await locateOne(store, ...stray)).toMatchObject(expected);
+  });
+
   test('of a tower’s many flats is exact, though their address is only the city', async () => {
     const store = await emptyStore();
     await savePlaces(store, PLACES);

@@ -18,11 +18,27 @@ const TOWN_MIDDLE_KM = 1;
 const VERY_MIDDLE_KM = 0.1;
 /** Fewer pins may themselves be the wrong ones. */
 const PINS_THAT_OVERRULE = 3;
+const PINS_OF_A_STREET = 5;
+const STREET_MIDDLE_KM = 1.5;
 
 /** An offer's pin, with what else may speak for it. */
 interface Pinned extends GeoPoint {
   propertyType?: PropertyKind;
   district: string | null;
+}
+
+/**
+ * False for most pins, which spares a run the look-up of their houses: a learned house has no facts
+ * to give, and a pin near the middle of a well-attested street is not far out.
+ */
+export function needsItsHouse(cache: PlaceCache, address: AddressReading, pin: GeoPoint): boolean {
+  const holders = holdersOf(cache, address);
+  return (
+    holders.some(({ imported }) => imported) ||
+    !holders.some(
+      (street) => street.weight >= PINS_OF_A_STREET && isNear(street, pin, STREET_MIDDLE_KM),
+    )
+  );
 }
 
 /** True if a known house outweighs a pin that lies far from it. */

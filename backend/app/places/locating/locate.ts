@@ -1,15 +1,12 @@
 import { isOutOfTown, type GeoPoint, type Located, type PropertyKind } from '@kvartal/shared';
-import { listAt } from '../../core/lists.ts';
-import type { Db } from '../../db/store.ts';
-import type { BuildingRow } from '../../db/tables/places.ts';
-import { findBuildings } from '../../repositories/places.ts';
 import { districtName } from '../address/district.ts';
 import { parseAddress, type AddressReading } from '../address/parse.ts';
 import { REGION_NAMES } from '../address/regions.ts';
 import { nameKey } from '../address/words.ts';
 import type { PlaceCache } from '../gazetteer/place-cache.ts';
 import { surroundingsOf } from '../gazetteer/place.ts';
-import { judgePin } from './judge-pin.ts';
+import type { BuildingCache } from './building-cache.ts';
+import { judgePin, needsItsHouse } from './judge-pin.ts';
 import { derivePosition, type Position } from './position.ts';
 
 /** What an offer says of where it is. */
@@ -87,27 +84,26 @@ function describe(
 
 /** Fills in what offers leave out. Names must match exactly: nothing here guesses at a spelling. */
 export async function locateOffers(
-  db: Db,
+  buildings: BuildingCache,
   cache: PlaceCache,
   offers: readonly Locatable[],
   addresses: readonly AddressReading[] = [],
 ): Promise<Located[]> {
-  const parsed = offers.map((offer, index) => ({
-    offer,
-    address: addresses[index] ?? parseAddress(offer.address),
-  }));
-  const buildings = new Map<string | null, BuildingRow[]>();
-  const keys = new Set(parsed.flatMap(({ address }) => address.key ?? []));
-  for (const row of keys.size > 0 ? await findBuildings(db, 'key', [...keys]) : []) {
-    listAt(buildings, row.key).push(row);
-  }
-  return parsed.map(({ offer, address }) => {
-    const known = buildings.get(address.key) ?? [];
+  const parsed = offers.map((offer, index) => {
     const { lat, lng, propertyType, district } = offer;
-    const position =
-      lat !== null && lng !== null
-        ? judgePin(cache, address, known, { lat, lng, propertyType, district })
-        : derivePosition(cache, address, known);
+    const pin = lat !== null && lng !== null ? { lat, lng, propertyType, district } : null;
+    const address = addresses[index] ?? parseAddress(offer.address);
+    const key = address.key && (!pin || needsItsHouse(cache, address, pin)) ? address.key : null;
+    return { offer, pin, address, key };
+  });
+  const byKey = await buildings.withKeys(
+    parsed.map(({ key }) => key).filter((key) => key !== null),
+  );
+  return parsed.map(({ offer, pin, address, key }) => {
+    const known = (key && byKey.get(key)) || [];
+    const position = pin
+      ? judgePin(cache, address, known, pin)
+      : derivePosition(cache, address, known);
     return describe(cache, offer, address, position);
   });
 }
