@@ -64,5 +64,6 @@ export function deriveListingRow(
     probableAgency: flag(card.probableAgency),
     ownerPrice: card.ownerPrice,
     lastAskedPrice: null,
+    askingSpans: JSON.stringify(card.askingSpans),
   };
 }

@@ -60,6 +60,6 @@ export async function loadListingDetail(
       ? null
       : loadListingDetail(db, id, viewer);
   const { row, ...rest } = loaded;
-  const summarise = await summariserFor(db, viewer);
+  const summarise = await summariserFor(db, viewer, [listing]);
   return { ...summarise(row), ...NO_MARKET_CONTEXT, ...rest, contactPhone: row.contactPhone };
 }

@@ -15,6 +15,9 @@ export interface StoredCard {
 const BASIS = new JsonFields<StoredCard['basis'] & { shownBy: string[] | null }>({
   id: { sql: 'cast(id as text)' },
   price: 'column',
+  estimatePrice: 'column',
+  estimateLow: 'column',
+  estimateHigh: 'column',
   areaM2: 'column',
   lat: 'column',
   lng: 'column',
@@ -68,7 +71,7 @@ const SELECT_CARDS = forEachEngine((dialect) => {
   return `select ${dialect.bytes(`coalesce(string_agg(${card}, ''), '')`)} as bytes,
     coalesce((select value from counters where name = 'changes'), 0) as version,
     (select cast(${dialect.arrayOfRows(dialect.array('name, "readAt"'))} as text) from sources) as runs
-    from listings where ${dialect.amongIds}`;
+    from listings left join estimates using (id) where ${dialect.amongIds}`;
 });
 
 function splitCards(bytes: Buffer, readAt: SourceReadTimes): StoredCard[] {

@@ -10,6 +10,8 @@ const INDEXED = new JsonFields<IndexedListing>({
   dealType: 'column',
   propertyType: 'column',
   price: 'column',
+  estimatePrice: 'column',
+  estimateLow: 'column',
   areaM2: 'column',
   landM2: 'column',
   rooms: 'column',
@@ -35,6 +37,7 @@ const INDEXED = new JsonFields<IndexedListing>({
   hasSaving: { holds: 'saving is not null' },
 });
 
+const ESTIMATED = 'listings left join estimates using (id)';
 const IN_SEARCH = `state = 'active' and lapsed = 0`;
 
 const selectIndexed = (dialect: JsonSql, from: string) =>
@@ -48,13 +51,13 @@ async function readIndexed({ reader }: Store, sql: string, parameter: unknown) {
 /** The `limit` active listings with the next ids, in no order. */
 export function activeListingsAfter(store: Store, id: number, limit: number) {
   const dialect = JSON_SQL[store.kind];
-  const next = `select * from listings
+  const next = `select * from ${ESTIMATED}
     where id > ${dialect.parameter} and ${IN_SEARCH} order by id limit ${limit}`;
   return readIndexed(store, selectIndexed(dialect, `(${next}) as next`), id);
 }
 
 export function activeListingsAmong(store: Store, ids: readonly number[]) {
   const dialect = JSON_SQL[store.kind];
-  const from = `listings where ${dialect.amongIds} and ${IN_SEARCH}`;
+  const from = `${ESTIMATED} where ${dialect.amongIds} and ${IN_SEARCH}`;
   return readIndexed(store, selectIndexed(dialect, from), dialect.idList(ids));
 }

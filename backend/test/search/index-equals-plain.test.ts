@@ -13,8 +13,15 @@ import { Chance } from '../../app/demo/chance.ts';
 import { deleteListings, saveListings } from '../../app/repositories/listing-writes.ts';
 import { openLiveIndex } from '../../app/search/index.ts';
 import { toStoredListing } from '../../app/catalogue/summary.ts';
+import { saveEstimates } from '../../app/repositories/estimates.ts';
 import { emptyStore } from '../support/store.ts';
 import { FIRST_ID, METRO, NOW, save, someQuery, someRow } from './samples.ts';
+
+function someEstimate(chance, id) {
+  const estimatePrice = chance.whole(1, 20) * 1e6;
+  const range = { estimateLow: estimatePrice - 1e5, estimateHigh: estimatePrice + 1e5 };
+  return { id, estimatePrice, ...range, comparables: '' };
+}
 
 async function expectSamePages(index, listings, query, limit) {
   let cursor;
@@ -64,12 +71,20 @@ test.each([
         transaction,
         someSerials(most).map((serial) => someRow(chance, serial)),
       );
+      const moved = someSerials(size).map((serial) => FIRST_ID + serial);
+      const rows = moved.map((id) => someEstimate(chance, id));
+      await saveEstimates(transaction, { rows, dropped: moved.slice(0, 2), moved });
       await deleteListings(
         transaction,
         someSerials(most).map((serial) => FIRST_ID + serial),
       );
     });
-    const rows = await store.reader.selectFrom('listings').selectAll().execute();
+    const rows = await store.reader
+      .selectFrom('listings')
+      .leftJoin('estimates', 'estimates.id', 'listings.id')
+      .selectAll('listings')
+      .select(['estimatePrice', 'estimateLow', 'estimateHigh'])
+      .execute();
     const listings = rows.map(toStoredListing);
 
     for (let asked = 0; asked < 10; asked++) {

@@ -20,6 +20,7 @@ export default {
     commute: 'Time to work',
     unitPriceAsc: 'Lowest price per m²',
     biggestCut: 'Biggest price cut',
+    bestValue: 'Best value',
   },
   results: {
     new: 'New since you last ran this search',
@@ -82,6 +83,7 @@ export default {
     withPhotos: 'With photos',
     priceCut: 'Price cut',
     priceCutHint: 'Now below the seller’s first price',
+    belowEstimate: 'Below similar homes',
     cheaperElsewhere: 'Cheaper on one site',
     cheaperElsewhereHint: 'The same home at different prices',
   },

@@ -25,6 +25,7 @@ export default {
     commute: 'По времени до работы',
     unitPriceAsc: 'Дешевле за м²',
     biggestCut: 'По снижению цены',
+    bestValue: 'Сначала выгодные',
   },
   results: {
     new: 'Новое с прошлого просмотра',
@@ -93,6 +94,7 @@ export default {
     withPhotos: 'С фото',
     priceCut: 'Цена снижена',
     priceCutHint: 'Сейчас ниже первой цены продавца',
+    belowEstimate: 'Дешевле похожих',
     cheaperElsewhere: 'Дешевле на одном из сайтов',
     cheaperElsewhereHint: 'Один объект по разным ценам',
   },

@@ -35,6 +35,7 @@ export const resultOrderSchema = z.enum([
   'commute',
   'unitPriceAsc',
   'biggestCut',
+  'bestValue',
 ]);
 export type ResultOrder = z.infer<typeof resultOrderSchema>;
 

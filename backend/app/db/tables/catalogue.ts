@@ -67,6 +67,8 @@ export interface ListingRow {
   ownerPrice: number | null;
   /** Set while `price` is one that its publisher typed during a pause. */
   lastAskedPrice: number | null;
+  /** JSON list of AskingSpan. A user's listing has none. */
+  askingSpans?: string | null;
 }
 
 /** What the publisher of a user's own listing did. */

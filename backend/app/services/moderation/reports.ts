@@ -53,10 +53,11 @@ export function reportListing(
 /** The oldest open reports. Later ones move up as these are resolved. */
 export async function reportQueue({ reader }: Store): Promise<QueuedReport[]> {
   const queue: QueuedReport[] = [];
-  const summarise = await summariserFor(reader, null);
   for (const report of await listOpenReports(reader, QUEUE_LENGTH)) {
     const row = await findListing(reader, report.listingId);
-    if (row) queue.push({ ...toReport(report), listing: summarise(row) });
+    if (!row) continue;
+    const summarise = await summariserFor(reader, null, [row]);
+    queue.push({ ...toReport(report), listing: summarise(row) });
   }
   return queue;
 }

@@ -62,5 +62,5 @@ export function moderate(
 
 export async function hiddenListings({ reader }: Store): Promise<ListingSummary[]> {
   const rows = await listHiddenListings(reader, QUEUE_LENGTH);
-  return rows.map(await summariserFor(reader, null));
+  return rows.map(await summariserFor(reader, null, rows));
 }

@@ -38,7 +38,7 @@ import { writeAs, type Caller } from '../accounts/sessions.ts';
 
 export async function listingsOf(store: Store, caller: Caller): Promise<OwnSummary[]> {
   const rows = await listOwnedListings(store.reader, caller.id);
-  const summarise = await summariserFor(store.reader, caller);
+  const summarise = await summariserFor(store.reader, caller, rows);
   return rows.map((row) => ({ ...summarise(row), clientId: row.clientId }));
 }
 

@@ -38,7 +38,7 @@ function toFavourite(
 /** A favourite that a moderator has hidden counts as gone, and comes back if the hide is undone. */
 export async function favouritesOf({ reader }: Store, caller: Caller): Promise<FavouriteList> {
   const rows = await listFavourites(reader, caller.id);
-  const summarise = await summariserFor(reader, caller);
+  const summarise = await summariserFor(reader, caller, rows);
   const hidden = rows
     .filter((row) => !canOpen(caller, row))
     .map((row) => ({ ...row, listingId: row.id }));
@@ -82,7 +82,7 @@ export function addFavourite(
     const listing = ensureOpenable(caller, await listingRow(db, id));
     const saved = await listFavourites(db, caller.id);
     const earlier = saved.find((row) => row.id === listing.id);
-    const summarise = await summariserFor(db, caller);
+    const summarise = await summariserFor(db, caller, [listing]);
     if (earlier) return toFavourite(earlier, summarise);
     ensureRoomFor('favourites', saved.filter((row) => canOpen(caller, row)).length);
     const saving = restored

@@ -83,6 +83,7 @@ function otherLabels({ filters }: CatalogueQuery, language: Language) {
     newbuildOnly: t('filters.newbuildOnly'),
     withPhotos: t('filters.withPhotos'),
     priceCut: t('filters.priceCut'),
+    belowEstimate: t('filters.belowEstimate'),
     cheaperElsewhere: t('filters.cheaperElsewhere'),
     publishedWithin: t('chips.published', { count: publishedWithin ?? 0 }),
     minDaysOnMarket: t('chips.onMarket', { count: minDaysOnMarket ?? 0 }),

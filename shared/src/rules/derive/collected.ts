@@ -1,5 +1,5 @@
 import type { SourceOffer } from '../../schemas/history.ts';
-import { describeHistory, priceLinesOf, summarisePrices } from '../history/index.ts';
+import { askingSpansOf, describeHistory, priceLinesOf, summarisePrices } from '../history/index.ts';
 import type { ListedOffer } from '../listing/offers.ts';
 import { currentOffers, describeHome, descriptionOf } from '../listing/presentation.ts';
 import { toIsoTime } from '../time.ts';
@@ -35,6 +35,7 @@ export function deriveCollected(offers: readonly ListedOffer[], agencyMarks: Rea
     updatedAt: Math.max(...offers.map(({ updatedAt }) => updatedAt)),
     lastCheckedAt: Math.max(...current.map(({ lastSeenAt }) => lastSeenAt)),
     unsettled: lines.unsettled,
+    askingSpans: askingSpansOf(lines),
   });
 }
 

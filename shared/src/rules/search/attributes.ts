@@ -1,29 +1,33 @@
 import type { FactValue } from '../../schemas/facts.ts';
 import type { ListingSummary } from '../../schemas/listing.ts';
+import { isBelowEstimate, vsEstimatePct, type MaybeEstimated } from '../estimates/verdict.ts';
 import type { FactName } from '../facts/table.ts';
 
 /** What search reads of a listing. A null is an unknown value, which fails every filter on it. */
-export interface SearchableListing extends Pick<
-  ListingSummary,
-  | 'dealType'
-  | 'propertyType'
-  | 'price'
-  | 'areaM2'
-  | 'landM2'
-  | 'rooms'
-  | 'floor'
-  | 'floorsTotal'
-  | 'facts'
-  | 'lat'
-  | 'lng'
-  | 'locationPrecision'
-  | 'region'
-  | 'district'
-  | 'metro'
-  | 'sellerType'
-  | 'probableAgency'
-  | 'priceChangePct'
-> {
+export interface SearchableListing
+  extends
+    Omit<MaybeEstimated, 'estimateHigh'>,
+    Pick<
+      ListingSummary,
+      | 'dealType'
+      | 'propertyType'
+      | 'price'
+      | 'areaM2'
+      | 'landM2'
+      | 'rooms'
+      | 'floor'
+      | 'floorsTotal'
+      | 'facts'
+      | 'lat'
+      | 'lng'
+      | 'locationPrecision'
+      | 'region'
+      | 'district'
+      | 'metro'
+      | 'sellerType'
+      | 'probableAgency'
+      | 'priceChangePct'
+    > {
   firstSeenAt: number;
   listedAt: number;
   marketStartAt: number;
@@ -47,6 +51,7 @@ export const MEASURES = {
     Math.max(firstSeenAt, enteredAt),
   unitPrice: ({ price, areaM2 }) => (areaM2 ? price / areaM2 : null),
   priceChange: ({ priceChangePct }) => priceChangePct,
+  vsEstimate: vsEstimatePct,
 } satisfies Record<string, (listing: SearchableListing) => number | null>;
 export type Measure = keyof typeof MEASURES;
 
@@ -68,6 +73,7 @@ export const TAGS = {
   photographed: ({ hasPhotos }) => hasPhotos,
   discounted: ({ priceChangePct }) => priceChangePct !== null && priceChangePct < 0,
   dearerElsewhere: ({ hasSaving }) => hasSaving,
+  belowEstimate: isBelowEstimate,
 } satisfies Record<string, (listing: SearchableListing) => boolean>;
 export type Tag = keyof typeof TAGS;
 

@@ -99,6 +99,7 @@ export const FILTERS = {
   withPhotos: flag('photographed', 'Has a photo'),
   priceCut: flag('discounted', 'Below its seller’s first price'),
   cheaperElsewhere: flag('dearerElsewhere', 'One site asks less for it than another'),
+  belowEstimate: flag('belowEstimate', 'The price is under its estimate’s range'),
   publishedWithin: number(days, 'Listed at most this many days ago', (count, now) =>
     atLeast('listedAt', now - count * DAY_MS),
   ),

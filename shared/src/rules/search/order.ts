@@ -16,6 +16,7 @@ export const MEASURED_ORDERS: Record<
   areaDesc: { measure: 'area', sign: -1 },
   unitPriceAsc: { measure: 'unitPrice', sign: 1 },
   biggestCut: { measure: 'priceChange', sign: 1 },
+  bestValue: { measure: 'vsEstimate', sign: 1 },
 };
 
 /** A place in an order: by rising key, then by rising id. A missing value has the key Infinity. */

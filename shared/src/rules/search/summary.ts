@@ -1,5 +1,6 @@
 import type { ListingSummary } from '../../schemas/listing.ts';
 import type { CatalogueQuery } from '../../schemas/search-query.ts';
+import { priceVerdict, vsEstimatePct, type MaybeEstimated } from '../estimates/verdict.ts';
 import { greatCircleKm, pointOf } from '../geo.ts';
 import { NO_METRO, type Metro } from '../metro/metro.ts';
 import { nearestStationOf } from '../metro/nearest-station.ts';
@@ -34,10 +35,11 @@ interface StoredTimes {
 }
 
 /** What is kept of a listing, from which its summary follows. */
-export type StoredListing = Omit<ListingSummary, Derived | Times> & StoredTimes;
+export type StoredListing = Omit<ListingSummary, Derived | Times> & StoredTimes & MaybeEstimated;
 
 /** What a summary's figures are worked out from. */
 export type SummaryBasis = StoredTimes &
+  MaybeEstimated &
   Pick<
     StoredListing,
     'id' | 'price' | 'areaM2' | 'lat' | 'lng' | 'locationPrecision' | 'metro' | 'lastMove'
@@ -74,8 +76,8 @@ export function workOutFigures(
     updatedAt: toIsoTime(listing.updatedAt),
     lastCheckedAt: listing.lastCheckedAt === null ? null : toIsoTime(listing.lastCheckedAt),
     daysOnMarket: wholeDaysBetween(listing.marketStartAt, listing.endedAt ?? now),
-    vsEstimatePct: null,
-    priceVerdict: null,
+    vsEstimatePct: vsEstimatePct(listing),
+    priceVerdict: priceVerdict(listing),
     lastMove: listing.lastMove,
     priceDropped: listing.lastMove !== null && listing.lastMove.amount < 0,
   };
