@@ -101,7 +101,7 @@ test('a home that goes unchecked says so, and a typo is marked and sets no price
   await cardOf(page).click();
   await expect(page.getByRole('status').filter({ hasText: 'Not checked since' })).toBeVisible();
   await expect(page.getByTestId('history-sentence')).toHaveText(/no change; not checked since$/);
-  await expect(page.getByTestId('chart-point')).toHaveCount(1);
+  await expect(page.getByTestId('price-chart')).toHaveCount(0);
   await expect(rowsOf(page, 'Price changes').first()).toHaveText(/Likely typo\s· A900,000\s₽$/);
   await expect(rowsOf(page, 'Sources')).toHaveText([/900,000\s₽Likely typo/]);
 });

@@ -4,6 +4,7 @@ import {
   chartGeometry,
   knownUntil,
   labelCentre,
+  monthAt,
   RUN_OUT,
   stepIndexAt,
   stepPath,
@@ -69,6 +70,35 @@ describe('the chart', () => {
   it('claims no price between a lapse and the next sighting', () => {
     const { unchecked, high } = chart('0 A=9, 20 A~, 50 A=8');
     expect([unchecked, high.to]).toEqual([[{ from: 20, to: 50 }], 20]);
+  });
+
+  it('breaks one site’s line through its own lapse, while another site holds the price', () => {
+    const { sites, lowest, unchecked } = chart('0 A=10, 0 B=9, 20 A~, 50 A=10');
+    expect(sites.map(({ stretches }) => stepPath(stretches))).toEqual([
+      expect.stringMatching(/^M0 [\d.]+H20M50 [\d.]+H112$/),
+      stepPath(lowest),
+    ]);
+    expect(unchecked).toEqual([]);
+  });
+
+  it('draws the market only in the months that it covers, and breaks at a month with no figure', () => {
+    const months = [
+      ['2026-01', 30e6],
+      ['2026-02', 11e6],
+      ['2026-03', 10.5e6],
+      ['2026-05', 10e6],
+    ].map(([month, price]) => ({ month, price }));
+    const geometry = chartGeometry({ ...history('0 A=9, 50 A=8'), market: { months } }, PLOT, NOW);
+    expect(stepPath(geometry.market).replace(/[\d.]+/g, Math.round)).toBe(
+      'M0 25H26V42H57M87 58H112',
+    );
+    expect(geometry.priceTicks.at(-1).price).toBe(11e6);
+    expect([-5, 40, 70, Infinity].map((x) => monthAt(geometry, x)?.month)).toEqual([
+      '2026-02',
+      '2026-03',
+      undefined,
+      '2026-05',
+    ]);
   });
 
   it('stops soon after a removal', () => {

@@ -84,6 +84,7 @@ export default {
     priceCut: 'Price cut',
     priceCutHint: 'Now below the seller’s first price',
     belowEstimate: 'Below similar homes',
+    belowEstimateHint: 'Under the range of our estimate',
     cheaperElsewhere: 'Cheaper on one site',
     cheaperElsewhereHint: 'The same home at different prices',
   },

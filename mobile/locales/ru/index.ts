@@ -4,6 +4,7 @@ import facts from './facts';
 import favourites from './favourites';
 import listing from './listing';
 import map from './map';
+import market from './market';
 import moderation from './moderation';
 import myListings from './myListings';
 import places from './places';
@@ -16,6 +17,7 @@ export default {
   favourites,
   listing,
   map,
+  market,
   moderation,
   myListings,
   places,

@@ -95,6 +95,7 @@ export default {
     priceCut: 'Цена снижена',
     priceCutHint: 'Сейчас ниже первой цены продавца',
     belowEstimate: 'Дешевле похожих',
+    belowEstimateHint: 'Ниже диапазона нашей оценки',
     cheaperElsewhere: 'Дешевле на одном из сайтов',
     cheaperElsewhereHint: 'Один объект по разным ценам',
   },

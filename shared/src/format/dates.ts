@@ -25,6 +25,13 @@ export function dayText(at: string | number, language: Language, now = Date.now(
   return (recent || year === today.getUTCFullYear() ? parts : [...parts, year]).join(NBSP);
 }
 
+/** "2026-05" as "May 2026". */
+export function monthText(month: string, language: Language): string {
+  const [year, number] = month.split('-');
+  // Of the short Russian names, only May's differs when no day stands before it.
+  return `${MONTHS[language][Number(number) - 1]?.replace('мая', 'май')}${NBSP}${year}`;
+}
+
 /** "3 Feb, 09:05", in Moscow time. */
 export function dayAndTimeText(at: string | number, language: Language, now = Date.now()): string {
   return `${dayText(at, language, now)}, ${onMoscowClock(at).toISOString().slice(11, 16)}`;

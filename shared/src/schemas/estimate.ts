@@ -52,3 +52,4 @@ export const marketLineSchema = z.object({
     .describe('Oldest first. A month in which too few were seen is left out'),
 });
 export type MarketLine = z.infer<typeof marketLineSchema>;
+export type MarketMonth = MarketLine['months'][number];

@@ -109,6 +109,10 @@ const marketContextSchema = z.object({
 export type MarketContext = z.infer<typeof marketContextSchema>;
 export const NO_MARKET_CONTEXT: MarketContext = { estimate: null, market: null, building: null };
 
+const lapsesSchema = z
+  .array(z.object({ from: instantSchema, until: instantSchema.nullable() }))
+  .describe('The times for which it had only lapsed offers, so that no price is known');
+
 export const listingDetailSchema = listingSummarySchema.extend({
   ...marketContextSchema.shape,
   description: z.string(),
@@ -128,9 +132,9 @@ export const listingDetailSchema = listingSummarySchema.extend({
   publicationEvents: z.array(publicationEventSchema),
   priceMoves: z.array(priceMoveSchema).describe('The headline’s moves that sellers made'),
   priceSeries: z.array(priceStepSchema),
-  lapses: z
-    .array(z.object({ from: instantSchema, until: instantSchema.nullable() }))
-    .describe('The times for which it had only lapsed offers, so that no price is known'),
-  siteSeries: z.array(z.object({ sourceSite: z.string(), steps: z.array(priceStepSchema) })),
+  lapses: lapsesSchema,
+  siteSeries: z.array(
+    z.object({ sourceSite: z.string(), steps: z.array(priceStepSchema), lapses: lapsesSchema }),
+  ),
 });
 export type ListingDetail = z.infer<typeof listingDetailSchema>;

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useListingWords } from '../useListingWords';
 import { moveText } from './card-texts';
 import { IconLine } from './IconLine';
+import { Verdict } from './Verdict';
 
 /** How far the headline has come from its own seller's first price. */
 export function Discount({ pct }: { pct: number | null }) {
@@ -25,16 +26,18 @@ interface Props {
   listing: ListingSummary;
   /** Adds the whole discount, where the last move is not all of it. */
   withDiscount?: boolean;
+  withVerdictAlways?: boolean;
 }
 
-/** What the history and the other sites reveal: the last move, a saving, the owner's own offer. */
-export function Findings({ listing, withDiscount }: Props) {
+/** What the market, the history and the other sites reveal of a price. */
+export function Findings({ listing, withDiscount, withVerdictAlways }: Props) {
   const words = useListingWords();
   const { t, language } = words;
   const { lastMove, priceDropped, priceChangePct, saving, ownerAlsoAdvertises } = listing;
   const move = lastMove && moveText(lastMove, words);
   return (
     <>
+      <Verdict listing={listing} always={withVerdictAlways} />
       {move !== null && (
         <View role="img" aria-label={t(priceDropped ? 'priceDown' : 'priceUp', { move })}>
           <IconLine

@@ -15,15 +15,9 @@ export function Gallery({ photos, state }: Pick<ListingSummary, 'photos' | 'stat
   const [turnedTo, setTurnedTo] = useState(0);
   const total = photos.length;
   const page = Math.min(turnedTo, total - 1);
-  if (total === 0) {
-    return (
-      <View style={[styles.frame, styles.empty]}>
-        <ListingPhoto path={undefined} />
-      </View>
-    );
-  }
+  if (total === 0) return null;
   return (
-    <View style={[styles.frame, styles.full]}>
+    <View style={styles.frame}>
       <Pager page={page} onPageChange={setTurnedTo}>
         {photos.map((path, index) => (
           <View key={index} style={styles.page}>
@@ -48,9 +42,13 @@ export function Gallery({ photos, state }: Pick<ListingSummary, 'photos' | 'stat
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { borderRadius: corner.card, overflow: 'hidden', backgroundColor: colors.skeleton },
-  full: { width: '100%', aspectRatio: GALLERY_RATIO },
-  empty: { height: 88 },
+  frame: {
+    borderRadius: corner.card,
+    overflow: 'hidden',
+    backgroundColor: colors.skeleton,
+    width: '100%',
+    aspectRatio: GALLERY_RATIO,
+  },
   page: { flex: 1 },
   counter: { position: 'absolute', right: space.sm, bottom: space.sm },
 }));

@@ -5,6 +5,7 @@ import {
   propertyKindText,
   Refusal,
   uncheckedSince,
+  type ListingDetail,
   type ListingSummary,
 } from '@kvartal/shared';
 import { useQuery } from '@tanstack/react-query';
@@ -19,9 +20,12 @@ import { RefreshNotice } from '@/components/RefreshNotice';
 import { Banner, EmptyNotice, IconButton, Loadable, Screen, Skeleton } from '@/components/ui';
 import { corner } from '@/constants';
 import { HistoryCard } from '../history/HistoryCard';
+import { inTableOrder } from '../history/offer-texts';
 import { SourcesCard } from '../history/SourcesCard';
 import { TimelineCard } from '../history/TimelineCard';
 import { LocationCard } from '../location/LocationCard';
+import { BuildingCard } from '../market/BuildingCard';
+import { EstimateCard } from '../market/EstimateCard';
 import { listingDetailOptions, tappedSummaryOptions } from '../queries';
 import { dotted, useListingWords } from '../useListingWords';
 import { ContactBar } from './ContactBar';
@@ -29,7 +33,8 @@ import { DescriptionCard } from './DescriptionCard';
 import { FactsCard } from './FactsCard';
 import { Gallery, GALLERY_RATIO } from './Gallery';
 import { HeaderCard } from './HeaderCard';
-import { shareListing } from './outside-actions';
+import { OriginalButton } from './OriginalButton';
+import { originalLinkOf, shareListing } from './outside-actions';
 import { SellerCard } from './SellerCard';
 
 interface Props {
@@ -46,7 +51,6 @@ export function ListingScreen({ id, actions }: Props) {
 
   const listing = request.data ?? tapped.data;
   const isPublic = listing && listing.state !== 'draft' && listing.state !== 'hidden';
-  const phone = request.data?.contactPhone;
   return (
     <Screen
       back
@@ -59,20 +63,20 @@ export function ListingScreen({ id, actions }: Props) {
           </>
         )
       }
-      footer={
-        request.data && phone ? <ContactBar listing={request.data} phone={phone} /> : undefined
-      }
+      footer={request.data && mainActionOf(request.data)}
     >
       <RefreshNotice request={request} onRetry={() => void request.refetch()} />
       {listing && <Overview listing={listing} />}
       <Loadable request={request} skeleton={<DetailSkeleton withPhoto={!listing} />}>
         {(detail) => (
           <>
+            <EstimateCard listing={detail} />
             <HistoryCard listing={detail} fetchedAt={request.dataUpdatedAt} />
             <SourcesCard listing={detail} />
             <FactsCard listing={detail} />
-            <LocationCard listing={detail} />
             <DescriptionCard text={detail.description} />
+            <LocationCard listing={detail} />
+            <BuildingCard listing={detail} />
             <SellerCard listing={detail} />
             <TimelineCard listing={detail} />
           </>
@@ -80,6 +84,17 @@ export function ListingScreen({ id, actions }: Props) {
       </Loadable>
     </Screen>
   );
+}
+
+/** Call, or with no phone the cheapest advert that may still be up. */
+function mainActionOf(listing: ListingDetail): ReactNode {
+  const { contactPhone, sources } = listing;
+  if (contactPhone) return <ContactBar listing={listing} phone={contactPhone} />;
+  for (const offer of inTableOrder(sources)) {
+    const link = (offer.active || offer.lapsed) && originalLinkOf(offer);
+    if (link) return <OriginalButton site={offer.sourceSite} link={link} />;
+  }
+  return undefined;
 }
 
 /** The part that a summary is enough for. */

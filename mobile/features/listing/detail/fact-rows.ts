@@ -12,7 +12,7 @@ import {
   type ListingSummary,
 } from '@kvartal/shared';
 import { completionText } from '../card/card-texts';
-import { factLabel, factValueText, factWord } from '@/locales/fact-texts';
+import { factLabel, factPhrase, factValueText, factWord } from '@/locales/fact-texts';
 import { dotted, type ListingWords } from '../useListingWords';
 
 type Row = [label: string, value: string | false | 0 | null | undefined, note?: string];
@@ -54,7 +54,8 @@ function factText(fact: FactName, { facts }: ListingSummary, words: ListingWords
 function originText(fact: FactName, { factOrigins, sources }: ListingDetail, { t }: ListingWords) {
   const origin = factOrigins?.[fact];
   if (!origin) return null;
-  if (origin.from !== 'offer') return t(origin.from === 'map' ? 'facts.fromMap' : 'facts.fromBuilding');
+  if (origin.from !== 'offer')
+    return t(origin.from === 'map' ? 'facts.fromMap' : 'facts.fromBuilding');
   const site = origin.sourceSite;
   return sources.some(({ sourceSite }) => sourceSite !== site) && t('facts.fromSite', { site });
 }
@@ -63,6 +64,24 @@ function factRow(fact: FactName, listing: ListingDetail, words: ListingWords): R
   const hint = FACTS[fact].kind === 'flag' && factWord(fact, 'hint', words.language);
   const note = dotted([hint, originText(fact, listing, words)]);
   return [factLabel(fact, words.language), factText(fact, listing, words), note];
+}
+
+/** What buyers ask right after the title and the address. */
+const MAIN_FACTS: FactName[] = [
+  'kitchenM2',
+  'repair',
+  'material',
+  'yearBuilt',
+  'landStatus',
+  'hasGas',
+  'furnished',
+];
+
+/** "Kitchen 10 m² · Brick · Year built 2005". */
+export function mainFactsText({ facts }: ListingSummary, { language }: ListingWords): string {
+  return dotted(
+    MAIN_FACTS.map((fact) => facts[fact] !== undefined && factPhrase(fact, facts[fact], language)),
+  );
 }
 
 /** The known facts that matter for this type of property, in the order of the table of facts. */

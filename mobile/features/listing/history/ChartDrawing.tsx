@@ -28,7 +28,7 @@ interface Props {
 export function ChartDrawing({ geometry, width, height, selected }: Props) {
   const { colors } = useAppTheme();
   const looks = useLineLooks(geometry);
-  const { plot, lowest, sites, unchecked } = geometry;
+  const { plot, lowest, sites, unchecked, market } = geometry;
   const radius = lowest.length > MAX_LARGE_POINTS ? 2 : 4;
   return (
     <Svg width={width} height={height}>
@@ -67,6 +67,7 @@ export function ChartDrawing({ geometry, width, height, selected }: Props) {
           </G>
         );
       })}
+      {market.length > 0 && <Path d={stepPath(market)} {...looks.market} testID="chart-market" />}
       {lowest.map((stretch, index) => {
         const { from, y, step } = stretch;
         if (y === null) return null;

@@ -17,6 +17,13 @@ export function useLineLooks({ sites }: ChartGeometry) {
   return {
     lowest: { fill: 'none', stroke: colors.accent, ...(overlaid ? BAND : { strokeWidth: 3 }) },
     point: { fill: 'none', stroke: colors.accent, strokeWidth: 2 },
+    market: {
+      fill: 'none',
+      stroke: colors.secondary,
+      strokeWidth: 2.5,
+      strokeDasharray: '0.1 5',
+      strokeLinecap: 'round' as const,
+    },
     gap: { stroke: colors.skeleton, strokeWidth: 12 },
     unchecked: { stroke: colors.warningTint, strokeWidth: 12 },
     site: (index: number) => ({
@@ -29,12 +36,16 @@ export function useLineLooks({ sites }: ChartGeometry) {
 }
 
 export function ChartLegend({ geometry }: { geometry: ChartGeometry }) {
-  const { lowest, sites, unchecked } = geometry;
-  const { t } = useTranslation('listing');
+  const { lowest, sites, unchecked, market } = geometry;
+  const { t } = useTranslation(['listing', 'market']);
   const looks = useLineLooks(geometry);
   const entries = [
-    sites.length > 0 && { name: t('history.lowest'), look: looks.lowest },
+    sites.length + market.length > 0 && {
+      name: t(sites.length > 0 ? 'history.lowest' : 'market:estimate.thisPrice'),
+      look: looks.lowest,
+    },
     ...sites.map(({ name }, index) => ({ name, look: looks.site(index) })),
+    market.length > 0 && { name: t('market:line.legend'), look: looks.market },
     lowest.some(({ y }) => y === null) && { name: t('history.offMarket'), look: looks.gap },
     unchecked.length > 0 && { name: t('history.unchecked'), look: looks.unchecked },
     lowest.some(({ step }) => step.reported) && {

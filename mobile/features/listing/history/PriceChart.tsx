@@ -3,21 +3,14 @@ import { useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Text } from '@/components/ui';
 import { corner, space, themedStyles } from '@/constants';
+import { MarketReadout } from '../market/MarketReadout';
 import { useListingWords } from '../useListingWords';
-import {
-  chartGeometry,
-  drawnPrices,
-  knownUntil,
-  scaleOfLines,
-  stepIndexAt,
-} from './chart-geometry';
+import { chartGeometry, knownUntil, monthAt, scaleOfLines, stepIndexAt } from './chart-geometry';
 import { ChartDrawing, LETTER_WIDTH } from './ChartDrawing';
 import { ChartLegend } from './ChartLegend';
 import { causeText } from './history-texts';
 
 const HEIGHT = 210;
-/** A line that never moved needs less room. */
-const FLAT_HEIGHT = 130;
 /** Stands until the chart is measured: what a common phone leaves it. */
 const ASSUMED_WIDTH = 324;
 
@@ -26,22 +19,20 @@ export function PriceChart({ listing, fetchedAt }: { listing: ListingDetail; fet
   const words = useListingWords();
   const { t, language } = words;
   const [width, setWidth] = useState(ASSUMED_WIDTH);
-  const [touched, setTouched] = useState(Infinity);
+  const [touchedX, setTouchedX] = useState(Infinity);
 
-  const height = new Set(drawnPrices(listing)).size > 1 ? HEIGHT : FLAT_HEIGHT;
-  const letters = scaleOfLines(listing).ticks.map(
+  const until = knownUntil(listing, fetchedAt);
+  const letters = scaleOfLines(listing, until).ticks.map(
     (tick) => roundedAmountText(tick, language).length,
   );
   const left = Math.max(0, ...letters) * LETTER_WIDTH + 10;
-  const plot = { left, right: width - 7, top: 8, bottom: height - 24 };
-  const geometry = chartGeometry(listing, plot, knownUntil(listing, fetchedAt));
-  const index = Math.min(touched, geometry.lowest.length - 1);
-  const selected = geometry.lowest[index];
+  const plot = { left, right: width - 7, top: 8, bottom: HEIGHT - 24 };
+  const geometry = chartGeometry(listing, plot, until);
+  const selected = geometry.lowest[stepIndexAt(geometry.lowest, touchedX)];
   if (!selected) return null;
 
   const { step } = selected;
-  const point = (x: number) => setTouched(stepIndexAt(geometry.lowest, x));
-  const follow = ({ nativeEvent }: GestureResponderEvent) => point(nativeEvent.locationX);
+  const follow = ({ nativeEvent }: GestureResponderEvent) => setTouchedX(nativeEvent.locationX);
   return (
     <>
       <View style={styles.readout} testID="chart-readout">
@@ -56,22 +47,23 @@ export function PriceChart({ listing, fetchedAt }: { listing: ListingDetail; fet
         <Text variant="caption" numberOfLines={1}>
           {causeText(step, words)}
         </Text>
+        {geometry.market.length > 0 && <MarketReadout month={monthAt(geometry, touchedX)} />}
       </View>
       <View
         accessible
         role="img"
         aria-label={t('history.chart')}
         testID="price-chart"
-        style={{ height }}
+        style={{ height: HEIGHT }}
         // A screen that is covered by another measures zero on the web.
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={follow}
         onResponderMove={follow}
-        onPointerMove={({ nativeEvent }) => point(nativeEvent.offsetX)}
+        onPointerMove={({ nativeEvent }) => setTouchedX(nativeEvent.offsetX)}
       >
         <View style={styles.drawing}>
-          <ChartDrawing {...{ geometry, width, height, selected }} />
+          <ChartDrawing {...{ geometry, width, selected }} height={HEIGHT} />
         </View>
       </View>
       <ChartLegend geometry={geometry} />

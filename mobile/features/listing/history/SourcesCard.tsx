@@ -14,17 +14,8 @@ import { space } from '@/constants';
 import { callPhone, openOriginal, originalLinkOf } from '../detail/outside-actions';
 import { useListingWords } from '../useListingWords';
 import { Folded } from './Folded';
-import { measuresText, sellerText } from './offer-texts';
+import { inTableOrder, measuresText, sellerText } from './offer-texts';
 import { useTableStyles } from './useTableStyles';
-
-/** Live offers from the cheapest, then ended ones from the latest. */
-function inTableOrder(sources: readonly SourceOffer[]): SourceOffer[] {
-  return [...sources].sort(
-    (a, b) =>
-      Number(b.active) - Number(a.active) ||
-      (a.active ? a.believedPrice - b.believedPrice : b.lastSeenAt.localeCompare(a.lastSeenAt)),
-  );
-}
 
 export function SourcesCard({ listing: { sources, price } }: { listing: ListingDetail }) {
   const { t } = useListingWords();

@@ -1,7 +1,16 @@
-import { DAY_MS, type ListingDetail, type PriceStep } from '@kvartal/shared';
+import {
+  DAY_MS,
+  moscowMonthSpan,
+  type ListingDetail,
+  type MarketMonth,
+  type PriceStep,
+} from '@kvartal/shared';
 import { priceScaleOf, type PriceScale } from './chart-scale';
 
-type PriceLines = Pick<ListingDetail, 'priceSeries' | 'siteSeries' | 'sources' | 'lapses'>;
+type PriceLines = Pick<
+  ListingDetail,
+  'priceSeries' | 'siteSeries' | 'sources' | 'lapses' | 'market'
+>;
 
 /** The part of the picture that the lines are drawn in. */
 export interface Plot {
@@ -11,18 +20,24 @@ export interface Plot {
   bottom: number;
 }
 
-/** The time for which a step held. `y` is null off the market. */
-export interface Stretch {
-  step: PriceStep;
+/** A level piece of a line. `y` is null where the line breaks. */
+interface Level {
   from: number;
   to: number;
   y: number | null;
 }
 
+/** The time for which a step held. */
+export interface Stretch extends Level {
+  step: PriceStep;
+}
+
 export interface ChartGeometry {
   plot: Plot;
   lowest: Stretch[];
-  sites: { name: string; stretches: Stretch[] }[];
+  sites: { name: string; stretches: Level[] }[];
+  /** What similar homes asked, in the months that the time axis covers. */
+  market: (Level & { month: MarketMonth })[];
   /** Where nothing was checked, between two times at which something was. */
   unchecked: { from: number; to: number }[];
   priceTicks: { price: number; y: number }[];
@@ -54,8 +69,17 @@ export function drawnPrices(lines: PriceLines): number[] {
   return allSteps(lines).flatMap(({ price }) => price ?? []);
 }
 
-export function scaleOfLines(lines: PriceLines): PriceScale {
-  return priceScaleOf(drawnPrices(lines));
+function marketMonthsOf(lines: PriceLines, until: number) {
+  const { start, end } = timeSpanOf(lines, until);
+  return (lines.market?.months ?? []).flatMap((month) => {
+    const [from, to] = moscowMonthSpan(month.month);
+    return from <= end && to > start ? { month, from: Math.max(from, start), to } : [];
+  });
+}
+
+export function scaleOfLines(lines: PriceLines, until: number): PriceScale {
+  const market = marketMonthsOf(lines, until).map(({ month }) => month.price);
+  return priceScaleOf([...drawnPrices(lines), ...market]);
 }
 
 /** A portal's price is known only up to its last check. Anything else is known as fetched. */
@@ -80,8 +104,24 @@ function timeSpanOf(lines: PriceLines, until: number) {
   return { start, end: Math.max(end, latest, start + 1) };
 }
 
+/** The parts of a line that lie outside the gaps. */
+function without(levels: Level[], gaps: ChartGeometry['unchecked']): Level[] {
+  return gaps.reduce(
+    (parts, gap) =>
+      parts.flatMap((part) =>
+        part.to <= gap.from || part.from >= gap.to
+          ? part
+          : [
+              ...(part.from <= gap.from ? [{ ...part, to: gap.from }] : []),
+              ...(part.to > gap.to ? [{ ...part, from: gap.to }] : []),
+            ],
+      ),
+    levels,
+  );
+}
+
 export function chartGeometry(lines: PriceLines, plot: Plot, until: number): ChartGeometry {
-  const { min, max, ticks } = scaleOfLines(lines);
+  const { min, max, ticks } = scaleOfLines(lines, until);
   const { start, end } = timeSpanOf(lines, until);
   const width = plot.right - plot.left - RUN_OUT;
   const xOf = (at: number) => plot.left + ((at - start) / (end - start)) * width;
@@ -101,9 +141,11 @@ export function chartGeometry(lines: PriceLines, plot: Plot, until: number): Cha
     });
 
   const lowest = stretchesOf(lines.priceSeries);
-  const unchecked = lines.lapses.flatMap(({ from, until }) =>
-    until === null ? [] : { from: xOf(Date.parse(from)), to: xOf(Date.parse(until)) },
-  );
+  const gapsOf = ({ lapses }: Pick<PriceLines, 'lapses'>) =>
+    lapses.flatMap(({ from, until }) =>
+      until === null ? [] : { from: xOf(Date.parse(from)), to: xOf(Date.parse(until)) },
+    );
+  const unchecked = gapsOf(lines);
   const checkedPart = (stretch: Stretch): Stretch => {
     const lapse = unchecked.find(({ from }) => from > stretch.from);
     return { ...stretch, to: Math.min(stretch.to, lapse?.from ?? Infinity) };
@@ -118,9 +160,18 @@ export function chartGeometry(lines: PriceLines, plot: Plot, until: number): Cha
   return {
     plot,
     lowest,
-    sites: siteLinesOf(lines).map(({ sourceSite, steps }) => ({
-      name: sourceSite,
-      stretches: stretchesOf(steps, lastSightingOn(sourceSite, lines)),
+    sites: siteLinesOf(lines).map((site) => ({
+      name: site.sourceSite,
+      stretches: without(
+        stretchesOf(site.steps, lastSightingOn(site.sourceSite, lines)),
+        gapsOf(site),
+      ),
+    })),
+    market: marketMonthsOf(lines, until).map(({ month, from, to }) => ({
+      month,
+      from: xOf(from),
+      to: to > end ? plot.right : xOf(to),
+      y: yOf(month.price),
     })),
     unchecked,
     priceTicks: ticks
@@ -136,20 +187,22 @@ export function chartGeometry(lines: PriceLines, plot: Plot, until: number): Cha
 }
 
 /** Runs of stretches with a price: the line breaks at gaps. */
-function unbrokenRuns(stretches: readonly Stretch[]): Stretch[][] {
-  const runs: Stretch[][] = [[]];
-  for (const stretch of stretches) {
-    if (stretch.y === null) runs.push([]);
-    else runs.at(-1)?.push(stretch);
-  }
-  return runs.filter((run) => run.length > 0);
+function unbrokenRuns(stretches: readonly Level[]): Level[][] {
+  const runs: Level[][] = [];
+  stretches.forEach((stretch, index) => {
+    const before = stretches[index - 1];
+    if (stretch.y === null) return;
+    if (before?.y === null || before?.to !== stretch.from) runs.push([]);
+    runs.at(-1)?.push(stretch);
+  });
+  return runs;
 }
 
-const runPath = (run: Stretch[]) =>
+const runPath = (run: Level[]) =>
   run.map(({ from, to, y }, index) => `${index ? 'V' : `M${from} `}${y}H${to}`).join('');
 
 /** An SVG path that holds each price until the next, since prices do not drift. */
-export function stepPath(stretches: readonly Stretch[]): string {
+export function stepPath(stretches: readonly Level[]): string {
   return unbrokenRuns(stretches).map(runPath).join('');
 }
 
@@ -166,6 +219,12 @@ export function stepIndexAt(stretches: readonly Stretch[], x: number): number {
   const nearest = Math.min(...distances);
   if (nearest <= SNAP_DISTANCE) return distances.lastIndexOf(nearest);
   return Math.max(0, stretches.filter(({ from }) => from <= x).length - 1);
+}
+
+/** The market's month under a finger. None for a month in which too few homes were seen. */
+export function monthAt({ market, plot }: ChartGeometry, x: number): MarketMonth | undefined {
+  const inside = Math.max(plot.left, Math.min(plot.right, x));
+  return market.find(({ from, to }) => from <= inside && inside <= to)?.month;
 }
 
 /** Where to centre a label over its stretch so that it stays inside the plot. */

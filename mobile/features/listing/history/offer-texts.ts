@@ -1,6 +1,15 @@
 import { areaText, type ListingDetail, type SourceOffer } from '@kvartal/shared';
 import { dotted, type ListingWords } from '../useListingWords';
 
+/** Live offers from the cheapest, then ended ones from the latest. */
+export function inTableOrder(sources: readonly SourceOffer[]): SourceOffer[] {
+  return [...sources].sort(
+    (a, b) =>
+      Number(b.active) - Number(a.active) ||
+      (a.active ? a.believedPrice - b.believedPrice : b.lastSeenAt.localeCompare(a.lastSeenAt)),
+  );
+}
+
 /** "54 m² · floor 5", as this offer states them, so that a reader can check the merge. */
 export function measuresText({ areaM2, floor }: SourceOffer, { t, language }: ListingWords) {
   return dotted([

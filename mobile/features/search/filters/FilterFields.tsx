@@ -49,6 +49,7 @@ export function FilterFields({ form }: { form: FilterForm }) {
       </View>
       {days('publishedWithin', t('filters.published'))}
       <Section title={t('filters.history')}>
+        <SwitchRow name="belowEstimate" hint={t('filters.belowEstimateHint')} form={form} />
         <SwitchRow name="priceCut" hint={t('filters.priceCutHint')} form={form} />
         <SwitchRow name="cheaperElsewhere" hint={t('filters.cheaperElsewhereHint')} form={form} />
         {days('minDaysOnMarket', t('filters.onMarket'))}

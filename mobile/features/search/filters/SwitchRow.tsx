@@ -9,6 +9,7 @@ interface Props {
     | 'newbuildOnly'
     | 'withPhotos'
     | 'noAgencies'
+    | 'belowEstimate'
     | 'priceCut'
     | 'cheaperElsewhere';
   hint?: string;

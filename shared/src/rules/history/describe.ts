@@ -1,7 +1,7 @@
 import type { PriceEvent, PriceStep, PublicationEvent } from '../../schemas/history.ts';
 import type { ListingDetail } from '../../schemas/listing.ts';
 import { toIsoTime } from '../time.ts';
-import { headlineOf, type HeadlineStep } from './headline.ts';
+import { headlineOf, type Headline, type HeadlineStep } from './headline.ts';
 import { compareTexts, startOf, type PriceLines } from './price-lines.ts';
 import { firstQuote, quoteBefore, type Stint } from './stints.ts';
 import { describeMove } from './summary.ts';
@@ -81,6 +81,13 @@ function describeSteps(steps: readonly HeadlineStep[] = []): PriceStep[] {
   }));
 }
 
+function describeLapses(lapses: Headline['lapses'] = []): ListingHistory['lapses'] {
+  return lapses.map(({ from, until }) => ({
+    from: toIsoTime(from),
+    until: until === null ? null : toIsoTime(until),
+  }));
+}
+
 /** A listing's history as its detail shows it, oldest first. */
 export function describeHistory(listingId: string, { stints }: PriceLines): ListingHistory {
   const headline = headlineOf(stints);
@@ -100,13 +107,14 @@ export function describeHistory(listingId: string, { stints }: PriceLines): List
     publicationEvents: numbered('publication', withWholeListing(ofSites, headline?.steps ?? [])),
     priceSeries: describeSteps(headline?.steps),
     priceMoves: headline?.moves.map(describeMove) ?? [],
-    lapses: (headline?.lapses ?? []).map(({ from, until }) => ({
-      from: toIsoTime(from),
-      until: until === null ? null : toIsoTime(until),
-    })),
-    siteSeries: [...sites].map((site) => ({
-      sourceSite: site,
-      steps: describeSteps(headlineOf(stints.filter(({ advert }) => advert.site === site))?.steps),
-    })),
+    lapses: describeLapses(headline?.lapses),
+    siteSeries: [...sites].map((site) => {
+      const own = headlineOf(stints.filter(({ advert }) => advert.site === site));
+      return {
+        sourceSite: site,
+        steps: describeSteps(own?.steps),
+        lapses: describeLapses(own?.lapses),
+      };
+    }),
   };
 }

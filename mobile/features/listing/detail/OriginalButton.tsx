@@ -1,0 +1,16 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { Button } from '@/components/ui';
+import { dotted, useListingWords } from '../useListingWords';
+import { openOriginal } from './outside-actions';
+
+/** The main button of a listing with no phone: its seller can be reached only on the site. */
+export function OriginalButton({ site, link }: { site: string; link: string }) {
+  const { t } = useListingWords();
+  return (
+    <Button
+      icon={ExternalLink}
+      title={dotted([t('sources.open'), site])}
+      onPress={() => void openOriginal(link)}
+    />
+  );
+}
