@@ -30,3 +30,12 @@ export async function saveContents(
   await insertRows(db, table, rows, 'id');
   await db.deleteFrom(table).where('id', 'in', numberList(db, dropped)).execute();
 }
+
+export function findEstimatesBetween(db: Db, { from, before }: { from: number; before: number }) {
+  return db
+    .selectFrom('estimates')
+    .selectAll()
+    .where('id', '>=', from)
+    .where('id', '<', before)
+    .execute();
+}

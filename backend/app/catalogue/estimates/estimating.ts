@@ -1,0 +1,122 @@
+// The steps of a refresh that threads can share. They write to the survey, and only read the database.
+import {
+  appraise,
+  estimateOf,
+  MAX_COMPARABLES,
+  ROLES,
+  USUAL_WIDTH,
+  USUAL_WORTHS,
+} from '@kvartal/shared';
+import { FIRST_ID, type Store } from '../../db/store.ts';
+import type { ContentRow, EstimateRow } from '../../db/tables/estimates.ts';
+import { findContents, findEstimatesBetween } from '../../repositories/estimates.ts';
+import { marketOfCell, packCell, packIntegers } from './cells.ts';
+import { ComparableFinder } from './comparable-finder.ts';
+import type { MarketModel } from './fitting.ts';
+import { foldOf } from './model-key.ts';
+import { ESTIMATE_WIDTH, surveyHomes, type IdRange, type Layout, type Survey } from './survey.ts';
+
+interface CellsRequest {
+  survey: Survey;
+  layout: Layout;
+  models: Map<number, MarketModel>;
+  /** Places in the layout's list of cells. */
+  cells: number[];
+}
+
+/** Estimates the homes of these cells, and gives the cells whose lists of homes have changed. */
+async function estimateCells(store: Store, { survey, layout, models, cells }: CellsRequest) {
+  const finder = new ComparableFinder(survey, layout);
+  const { table } = finder;
+
+  function estimate(home: number, model: MarketModel | undefined): void {
+    const worths = model?.worths[foldOf(table, home)] ?? USUAL_WORTHS;
+    const appraisal = appraise(table, home, finder.comparablesOf(home), worths);
+    const kept = appraisal && estimateOf(appraisal, model?.width ?? USUAL_WIDTH);
+    if (!kept) return;
+    const { estimatePrice, estimateLow, estimateHigh } = kept;
+    survey.estimates.set([estimatePrice, estimateLow, estimateHigh], home * ESTIMATE_WIDTH);
+    appraisal.comparables.forEach((other, at) => {
+      survey.comparables[home * MAX_COMPARABLES + at] = FIRST_ID + other;
+    });
+  }
+
+  const rows = cells.map((cell): ContentRow => {
+    const id = layout.keys[cell]!;
+    const homes = [...layout.homes.subarray(layout.starts[cell], layout.starts[cell + 1])];
+    const model = models.get(marketOfCell(id));
+    for (const home of homes) if (survey.roles[home]! >= ROLES.estimated) estimate(home, model);
+    const listed = homes.map((home) => ({
+      id: FIRST_ID + home,
+      role: survey.roles[home]!,
+      addressHash: survey.addressHashes[home]!,
+      east: table.east(home),
+      north: table.north(home),
+      areaM2: Math.exp(table.logArea(home)),
+    }));
+    return { id, content: packCell(listed) };
+  });
+  return changedContents(store, 'homeCells', rows);
+}
+
+export async function changedContents(
+  { reader }: Store,
+  table: Parameters<typeof findContents>[1],
+  rows: ContentRow[],
+): Promise<ContentRow[]> {
+  const found = await findContents(
+    reader,
+    table,
+    rows.map(({ id }) => id),
+  );
+  const stored = new Map(found.map(({ id, content }) => [id, content]));
+  return rows.filter(({ id, content }) => stored.get(id) !== content);
+}
+
+function estimateRowOf({ estimates, comparables }: Survey, id: number): EstimateRow | null {
+  const home = id - FIRST_ID;
+  const at = home * ESTIMATE_WIDTH;
+  if (!estimates[at]) return null;
+  return {
+    id,
+    estimatePrice: estimates[at],
+    estimateLow: estimates[at + 1]!,
+    estimateHigh: estimates[at + 2]!,
+    comparables: packIntegers(
+      comparables.subarray(home * MAX_COMPARABLES, (home + 1) * MAX_COMPARABLES),
+    ),
+  };
+}
+
+/** What must be written for these listings' estimates to be those of the survey. */
+async function compareEstimates(store: Store, { survey, ...range }: IdRange & { survey: Survey }) {
+  const found = await findEstimatesBetween(store.reader, range);
+  const stored = new Map(found.map((row) => [row.id, row]));
+  const changes = { rows: [] as EstimateRow[], dropped: [] as number[], moved: [] as number[] };
+  for (let id = range.from; id < range.before; id++) {
+    const [row, old] = [estimateRowOf(survey, id), stored.get(id)];
+    const hasMoved =
+      row?.estimatePrice !== old?.estimatePrice ||
+      row?.estimateLow !== old?.estimateLow ||
+      row?.estimateHigh !== old?.estimateHigh;
+    if (hasMoved) changes.moved.push(id);
+    if (row && (hasMoved || row.comparables !== old?.comparables)) changes.rows.push(row);
+    if (old && !row) changes.dropped.push(id);
+  }
+  return changes;
+}
+
+export const STEPS = {
+  survey: (store: Store, { survey, ...range }: IdRange & { survey: Survey }) =>
+    surveyHomes(store, survey, range),
+  estimateCells,
+  compareEstimates,
+};
+
+export type StepName = keyof typeof STEPS;
+export type StepInput<Name extends StepName> = Parameters<(typeof STEPS)[Name]>[1];
+export type StepResult<Name extends StepName> = Awaited<ReturnType<(typeof STEPS)[Name]>>;
+
+export function takeStep<Name extends StepName>(store: Store, name: Name, input: StepInput<Name>) {
+  return STEPS[name](store, input as never) as Promise<StepResult<Name>>;
+}

@@ -1,0 +1,82 @@
+// Every collected home as numbers, in memory that threads share. A home's row is its id less FIRST_ID.
+import { crc32 } from 'node:zlib';
+import { HomeTable, marketOf, MAX_COMPARABLES, roleOf, ROLES } from '@kvartal/shared';
+import { FIRST_ID, type Store } from '../../db/store.ts';
+import { findDescribedHomes } from '../../repositories/described-homes.ts';
+import { sortedPositions } from '../../search/sorting.ts';
+import { cellKey } from './cells.ts';
+
+const shared = (bytes: number) => new SharedArrayBuffer(bytes);
+
+/** The price, low and high of each estimate. */
+export const ESTIMATE_WIDTH = 3;
+
+export function newSurvey(size: number) {
+  return {
+    values: new Float32Array(shared(size * HomeTable.BYTES_PER_HOME)),
+    roles: new Uint8Array(shared(size)),
+    cells: new Uint32Array(shared(size * 4)),
+    addressHashes: new Uint16Array(shared(size * 2)),
+    estimates: new Float64Array(shared(size * ESTIMATE_WIDTH * 8)),
+    /** Listing ids, and then zeros. */
+    comparables: new Int32Array(shared(size * MAX_COMPARABLES * 4)),
+  };
+}
+export type Survey = ReturnType<typeof newSurvey>;
+
+export interface IdRange {
+  from: number;
+  before: number;
+}
+
+export async function surveyHomes(store: Store, survey: Survey, range: IdRange): Promise<void> {
+  const table = new HomeTable(survey.values);
+  for (const listing of await findDescribedHomes(store, range)) {
+    const market = marketOf(listing);
+    if (market === null) continue;
+    const home = listing.id - FIRST_ID;
+    table.set(home, listing);
+    survey.roles[home] = roleOf(listing);
+    survey.cells[home] = cellKey(market, table.east(home), table.north(home));
+    survey.addressHashes[home] = crc32(listing.address ?? '');
+  }
+}
+
+/** The homes by cell. Each cell's comparables come first, from the smallest to the largest. */
+export interface Layout {
+  homes: Uint32Array;
+  /** Rising. */
+  keys: Uint32Array;
+  /** Where each cell starts in `homes`, and where the last one ends. */
+  starts: Uint32Array;
+}
+
+function toShared(values: ArrayLike<number>): Uint32Array {
+  const copy = new Uint32Array(shared(values.length * 4));
+  copy.set(values);
+  return copy;
+}
+
+/** Fine enough to keep the order of any two areas, which are floats of 24 bits. */
+const AREA_STEPS = 2 ** 24;
+const NOT_COMPARABLE = 2 ** 31;
+
+export function layOut({ values, roles, cells }: Survey): Layout {
+  const table = new HomeTable(values);
+  const ranks = new Uint32Array(roles.length);
+  for (let home = 0; home < roles.length; home++) {
+    const isComparable = roles[home] === ROLES.comparable;
+    ranks[home] = isComparable ? Math.max(0, table.logArea(home)) * AREA_STEPS : NOT_COMPARABLE;
+  }
+  const homes = sortedPositions(cells, sortedPositions(ranks)).filter(
+    (home) => roles[home] !== ROLES.none,
+  );
+  const [keys, starts]: [number[], number[]] = [[], []];
+  homes.forEach((home, at) => {
+    if (cells[home] === keys[keys.length - 1]) return;
+    keys.push(cells[home]!);
+    starts.push(at);
+  });
+  starts.push(homes.length);
+  return { homes: toShared(homes), keys: toShared(keys), starts: toShared(starts) };
+}
