@@ -4,6 +4,7 @@ import { listIds } from '../repositories/id-queues.ts';
 import { selectCollectedListings } from '../repositories/listings.ts';
 import { replaceOffers, selectOfferIds } from '../repositories/offers.ts';
 import { inPipeline, jobOn, type Job } from './batches.ts';
+import { refreshEstimates } from './estimates/refresh.ts';
 import { withRunLock } from './lock.ts';
 import { findOutdatedOffers } from './offer-columns.ts';
 import { lapseDueOffers } from './recording/lapses.ts';
@@ -35,12 +36,14 @@ export function rebuild(
     if (!dryRun) await lapseDueOffers(job);
     const ids = await listIds(store.reader, selectOfferIds(store.reader));
     await withThreads(job, (pass) => regroupOffers(pass, ids, { dryRun, onCluster }));
-    if (!dryRun) await settleListings(job);
+    if (dryRun) return report;
+    await settleListings(job);
+    await refreshEstimates(job);
     return report;
   });
 }
 
-/** Derives every offer's columns and every collected listing's row anew. It writes only what differs. */
+/** Derives every offer's columns and every collected listing's row and estimate anew. It writes only what differs. */
 export function rederive(store: Store, onProgress?: ProgressListener): Promise<void> {
   const { reader, location } = store;
   return withThreads(jobOn(store, { onProgress }), async (pass) => {
@@ -55,5 +58,7 @@ export function rederive(store: Store, onProgress?: ProgressListener): Promise<v
       (_, rows) => store.write(({ db }) => replaceOffers(db, rows, [])),
     );
     await refreshCards(pass, await listIds(reader, selectCollectedListings(reader)));
+    await pass.threads.stop();
+    await refreshEstimates(pass);
   });
 }

@@ -6,6 +6,7 @@ import { enqueue } from '../repositories/id-queues.ts';
 import { selectOfferIds } from '../repositories/offers.ts';
 import { findSources, moveSource, recentRuns, saveSource } from '../repositories/runs.ts';
 import { jobOn, type Job } from './batches.ts';
+import { refreshEstimates } from './estimates/refresh.ts';
 import { withRunLock } from './lock.ts';
 import { lapseDueOffers } from './recording/lapses.ts';
 import { settleListings } from './regrouping/passes.ts';
@@ -55,6 +56,7 @@ export function retireSource(store: Store, name: string, options?: Partial<Job>)
     );
     const lapsed = await lapseDueOffers(job);
     await settleListings(job);
+    await refreshEstimates(job);
     return lapsed;
   });
 }
@@ -74,5 +76,6 @@ export function renameSource(store: Store, from: string, to: string, options?: P
       await enqueue(db, 'changedOffers', selectOfferIds(db).where('source', '=', to));
     });
     await settleListings(job);
+    await refreshEstimates(job);
   });
 }

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import pLimit from 'p-limit';
+import { refreshEstimatesAfterRuns } from '../catalogue/estimates/refresh.ts';
 import { loadSourcesFile, type SourcesFile } from '../collector/sources/sources-file.ts';
 import { OperatorError } from '../core/operator-error.ts';
 import { sourceKey } from '../core/source-name.ts';
@@ -41,14 +42,18 @@ async function collect(flags: CollectFlags): Promise<void> {
             (flags.due ? collectIfDue : collectSource)(store, source, {
               acceptRemovals,
               acceptChanges,
+              estimatesLater: true,
               onProgress,
             }),
           );
           if (report) printRunReport(report, flags.json);
+          return report !== null && report.status !== 'failed';
         }),
       ),
     );
     for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+    if (outcomes.some((outcome) => outcome.status === 'fulfilled' && outcome.value))
+      await withProgressBar((onProgress) => refreshEstimatesAfterRuns(store, { onProgress }));
   });
 }
 

@@ -1,7 +1,8 @@
 import type { DescribedHome, Standing } from '@kvartal/shared';
 import { CompiledQuery } from 'kysely';
+import { numberList } from '../db/bulk.ts';
 import { JSON_SQL, JsonFields } from '../db/json-sql.ts';
-import type { Store } from '../db/store.ts';
+import type { Db, Store } from '../db/store.ts';
 
 type SurveyedListing = DescribedHome &
   Standing & { id: number; price: number; address: string | null };
@@ -40,4 +41,19 @@ export async function findDescribedHomes(
     ),
   );
   return (JSON.parse(rows[0]!.json) as unknown[]).map(SURVEYED.rowOf);
+}
+
+const selectAmong = (db: Db, ids: readonly number[]) =>
+  db.selectFrom('listings').select('id').where('id', 'in', numberList(db, ids));
+
+export async function findAddresses(db: Db, ids: readonly number[]) {
+  const rows = await selectAmong(db, ids).select('address').execute();
+  return new Map(rows.map(({ id, address }) => [id, address]));
+}
+
+export function findAskingHistories(db: Db, ids: readonly number[]) {
+  return selectAmong(db, ids)
+    .select(['areaM2', 'facts', 'askingSpans', 'checkedAt', 'shownBy'])
+    .where('state', '<>', 'hidden')
+    .execute();
 }

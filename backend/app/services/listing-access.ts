@@ -3,6 +3,7 @@ import type { Db } from '../db/store.ts';
 import type { ListingRow } from '../db/tables/catalogue.ts';
 import { findListing, parseRowId } from '../repositories/listings.ts';
 import { listOwnedListings } from '../repositories/users/own-listings.ts';
+import { loadMarketContext } from '../catalogue/estimates/context.ts';
 import { badgeOf } from '../catalogue/own-listings.ts';
 import { loadListingDetail } from '../catalogue/read.ts';
 
@@ -19,6 +20,7 @@ export async function openListing(db: Db, viewer: Viewer, id: string): Promise<L
     viewer,
     rowId === null ? null : await loadListingDetail(db, rowId, viewer),
   );
+  Object.assign(detail, await loadMarketContext(db, detail));
   if (detail.ownerUserId === null || detail.sellerType !== 'agency') return detail;
   const owned = await listOwnedListings(db, detail.ownerUserId);
   const listing = owned.find((row) => row.id === rowId);

@@ -2,6 +2,7 @@ import {
   nearestStationOf,
   Refusal,
   type CatalogueQuery,
+  type ListingDetail,
   type ListingSummary,
   type Metro,
   type ServerInfo,
@@ -30,4 +31,16 @@ export function refuseUnknownTimes({ gazetteer }: Context, query: CatalogueQuery
 /** For a card that comes from the database and not from a search. */
 export function withStation<Card extends ListingSummary>({ gazetteer }: Context, card: Card): Card {
   return { ...card, nearestStation: nearestStationOf(gazetteer.metro(), card) };
+}
+
+/** The same for a detail, and for the cards of other homes that it holds. */
+export function withStations(context: Context, detail: ListingDetail): ListingDetail {
+  const { estimate, building } = detail;
+  const each = <Card extends ListingSummary>(cards: Card[]) =>
+    cards.map((card) => withStation(context, card));
+  return {
+    ...withStation(context, detail),
+    estimate: estimate && { ...estimate, comparables: each(estimate.comparables) },
+    building: building && { ...building, homes: each(building.homes) },
+  };
 }

@@ -92,7 +92,8 @@ export class ComparableFinder {
     const { table } = this;
     const { homes } = this.layout;
     const area = table.logArea(home);
-    let above = start + partitionPoint(end - start, (at) => table.logArea(homes[start + at]!) < area);
+    let above =
+      start + partitionPoint(end - start, (at) => table.logArea(homes[start + at]!) < area);
     let below = above - 1;
     for (let steps = 0; steps < MAX_STEPS; steps++) {
       const over = above < end ? table.logArea(homes[above]!) - area : Infinity;

@@ -2,7 +2,6 @@
 import {
   appraise,
   ROLES,
-  T,
   TRAITS,
   USUAL_WIDTH,
   USUAL_WORTHS,
@@ -16,11 +15,13 @@ import { foldOf, FOLDS } from './model-key.ts';
 import type { Layout, Survey } from './survey.ts';
 
 /** More homes than this would change a fit by less than an estimate's rounding. */
-const MAX_SAMPLE = 12_000;
+const MAX_SAMPLE = 8000;
 const MIN_SAMPLE = 50;
 const PAIRS_PER_HOME = 5;
 /** A pair whose prices are this far apart, as logarithms, after the usual adjustments, counts half. */
 const HALF_WEIGHT_GAP = 0.25;
+/** How firmly the usual worths hold: as much as this many pairs that differ by 1. */
+const RIDGE = 10;
 const SHARE_IN_RANGE = 0.8;
 /** A developer prices by formula, and a range fitted to that alone would be no range at all. */
 const LEAST_WIDTH = 0.5;
@@ -66,7 +67,7 @@ async function fitWorths(table: HomeTable, examples: Example[]): Promise<Worths[
     }
   }
   return Array.from({ length: FOLDS }, (_, fold) => {
-    const total = Matrix.eye(SIZE, SIZE + 1, T.ridge);
+    const total = Matrix.eye(SIZE, SIZE + 1, RIDGE);
     sumsByFolds.forEach((sums, folds) => {
       if (!(folds & (1 << fold))) total.add(Matrix.from1DArray(SIZE, SIZE + 1, sums));
     });

@@ -58,7 +58,12 @@ function cellBatches({ keys, starts }: Layout, size: number): number[][] {
 
 type ContentTable = Parameters<typeof saveContents>[1];
 
-async function saveChanged(store: Store, table: ContentTable, rows: ContentRow[], dropped: number[]) {
+async function saveChanged(
+  store: Store,
+  table: ContentTable,
+  rows: ContentRow[],
+  dropped: number[],
+) {
   if (rows.length + dropped.length > 0)
     await store.write(({ db }) => saveContents(db, table, { rows, dropped }));
 }

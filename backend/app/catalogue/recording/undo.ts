@@ -32,6 +32,7 @@ import {
   takeUndoStep,
 } from '../../repositories/undo-log.ts';
 import { inBatches, jobOn, type Job } from '../batches.ts';
+import { refreshEstimates } from '../estimates/refresh.ts';
 import { withRunLock } from '../lock.ts';
 import { settleListings } from '../regrouping/passes.ts';
 import { applyFiveListingRule } from '../regrouping/five-listing-rule.ts';
@@ -164,6 +165,7 @@ export function undoRun(store: Store, name: string, options?: Partial<Job>): Pro
     await takeBack(job, run);
     await lapseDueOffers(job);
     await settleListings(job);
+    await refreshEstimates(job);
     return source;
   });
 }

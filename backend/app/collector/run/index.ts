@@ -1,5 +1,6 @@
 import { DAY_MS, toIsoTime } from '@kvartal/shared';
 import { jobOn, type Job } from '../../catalogue/batches.ts';
+import { refreshEstimates } from '../../catalogue/estimates/refresh.ts';
 import { withRunLock } from '../../catalogue/lock.ts';
 import { findSourceNamed, newSource } from '../../catalogue/sources.ts';
 import { lookUpKey } from '../../core/hash.ts';
@@ -47,6 +48,8 @@ export interface RunRequest extends Partial<Omit<Job, 'store'>> {
   gap?: string;
   /** Why the run is held before it is read. */
   held?: string;
+  /** The caller has more runs to make, and refreshes the estimates after the last. */
+  estimatesLater?: boolean;
 }
 
 function checkTime({ at, source }: Run): void {
@@ -134,7 +137,9 @@ export function runSource(store: Store, request: RunRequest): Promise<RunRecord>
       stated: { dates: [], total: request.statedTotal ?? 0 },
     };
     try {
-      return await perform(run, request);
+      const report = await perform(run, request);
+      if (report.status !== 'failed' && !request.estimatesLater) await refreshEstimates(job);
+      return report;
     } finally {
       await run.threads.stop();
       run.spool.close();

@@ -12,7 +12,7 @@ import {
   favouritesOf,
   removeFavourite,
 } from '../../services/saved/favourites.ts';
-import { withStation } from '../../services/travel.ts';
+import { withStation, withStations } from '../../services/travel.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { admitOnly, callerOf } from './access.ts';
 import { idParams, listOf, NO_CONTENT, whenDone } from './shapes.ts';
@@ -46,7 +46,7 @@ export const favouritesRouter: Router = async (app, { context }) => {
     },
     async (request) => ({
       items: (await favouriteDetails(store, callerOf(request), request.query.ids.split(','))).map(
-        (detail) => withStation(context, detail),
+        (detail) => withStations(context, detail),
       ),
     }),
   );

@@ -1,6 +1,6 @@
 import { listingDetailSchema } from '@kvartal/shared';
 import { openListing } from '../../services/listing-access.ts';
-import { withStation } from '../../services/travel.ts';
+import { withStations } from '../../services/travel.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
 import { identify } from './access.ts';
 import { idParams } from './shapes.ts';
@@ -15,7 +15,7 @@ export const listingDetailRouter: Router = async (app, { context }) => {
     },
     async (request) => {
       const viewer = await identify(store, request);
-      return withStation(context, await openListing(store.reader, viewer, request.params.id));
+      return withStations(context, await openListing(store.reader, viewer, request.params.id));
     },
   );
 };

@@ -33,7 +33,7 @@ import {
 import { photoName } from '../photos/addresses.ts';
 import { stagedPhotosOf } from '../photos/photos.ts';
 import { sweepPhotos } from '../photos/sweep.ts';
-import { withStation } from '../travel.ts';
+import { withStations } from '../travel.ts';
 import { writeAs, type Caller } from '../accounts/sessions.ts';
 
 export async function listingsOf(store: Store, caller: Caller): Promise<OwnSummary[]> {
@@ -51,7 +51,7 @@ function writeListing(
   return writeAs(context.store, caller, async (transaction) => {
     const id = await work(transaction);
     await refreshSeller(transaction, caller.id);
-    return withStation(context, await openListing(transaction.db, caller, String(id)));
+    return withStations(context, await openListing(transaction.db, caller, String(id)));
   });
 }
 

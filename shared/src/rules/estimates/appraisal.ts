@@ -1,11 +1,12 @@
 import { priceFactorSchema, type Adjustment } from '../../schemas/estimate.ts';
-import { T, type HomeTable } from './home-table.ts';
+import type { HomeTable } from './home-table.ts';
 import { TRAITS, type Worths } from './traits.ts';
 import { percentOver, type KeptEstimate } from './verdict.ts';
 
 export const MIN_COMPARABLES = 5;
 /** Prices are logarithms here. One that is twice or half the middle one is taken for a mistake. */
 const MAX_DEVIATION = Math.LN2;
+const HALF_WEIGHT_DEVIATION = 0.2;
 /** Comparables that agree more closely than this do so by luck. */
 const LEAST_SCATTER = 0.04;
 /** A range wider than this on either side would say nothing. */
@@ -17,7 +18,7 @@ export const USUAL_WIDTH = 1.5;
 
 export interface Appraisal {
   logPrice: number;
-  /** How far the comparables disagree, and how unlike the home they are. */
+  /** How far the comparables disagree. */
   scatter: number;
   comparables: number[];
 }
@@ -33,7 +34,7 @@ function witnessOf(table: HomeTable, home: number, other: number, worths: Worths
   for (let trait = 0; trait < worths.length; trait++)
     logPrice += worths[trait]! * table.excess(home, other, trait);
   const cost = table.unlikeness(home, other);
-  return { other, logPrice, weight: cost ** -T.p };
+  return { other, logPrice, weight: 1 / (cost * Math.sqrt(cost)) };
 }
 
 function middlePrice(witnesses: Witness[]): number {
@@ -52,7 +53,8 @@ function weigh(witnesses: Witness[]): Witness[] {
   const middle = middlePrice(witnesses);
   let total = 0;
   for (const witness of witnesses) {
-    witness.weight /= 1 + ((witness.logPrice - middle) / T.rob) ** 2;
+    const deviation = (witness.logPrice - middle) / HALF_WEIGHT_DEVIATION;
+    witness.weight /= 1 + deviation * deviation;
     total += witness.weight;
   }
   for (const witness of witnesses) witness.weight /= total;

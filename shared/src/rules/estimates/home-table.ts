@@ -1,4 +1,4 @@
-import type { GeoPoint } from '../geo.ts';
+import type { GeoPoint } from '../../schemas/geo.ts';
 import { eastKm, northKm, type DescribedHome } from './markets.ts';
 import { traitNumber, TRAITS } from './traits.ts';
 
@@ -8,15 +8,24 @@ const column = (name: Parameters<typeof traitNumber>[0]) => FIRST_TRAIT + traitN
 const [AREA, HEIGHT, ROOMS] = [column('area'), column('height'), column('rooms')];
 const [NEWNESS, NEWBUILD, REPAIR] = [column('newness'), column('newbuild'), column('repair')];
 
-export const T = Object.assign({ d: 0.15, a: 0.2, h: 2, r: 0.3, y: 3, n: 1, rep: 0.15, p: 1.5, k: 10, ridge: 10, rob: 0.2, ma: 0.4 }, JSON.parse(process.env.T ?? '{}'));
-
 /** Areas are compared as logarithms: this is half as large again. */
-export const MAX_AREA_GAP = T.ma;
+export const MAX_AREA_GAP = 0.4;
 /** Two adverts this close, on one floor, may be for one home. */
-const COPY = { km: 0.06, areaGap: 0.04 };
+const COPY = { km: 0.1, areaGap: 0.06 };
 
-export const distanceCost = (km: number) => 1 + km / T.d;
-export const areaCost = (gap: number) => 1 + (gap * gap) / (T.a * T.a);
+/** Each of these gaps makes a home twice as unlike. Height is a logarithm, and newness counts 50 years as 1. */
+const DOUBLING = {
+  km: 0.15,
+  area: 0.18,
+  height: 0.5,
+  rooms: 3,
+  newness: 0.33,
+  newbuild: 1,
+  repair: 6,
+};
+
+export const distanceCost = (km: number) => 1 + km / DOUBLING.km;
+export const areaCost = (gap: number) => 1 + (gap * gap) / (DOUBLING.area * DOUBLING.area);
 
 /** Homes as rows of numbers, so that a million can be compared. A home is the number of its row. */
 export class HomeTable {
@@ -42,11 +51,25 @@ export class HomeTable {
       values[at + FIRST_TRAIT + trait] = TRAITS[trait]!.of(listing);
   }
 
-  east = (home: number) => this.values[home * WIDTH + EAST]!;
-  north = (home: number) => this.values[home * WIDTH + NORTH]!;
-  floor = (home: number) => this.values[home * WIDTH + FLOOR]!;
-  logPrice = (home: number) => this.values[home * WIDTH + PRICE]!;
-  logArea = (home: number) => this.values[home * WIDTH + AREA]!;
+  east(home: number): number {
+    return this.values[home * WIDTH + EAST]!;
+  }
+
+  north(home: number): number {
+    return this.values[home * WIDTH + NORTH]!;
+  }
+
+  floor(home: number): number {
+    return this.values[home * WIDTH + FLOOR]!;
+  }
+
+  logPrice(home: number): number {
+    return this.values[home * WIDTH + PRICE]!;
+  }
+
+  logArea(home: number): number {
+    return this.values[home * WIDTH + AREA]!;
+  }
 
   /** How much more of a trait a home has than another; 0 if either does not state it. */
   excess(home: number, other: number, trait: number): number {
@@ -81,11 +104,11 @@ export class HomeTable {
     return (
       distanceCost(this.km(home, other)) *
       areaCost(this.gap(home, other, AREA)) *
-      (1 + T.h * this.gap(home, other, HEIGHT)) *
-      (1 + T.r * this.gap(home, other, ROOMS)) *
-      (1 + T.y * this.gap(home, other, NEWNESS)) *
-      (1 + T.n * this.gap(home, other, NEWBUILD)) *
-      (1 + T.rep * this.gap(home, other, REPAIR))
+      (1 + this.gap(home, other, HEIGHT) / DOUBLING.height) *
+      (1 + this.gap(home, other, ROOMS) / DOUBLING.rooms) *
+      (1 + this.gap(home, other, NEWNESS) / DOUBLING.newness) *
+      (1 + this.gap(home, other, NEWBUILD) / DOUBLING.newbuild) *
+      (1 + this.gap(home, other, REPAIR) / DOUBLING.repair)
     );
   }
 }

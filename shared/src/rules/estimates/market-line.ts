@@ -3,8 +3,7 @@ import type { AskingSpan } from '../history/asking-spans.ts';
 import { DAY_MS, MONTHS_PER_YEAR, moscowDay } from '../time.ts';
 
 /** The line is drawn from this many of the nearest homes, whose areas are within this ratio. */
-export const MARKET_LINE = { homes: 80, areaRatio: 1.25, shareOfReach: 0.5 };
-const MIN_HOMES = 5;
+export const MARKET_LINE = { homes: 80, areaRatio: 1.25, shareOfReach: 0.5, minHomes: 5 };
 
 export interface MarketHome {
   km: number;
@@ -52,7 +51,7 @@ export function marketLineOf(
   const monthsRead = [...new Set([...new Set(daysRead)].map(monthOf))].sort((a, b) => a - b);
   const months = monthsRead.flatMap((month) => {
     const seen = histories.filter((home) => home.months.has(month));
-    if (seen.length < MIN_HOMES) return [];
+    if (seen.length < MARKET_LINE.minHomes) return [];
     const perM2 = median(seen.map((home) => home.months.get(month)!.price / home.areaM2));
     return {
       month: nameOf(month),

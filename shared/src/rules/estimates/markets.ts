@@ -1,6 +1,7 @@
 import type { PropertyKind } from '../../schemas/enums.ts';
+import type { GeoPoint } from '../../schemas/geo.ts';
 import type { ListingSummary } from '../../schemas/listing.ts';
-import { KM_PER_LAT, KM_PER_LNG, MOSCOW_CENTRE, type GeoPoint } from '../geo.ts';
+import { KM_PER_LAT, KM_PER_LNG, MOSCOW_CENTRE } from '../geo.ts';
 
 /** What an estimate reads of a listing, besides its price. */
 export type DescribedHome = Pick<
@@ -51,7 +52,8 @@ const kindOf = (market: number) => KINDS[market % KINDS.length]!;
 export function marketOf(home: DescribedHome): number | null {
   const { propertyType, dealType, facts, areaM2, lat, lng, locationPrecision } = home;
   const kind = facts.isApartments ? 'apartments' : KIND_OF_TYPE[propertyType];
-  if (!kind || !areaM2 || lat === null || lng === null || locationPrecision !== 'house') return null;
+  if (!kind || !areaM2 || lat === null || lng === null || locationPrecision !== 'house')
+    return null;
   if (Math.hypot(eastKm({ lat, lng }), northKm({ lat, lng })) > MAX_KM_FROM_MOSCOW) return null;
   const deal = facts.shortTerm ? 'shortRent' : dealType;
   return DEALS.indexOf(deal) * KINDS.length + KINDS.indexOf(kind);

@@ -1,6 +1,6 @@
-import { MAX_AREA_GAP, T, type HomeTable } from './home-table.ts';
+import { MAX_AREA_GAP, type HomeTable } from './home-table.ts';
 
-export const MAX_COMPARABLES: number = T.k;
+export const MAX_COMPARABLES = 10;
 /** They take the places of copies. */
 const SPARES = 2;
 

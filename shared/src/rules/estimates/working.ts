@@ -2,21 +2,21 @@ import type { ListingSummary, MarketContext } from '../../schemas/listing.ts';
 import { adjustmentsOf } from './appraisal.ts';
 import { HomeTable } from './home-table.ts';
 import { marketOf } from './markets.ts';
-import { roleOf, ROLES } from './roles.ts';
+import { ROLES } from './roles.ts';
 import type { Worths } from './traits.ts';
 import type { KeptEstimate } from './verdict.ts';
 
 /** How many of a building's homes its list shows. */
 export const BUILDING_LIST = { live: 8, gone: 4 };
 
-/** An estimate with its working. A comparable that was hidden since is left out. */
+/** An estimate with its working. */
 export function explainEstimate(
   listing: ListingSummary,
   { estimatePrice: price, estimateLow: low, estimateHigh: high }: KeptEstimate,
   cards: readonly ListingSummary[],
   worths: Worths,
 ): NonNullable<MarketContext['estimate']> {
-  const shown = cards.filter((card) => roleOf(card) !== ROLES.none && marketOf(card) !== null);
+  const shown = cards.filter((card) => marketOf(card) !== null);
   const table = HomeTable.of([...shown, listing]);
   const home = shown.length;
   const prices = shown.map((card) => card.price);

@@ -1,0 +1,49 @@
+import {
+  MARKET_LINE,
+  marketLineOf,
+  reachKmOf,
+  type AskingSpan,
+  type ListingFacts,
+  type MarketHome,
+} from '@kvartal/shared';
+import type { Db } from '../../db/store.ts';
+import { findAskingHistories } from '../../repositories/described-homes.ts';
+import { lastCheckedAt } from '../../repositories/read-times.ts';
+import { findSources } from '../../repositories/runs.ts';
+import { findHomesNear, nearestFirst, type NearHome, type PlacedListing } from './homes-near.ts';
+
+/** Shares of the full radius. Where homes are dense, the first is enough. */
+const CIRCLES = [1 / 10, 1 / 3, 1];
+
+async function findSimilar(db: Db, listing: PlacedListing, market: number): Promise<NearHome[]> {
+  const { homes, areaRatio, shareOfReach } = MARKET_LINE;
+  const isSimilar = ({ areaM2 }: NearHome) =>
+    areaM2 <= listing.areaM2 * areaRatio && areaM2 >= listing.areaM2 / areaRatio;
+  let similar: NearHome[] = [];
+  for (const share of CIRCLES) {
+    const radiusKm = reachKmOf(market) * shareOfReach * share;
+    similar = (await findHomesNear(db, listing, [market], radiusKm)).filter(isSimilar);
+    if (similar.length >= homes) break;
+  }
+  return similar.sort(nearestFirst).slice(0, homes);
+}
+
+export async function loadMarketLine(db: Db, listing: PlacedListing, market: number) {
+  const similar = new Map((await findSimilar(db, listing, market)).map((home) => [home.id, home]));
+  if (similar.size < MARKET_LINE.minHomes) return null;
+  const sources = await findSources(db);
+  const readAt = new Map(sources.map(({ name, readAt }) => [name, readAt]));
+  const homes: MarketHome[] = [];
+  for (const row of await findAskingHistories(db, [...similar.keys()])) {
+    const { areaM2, askingSpans, checkedAt, shownBy } = row;
+    if (!areaM2 || !askingSpans || (JSON.parse(row.facts) as ListingFacts).isAuction) continue;
+    homes.push({
+      km: similar.get(row.id)!.km,
+      areaM2,
+      askingSpans: JSON.parse(askingSpans) as AskingSpan[],
+      lastCheckedAt: lastCheckedAt(checkedAt, JSON.parse(shownBy!) as string[], readAt)!,
+    });
+  }
+  const daysRead = sources.flatMap((source) => JSON.parse(source.daysRead) as number[]);
+  return marketLineOf(listing.areaM2, homes, daysRead);
+}
