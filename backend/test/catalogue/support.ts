@@ -42,7 +42,7 @@ export function importFeed(store, source, dayNumber, feed, options = {}) {
 /** Each listing's page, with its card as that is stored for search. */
 export async function allListings({ reader }) {
   const rows = await reader.selectFrom('listings').selectAll().orderBy('id').execute();
-  const summarise = await summariserFor(reader, null);
+  const summarise = await summariserFor(reader, null, rows);
   return Promise.all(
     rows.map(async (row) => ({ ...(await loadListingDetail(reader, row.id)), ...summarise(row) })),
   );

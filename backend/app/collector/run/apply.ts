@@ -1,4 +1,5 @@
 import { moscowDay } from '@kvartal/shared';
+import { refreshEstimates } from '../../catalogue/estimates/refresh.ts';
 import { lapseDueOffers } from '../../catalogue/recording/lapses.ts';
 import { beginRun, forgetOldRuns } from '../../catalogue/recording/undoable-runs.ts';
 import { settleListings } from '../../catalogue/regrouping/passes.ts';
@@ -64,6 +65,7 @@ export async function applyRun(run: Run, diff: SourceDiff, removals: Removals): 
     runId,
     onCluster: ({ arrivals }) => arrivals.forEach((name) => counts[name]++),
   });
+  if (!run.estimatesLater) await refreshEstimates(run);
   await forgetOldRuns(run);
 
   const report = await reportOf(run, holdReason ? 'held' : 'applied', holdReason);

@@ -1,6 +1,5 @@
 import { DAY_MS, toIsoTime } from '@kvartal/shared';
 import { jobOn, type Job } from '../../catalogue/batches.ts';
-import { refreshEstimates } from '../../catalogue/estimates/refresh.ts';
 import { withRunLock } from '../../catalogue/lock.ts';
 import { findSourceNamed, newSource } from '../../catalogue/sources.ts';
 import { lookUpKey } from '../../core/hash.ts';
@@ -128,6 +127,7 @@ export function runSource(store: Store, request: RunRequest): Promise<RunRecord>
       at: request.at ?? Date.now(),
       partial: request.partial ?? false,
       gap: request.gap,
+      estimatesLater: request.estimatesLater,
       // Newly imported places may locate any offer better, and a source's name is in its loose points.
       readingKey: lookUpKey(
         JSON.stringify([READER_VERSION, request.reading, gazetteer.edition, source.name]),
@@ -137,9 +137,7 @@ export function runSource(store: Store, request: RunRequest): Promise<RunRecord>
       stated: { dates: [], total: request.statedTotal ?? 0 },
     };
     try {
-      const report = await perform(run, request);
-      if (report.status !== 'failed' && !request.estimatesLater) await refreshEstimates(job);
-      return report;
+      return await perform(run, request);
     } finally {
       await run.threads.stop();
       run.spool.close();

@@ -17,6 +17,7 @@ export interface Run extends Job {
   at: number;
   /** It shows only some of its stock, so absence ends nothing. Reading may find that it does. */
   partial: boolean;
+  estimatesLater?: boolean;
   gap?: string;
   /** Of all but the record's text that decides what an offer is read as. */
   readingKey: number;
