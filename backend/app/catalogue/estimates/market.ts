@@ -1,4 +1,5 @@
 import {
+  isSimilarArea,
   MARKET_LINE,
   marketLineOf,
   reachKmOf,
@@ -16,9 +17,8 @@ import { findHomesNear, nearestFirst, type NearHome, type PlacedListing } from '
 const CIRCLES = [1 / 10, 1 / 3, 1];
 
 async function findSimilar(db: Db, listing: PlacedListing, market: number): Promise<NearHome[]> {
-  const { homes, areaRatio, shareOfReach } = MARKET_LINE;
-  const isSimilar = ({ areaM2 }: NearHome) =>
-    areaM2 <= listing.areaM2 * areaRatio && areaM2 >= listing.areaM2 / areaRatio;
+  const { homes, shareOfReach } = MARKET_LINE;
+  const isSimilar = ({ areaM2 }: NearHome) => isSimilarArea(listing.areaM2, areaM2);
   let similar: NearHome[] = [];
   for (const share of CIRCLES) {
     const radiusKm = reachKmOf(market) * shareOfReach * share;

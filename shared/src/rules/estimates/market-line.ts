@@ -2,8 +2,13 @@ import type { MarketLine } from '../../schemas/estimate.ts';
 import type { AskingSpan } from '../history/asking-spans.ts';
 import { DAY_MS, MONTHS_PER_YEAR, moscowDay } from '../time.ts';
 
-/** The line is drawn from this many of the nearest homes, whose areas are within this ratio. */
-export const MARKET_LINE = { homes: 80, areaRatio: 1.25, shareOfReach: 0.5, minHomes: 5 };
+/** The line is drawn from this many of the nearest homes of a similar area. */
+export const MARKET_LINE = { homes: 80, shareOfReach: 0.5, minHomes: 5 };
+
+const AREA_RATIO = 1.25;
+
+export const isSimilarArea = (areaM2: number, other: number) =>
+  other <= areaM2 * AREA_RATIO && other >= areaM2 / AREA_RATIO;
 
 export interface MarketHome {
   km: number;
