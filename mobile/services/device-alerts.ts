@@ -19,7 +19,7 @@ async function loadLibrary(): Promise<Library | null> {
 async function createChannel(library: Library): Promise<void> {
   if (Platform.OS !== 'android') return;
   await library.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18n.t('favourites:searches'),
+    name: i18n.t('account:alerts'),
     importance: library.AndroidImportance.HIGH,
   });
   await library.deleteNotificationChannelAsync(QUIET_CHANNEL_ID);
@@ -71,14 +71,15 @@ export async function raiseAlert(id: string, title: string, body: string): Promi
 }
 
 /** Also reports the tap that launched the app, which came before any listener. */
-export function onAlertOpened(listener: () => void): () => void {
+export function onAlertOpened(listener: (id: string) => void): () => void {
   const listening = loadLibrary().then((library) => {
     if (!library) return;
-    const open = () => {
+    const open = ({ notification }: Notifications.NotificationResponse) => {
       library.clearLastNotificationResponse();
-      listener();
+      listener(notification.request.identifier);
     };
-    if (library.getLastNotificationResponse()) open();
+    const launching = library.getLastNotificationResponse();
+    if (launching) open(launching);
     return library.addNotificationResponseReceivedListener(open);
   });
   return () => void listening.then((subscription) => subscription?.remove());

@@ -14,7 +14,7 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-import { readStoredAnswer } from './stored-answers';
+import { readStoredAnswer, trimmedForDisk } from './stored-answers';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -59,7 +59,8 @@ function firstPageOf(query: SavedQuery): SavedQuery {
 /** A failed refresh leaves the last good answer, and that is what goes to disk. */
 function asAnswered(query: SavedQuery): SavedQuery {
   const settled = { status: 'success', error: null, fetchFailureReason: null } as const;
-  return { ...query, state: { ...query.state, ...settled } };
+  const data = trimmedForDisk(query.queryKey, query.state.data);
+  return { ...query, state: { ...query.state, ...settled, data } };
 }
 
 function serialize(client: PersistedClient): string {

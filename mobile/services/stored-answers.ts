@@ -6,6 +6,7 @@ import {
   resultPageSchema,
   savedSearchSchema,
   serverInfoSchema,
+  type ListingDetail,
 } from '@kvartal/shared';
 import type { QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
@@ -28,6 +29,7 @@ type Stored = Record<string, unknown>;
 /** New fields that cannot be blank, each from the older fields beside it. */
 const FILLERS: Record<string, (stored: Stored) => unknown> = {
   listedAt: ({ firstSeenAt }) => firstSeenAt,
+  cheaperCount: () => 0,
   believedPrice: ({ price }) => price,
   change: ({ oldPrice, newPrice }) => Number(newPrice) - Number(oldPrice ?? newPrice),
 };
@@ -49,6 +51,17 @@ function withNewFields(schema: z.core.$ZodType, value: unknown): unknown {
     withNewFields(field, name in stored ? stored[name] : FILLERS[name]?.(stored)),
   ]);
   return Object.fromEntries(fields.filter(([, field]) => field !== undefined));
+}
+
+/** A detail's cards of other homes are most of its size, and could not be opened offline. */
+export function trimmedForDisk([kind]: QueryKey, answer: unknown): unknown {
+  if (kind !== 'listing') return answer;
+  const detail = answer as ListingDetail;
+  return {
+    ...detail,
+    estimate: detail.estimate && { ...detail.estimate, comparables: [] },
+    building: null,
+  };
 }
 
 /** A stored answer in today's shape, or undefined if it cannot be read as one. */

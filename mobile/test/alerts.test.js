@@ -10,6 +10,7 @@ import { useSessionStore } from '../stores/session';
 import {
   closeApp,
   newAccount,
+  numbersIn,
   openApp,
   press,
   publishListing,
@@ -30,6 +31,7 @@ let seller;
 
 beforeEach(async () => {
   resetNotifications();
+  useAnnouncedStore.setState(useAnnouncedStore.getInitialState());
   tasks.registered.clear();
   tasks.restricted = keychain.locked = false;
   seller = await newAccount('seller@example.org');
@@ -102,6 +104,54 @@ test('a closed app announces each rise once, and the tap that launches it opens 
   await openApp();
   expect(screen).toHavePathname('/');
 });
+
+test('a cut in a saved search raises the same alert, once, beside the new matches', async () => {
+  const { id } = await publishListing(seller);
+  await wait(1000);
+  await watchingAccount();
+  await seller.api.changeListing(id, { price: 12_000_000 });
+  await runInBackground();
+  await runInBackground();
+  await publishListing(seller);
+  await runInBackground();
+  expect(notifications.shown).toEqual([
+    alertOf('1 price cut'),
+    alertOf('1 new listing · 1 price cut'),
+  ]);
+  await openApp('/favourites?show=searches');
+  expect(await screen.findByText('1 new · 1 price cut')).toBeOnTheScreen();
+});
+
+test.each([true, false])(
+  'with the toggle %s, so is an alert for each cut of a favourite',
+  async (on) => {
+    const { id } = await publishListing(seller);
+    const ask = (price) => seller.api.changeListing(id, { price });
+    const { api } = await signedInAccount({ notifySavedSearches: on });
+    await api.addFavourite(id);
+    // This device has not looked yet, so this cut is old news.
+    await ask(12_300_000);
+    await openApp();
+    await ask(12_000_000);
+    await wait(31 * 60_000);
+    await ask(12_200_000);
+    await runInBackground();
+    await ask(11_500_000);
+    await runInBackground();
+    await runInBackground();
+    expect(notifications.shown.map(({ body }) => body.replaceAll('\u00a0', ' '))).toEqual(
+      on
+        ? ['Price cut to 12,000,000 ₽ · −300,000 ₽', 'Price cut to 11,500,000 ₽ · −700,000 ₽']
+        : [],
+    );
+    if (!on) return;
+    tapNotification();
+    await openApp();
+    await wait(500);
+    expect(screen).toHavePathname(`/listing/${id}`);
+    expect(numbersIn('headline-price')).toEqual([11_500_000]);
+  },
+);
 
 test('the check follows what another device did', async () => {
   const { api, search } = await watchingAccount();

@@ -33,6 +33,7 @@ const INDEXED = new JsonFields<IndexedListing>({
   marketStartAt: 'column',
   enteredAt: 'column',
   priceChangePct: 'column',
+  lastMove: 'json',
   hasPhotos: { holds: `photos <> '[]'` },
   hasSaving: { holds: 'saving is not null' },
 });

@@ -1,15 +1,17 @@
 import {
-  atLeast,
   clusterPlainly,
+  conditionsOfNews,
   countPlainly,
   countWithUnstated,
-  MEASURES,
+  isNews,
   NO_METRO,
   searchPlainly,
+  toSearchable,
   type CatalogueQuery,
   type ClusterPage,
   type FilterFacets,
   type Metro,
+  type News,
   type PageRequest,
   type PlainListing,
   type ResultCounts,
@@ -27,7 +29,7 @@ import { findPage } from './pages.ts';
 export interface LiveIndex {
   /** Gives a `ResultPage` as JSON, ready to send. */
   search(query: CatalogueQuery, page: PageRequest): Promise<Buffer>;
-  count(query: CatalogueQuery, only?: { newAfter?: number }): Promise<ResultCounts>;
+  count(query: CatalogueQuery, only?: News): Promise<ResultCounts>;
   /** The first of the matches that `count` takes as new, in the query's order. */
   newIds(query: CatalogueQuery, newAfter: number, limit: number): Promise<string[]>;
   countWithUnstated(query: CatalogueQuery): Promise<SearchCounts>;
@@ -48,9 +50,8 @@ async function linkedListings(
   return listings.map((listing) => ({ ...listing, links: [link] }));
 }
 
-const newOnly = (after: number) => [atLeast('newAt', after + 1)];
-const newAmong = (listings: PlainListing[], after = -Infinity) =>
-  listings.filter((listing) => MEASURES.newAt(listing) > after);
+const newsAmong = (listings: PlainListing[], news?: News) =>
+  listings.filter((listing) => !news || isNews(toSearchable(listing), news));
 
 export function openLiveIndex(
   store: Store,
@@ -67,10 +68,10 @@ export function openLiveIndex(
         );
       return findPage(store, keeper, query, page, metroNow());
     },
-    async count(query, { newAfter } = {}) {
+    async count(query, news) {
       const linked = await linkedListings(store, query);
-      if (linked) return countPlainly(newAmong(linked, newAfter), query, Date.now(), metroNow());
-      const further = newAfter === undefined ? [] : newOnly(newAfter);
+      if (linked) return countPlainly(newsAmong(linked, news), query, Date.now(), metroNow());
+      const further = news && conditionsOfNews(news);
       return (await keeper.current()).index.count(query, Date.now(), metroNow(), further);
     },
     async newIds(query, newAfter, limit) {
@@ -78,8 +79,8 @@ export function openLiveIndex(
       const { index } = await keeper.current();
       const [now, metro] = [Date.now(), metroNow()];
       const found = linked
-        ? searchPlainly(newAmong(linked, newAfter), query, { limit }, now, metro).items
-        : index.rank(query, now, null, limit, metro, newOnly(newAfter)).ranks;
+        ? searchPlainly(newsAmong(linked, { newAfter }), query, { limit }, now, metro).items
+        : index.rank(query, now, null, limit, metro, conditionsOfNews({ newAfter })).ranks;
       return found.map(({ id }) => String(id));
     },
     async countWithUnstated(query) {

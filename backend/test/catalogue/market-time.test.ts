@@ -76,6 +76,22 @@ test('a saved search counts what entered or began a new spell since, whatever th
   await expect.poll(() => anna.savedSearches()).toMatchObject({ items: [{ newCount: 2 }] });
 });
 
+test('a saved search counts a seller’s cut, but no typo and no cheaper rival', async () => {
+  const { run, user } = await market();
+  const home = (id, floor, price) => flat(id, { floor, price });
+  await run('A', 9, [home('cut', 2, 9e6), home('typo', 3, 9e6), home('rivalled', 4, 9e6)]);
+  await run('A', 8, [home('cut', 2, 9e6), home('typo', 3, 9e6), home('rivalled', 4, 9e6)]);
+  const anna = await user();
+  await anna.saveSearch({ name: 'All', query: DEFAULT_QUERY });
+  await sleep(2);
+  const now = { at: Date.now() };
+  await run('B', 0, [{ ...home('rival', 4, 8.8e6), phone: '+79000000077' }], now);
+  await run('A', 0, [home('cut', 2, 8.5e6), home('typo', 3, 0.9e6), home('rivalled', 4, 9e6)], now);
+  await expect
+    .poll(() => anna.savedSearches())
+    .toMatchObject({ items: [{ newCount: 0, cheaperCount: 1 }] });
+});
+
 test('a user is an agency while four collected listings have their phone', async () => {
   const { run, user, guest, cards } = await market();
   const { id, contactPhone } = await (await user()).publish({ sellerType: 'owner' });

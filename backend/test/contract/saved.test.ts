@@ -85,6 +85,37 @@ onBothBackends((world) => {
     expect(await buyer.savedSearches()).toEqual({ items: [opened] });
   });
 
+  test('a saved search counts the cuts since its last run, apart from the new matches', async () => {
+    const [seller, buyer] = [await world.user(), await world.user()];
+    const query = { ...DEFAULT_QUERY, filters: { priceMin: 700e6, priceMax: 800e6 } };
+    const publish = (price) => seller.publish({ price: price * 1e6 });
+    const ask = ({ id }, price) => seller.changeListing(id, { price: price * 1e6 });
+    const [cutEarlier, cut, cutIntoRange, raised, cutThenRaised] = [
+      await publish(790),
+      await publish(780),
+      await publish(850),
+      await publish(710),
+      await publish(760),
+    ];
+    await ask(cutEarlier, 785);
+    await nextInstant();
+    const { id } = await buyer.saveSearch({ name: 'Palaces', query });
+    await nextInstant();
+    await ask(cut, 770);
+    await ask(cutIntoRange, 799);
+    await ask(raised, 720);
+    await ask(cutThenRaised, 750);
+    await ask(cutThenRaised, 765);
+    await ask(await publish(740), 730);
+    expect(await buyer.savedSearches()).toMatchObject({
+      items: [{ newCount: 1, cheaperCount: 2 }],
+    });
+    await buyer.openSearch(id);
+    expect(await buyer.savedSearches()).toMatchObject({
+      items: [{ newCount: 0, cheaperCount: 0 }],
+    });
+  });
+
   test('a search that could never run is not saved', async () => {
     const query = { ...DEFAULT_QUERY, sort: 'distance' };
     await expectRefusal((await world.user()).saveSearch({ name: 'Near what?', query }), 'invalid');

@@ -14,7 +14,7 @@ function SavedThings() {
   const { t } = useTranslation(['favourites', 'common']);
   const showsSearches = useLocalSearchParams().show === 'searches';
   const { data: searches = [] } = useSavedSearches();
-  const hasNews = searches.some(({ newCount }) => newCount > 0);
+  const hasNews = searches.some(({ newCount, cheaperCount }) => newCount + cheaperCount > 0);
   return (
     <>
       <Segmented

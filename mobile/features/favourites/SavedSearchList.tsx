@@ -28,7 +28,13 @@ function SavedSearchRow({ search }: { search: StoredSearch }) {
   const [confirming, setConfirming] = useState(false);
   const opening = useAction(markSearchOpened);
   const deletion = useAction(dropSearch);
-  const { id, name, newCount, lastRunAt } = search;
+  const { id, name, newCount, cheaperCount, lastRunAt } = search;
+  const news = [
+    newCount > 0 && t('newMatches', { count: newCount }),
+    cheaperCount > 0 && t('cheaper', { count: cheaperCount }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   const rerun = () => {
     rerunSearch(search);
@@ -40,10 +46,7 @@ function SavedSearchRow({ search }: { search: StoredSearch }) {
       <Tappable onPress={rerun} style={styles.body}>
         <Text variant="subheading">{name}</Text>
         <View style={styles.status}>
-          <Badge
-            tone={newCount > 0 ? 'good' : 'neutral'}
-            label={newCount > 0 ? t('newMatches', { count: newCount }) : t('noNewMatches')}
-          />
+          <Badge tone={news ? 'good' : 'neutral'} label={news || t('noNewMatches')} />
           <Text variant="caption">{t('since', { day: dayText(lastRunAt, language) })}</Text>
         </View>
       </Tappable>

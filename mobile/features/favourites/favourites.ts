@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-cache';
 import { useSessionStore, useSignedInUser } from '@/stores/session';
+import { announceCuts } from './new-matches';
 
 export const isListed = (favourite: Favourite | GoneFavourite) => 'listing' in favourite;
 
@@ -11,13 +12,15 @@ const favouritesOptions = queryOptions({
   queryKey: ['favourites'],
   async queryFn({ signal }): Promise<(Favourite | GoneFavourite)[]> {
     const { items, gone } = await api.favourites(signal);
+    const { user } = useSessionStore.getState();
+    if (user) void announceCuts(user, items);
     return [...gone, ...items];
   },
   meta: { offline: true },
 });
 
-export function useFavourites() {
-  return useQuery({ ...favouritesOptions, enabled: useSignedInUser() !== null });
+export function useFavourites(refetchInterval?: number) {
+  return useQuery({ ...favouritesOptions, refetchInterval, enabled: useSignedInUser() !== null });
 }
 
 /** What the user last asked of each heart that the server has yet to confirm. */

@@ -41,6 +41,7 @@ export const savedSearchSchema = searchToSaveSchema.omit({ unique: true }).exten
   id: z.string(),
   lastRunAt: instantSchema,
   newCount: z.int(),
+  cheaperCount: z.int().describe('Other matches whose seller has cut the price since `lastRunAt`'),
 });
 export type StoredSearch = z.infer<typeof savedSearchSchema>;
 

@@ -39,11 +39,12 @@ function play({ actions, phones }, sites = 'ABC') {
 }
 
 const dayOf = (at) => moscowDay(Date.parse(at));
+const TIMES = ['at', 'listedAt', 'from', 'until'];
 
 it('shows the order of one day’s runs in no history', () => {
   const byDay = (value) =>
     JSON.stringify(value, (key, field) =>
-      key === 'id' ? undefined : key === 'at' || key === 'listedAt' ? dayOf(field) : field,
+      key === 'id' ? undefined : field && TIMES.includes(key) ? dayOf(field) : field,
     );
   const seen = (listing) => ({
     card: byDay([

@@ -3,6 +3,7 @@ import {
   deriveCollected,
   describeCollected,
   moscowDay,
+  NO_MARKET_CONTEXT,
   summariseListing,
 } from '../../src/index.ts';
 
@@ -80,6 +81,7 @@ export function listingOf(offers, now, agencyPhones = new Set()) {
   const card = { id: '7', origin: 'aggregated', ...deriveCollected(offers, agencyPhones) };
   return {
     ...summariseListing({ ...card, ownerUserId: null }, now),
+    ...NO_MARKET_CONTEXT,
     ...describeCollected('7', offers, agencyPhones),
     contactPhone: card.contactPhone,
     phoneListingCount: null,

@@ -28,6 +28,7 @@ function freshlyRun({ id, name, query, lastRunAt }: SavedSearchRow): StoredSearc
     query: JSON.parse(query) as CatalogueQuery,
     lastRunAt: toIsoTime(lastRunAt),
     newCount: 0,
+    cheaperCount: 0,
   };
 }
 
@@ -42,8 +43,9 @@ export async function searchesOf({ store, index }: Context, caller: Caller) {
   return Promise.all(
     rows.map(async (row): Promise<StoredSearch> => {
       const search = freshlyRun(row);
-      const { total } = await index.count(search.query, { newAfter: row.lastRunAt });
-      return { ...search, newCount: total };
+      const fresh = await index.count(search.query, { newAfter: row.lastRunAt });
+      const cheaper = await index.count(search.query, { cutAfter: row.lastRunAt });
+      return { ...search, newCount: fresh.total, cheaperCount: cheaper.total };
     }),
   );
 }

@@ -5,11 +5,13 @@ import { Platform } from 'react-native';
 const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
 const listeners = new Set();
 let lastResponse = null;
+let lastShownId = null;
 
 export const notifications = {};
 
 export function resetNotifications() {
   lastResponse = null;
+  lastShownId = 'an earlier alert';
   Object.assign(notifications, {
     granted: false,
     /** The user's answer to the prompt. */
@@ -25,7 +27,10 @@ resetNotifications();
 
 /** The event is sent once, to whoever listens then, and the response is kept until it is cleared. */
 export function tapNotification() {
-  lastResponse = { actionIdentifier: 'expo.modules.notifications.actions.DEFAULT' };
+  lastResponse = {
+    actionIdentifier: 'expo.modules.notifications.actions.DEFAULT',
+    notification: { request: { identifier: lastShownId } },
+  };
   for (const listener of listeners) listener(lastResponse);
 }
 
@@ -56,6 +61,7 @@ export const library = {
     const banner =
       !onAndroid || notifications.channels.get(trigger?.channelId) === AndroidImportance.HIGH;
     if (notifications.granted) notifications.shown.push({ ...content, banner });
+    lastShownId = identifier;
     return identifier;
   },
   getLastNotificationResponse: () => lastResponse,

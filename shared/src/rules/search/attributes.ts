@@ -27,6 +27,7 @@ export interface SearchableListing
       | 'sellerType'
       | 'probableAgency'
       | 'priceChangePct'
+      | 'lastMove'
     > {
   firstSeenAt: number;
   listedAt: number;
@@ -49,6 +50,8 @@ export const MEASURES = {
   /** A saved search that last ran before this counts the listing as new. */
   newAt: ({ firstSeenAt, enteredAt }: { firstSeenAt: number; enteredAt: number }) =>
     Math.max(firstSeenAt, enteredAt),
+  /** When its seller cut the price, if that is the price's last move. */
+  cutAt: ({ lastMove }) => (lastMove && lastMove.amount < 0 ? Date.parse(lastMove.at) : null),
   unitPrice: ({ price, areaM2 }) => (areaM2 ? price / areaM2 : null),
   priceChange: ({ priceChangePct }) => priceChangePct,
   vsEstimate: vsEstimatePct,

@@ -7,6 +7,7 @@ export * from './filter-types.ts';
 export * from './filters.ts';
 export * from './location-filters.ts';
 export * from './location.ts';
+export * from './news.ts';
 export * from './order.ts';
 export * from './plain-clusters.ts';
 export * from './plain-search.ts';
