@@ -160,6 +160,20 @@ describe('time to work', () => {
     expect((await get('/listings', query)).error.details[0].field).toBe(field);
   });
 
+  test('is kept in a saved search with the places’ names', async () => {
+    const account = { email: 'anna@example.org', password: 'correct horse battery' };
+    const { token } = (
+      await app.inject({ method: 'POST', url: '/auth/signup', body: account })
+    ).json();
+    const call = { url: '/me/searches', headers: { authorization: `Bearer ${token}` } };
+    const query = {
+      sort: 'commute',
+      filters: { commute: [{ lat: 55.78, lng: 37.634, minutes: 45, label: 'Аня' }] },
+    };
+    await app.inject({ ...call, method: 'POST', body: { name: 'Работа', query } });
+    expect((await app.inject(call)).json().items).toMatchObject([{ query, newCount: 0 }]);
+  });
+
   test('is offered only with a graph', async () => {
     expect((await get('/info')).metro).toBe('graph');
     const { app: bare } = await startServer();

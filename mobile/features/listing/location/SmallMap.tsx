@@ -1,4 +1,4 @@
-import type { GeoPoint, NearbyStation } from '@kvartal/shared';
+import { greatCircleKm, type GeoPoint, type NearbyStation } from '@kvartal/shared';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +28,14 @@ export function SmallMap({ home, isRough, stations }: Props) {
       ...stations.map((station) => Math.abs(station[axis] - home[axis]) * MARGIN[axis]),
     );
 
-  const stationPins = stations.map(({ name, color, lat, lng }): CanvasPin => {
+  const stationPins = stations.map((station): CanvasPin => {
+    const { name, color, lat, lng } = station;
+    const neighbour = stations
+      .filter((other) => other !== station)
+      .reduce<GeoPoint>(
+        (a, b) => (greatCircleKm(station, b) < greatCircleKm(station, a) ? b : a),
+        home,
+      );
     const label = (
       <Text
         variant="caption"
@@ -40,9 +47,9 @@ export function SmallMap({ home, isRough, stations }: Props) {
         {name}
       </Text>
     );
-    // A pin is centred on its point, and the name goes on the side away from the home.
+    // A pin is centred on its point, and the name goes on the side away from the nearest other pin.
     const face = (
-      <View style={[styles.station, lat > home.lat && styles.upwards]}>
+      <View style={[styles.station, lat > neighbour.lat && styles.upwards]}>
         <View style={styles.half} />
         <LineDot color={color} size={14} />
         <View style={styles.half}>{label}</View>
