@@ -4,45 +4,55 @@ import {
   HomeTable,
   MAX_AREA_GAP,
   reachKmOf,
-  ROLES,
   Shortlist,
 } from '@kvartal/shared';
-import { partitionPoint } from '../../search/sorting.ts';
 import { cellBeside, cellKmOf, CELLS_IN_REACH, marketOfCell } from './cells.ts';
 import type { Layout, Survey } from './survey.ts';
 
 /** A tower may have thousands of flats of one size, and any of them will do. */
-const MAX_STEPS = 48;
+const MAX_STEPS = 32;
+/** No farther cell is opened after this many homes. It halves the work, and adds 1% to the errors. */
+const MAX_OFFERED = 48;
+/** In cells. A home's surroundings are looked up a ring at a time, as they are needed. */
+const RINGS = [0, 2, 5, CELLS_IN_REACH];
 
-const OFFSETS = Array.from({ length: 2 * CELLS_IN_REACH + 1 }, (_, at) => at - CELLS_IN_REACH);
-const cellsBetween = (offset: number) => Math.max(0, Math.abs(offset) - 1);
-/** The cells around one, nearest first. No two of their points are less than `gap` cells apart. */
-const SURROUNDINGS = OFFSETS.flatMap((east) =>
-  OFFSETS.map((north) => ({
-    east,
-    north,
-    gap: Math.hypot(cellsBetween(east), cellsBetween(north)),
-  })),
-)
-  .filter(({ gap }) => gap < CELLS_IN_REACH)
-  .sort((a, b) => a.gap - b.gap || Math.hypot(a.east, a.north) - Math.hypot(b.east, b.north));
-
-/** A cell's comparables, as places in the layout. */
+/** A cell's comparables, as places in the layout, and its offset from the home's cell. */
 interface Stock {
   start: number;
   end: number;
   east: number;
   north: number;
+  /** No point of it is nearer to the home's cell than this many cells. */
   gap: number;
 }
 
-/** Searches outwards on the map and in area, until nothing farther could be more alike. */
+/** `partitionPoint` takes a function, and calling that would double the cost of a refresh. */
+function firstAtLeast(sorted: Uint32Array | Float32Array, from: number, to: number, value: number) {
+  while (from < to) {
+    const middle = (from + to) >>> 1;
+    if (sorted[middle]! < value) from = middle + 1;
+    else to = middle;
+  }
+  return from;
+}
+
+const lengthOf = (across: number, up: number) => Math.sqrt(across * across + up * up);
+const cellsBetween = (offset: number) => Math.max(0, Math.abs(offset) - 1);
+const nearestFirst = (a: Stock, b: Stock) =>
+  a.gap - b.gap || lengthOf(a.east, a.north) - lengthOf(b.east, b.north);
+
+/** From a position in its cell, 0 to 1, to the nearest edge of the cell at `offset`. */
+const cellsTo = (within: number, offset: number) =>
+  Math.max(0, offset - within, within - offset - 1);
+
+/** Searches outwards on the map and in area, until nothing farther could be more alike, or enough was seen. */
 export class ComparableFinder {
   readonly table: HomeTable;
   private key = -1;
-  /** The cells around `key` that have comparables, found as they are needed. */
+  /** The cells around `key`, nearest first, out to `RINGS[ring]`. */
   private stocks: Stock[] = [];
-  private lookedAt = 0;
+  private ring = 0;
+  private offered = 0;
 
   constructor(
     private readonly survey: Survey,
@@ -55,58 +65,59 @@ export class ComparableFinder {
   comparablesOf(home: number): number[] {
     const { table } = this;
     const key = this.survey.cells[home]!;
-    if (key !== this.key) [this.key, this.stocks, this.lookedAt] = [key, [], 0];
+    if (key !== this.key) [this.key, this.stocks, this.ring] = [key, [], 0];
+    const { stocks } = this;
+    this.offered = 0;
     const market = marketOfCell(key);
     const cellKm = cellKmOf(market);
     const list = new Shortlist(table, home, reachKmOf(market));
-    const [east, north] = [table.east(home) / cellKm, table.north(home) / cellKm];
+    const across = table.east(home) / cellKm - Math.floor(table.east(home) / cellKm);
+    const up = table.north(home) / cellKm - Math.floor(table.north(home) / cellKm);
     for (let at = 0; ; at++) {
-      const stock = this.stocks[at] ?? this.nextStock();
-      if (!stock || distanceCost(stock.gap * cellKm) > list.worstCost) break;
-      const [across, up] = [cellsTo(east, stock.east), cellsTo(north, stock.north)];
-      const leastCost = distanceCost(Math.sqrt(across * across + up * up) * cellKm);
+      while (at === stocks.length) {
+        const reached = RINGS[this.ring]!;
+        if (reached === CELLS_IN_REACH || distanceCost(reached * cellKm) > list.worstCost)
+          return list.comparables();
+        this.addRing();
+      }
+      const stock = stocks[at]!;
+      if (this.offered >= MAX_OFFERED || distanceCost(stock.gap * cellKm) > list.worstCost)
+        return list.comparables();
+      const km = lengthOf(cellsTo(across, stock.east), cellsTo(up, stock.north)) * cellKm;
+      const leastCost = distanceCost(km);
       if (leastCost <= list.worstCost) this.offerStock(stock, home, leastCost, list);
     }
-    return list.comparables();
   }
 
-  private nextStock(): Stock | null {
-    const { keys, starts, homes } = this.layout;
-    const { roles } = this.survey;
-    while (this.lookedAt < SURROUNDINGS.length) {
-      const { east, north, gap } = SURROUNDINGS[this.lookedAt++]!;
-      const key = cellBeside(this.key, east, north);
-      const cell = partitionPoint(keys.length, (at) => keys[at]! < key);
-      if (keys[cell] !== key) continue;
-      const start = starts[cell]!;
-      const isComparable = (at: number) => roles[homes[start + at]!] === ROLES.comparable;
-      const end = start + partitionPoint(starts[cell + 1]! - start, isComparable);
-      const stock = { start, end, east, north, gap };
-      this.stocks.push(stock);
-      return stock;
+  private addRing(): void {
+    const { keys, starts, comparableEnds } = this.layout;
+    const [inner, outer] = [RINGS[this.ring]!, RINGS[++this.ring]!];
+    const added: Stock[] = [];
+    for (let north = -outer; north <= outer; north++) {
+      const middle = cellBeside(this.key, 0, north);
+      let cell = firstAtLeast(keys, 0, keys.length, middle - outer);
+      for (; cell < keys.length && keys[cell]! <= middle + outer; cell++) {
+        const east = keys[cell]! - middle;
+        const gap = lengthOf(cellsBetween(east), cellsBetween(north));
+        if (gap >= inner && gap < outer)
+          added.push({ start: starts[cell]!, end: comparableEnds[cell]!, east, north, gap });
+      }
     }
-    return null;
+    this.stocks.push(...added.sort(nearestFirst));
   }
 
   private offerStock({ start, end }: Stock, home: number, leastCost: number, list: Shortlist) {
-    const { table } = this;
-    const { homes } = this.layout;
-    const area = table.logArea(home);
-    let above =
-      start + partitionPoint(end - start, (at) => table.logArea(homes[start + at]!) < area);
+    const { homes, areas } = this.layout;
+    const area = this.table.logArea(home);
+    let above = firstAtLeast(areas, start, end, area);
     let below = above - 1;
     for (let steps = 0; steps < MAX_STEPS; steps++) {
-      const over = above < end ? table.logArea(homes[above]!) - area : Infinity;
-      const under = below >= start ? area - table.logArea(homes[below]!) : Infinity;
-      const gap = Math.min(over, under);
+      const over = above < end ? areas[above]! - area : Infinity;
+      const under = below >= start ? area - areas[below]! : Infinity;
+      const gap = over <= under ? over : under;
       if (gap > MAX_AREA_GAP || leastCost * areaCost(gap) > list.worstCost) return;
+      this.offered++;
       list.offer(homes[over <= under ? above++ : below--]!);
     }
   }
-}
-
-/** From a position to the nearest edge of the cell that is `offset` cells from its own. */
-function cellsTo(position: number, offset: number): number {
-  const within = position - Math.floor(position);
-  return Math.max(0, offset - within, within - offset - 1);
 }

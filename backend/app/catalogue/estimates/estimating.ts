@@ -12,7 +12,7 @@ import type { ContentRow, EstimateRow } from '../../db/tables/estimates.ts';
 import { findContents, findEstimatesBetween } from '../../repositories/estimates.ts';
 import { marketOfCell, packCell, packIntegers } from './cells.ts';
 import { ComparableFinder } from './comparable-finder.ts';
-import type { MarketModel } from './fitting.ts';
+import { fitMarket, holdsUp, type FitRequest, type MarketModel } from './fitting.ts';
 import { foldOf } from './model-key.ts';
 import { ESTIMATE_WIDTH, surveyHomes, type IdRange, type Layout, type Survey } from './survey.ts';
 
@@ -32,7 +32,8 @@ async function estimateCells(store: Store, { survey, layout, models, cells }: Ce
   function estimate(home: number, model: MarketModel | undefined): void {
     const worths = model?.worths[foldOf(table, home)] ?? USUAL_WORTHS;
     const appraisal = appraise(table, home, finder.comparablesOf(home), worths);
-    const kept = appraisal && estimateOf(appraisal, model?.width ?? USUAL_WIDTH);
+    const kept =
+      appraisal && estimateOf(appraisal, model?.widths[table.newbuild(home)] ?? USUAL_WIDTH);
     if (!kept) return;
     const { estimatePrice, estimateLow, estimateHigh } = kept;
     survey.estimates.set([estimatePrice, estimateLow, estimateHigh], home * ESTIMATE_WIDTH);
@@ -45,7 +46,8 @@ async function estimateCells(store: Store, { survey, layout, models, cells }: Ce
     const id = layout.keys[cell]!;
     const homes = [...layout.homes.subarray(layout.starts[cell], layout.starts[cell + 1])];
     const model = models.get(marketOfCell(id));
-    for (const home of homes) if (survey.roles[home]! >= ROLES.estimated) estimate(home, model);
+    if (holdsUp(marketOfCell(id), model))
+      for (const home of homes) if (survey.roles[home]! >= ROLES.estimated) estimate(home, model);
     const listed = homes.map((home) => ({
       id: FIRST_ID + home,
       role: survey.roles[home]!,
@@ -109,6 +111,7 @@ async function compareEstimates(store: Store, { survey, ...range }: IdRange & { 
 export const STEPS = {
   survey: (store: Store, { survey, ...range }: IdRange & { survey: Survey }) =>
     surveyHomes(store, survey, range),
+  fit: (_: Store, request: FitRequest) => fitMarket(request),
   estimateCells,
   compareEstimates,
 };

@@ -1,14 +1,14 @@
 // What each trait is worth in a market, and how wide its ranges must be.
 import {
   appraise,
-  ROLES,
+  isInBlocks,
   TRAITS,
   USUAL_WIDTH,
   USUAL_WORTHS,
   type HomeTable,
   type Worths,
 } from '@kvartal/shared';
-import { groupBy } from '../../core/lists.ts';
+import { listAt } from '../../core/lists.ts';
 import { marketOfCell } from './cells.ts';
 import { ComparableFinder } from './comparable-finder.ts';
 import { foldOf, FOLDS } from './model-key.ts';
@@ -23,13 +23,21 @@ const HALF_WEIGHT_GAP = 0.25;
 /** How firmly the usual worths hold: as much as this many pairs that differ by 1. */
 const RIDGE = 10;
 const SHARE_IN_RANGE = 0.8;
+const MAX_MEDIAN_ERROR = 0.15;
 /** A developer prices by formula, and a range fitted to that alone would be no range at all. */
 const LEAST_WIDTH = 0.5;
 
 export interface MarketModel {
   /** By fold. */
   worths: Worths[];
-  width: number;
+  /** For resale homes and for new-builds, whose prices are far more regular. */
+  widths: [number, number];
+  medianError: number;
+}
+
+/** Flats and rooms are always estimated, and other homes where their market's errors are small. */
+export function holdsUp(market: number, model: MarketModel | undefined): boolean {
+  return isInBlocks(market) || (model !== undefined && model.medianError <= MAX_MEDIAN_ERROR);
 }
 
 interface Example {
@@ -76,14 +84,26 @@ async function fitWorths(table: HomeTable, examples: Example[]): Promise<Worths[
   });
 }
 
-function fitWidth(table: HomeTable, examples: Example[], worths: Worths[]): number {
-  const errors = examples.flatMap(({ home, comparables }) => {
+/** NaN if the values are too few to tell. */
+function quantile(values: number[], share: number): number {
+  if (values.length < MIN_SAMPLE) return NaN;
+  return new Float64Array(values).sort()[Math.floor(values.length * share)]!;
+}
+
+function measureErrors(table: HomeTable, examples: Example[], worths: Worths[]) {
+  const errors: number[] = [];
+  const inScatters: [number[], number[]] = [[], []];
+  for (const { home, comparables } of examples) {
     const appraisal = appraise(table, home, comparables, worths[foldOf(table, home)]!);
-    return appraisal ? Math.abs(table.logPrice(home) - appraisal.logPrice) / appraisal.scatter : [];
-  });
-  if (errors.length < MIN_SAMPLE) return USUAL_WIDTH;
-  const width = new Float64Array(errors).sort()[Math.floor(errors.length * SHARE_IN_RANGE)]!;
-  return Math.max(LEAST_WIDTH, width);
+    if (!appraisal) continue;
+    const error = Math.abs(table.logPrice(home) - appraisal.logPrice);
+    errors.push(error);
+    inScatters[table.newbuild(home)].push(error / appraisal.scatter);
+  }
+  const widthOf = (values: number[]) =>
+    Math.max(LEAST_WIDTH, quantile(values, SHARE_IN_RANGE) || USUAL_WIDTH);
+  const widths: MarketModel['widths'] = [widthOf(inScatters[0]), widthOf(inScatters[1])];
+  return { widths, medianError: quantile(errors, 0.5) };
 }
 
 /** It goes by id, so that the sample is much the same from day to day. */
@@ -93,19 +113,29 @@ function sampleOf(homes: number[]): number[] {
   return homes.filter((home) => (Math.imul(home, 0x9e3779b1) >>> 0) * step < 2 ** 32);
 }
 
-/** A market that is not in the answer has too few homes, and takes the usual worths and width. */
-export async function fitMarkets(survey: Survey, layout: Layout) {
+/** The homes to fit each market on. One with too few takes the usual worths and width. */
+export function samplesByMarket({ homes, keys, starts, comparableEnds }: Layout) {
+  const markets = new Map<number, number[]>();
+  keys.forEach((key, cell) => {
+    const list = listAt(markets, marketOfCell(key));
+    for (let at = starts[cell]!; at < comparableEnds[cell]!; at++) list.push(homes[at]!);
+  });
+  return [...markets]
+    .filter(([, all]) => all.length >= MIN_SAMPLE)
+    .map(([market, all]) => ({ market, sample: sampleOf(all) }));
+}
+
+export interface FitRequest {
+  survey: Survey;
+  layout: Layout;
+  market: number;
+  sample: number[];
+}
+
+export async function fitMarket({ survey, layout, market, sample }: FitRequest) {
   const finder = new ComparableFinder(survey, layout);
-  const usable = layout.homes.filter((home) => survey.roles[home] === ROLES.comparable);
-  const models = new Map<number, MarketModel>();
-  for (const [market, homes] of groupBy(usable, (home) => marketOfCell(survey.cells[home]!))) {
-    if (homes.length < MIN_SAMPLE) continue;
-    const examples = sampleOf(homes).map((home) => ({
-      home,
-      comparables: finder.comparablesOf(home),
-    }));
-    const worths = await fitWorths(finder.table, examples);
-    models.set(market, { worths, width: fitWidth(finder.table, examples, worths) });
-  }
-  return models;
+  const examples = sample.map((home) => ({ home, comparables: finder.comparablesOf(home) }));
+  const worths = await fitWorths(finder.table, examples);
+  const model: MarketModel = { worths, ...measureErrors(finder.table, examples, worths) };
+  return { market, model };
 }

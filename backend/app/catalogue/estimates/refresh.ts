@@ -13,13 +13,13 @@ import {
   type StepName,
   type StepResult,
 } from './estimating.ts';
-import { fitMarkets, type MarketModel } from './fitting.ts';
+import { samplesByMarket, type MarketModel } from './fitting.ts';
 import { modelKeyOf } from './model-key.ts';
 import { layOut, newSurvey, type IdRange, type Layout } from './survey.ts';
 
 const HOMES_PER_BATCH = 10_000;
 /** An estimate costs far less than a regrouping, so threads pay off later. */
-const THREADS_FROM = 60_000;
+const BATCHES_FOR_THREADS = 5;
 
 /** Takes a step on each batch, in threads if there are many, and saves what each gives. */
 function forEachBatch<Name extends StepName>(
@@ -90,17 +90,24 @@ async function saveModels(store: Store, models: Map<number, MarketModel>): Promi
  * Works out every estimate from the listings as they are now, and writes those that differ. It keeps
  * nothing from the last time, so whatever a killed refresh leaves is put right by the next.
  */
-export function refreshEstimates(job: Job, homesPerBatch = HOMES_PER_BATCH): Promise<void> {
+export async function refreshEstimates(job: Job, homesPerBatch = HOMES_PER_BATCH): Promise<void> {
   const { store } = job;
-  const threadsFrom = THREADS_FROM / HOMES_PER_BATCH;
-  return withThreads({ ...job, threadsFrom }, async (pass) => {
-    const before = await nextId(store.reader, 'listings');
-    const survey = newSurvey(before - FIRST_ID);
-    const ranges = idRanges(before, homesPerBatch).map((range) => ({ ...range, survey }));
+  const before = await nextId(store.reader, 'listings');
+  const survey = newSurvey(before - FIRST_ID);
+  const ranges = idRanges(before, homesPerBatch).map((range) => ({ ...range, survey }));
+  const threadsFrom = ranges.length > BATCHES_FOR_THREADS ? 0 : Infinity;
+  await withThreads({ ...job, threadsFrom }, async (pass) => {
     await forEachBatch(pass, 'Surveying the market', 'survey', ranges);
 
     const layout = layOut(survey);
-    const models = await fitMarkets(survey, layout);
+    const models = new Map<number, MarketModel>();
+    await forEachBatch(
+      pass,
+      'Fitting the markets',
+      'fit',
+      samplesByMarket(layout).map((sample) => ({ ...sample, survey, layout })),
+      ({ market, model }) => models.set(market, model),
+    );
     const batches = cellBatches(layout, homesPerBatch);
     await forEachBatch(
       pass,

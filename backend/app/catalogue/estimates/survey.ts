@@ -45,10 +45,13 @@ export async function surveyHomes(store: Store, survey: Survey, range: IdRange):
 /** The homes by cell. Each cell's comparables come first, from the smallest to the largest. */
 export interface Layout {
   homes: Uint32Array;
+  /** The logarithms of their areas. */
+  areas: Float32Array;
   /** Rising. */
   keys: Uint32Array;
   /** Where each cell starts in `homes`, and where the last one ends. */
   starts: Uint32Array;
+  comparableEnds: Uint32Array;
 }
 
 function toShared(values: ArrayLike<number>): Uint32Array {
@@ -71,12 +74,23 @@ export function layOut({ values, roles, cells }: Survey): Layout {
   const homes = sortedPositions(cells, sortedPositions(ranks)).filter(
     (home) => roles[home] !== ROLES.none,
   );
-  const [keys, starts]: [number[], number[]] = [[], []];
+  const areas = new Float32Array(shared(homes.length * 4));
+  const [keys, starts, comparableEnds]: [number[], number[], number[]] = [[], [], []];
   homes.forEach((home, at) => {
-    if (cells[home] === keys[keys.length - 1]) return;
-    keys.push(cells[home]!);
-    starts.push(at);
+    areas[at] = table.logArea(home);
+    if (cells[home] !== keys[keys.length - 1]) {
+      keys.push(cells[home]!);
+      starts.push(at);
+      comparableEnds.push(at);
+    }
+    if (roles[home] === ROLES.comparable) comparableEnds[keys.length - 1] = at + 1;
   });
   starts.push(homes.length);
-  return { homes: toShared(homes), keys: toShared(keys), starts: toShared(starts) };
+  return {
+    homes: toShared(homes),
+    areas,
+    keys: toShared(keys),
+    starts: toShared(starts),
+    comparableEnds: toShared(comparableEnds),
+  };
 }

@@ -30,9 +30,7 @@ interface Witness {
 }
 
 function witnessOf(table: HomeTable, home: number, other: number, worths: Worths): Witness {
-  let logPrice = table.logPrice(other);
-  for (let trait = 0; trait < worths.length; trait++)
-    logPrice += worths[trait]! * table.excess(home, other, trait);
+  const logPrice = table.adjustedLogPrice(home, other, worths);
   const cost = table.unlikeness(home, other);
   return { other, logPrice, weight: 1 / (cost * Math.sqrt(cost)) };
 }

@@ -1,31 +1,34 @@
 import type { GeoPoint } from '../../schemas/geo.ts';
 import { eastKm, northKm, type DescribedHome } from './markets.ts';
-import { traitNumber, TRAITS } from './traits.ts';
+import { traitNumber, TRAITS, type Worths } from './traits.ts';
 
-const [EAST, NORTH, PRICE, FLOOR, FIRST_TRAIT] = [0, 1, 2, 3, 4];
+const EAST = 0;
+const NORTH = 1;
+const PRICE = 2;
+const FLOOR = 3;
+const FIRST_TRAIT = 4;
 const WIDTH = FIRST_TRAIT + TRAITS.length;
 const column = (name: Parameters<typeof traitNumber>[0]) => FIRST_TRAIT + traitNumber(name);
-const [AREA, HEIGHT, ROOMS] = [column('area'), column('height'), column('rooms')];
-const [NEWNESS, NEWBUILD, REPAIR] = [column('newness'), column('newbuild'), column('repair')];
+const AREA = column('area');
+const NEWBUILD = column('newbuild');
 
 /** Areas are compared as logarithms: this is half as large again. */
 export const MAX_AREA_GAP = 0.4;
 /** Two adverts this close, on one floor, may be for one home. */
 const COPY = { km: 0.1, areaGap: 0.06 };
 
-/** Each of these gaps makes a home twice as unlike. Height is a logarithm, and newness counts 50 years as 1. */
-const DOUBLING = {
-  km: 0.15,
-  area: 0.18,
-  height: 0.5,
-  rooms: 3,
-  newness: 0.33,
-  newbuild: 1,
-  repair: 6,
-};
+/** Each of these gaps doubles a home's unlikeness. They are in the units of `TRAITS`. */
+const DOUBLING_KM = 0.15;
+const DOUBLING_AREA = 0.18;
+const DOUBLING = { height: 0.5, newness: 0.33, newbuild: 1, rooms: 3, repair: 6 };
+const LIKENESS_COLUMNS = Int32Array.from(
+  Object.keys(DOUBLING) as (keyof typeof DOUBLING)[],
+  column,
+);
+const LIKENESS_RATES = Float64Array.from(Object.values(DOUBLING), (gap) => 1 / gap);
 
-export const distanceCost = (km: number) => 1 + km / DOUBLING.km;
-export const areaCost = (gap: number) => 1 + (gap * gap) / (DOUBLING.area * DOUBLING.area);
+export const distanceCost = (km: number) => 1 + km / DOUBLING_KM;
+export const areaCost = (gap: number) => 1 + (gap * gap) / (DOUBLING_AREA * DOUBLING_AREA);
 
 /** Homes as rows of numbers, so that a million can be compared. A home is the number of its row. */
 export class HomeTable {
@@ -71,9 +74,26 @@ export class HomeTable {
     return this.values[home * WIDTH + AREA]!;
   }
 
+  newbuild(home: number): 0 | 1 {
+    return this.values[home * WIDTH + NEWBUILD] as 0 | 1;
+  }
+
   /** How much more of a trait a home has than another; 0 if either does not state it. */
   excess(home: number, other: number, trait: number): number {
     return this.difference(home, other, FIRST_TRAIT + trait);
+  }
+
+  /** The logarithm of what `other` would ask if it had the traits of `home`. */
+  adjustedLogPrice(home: number, other: number, worths: Worths): number {
+    const { values } = this;
+    const a = home * WIDTH + FIRST_TRAIT;
+    const b = other * WIDTH + FIRST_TRAIT;
+    let logPrice = this.logPrice(other);
+    for (let trait = 0; trait < worths.length; trait++) {
+      const excess = values[a + trait]! - values[b + trait]!;
+      if (!Number.isNaN(excess)) logPrice += worths[trait]! * excess;
+    }
+    return logPrice;
   }
 
   private difference(home: number, other: number, at: number): number {
@@ -99,16 +119,22 @@ export class HomeTable {
     );
   }
 
-  /** 1 for a twin next door. It is never below the product of `distanceCost` and `areaCost`. */
-  unlikeness(home: number, other: number): number {
-    return (
-      distanceCost(this.km(home, other)) *
-      areaCost(this.gap(home, other, AREA)) *
-      (1 + this.gap(home, other, HEIGHT) / DOUBLING.height) *
-      (1 + this.gap(home, other, ROOMS) / DOUBLING.rooms) *
-      (1 + this.gap(home, other, NEWNESS) / DOUBLING.newness) *
-      (1 + this.gap(home, other, NEWBUILD) / DOUBLING.newbuild) *
-      (1 + this.gap(home, other, REPAIR) / DOUBLING.repair)
-    );
+  /**
+   * 1 for a twin next door, and never below the product of `distanceCost` and `areaCost`. Once it is
+   * past `limit`, the rest is not counted. A refresh spends most of its time here.
+   */
+  unlikeness(home: number, other: number, limit = Infinity): number {
+    const { values } = this;
+    const a = home * WIDTH;
+    const b = other * WIDTH;
+    const east = values[a + EAST]! - values[b + EAST]!;
+    const north = values[a + NORTH]! - values[b + NORTH]!;
+    let cost = distanceCost(Math.sqrt(east * east + north * north));
+    cost *= areaCost(values[a + AREA]! - values[b + AREA]!);
+    for (let at = 0; at < LIKENESS_COLUMNS.length && cost <= limit; at++) {
+      const gap = Math.abs(values[a + LIKENESS_COLUMNS[at]!]! - values[b + LIKENESS_COLUMNS[at]!]!);
+      if (!Number.isNaN(gap)) cost *= 1 + gap * LIKENESS_RATES[at]!;
+    }
+    return cost;
   }
 }

@@ -59,11 +59,12 @@ export function marketOf(home: DescribedHome): number | null {
   return DEALS.indexOf(deal) * KINDS.length + KINDS.indexOf(kind);
 }
 
+export const isInBlocks = (market: number) => IN_BLOCKS.includes(kindOf(market));
 export const reachKmOf = (market: number) => REACH_KM[kindOf(market)];
 
 /** The markets, of the same deal, whose homes may share a building with this one's. */
 export function marketsUnderOneRoof(market: number): number[] {
   const kind = kindOf(market);
-  const kinds = IN_BLOCKS.includes(kind) ? IN_BLOCKS : kind === 'offices' ? [kind] : [];
+  const kinds = isInBlocks(market) ? IN_BLOCKS : kind === 'offices' ? [kind] : [];
   return kinds.map((other) => market - KINDS.indexOf(kind) + KINDS.indexOf(other));
 }

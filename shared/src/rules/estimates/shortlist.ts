@@ -20,7 +20,7 @@ export class Shortlist {
 
   offer(other: number): void {
     const { table, home, homes, costs } = this;
-    const cost = table.unlikeness(home, other);
+    const cost = table.unlikeness(home, other, this.worstCost);
     if (cost > this.worstCost || table.mayBeCopies(home, other)) return;
     if (table.km(home, other) > this.reachKm) return;
     if (Math.abs(table.logArea(home) - table.logArea(other)) > MAX_AREA_GAP) return;
