@@ -2,6 +2,7 @@ import {
   EARTH_RADIUS_KM,
   greatCircleKm,
   RADIANS_PER_DEGREE,
+  type ClusterGrid,
   type GeoBounds,
   type GeoPoint,
 } from '@kvartal/shared';
@@ -78,6 +79,12 @@ export class Patches {
 
   radius(word: number): number {
     return this.balls[word * 4 + 3]!;
+  }
+
+  liesInOneCell(word: number, grid: ClusterGrid): boolean {
+    const { boxes } = this;
+    const at = word * 4;
+    return grid.cellOf(boxes[at + 1]!, boxes[at]!) === grid.cellOf(boxes[at + 3]!, boxes[at + 2]!);
   }
 
   kmTo(slot: number, from: GeoPoint): number {

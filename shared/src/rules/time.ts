@@ -19,6 +19,19 @@ export function wholeDaysBetween(from: number, to: number): number {
   return Math.max(0, Math.floor((to - from) / DAY_MS));
 }
 
+const TWO_DIGITS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
+const isoDays = new Map<number, string>();
+const MAX_ISO_DAYS = 10_000;
+
+/** As `toISOString`, which is slow enough to show in a page of cards, so it spells each day once. */
 export function toIsoTime(at: number): string {
-  return new Date(at).toISOString();
+  const day = Math.floor(Math.trunc(at) / DAY_MS);
+  let date = isoDays.get(day);
+  if (!date) {
+    if (isoDays.size >= MAX_ISO_DAYS) isoDays.clear();
+    isoDays.set(day, (date = new Date(at).toISOString().split('T')[0]!));
+  }
+  const ms = Math.trunc(at) - day * DAY_MS;
+  const part = (unitMs: number) => TWO_DIGITS[Math.floor(ms / unitMs) % 60]!;
+  return `${date}T${part(3_600_000)}:${part(60_000)}:${part(1000)}.${String(ms % 1000).padStart(3, '0')}Z`;
 }

@@ -67,6 +67,19 @@ export class PlaceDictionary {
     return numbers;
   }
 
+  /** Every place that has a number, in the catalogue or not. */
+  all(): NamedPlace[] {
+    return [...this.byKey.values()].flat();
+  }
+
+  /** Gives a new dictionary some of another's places, under the same numbers. */
+  restore(places: NamedPlace[]): void {
+    for (const place of places) {
+      (this.byKey.get(place.key) ?? this.addKey(place.key)).push(place);
+      this.size = Math.max(this.size, place.number + 1);
+    }
+  }
+
   /** The places in the catalogue that have this very name. */
   named(key: string): NamedPlace[] {
     return this.byKey.get(key)?.filter(({ number }) => this.isCarried(number)) ?? [];

@@ -9,6 +9,8 @@ import { locationConditions } from './location.ts';
 /** The deal and types of a search. No types means all of them. */
 export type SearchScope = Pick<CatalogueQuery, 'dealType' | 'types'>;
 
+const POSITIONS = new Map(FILTER_NAMES.map((name, at) => [name, at]));
+
 function isActive(filters: ListingFilters, name: FilterName): boolean {
   const value = filters[name];
   return value !== undefined && FILTERS[name].spelling.write(value).trim() !== '';
@@ -16,7 +18,10 @@ function isActive(filters: ListingFilters, name: FilterName): boolean {
 
 /** The filters that are set: a switch that is off, an empty list and blank text are not. */
 export function activeFilterNames(filters: ListingFilters): FilterName[] {
-  return FILTER_NAMES.filter((name) => isActive(filters, name));
+  // A search sets a few of the many filters, so it is quicker to start from those.
+  return (Object.keys(filters) as FilterName[])
+    .filter((name) => POSITIONS.has(name) && isActive(filters, name))
+    .sort((one, other) => POSITIONS.get(one)! - POSITIONS.get(other)!);
 }
 
 export function factsFilteredOn(filters: ListingFilters): FilteredFact[] {
