@@ -3,7 +3,7 @@ import { CompiledQuery } from 'kysely';
 import { JSON_SQL, JsonFields, type JsonSql } from '../db/json-sql.ts';
 import type { Store } from '../db/store.ts';
 
-export type IndexedListing = SearchableListing & { id: number };
+export type IndexedListing = SearchableListing & { id: number; isOwn?: boolean };
 
 const INDEXED = new JsonFields<IndexedListing>({
   id: 'column',
@@ -34,6 +34,7 @@ const INDEXED = new JsonFields<IndexedListing>({
   enteredAt: 'column',
   priceChangePct: 'column',
   lastMove: 'json',
+  isOwn: { holds: '"ownerUserId" is not null' },
   hasPhotos: { holds: `photos <> '[]'` },
   hasSaving: { holds: 'saving is not null' },
 });
@@ -61,4 +62,10 @@ export function activeListingsAmong(store: Store, ids: readonly number[]) {
   const dialect = JSON_SQL[store.kind];
   const from = `${ESTIMATED} where ${dialect.amongIds} and ${IN_SEARCH}`;
   return readIndexed(store, selectIndexed(dialect, from), dialect.idList(ids));
+}
+
+/** The ids of the listings that users made, in any state. */
+export async function ownListingIds({ reader }: Store): Promise<number[]> {
+  const rows = await reader.selectFrom('ownListings').select('listingId').execute();
+  return rows.map(({ listingId }) => listingId);
 }

@@ -106,7 +106,7 @@ export async function columnsOf(
       return bits;
     }),
     facts: statedFactsOf(listings, factCodes),
-    places: new Postings(new Uint32Array(placeNumbers), new Uint16Array(placeSlots)),
+    places: Postings.of(new Uint32Array(placeNumbers), new Uint16Array(placeSlots)),
     live: fullBitset(size),
   };
 }

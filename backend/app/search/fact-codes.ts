@@ -17,12 +17,13 @@ class Dictionary {
   constructor(private readonly keyOf: (value: FactValue) => FactValue) {}
 
   codeOf(value: FactValue): number {
-    let code = this.codeOfValue.get(value);
-    if (code === undefined) {
-      code = this.values.push(value) - 1;
-      this.codeOfValue.set(value, code);
-      listAt(this.codesOfKey, this.keyOf(value)).push(code);
-    }
+    return this.codeOfValue.get(value) ?? this.add(this.values.length, value);
+  }
+
+  add(code: number, value: FactValue): number {
+    this.values[code] = value;
+    this.codeOfValue.set(value, code);
+    listAt(this.codesOfKey, this.keyOf(value)).push(code);
     return code;
   }
 
@@ -30,6 +31,8 @@ class Dictionary {
     return [...new Set(wanted.flatMap((value) => this.codesOfKey.get(this.keyOf(value)) ?? []))];
   }
 }
+
+type SavedCode = [fact: SearchedFact, code: number, value: FactValue];
 
 /** Turns every fact's values into numbers, so that one kind of column holds them all. */
 export class FactCodes {
@@ -42,6 +45,16 @@ export class FactCodes {
 
   codeOf(fact: SearchedFact, value: FactValue): number {
     return typeof value === 'number' ? value : this.dictionaries.get(fact)!.codeOf(value);
+  }
+
+  /** What these codes stand for. A number stands for itself, and is left out. */
+  save(fact: SearchedFact, codes: Iterable<number>): SavedCode[] {
+    const values = this.dictionaries.get(fact)?.values;
+    return values ? [...codes].map((code) => [fact, code, values[code]!]) : [];
+  }
+
+  restore(saved: SavedCode[]): void {
+    for (const [fact, code, value] of saved) this.dictionaries.get(fact)!.add(code, value);
   }
 
   valueOf(fact: SearchedFact, code: number): FactValue {

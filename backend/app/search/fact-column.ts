@@ -1,4 +1,5 @@
 import { flip, flipSlot, emptyBitset, hasSlot, type Bitset } from './bitset.ts';
+import { groupSlots, type Groups } from './grouping.ts';
 import { partitionPoint, sortedPositionsOfDoubles } from './sorting.ts';
 
 /** At most this many to a column. Each costs a bit per listing. */
@@ -16,32 +17,14 @@ export interface StatedFact {
  */
 export class FactColumn implements StatedFact {
   readonly slots: Uint16Array;
-  private readonly distinct: Float64Array;
-  /** Where each value's slots start, and then the end. */
-  private readonly starts: Uint32Array;
   /** Each holds the slots before its position. Made at first use, since many facts are never asked. */
   private checkpoints?: { position: number; bits: Bitset }[];
 
   constructor(
-    codes: Float64Array,
-    slots: Uint16Array,
+    readonly groups: Groups,
     private readonly segmentSize: number,
   ) {
-    const order = sortedPositionsOfDoubles(codes);
-    const distinct: number[] = [];
-    const starts: number[] = [];
-    this.slots = new Uint16Array(order.length);
-    for (let at = 0, previous = NaN; at < order.length; at++) {
-      const code = codes[order[at]!]!;
-      if (code !== previous) {
-        distinct.push(code);
-        starts.push(at);
-      }
-      previous = code;
-      this.slots[at] = slots[order[at]!]!;
-    }
-    this.distinct = Float64Array.from(distinct);
-    this.starts = Uint32Array.from([...starts, order.length]);
+    this.slots = groups.slots;
   }
 
   /** Joins parts, moving each one's slots to its `targets`, where -1 drops one. */
@@ -60,18 +43,20 @@ export class FactColumn implements StatedFact {
         mergedSlots[size++] = target[slots[at]!]!;
       }
     }
-    return new FactColumn(mergedCodes.subarray(0, size), mergedSlots, segmentSize);
+    const order = sortedPositionsOfDoubles(mergedCodes.subarray(0, size));
+    return new FactColumn(groupSlots(mergedCodes, mergedSlots, order), segmentSize);
   }
 
   get codes(): Float64Array {
     const codes = new Float64Array(this.slots.length);
-    this.distinct.forEach((code, at) => codes.fill(code, this.starts[at], this.starts[at + 1]));
+    const { distinct, starts } = this.groups;
+    distinct.forEach((code, at) => codes.fill(code, starts[at], starts[at + 1]));
     return codes;
   }
 
   /** Flips, in `target`, the slots whose values lie from `min` to `max`. */
   flipRange(target: Bitset, min: number, max: number): void {
-    const { distinct, starts } = this;
+    const { distinct, starts } = this.groups;
     const from = starts[partitionPoint(distinct.length, (at) => distinct[at]! < min)]!;
     const to = starts[partitionPoint(distinct.length, (at) => distinct[at]! <= max)]!;
     // Flipping a whole checkpoint costs about as much as this many single slots.
@@ -82,7 +67,7 @@ export class FactColumn implements StatedFact {
 
   /** Calls back with each value that a live slot has, and with how many have it, up to `enough`. */
   tally(live: Bitset, enough: number, add: (code: number, count: number) => void): void {
-    const { distinct, starts, slots } = this;
+    const { distinct, starts, slots } = this.groups;
     distinct.forEach((code, entry) => {
       let count = 0;
       for (let at = starts[entry]!; at < starts[entry + 1]! && count < enough; at++)
@@ -111,7 +96,7 @@ export class FactColumn implements StatedFact {
     const bits = emptyBitset(this.segmentSize);
     const checkpoints = [];
     let reached = 0;
-    for (const position of this.starts) {
+    for (const position of this.groups.starts) {
       if (position - reached < step && position < this.slots.length) continue;
       this.flipStretch(bits, reached, position);
       checkpoints.push({ position, bits: bits.slice() });

@@ -26,7 +26,7 @@ async function* scanActive(store: Store) {
   }
 }
 
-async function* reload(store: Store, ids: number[]) {
+export async function* reload(store: Store, ids: number[]) {
   for (let at = 0; at < ids.length; at += ROWS_PER_RELOAD) {
     yield await activeListingsAmong(store, ids.slice(at, at + ROWS_PER_RELOAD));
     await yieldToEventLoop();

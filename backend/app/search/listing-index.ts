@@ -1,5 +1,6 @@
 import {
   ClusterGrid,
+  dealKindSchema,
   facetsOf,
   FACTS,
   NO_METRO,
@@ -14,9 +15,9 @@ import {
   type FilteredFact,
   type FilterFacets,
   type Metro,
-  type PropertyKind,
   type Rank,
   type ResultCounts,
+  type SearchedFact,
   type SearchScope,
 } from '@kvartal/shared';
 import { listAt } from '../core/lists.ts';
@@ -32,25 +33,66 @@ import { TopK } from './top-k.ts';
 /** A segment is merged with the smaller ones once they hold this share of its size. */
 const MERGE_SHARE = 1 / 8;
 
-/** The listings of one deal and type. */
+/** Listings of one deal and type. Users' own are kept apart from collected ones, and never saved. */
 type Partition = Segment[];
 /** Each batch must fit a segment. */
 type Batches = AsyncIterable<IndexedListing[]> | Iterable<IndexedListing[]>;
 
 const emptyPartitions = () =>
-  new Map<PropertyKind, Partition>(propertyKindSchema.options.map((type) => [type, []]));
+  new Map(
+    propertyKindSchema.options.map((type) => [
+      type,
+      { collected: [] as Partition, own: [] as Partition },
+    ]),
+  );
+
+export type SavedIndex = ReturnType<ListingIndex['save']>;
 
 /** The active listings, searchable. Its writes must come one at a time; reads may come between. */
 export class ListingIndex {
-  private readonly partitions: Record<DealKind, Map<PropertyKind, Partition>> = {
+  private readonly partitions: Record<DealKind, ReturnType<typeof emptyPartitions>> = {
     sale: emptyPartitions(),
     rent: emptyPartitions(),
   };
-  private readonly allPartitions = Object.values(this.partitions).flatMap((of) => [...of.values()]);
+  private readonly allPartitions = Object.values(this.partitions).flatMap((of) =>
+    [...of.values()].flatMap(({ collected, own }) => [collected, own]),
+  );
   private readonly factCodes = new FactCodes();
   readonly places = new PlaceDictionary((place) =>
     this.allPartitions.some((segments) => segments.some((segment) => segment.carriesPlace(place))),
   );
+
+  /** The collected listings as plain data, with the names that they use and no others. */
+  save() {
+    const segments = dealKindSchema.options.flatMap((deal) =>
+      [...this.partitions[deal]].flatMap(([type, { collected }]) =>
+        collected.map((segment) => ({ deal, type, segment: segment.save() })),
+      ),
+    );
+    const places = new Set<number>();
+    const codes = new Map<SearchedFact, Set<number>>();
+    for (const { segment } of segments) {
+      for (const place of segment.places.distinct) places.add(place);
+      for (const [fact, { distinct }] of segment.facts) {
+        if (!codes.has(fact)) codes.set(fact, new Set());
+        for (const code of distinct) codes.get(fact)!.add(code);
+      }
+    }
+    const names = {
+      places: this.places.all().filter(({ number }) => places.has(number)),
+      facts: [...codes].flatMap(([fact, used]) => this.factCodes.save(fact, used)),
+    };
+    return { names, segments };
+  }
+
+  static async restore({ names, segments }: SavedIndex): Promise<ListingIndex> {
+    const index = new ListingIndex();
+    index.places.restore(names.places);
+    index.factCodes.restore(names.facts);
+    for (const { deal, type, segment } of segments)
+      index.partitions[deal].get(type)!.collected.push(await Segment.restore(segment));
+    return index;
+  }
 
   /** Replaces the listings with these ids by those in `batches`, in one step as readers see it. */
   async replace(ids: readonly number[], batches: Batches): Promise<void> {
@@ -61,8 +103,10 @@ export class ListingIndex {
 
     for await (const batch of batches) {
       const groups = new Map<Partition, IndexedListing[]>();
-      for (const listing of batch)
-        listAt(groups, this.partitions[listing.dealType].get(listing.propertyType)!).push(listing);
+      for (const listing of batch) {
+        const { collected, own } = this.partitions[listing.dealType].get(listing.propertyType)!;
+        listAt(groups, listing.isOwn ? own : collected).push(listing);
+      }
       for (const [partition, listings] of groups) {
         const parts = listAt(waiting, partition);
         const size = parts.reduce((sum, part) => sum + part.ids.length, listings.length);
@@ -95,8 +139,8 @@ export class ListingIndex {
 
   private segmentsOf({ dealType, types }: SearchScope): Segment[] {
     const segments: Segment[] = [];
-    for (const [type, partition] of this.partitions[dealType])
-      if (types.length === 0 || types.includes(type)) segments.push(...partition);
+    for (const [type, { collected, own }] of this.partitions[dealType])
+      if (types.length === 0 || types.includes(type)) segments.push(...collected, ...own);
     return segments;
   }
 

@@ -10,16 +10,19 @@ import {
   type Bitset,
 } from './bitset.ts';
 import { buildEach, mergeColumns, type Columns } from './columns.ts';
-import type { FactColumn } from './fact-column.ts';
+import { FactColumn } from './fact-column.ts';
 import { SlotCells } from './location/slot-cells.ts';
 import { yieldToEventLoop } from './pacing.ts';
 import { Patches } from './patches.ts';
 import type { FactTest, Plan } from './plan.ts';
+import { Postings } from './postings.ts';
 import { SortedColumn } from './sorted-column.ts';
 import { partitionPoint, sortedPositions } from './sorting.ts';
 
 /** Slots fit 16 bits, a bitset fits the processor's nearest cache, and packing is never long. */
 export const MAX_SEGMENT_SIZE = 2 ** 16;
+
+export type SavedSegment = ReturnType<Segment['save']>;
 
 /** Listings of one deal and type, packed once. They can be removed, and nothing else changes. */
 export class Segment {
@@ -35,9 +38,22 @@ export class Segment {
     const columns = await mergeColumns(parts);
     await yieldToEventLoop();
     const slotsByRisingId = new Uint16Array(sortedPositions(columns.ids));
+    const sorted = await buildEach(MEASURES, (measure) =>
+      SortedColumn.of(columns.numbers[measure], slotsByRisingId),
+    );
+    return new Segment(columns, sorted, slotsByRisingId);
+  }
+
+  static async restore({ facts, places, rising, slotsByRisingId, ...plain }: SavedSegment) {
+    const size = plain.ids.length;
+    const columns = {
+      ...plain,
+      facts: new Map(facts.map(([fact, groups]) => [fact, new FactColumn(groups, size)])),
+      places: new Postings(places),
+    };
     const sorted = await buildEach(
       MEASURES,
-      (measure) => new SortedColumn(columns.numbers[measure], slotsByRisingId),
+      (measure) => new SortedColumn(plain.numbers[measure], rising.get(measure)!),
     );
     return new Segment(columns, sorted, slotsByRisingId);
   }
@@ -47,12 +63,26 @@ export class Segment {
     readonly sorted: Record<Measure, SortedColumn>,
     private readonly slotsByRisingId: Uint16Array,
   ) {
-    const { ids, numbers } = columns;
-    this.liveCount = ids.length;
+    const { ids, numbers, live } = columns;
+    this.liveCount = countSlots(live);
     this.matches = emptyBitset(ids.length);
     this.scratch = emptyBitset(ids.length);
     this.patches = new Patches(numbers.lat, numbers.lng);
     this.cells = new SlotCells(columns, this.patches, this.scratch);
+  }
+
+  /** As plain data, which later removals do not reach. */
+  save() {
+    const { facts, places, live, ...plain } = this.columns;
+    const orders = Object.entries(this.sorted) as [Measure, SortedColumn][];
+    return {
+      ...plain,
+      live: live.slice(),
+      facts: [...facts].map(([fact, { groups }]) => [fact, groups] as const),
+      places: places.groups,
+      rising: new Map(orders.map(([measure, column]) => [measure, column.slotsInOrder(1)])),
+      slotsByRisingId: this.slotsByRisingId,
+    };
   }
 
   remove(id: number): void {

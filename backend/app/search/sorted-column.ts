@@ -6,7 +6,6 @@ const CHECKPOINTS = 64;
 
 /** One column's slots in the order of their values, so that a range of values is a stretch. */
 export class SortedColumn {
-  private readonly rising: Uint16Array;
   /** How many slots have a value. */
   private readonly valued: number;
   private readonly step: number;
@@ -16,11 +15,17 @@ export class SortedColumn {
 
   constructor(
     readonly values: Float64Array,
-    slotsByRisingId: Uint16Array,
+    private readonly rising: Uint16Array,
   ) {
-    this.rising = new Uint16Array(sortedPositionsOfDoubles(values, slotsByRisingId));
     this.valued = partitionPoint(values.length, (at) => !Number.isNaN(values[this.rising[at]!]));
     this.step = Math.max(1, Math.ceil(this.valued / CHECKPOINTS));
+  }
+
+  static of(values: Float64Array, slotsByRisingId: Uint16Array): SortedColumn {
+    return new SortedColumn(
+      values,
+      new Uint16Array(sortedPositionsOfDoubles(values, slotsByRisingId)),
+    );
   }
 
   /** By value times `sign` and then by rising id. The slots without a value go last. */

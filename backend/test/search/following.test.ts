@@ -63,8 +63,8 @@ test.each([
 test('it loads afresh when the log was pruned past it', async () => {
   const { other, total, eventually } = await followedCatalogue();
   await save(other, [listingRow(3)]);
-  await pruneChanges(other, Date.now() + 1);
   await save(other, [listingRow(4)]);
+  await pruneChanges(other, Date.now() + 1);
   await eventually(total).toBe(5);
 });
 
@@ -77,13 +77,14 @@ test('it loads afresh when the database goes back to an earlier state', async ()
   await eventually(total).toBe(2);
 });
 
-test('it prunes old log entries and keeps recent ones', async () => {
+test('it prunes the log, but for recent entries and the last old one', async () => {
   const { other, eventually } = await followedCatalogue();
+  await save(other, [listingRow(4)]);
   await other.write(({ db }) => db.updateTable('changes').set({ at: 1 }).execute());
   await save(other, [listingRow(3)]);
   vi.advanceTimersByTime(10 * 60_000);
   const versions = () => other.reader.selectFrom('changes').select('version').execute();
-  await eventually(versions).toEqual([{ version: 2 }]);
+  await eventually(versions).toEqual([{ version: 2 }, { version: 3 }]);
 });
 
 test('it is not ready while the log cannot be read, and then recovers', async () => {
