@@ -16,15 +16,18 @@ export function addListenOptions(command: Command): Command {
     .option('--port <number>', 'port to listen on', wholeNumberFrom(0, 65_535), 4000);
 }
 
+export const stopSignal = () =>
+  new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, resolve);
+  });
+
 /** Serves until a signal to stop, and then lets the requests under way finish. */
 export async function listenUntilStopped(
   app: FastifyInstance,
   { host, port }: ListenOptions,
   onListening: (address: string) => void,
+  stopped = stopSignal(),
 ): Promise<void> {
-  const stopped = new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, resolve);
-  });
   const address = await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new OperatorError(`Port ${port} is in use. Choose another with --port.`);

@@ -1,30 +1,57 @@
+import cluster from 'node:cluster';
+import { availableParallelism } from 'node:os';
 import type { Command } from 'commander';
-import { loadSourcesFile } from '../collector/sources/sources-file.ts';
+import { pino } from 'pino';
+import { loadSourcesFile, type SourcesFile } from '../collector/sources/sources-file.ts';
 import { readConfig } from '../core/config.ts';
 import { buildServer } from '../routers/server.ts';
 import { closeContext, openContext } from '../services/context.ts';
 import { refuseDemoCatalogue } from '../services/server-info.ts';
-import { startScheduler } from '../tasks/scheduler.ts';
-import { dataCommand, type DataOption } from './command.ts';
+import { startScheduler, type Surroundings } from '../tasks/scheduler.ts';
+import { dataCommand, wholeNumberFrom, withStore, type DataOption } from './command.ts';
 import { addListenOptions, listenUntilStopped, type ListenOptions } from './listen.ts';
+import { runWorkers, serveAsWorker } from './processes.ts';
 import { withProgressBar } from './progress.ts';
 
-async function serve(options: DataOption & ListenOptions & { sources?: string }): Promise<void> {
-  const sourcesFile = options.sources ? await loadSourcesFile(options.sources) : null;
-  const context = await withProgressBar((onProgress) =>
-    openContext(readConfig(options.data), onProgress),
-  );
-  let stopScheduler;
+const MAX_PROCESSES = 256;
+
+type ServeOptions = DataOption & ListenOptions & { sources?: string; processes: number };
+
+const announce = (address: string) => console.log(`Kvartal is at ${address}`);
+
+async function whileCollecting(
+  surroundings: Surroundings,
+  sourcesFile: SourcesFile | null,
+  serving: () => Promise<void>,
+): Promise<void> {
+  if (!sourcesFile) return serving();
+  await refuseDemoCatalogue(surroundings.store);
+  const stopScheduler = await startScheduler(surroundings, sourcesFile);
   try {
-    if (sourcesFile) {
-      await refuseDemoCatalogue(context.store);
-      stopScheduler = await startScheduler(context, sourcesFile);
-    }
-    await listenUntilStopped(buildServer(context), options, (address) =>
-      console.log(`Kvartal is at ${address}`),
+    await serving();
+  } finally {
+    await stopScheduler();
+  }
+}
+
+async function serve(options: ServeOptions): Promise<void> {
+  const config = readConfig(options.data);
+  if (options.processes > 1 && cluster.isWorker) return serveAsWorker(config, options);
+  const sourcesFile = options.sources ? await loadSourcesFile(options.sources) : null;
+  if (options.processes > 1) {
+    const log = pino({ level: config.logLevel });
+    return withStore(options, (store) =>
+      whileCollecting({ config, log, store }, sourcesFile, () =>
+        runWorkers(options.processes, announce),
+      ),
+    );
+  }
+  const context = await withProgressBar((onProgress) => openContext(config, onProgress));
+  try {
+    await whileCollecting(context, sourcesFile, () =>
+      listenUntilStopped(buildServer(context), options, announce),
     );
   } finally {
-    await stopScheduler?.();
     await closeContext(context);
   }
 }
@@ -33,5 +60,12 @@ export function addServeCommand(program: Command): void {
   addListenOptions(dataCommand(program, 'serve'))
     .description('serve the API and the web app, and collect every day')
     .option('--sources <file>', 'the sources to collect on their schedule')
+    .option(
+      '--processes <number>',
+      'how many answer requests, each with its own index in memory; "auto" is one for each core',
+      (text) =>
+        text === 'auto' ? availableParallelism() : wholeNumberFrom(1, MAX_PROCESSES)(text),
+      1,
+    )
     .action(serve);
 }

@@ -13,6 +13,7 @@ import { appLinksRouter } from './app-links.ts';
 import { sendError } from './errors.ts';
 import { placesRouter } from './places.ts';
 import { accountOrAddress } from './rate-keys.ts';
+import { rateStoreOf } from './rate-store.ts';
 import { RATE_TIERS } from './router.ts';
 import { searchRouter } from './search.ts';
 import { statusRouter } from './status.ts';
@@ -78,8 +79,9 @@ export function buildServer(context: Context): FastifyInstance {
   // Before the limiter, which would count each of the app's files as a request.
   serveWebApp(app, config.webDir);
   if (config.rateLimits) {
-    const keyGenerator = accountOrAddress(context.store);
-    app.register(rateLimit, { ...RATE_TIERS.browsing.rateLimit, keyGenerator });
+    const keyGenerator = accountOrAddress(context);
+    const store = rateStoreOf(context.team);
+    app.register(rateLimit, { ...RATE_TIERS.browsing.rateLimit, keyGenerator, store });
   }
   app.register(swagger, {
     transform: jsonSchemaTransform,

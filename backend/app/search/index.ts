@@ -35,6 +35,8 @@ export interface LiveIndex {
   countWithUnstated(query: CatalogueQuery): Promise<SearchCounts>;
   facets(scope: SearchScope): Promise<FilterFacets>;
   clusters(query: CatalogueQuery, zoom: number): Promise<ClusterPage>;
+  /** Resolves once all that was committed before this call can be searched. */
+  catchUp(): Promise<void>;
   isReady(): boolean;
   close(): Promise<void>;
 }
@@ -97,6 +99,7 @@ export function openLiveIndex(
       if (linked) return clusterPlainly(linked, query, zoom, Date.now(), metroNow());
       return (await keeper.current()).index.cluster(query, Date.now(), zoom, metroNow());
     },
+    catchUp: async () => void (await keeper.catchUp()),
     isReady: () => keeper.isReady(),
     close: () => keeper.close(),
   };

@@ -4,11 +4,11 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
 // `catalogue` is {dataDir, databaseUrl?}, as a test's configuration has them.
-function invocation({ dataDir, databaseUrl = '' }, args) {
+function invocation({ dataDir, databaseUrl = '', rateLimits }, args) {
   const env = {
     ...process.env,
     DATABASE_URL: databaseUrl,
-    KVARTAL_RATE_LIMITS: 'off',
+    KVARTAL_RATE_LIMITS: rateLimits ? 'on' : 'off',
     KVARTAL_LOG_LEVEL: 'error',
   };
   return { argv: ['--import', 'tsx', 'backend/app/cli/main.ts', ...args, '--data', dataDir], env };
@@ -33,6 +33,8 @@ export async function spawnServer(catalogue, ...args) {
   });
   return {
     url,
+    pid: server.pid,
+    exitCode: async () => (await exited)[0],
     async stop(signal = 'SIGTERM') {
       server.kill(signal);
       return (await exited)[0];

@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { eraseListings } from '../../app/catalogue/own-listings.ts';
 import { withUpload } from '../../app/services/photos/uploads.ts';
+import { teamOfOne } from '../../app/services/team.ts';
 import { serve } from './people.ts';
 import { expectRefusal, outcomes, photoPaths, picture } from './samples.ts';
 
@@ -119,9 +120,10 @@ test('an upload that never ends is refused once it passes the limit', async () =
 
 test('uploads share 100 MB of memory from their first byte, and give it back', async () => {
   const largest = Buffer.alloc(MAX_PHOTO_BYTES);
+  const team = teamOfOne();
   async function crowd() {
     const senders = Array.from({ length: 12 }, () => new PassThrough());
-    const held = outcomes(senders.map((sender) => withUpload(sender, async () => {})));
+    const held = outcomes(senders.map((sender) => withUpload(team, sender, async () => {})));
     for (const sender of senders) sender.write(largest);
     await setImmediate();
     for (const sender of senders) sender.end();

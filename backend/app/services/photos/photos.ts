@@ -49,7 +49,7 @@ export async function addPhoto(
   const { store, config } = context;
   const ownListing = async (db: Db) => ensureOwned(caller, await listingRow(db, id));
   await ownListing(store.reader);
-  const { name, photo } = await withUpload(receive(), async (upload) => ({
+  const { name, photo } = await withUpload(context.team, receive(), async (upload) => ({
     name: nameOf(upload),
     photo: await preparePhoto(upload),
   }));

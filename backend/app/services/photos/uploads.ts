@@ -1,11 +1,9 @@
 import { MAX_PHOTO_BYTES, refusal } from '@kvartal/shared';
-
-const MAX_HELD_BYTES = 10 * MAX_PHOTO_BYTES;
-
-let heldBytes = 0;
+import type { Team } from '../team.ts';
 
 /** Holds an upload in memory while `work` runs. All uploads share one allowance from their first byte. */
 export async function withUpload<Result>(
+  team: Team,
   chunks: AsyncIterable<Buffer>,
   work: (upload: Buffer) => Promise<Result>,
 ): Promise<Result> {
@@ -14,13 +12,12 @@ export async function withUpload<Result>(
   try {
     for await (const chunk of chunks) {
       if (size + chunk.length > MAX_PHOTO_BYTES) throw refusal('photoTooLarge');
-      if (heldBytes + chunk.length > MAX_HELD_BYTES) throw refusal('photosBusy');
+      if (!(await team.holdUploadBytes(chunk.length))) throw refusal('photosBusy');
       received.push(chunk);
       size += chunk.length;
-      heldBytes += chunk.length;
     }
     return await work(Buffer.concat(received.splice(0)));
   } finally {
-    heldBytes -= size;
+    await team.releaseUploadBytes(size);
   }
 }
