@@ -21,10 +21,12 @@ export function findPlacedOffers(db: Db, ids: readonly number[]) {
 
 /** Ended ones too, oldest first. */
 export function findOffersOfListings(db: Db, listingIds: readonly number[]) {
-  return selectOffers(db)
-    .where('listingId', 'in', numberList(db, listingIds))
-    .orderBy('id')
-    .execute();
+  // With the condition on the outer join, SQLite would read every offer.
+  const members = db
+    .selectFrom('members')
+    .select('offerId')
+    .where('listingId', 'in', numberList(db, listingIds));
+  return selectOffers(db).where('id', 'in', members).orderBy('id').execute();
 }
 
 export interface Blocks {
