@@ -35,10 +35,12 @@ export default {
       amenities: 'Amenities',
       land: 'Land',
       terms: 'Terms',
+      other: 'Other',
     },
   },
   line: {
     title: 'Similar homes nearby',
+    thisHome: 'This home',
     legend: 'Similar homes',
     seen_one: '{{count, grouped}} similar home seen within {{distance}}',
     seen_other: '{{count, grouped}} similar homes seen within {{distance}}',
@@ -51,7 +53,8 @@ export default {
     tooFew: 'Too few similar homes that month',
     perM2: '{{price}}/m²',
     table: 'Similar homes by month',
-    method: 'Their median asking price per m², for this home’s area. Removed homes count too.',
+    method:
+      'Their median asking price per m², times this home’s area, with no other adjustment. Removed homes count too.',
   },
   building: {
     title: 'In this building',

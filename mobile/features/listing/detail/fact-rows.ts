@@ -80,7 +80,11 @@ const MAIN_FACTS: FactName[] = [
 /** "Kitchen 10 m² · Brick · Year built 2005". */
 export function mainFactsText({ facts }: ListingSummary, { language }: ListingWords): string {
   return dotted(
-    MAIN_FACTS.map((fact) => facts[fact] !== undefined && factPhrase(fact, facts[fact], language)),
+    MAIN_FACTS.map(
+      (fact) =>
+        facts[fact] !== undefined &&
+        factPhrase(fact, facts[fact], language).replace(/ (?=\d)/, '\u00a0'),
+    ),
   );
 }
 

@@ -41,7 +41,7 @@ export function ChartLegend({ geometry }: { geometry: ChartGeometry }) {
   const looks = useLineLooks(geometry);
   const entries = [
     sites.length + market.length > 0 && {
-      name: t(sites.length > 0 ? 'history.lowest' : 'market:estimate.thisPrice'),
+      name: t(sites.length > 0 ? 'history.lowest' : 'market:line.thisHome'),
       look: looks.lowest,
     },
     ...sites.map(({ name }, index) => ({ name, look: looks.site(index) })),

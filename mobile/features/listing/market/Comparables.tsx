@@ -15,7 +15,7 @@ import { addressText } from '../card/card-texts';
 import { ListingPhoto } from '../card/ListingPhoto';
 import { openListing } from '../queries';
 import { useListingWords } from '../useListingWords';
-import { roughMoneyText, signedPercentText } from './market-texts';
+import { mainParts, roughMoneyText, signedPercentText } from './market-texts';
 
 type Comparable = ListingSummary & { adjustment: Adjustment };
 
@@ -28,7 +28,6 @@ export function Comparables({ homes }: { homes: Comparable[] }) {
   const { t } = useTranslation('market');
   const width = CARD_WIDTH * Math.max(1, Math.min(1.25, useWindowDimensions().fontScale));
   if (homes.length === 0) return null;
-  const withPhotos = homes.some(({ photos }) => photos.length > 0);
   return (
     <>
       <View style={styles.heading}>
@@ -54,11 +53,6 @@ export function Comparables({ homes }: { homes: Comparable[] }) {
             onPress={() => openListing(home)}
             style={[styles.card, { width }]}
           >
-            {withPhotos && (
-              <View style={styles.photo}>
-                <ListingPhoto path={home.photos[0]} thumbnail />
-              </View>
-            )}
             <Home home={home} />
             <Working adjustment={home.adjustment} />
           </Tappable>
@@ -75,7 +69,23 @@ function Home({ home }: { home: Comparable }) {
   const { distanceKm } = home;
   return (
     <View style={styles.part}>
-      <AskingPrice listing={home} variant="heading" />
+      <View style={styles.top}>
+        <View style={styles.price}>
+          <AskingPrice listing={home} variant="heading" />
+          {distanceKm !== null && (
+            <Text variant="caption">
+              {distanceKm === 0
+                ? t('comparables.sameSpot')
+                : t('comparables.away', { distance: distanceText(distanceKm, words.language) })}
+            </Text>
+          )}
+        </View>
+        {home.photos.length > 0 && (
+          <View style={styles.photo}>
+            <ListingPhoto path={home.photos[0]} thumbnail />
+          </View>
+        )}
+      </View>
       <Text variant="small" weight="semibold" color="heading" numberOfLines={2}>
         {listingTitle(home, words.language)}
       </Text>
@@ -83,13 +93,6 @@ function Home({ home }: { home: Comparable }) {
       <Text variant="caption" numberOfLines={1}>
         {addressText(home, words).split(', ').slice(-2).join(', ')}
       </Text>
-      {distanceKm !== null && (
-        <Text variant="caption">
-          {distanceKm === 0
-            ? t('comparables.sameSpot')
-            : t('comparables.away', { distance: distanceText(distanceKm, words.language) })}
-        </Text>
-      )}
     </View>
   );
 }
@@ -100,7 +103,7 @@ function Working({ adjustment: { parts, price, weightPct } }: { adjustment: Adju
   const language = useLanguage();
   return (
     <View style={[styles.part, styles.working]}>
-      {parts.map(({ factor, pct }) => (
+      {mainParts(parts).map(({ factor, pct }) => (
         <View key={factor} style={styles.line}>
           <Text variant="caption">{t(`comparables.factor.${factor}`)}</Text>
           <Text variant="caption" color="body" tabular>
@@ -131,7 +134,9 @@ const useStyles = themedStyles((colors) => ({
   scroller: { marginHorizontal: -space.md },
   cards: { gap: space.sm, paddingHorizontal: space.md },
   card: { borderRadius: corner.md, overflow: 'hidden', backgroundColor: colors.raised },
-  photo: { height: 96 },
+  top: { flexDirection: 'row', gap: space.sm, marginBottom: space.xs },
+  price: { flex: 1 },
+  photo: { width: 56, height: 42, borderRadius: corner.sm, overflow: 'hidden' },
   part: { marginHorizontal: 12, paddingVertical: 10 },
   working: { flexGrow: 1, borderTopWidth: 1, borderColor: colors.divider },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
