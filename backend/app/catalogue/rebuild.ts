@@ -8,6 +8,7 @@ import { refreshEstimates } from './estimates/refresh.ts';
 import { withRunLock } from './lock.ts';
 import { findOutdatedOffers } from './offer-columns.ts';
 import { lapseDueOffers } from './recording/lapses.ts';
+import { rederiveOwnListings } from './rederive-own.ts';
 import type { GroupChange } from './regrouping/changes.ts';
 import { refreshCards, regroupOffers, settleListings, withThreads } from './regrouping/passes.ts';
 
@@ -43,7 +44,7 @@ export function rebuild(
   });
 }
 
-/** Derives every offer's columns and every collected listing's row and estimate anew. It writes only what differs. */
+/** Derives every offer's columns and every listing's row and estimate anew. Of collected listings, it writes only what differs. */
 export function rederive(store: Store, onProgress?: ProgressListener): Promise<void> {
   const { reader, location } = store;
   return withThreads(jobOn(store, { onProgress }), async (pass) => {
@@ -59,6 +60,7 @@ export function rederive(store: Store, onProgress?: ProgressListener): Promise<v
     );
     await refreshCards(pass, await listIds(reader, selectCollectedListings(reader)));
     await pass.threads.stop();
+    await rederiveOwnListings(pass);
     await refreshEstimates(pass);
   });
 }

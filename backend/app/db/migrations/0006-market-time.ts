@@ -1,4 +1,3 @@
-import { deriveOwn, type OwnerAction } from '@kvartal/shared';
 import { sql, type Kysely } from 'kysely';
 
 const COUNTED = [
@@ -16,24 +15,11 @@ const OPTIONAL = [
   ['lastAskedPrice', 'bigint'],
 ] as const;
 
-/** Collected listings are derived anew after an upgrade. Users' listings are derived here. */
-async function deriveUsersListings(db: Kysely<unknown>): Promise<void> {
-  const { rows: listings } = await sql<{ id: number }>`
-    update listings
+/** All listings are derived anew after an upgrade, but a draft has no history to derive from. */
+async function dateUsersListings(db: Kysely<unknown>): Promise<void> {
+  await sql`update listings
     set "listedAt" = "firstSeenAt", "marketStartAt" = "firstSeenAt", "enteredAt" = "firstSeenAt"
-    where id in (select "listingId" from "ownListings") returning id`.execute(db);
-  for (const { id } of listings) {
-    const { rows: actions } = await sql<OwnerAction>`
-      select at, kind, price from events where "listingId" = ${id} order by position`.execute(db);
-    if (actions.length === 0) continue;
-    const own = deriveOwn(actions);
-    await sql`update listings
-      set "listedAt" = ${own.listedAt}, "marketStartAt" = ${own.marketStartAt},
-        "enteredAt" = ${own.enteredAt}, "lastAskedPrice" = ${own.lastAskedPrice},
-        "priceChangePct" = ${own.priceChangePct},
-        "lastMove" = ${own.lastMove && JSON.stringify(own.lastMove)}
-      where id = ${id}`.execute(db);
-  }
+    where id in (select "listingId" from "ownListings")`.execute(db);
 }
 
 export async function up(db: Kysely<unknown>): Promise<void> {
@@ -47,5 +33,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .column('id')
     .where(sql<boolean>`unsettled = 1`)
     .execute();
-  await deriveUsersListings(db);
+  await dateUsersListings(db);
 }

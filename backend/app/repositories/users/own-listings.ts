@@ -17,6 +17,8 @@ export function listOwnedListings(db: Db, userId: string): Promise<OwnedListing[
     .execute();
 }
 
+export const selectOwnListings = (db: Db) => db.selectFrom('ownListings').select('listingId as id');
+
 export function saveOwnership(db: Db, row: OwnListingRow): Promise<void> {
   return insertRows(db, 'ownListings', [row], 'listingId');
 }
