@@ -1,6 +1,6 @@
 import { numberText } from '@kvartal/shared';
 import type { Command } from 'commander';
-import { renameSource, retireSource } from '../catalogue/sources.ts';
+import { renameSource, retireSource } from '../catalogue/source-changes.ts';
 import { dataCommand, withStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
 import { parseSourceName } from './source-name.ts';

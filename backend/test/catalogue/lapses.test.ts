@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { renameSource, retireSource } from '../../app/catalogue/sources.ts';
+import { renameSource, retireSource } from '../../app/catalogue/source-changes.ts';
 import { recentRuns } from '../../app/repositories/runs.ts';
 import { emptyConfig } from '../support/store.ts';
 import { serve } from '../users/people.ts';

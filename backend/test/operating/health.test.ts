@@ -2,7 +2,7 @@ import { DAY_MS } from '@kvartal/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { trySourceLock } from '../../app/catalogue/lock.ts';
 import { undoRun } from '../../app/catalogue/recording/undo.ts';
-import { retireSource } from '../../app/catalogue/sources.ts';
+import { retireSource } from '../../app/catalogue/source-changes.ts';
 import { FetchRefused } from '../../app/collector/sources/snapshot.ts';
 import { writeSetting } from '../../app/repositories/settings.ts';
 import { collectorHealth } from '../../app/services/collector-health.ts';
@@ -45,14 +45,20 @@ test('a scheduled source becomes overdue; any other is listed until it is retire
 
 test('each source is judged by its own schedule, and is not overdue while it is being fetched', async () => {
   const store = await emptyStore();
-  const [sources, patterns] = [['hourly', 'rarely'], ['0 * * * *', '0 0 29 2 *']];
+  const [sources, patterns] = [
+    ['hourly', 'rarely'],
+    ['0 * * * *', '0 0 29 2 *'],
+  ];
   const schedule = { pattern: '0 4 * * *', sources, patterns, since: Date.now() };
   await store.write(({ db }) => writeSetting(db, 'schedule', schedule));
   for (const source of sources) await importOffers(store, source, flats(1));
   expect(await statesAfter(store, 0.15)).toEqual(['overdue', 'ok']);
   const release = await trySourceLock(store, 'Hourly');
   onTestFinished(() => release());
-  expect([(await statesAfter(store, 0.15))[0], (await statesAfter(store, 3))[0]]).toEqual(['running', 'overdue']);
+  expect([(await statesAfter(store, 0.15))[0], (await statesAfter(store, 3))[0]]).toEqual([
+    'running',
+    'overdue',
+  ]);
 });
 
 test('a source whose offers have lapsed is named', async () => {
@@ -65,7 +71,13 @@ test('a source whose offers have lapsed is named', async () => {
 test('a feed whose date and content stay the same for 14 days is frozen, and its offers stay', async () => {
   const store = await emptyStore();
   const states = [];
-  for (const [day, dated, price] of [[0, 0, 9e6], [13, 0, 9e6], [14, 0, 9e6], [15, 0, 8e6], [29, 29, 8e6]]) {
+  for (const [day, dated, price] of [
+    [0, 0, 9e6],
+    [13, 0, 9e6],
+    [14, 0, 9e6],
+    [15, 0, 8e6],
+    [29, 29, 8e6],
+  ]) {
     const { lapsed } = await importFeed(store, 'A', day, yrlFeed(dated, price));
     states.push(`${await statesAfter(store, 0)} ${lapsed}`);
   }
@@ -96,5 +108,7 @@ test('a run made with the clock a year ahead is named, and `runs undo` recovers'
   await undoRun(store, 'A');
   expect(await importOffers(store, 'A', flats(1))).toMatchObject({ status: 'applied' });
   expect(await statesAfter(store, 0)).toEqual(['ok', 'ok']);
-  expect(await store.reader.selectFrom('listings').select('sourceCount').execute()).toEqual([{ sourceCount: 2 }]);
+  expect(await store.reader.selectFrom('listings').select('sourceCount').execute()).toEqual([
+    { sourceCount: 2 },
+  ]);
 });
