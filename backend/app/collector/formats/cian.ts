@@ -1,11 +1,11 @@
-import { isYes, propertyNamed, vocabulary } from '../normalise/vocabulary.ts';
 import {
   bathroomsCounted,
   landStatusCoded,
   officeClassCoded,
   quarterCoded,
   splitCategory,
-} from './cian-codes.ts';
+} from '../normalise/cian-codes.ts';
+import { isYes, propertyNamed, vocabulary } from '../normalise/vocabulary.ts';
 import { listText, type XmlFormat, type XmlRecord } from './xml-record.ts';
 
 const roomsCoded = vocabulary({ studio: '9', 'open plan': '7' });

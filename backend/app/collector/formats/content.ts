@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import { checkUnpackedSize, FileFault } from './faults.ts';
+import { checkUnpackedSize, FileFault } from '../file-faults.ts';
 import { isZip, openZip } from './zip.ts';
 
 /** Enough to hold a table's title rows and header. */

@@ -1,10 +1,10 @@
 import { pipeline } from 'node:stream';
 import { CsvError, parse, type Info, type Options } from 'csv-parse';
 import { parse as parseWhole } from 'csv-parse/sync';
+import { FileFault } from '../file-faults.ts';
 import { quoted } from '../normalise/faults.ts';
 import type { Fingerprints, RecordBatch } from './batches.ts';
 import type { CsvHeader } from './csv-header.ts';
-import { FileFault } from './faults.ts';
 import { holdsNoOffer, readRows, type TableRow } from './table.ts';
 
 interface ParsedRow {

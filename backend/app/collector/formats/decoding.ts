@@ -1,6 +1,6 @@
 import { getEncoding } from 'encoding-sniffer/sniffer';
+import { FileFault } from '../file-faults.ts';
 import { quoted } from '../normalise/faults.ts';
-import { FileFault } from './faults.ts';
 
 /** Decodes a file's chunks in turn. A call with none says that the file has ended. */
 export type Decode = (chunk?: Uint8Array) => string;

@@ -1,10 +1,10 @@
 import { OperatorError } from '../../core/operator-error.ts';
+import { EmptyFile, FileFault } from '../file-faults.ts';
 import { normalise } from '../normalise/normalise.ts';
 import type { OfferReading, UnchangedRecord } from '../offer.ts';
 import type { LonePieces, ReadAside } from './batches.ts';
 import { openContent } from './content.ts';
 import { declaredEncoding, decoding } from './decoding.ts';
-import { EmptyFile, FileFault } from './faults.ts';
 import { fingerprintsFor, type KnownRecords } from './fingerprints.ts';
 import type { FeedInput, ReadingOptions } from './options.ts';
 import { readRecords } from './records.ts';

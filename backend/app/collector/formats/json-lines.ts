@@ -1,6 +1,6 @@
+import { FileFault } from '../file-faults.ts';
 import { quoted } from '../normalise/faults.ts';
 import type { RecordBatch } from './batches.ts';
-import { FileFault } from './faults.ts';
 import type { JsonRecords } from './json-record.ts';
 
 function parseLine(line: string, position: string): unknown {

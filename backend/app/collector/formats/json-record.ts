@@ -1,9 +1,9 @@
-import { LIST_SEPARATOR, type SourceRecord } from '../normalise/raw-offer.ts';
+import { checkNesting } from '../file-faults.ts';
+import { MAX_PATH_LENGTH } from '../file-limits.ts';
+import { LIST_SEPARATOR, rawNumber, type SourceRecord } from '../normalise/raw-offer.ts';
 import type { Fingerprints, RecordBatch } from './batches.ts';
-import { checkNesting } from './faults.ts';
-import { cellValue, columnKey, numberText, usedKeys, type Layout } from './layout.ts';
 import { closestLayout, layoutsFor, missingColumnsFault } from './layouts.ts';
-import { MAX_PATH_LENGTH } from './limits.ts';
+import { cellValue, columnKey, usedKeys, type Layout } from './layout.ts';
 import type { Mapping } from './mapping.ts';
 
 /** An id and a price, which do not show that a file is in our own layout. */
@@ -28,7 +28,7 @@ function cellsOf(record: unknown, onCell?: (key: string, name: string) => void) 
         add(path.slice(0, MAX_PATH_LENGTH), key ? `${name}.${part}` : part, inner, depth + 1);
       }
     } else {
-      const text = typeof value === 'number' ? numberText(value) : `${value as string | boolean}`;
+      const text = typeof value === 'number' ? rawNumber(value) : `${value as string | boolean}`;
       const earlier = cells.get(key);
       onCell?.(key, name);
       cells.set(key, earlier ? earlier + LIST_SEPARATOR + text : text);

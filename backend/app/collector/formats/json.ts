@@ -1,7 +1,7 @@
 import { JSONParser, TokenType } from '@streamparser/json';
+import { checkNesting, FileFault } from '../file-faults.ts';
 import { quoted } from '../normalise/faults.ts';
 import type { RecordBatch } from './batches.ts';
-import { checkNesting, FileFault } from './faults.ts';
 import type { JsonRecords } from './json-record.ts';
 
 const NESTING_STEPS: Partial<Record<TokenType, number>> = {

@@ -34,12 +34,6 @@ export function cellValue(cell: string | undefined, takesNone = false): string |
   return !text || UNKNOWN.test(text) ? undefined : text;
 }
 
-/** A stored number's decimal point is certain, and a fourth decimal keeps 1.234 from looking like 1,234. */
-export function numberText(value: number): string {
-  const text = String(value);
-  return /\.\d{3}$/.test(text) ? `${text}0` : text;
-}
-
 /** The keys of the columns that a layout reads, which it asks even of an empty row. */
 export function usedKeys(layout: Layout): Set<string> {
   const keys = new Set<string>();

@@ -1,7 +1,7 @@
+import { FileFault } from '../file-faults.ts';
 import { quoted } from '../normalise/faults.ts';
 import { avitoLayout } from './avito-table.ts';
 import { cianparserLayout } from './cianparser.ts';
-import { FileFault } from './faults.ts';
 import { columnKey, columnsOf, mappedReader, type Layout } from './layout.ts';
 import type { Mapping } from './mapping.ts';
 import { ownLayout } from './own.ts';

@@ -1,14 +1,14 @@
+import { FileFault } from '../file-faults.ts';
+import { MAX_RECORD_MB } from '../file-limits.ts';
 import { quoted } from '../normalise/faults.ts';
 import { linkTo } from '../portals/page.ts';
 import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from './batches.ts';
 import { findHeader } from './csv-header.ts';
 import { readCsv } from './csv.ts';
 import { decoding, textOf } from './decoding.ts';
-import { FileFault } from './faults.ts';
 import { readJsonLines } from './json-lines.ts';
 import { JsonRecords } from './json-record.ts';
 import { readJson } from './json.ts';
-import { MAX_RECORD_MB } from './limits.ts';
 import type { FeedFormat, FeedInput, ReadingOptions } from './options.ts';
 import { isHtml, isPage, loadPage, readSavedPage } from './pages.ts';
 import { checkColumns } from './table.ts';

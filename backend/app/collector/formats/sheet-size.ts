@@ -1,5 +1,5 @@
-import { FileFault } from './faults.ts';
-import { MAX_WORKBOOK_CELLS } from './limits.ts';
+import { FileFault } from '../file-faults.ts';
+import { MAX_WORKBOOK_CELLS } from '../file-limits.ts';
 
 const ROW_OR_CELL = /<(?:\w{1,20}:)?(row|c)(?=[\s/>])(?:[^<>]*?\sr=["']([A-Z]*)(\d+))?/g;
 const LETTERS = 26;

@@ -1,8 +1,8 @@
+import { FileFault } from '../file-faults.ts';
 import { quoted } from '../normalise/faults.ts';
 import type { Fingerprints, RecordBatch } from './batches.ts';
-import { FileFault } from './faults.ts';
-import { cellValue, columnKey, usedKeys, type Layout, type Row } from './layout.ts';
 import { closestLayout, layoutsFor, missingColumnsFault } from './layouts.ts';
+import { cellValue, columnKey, usedKeys, type Layout, type Row } from './layout.ts';
 import type { Mapping } from './mapping.ts';
 
 export const MAX_TITLE_ROWS = 20;

@@ -1,7 +1,7 @@
+import { FileFault } from '../file-faults.ts';
 import { quoted } from '../normalise/faults.ts';
+import { rawNumber } from '../normalise/raw-offer.ts';
 import type { Fingerprints, RecordBatch } from './batches.ts';
-import { FileFault } from './faults.ts';
-import { numberText } from './layout.ts';
 import type { Mapping } from './mapping.ts';
 import { checkColumns, headerAmong, holdsNoOffer, MAX_TITLE_ROWS, readRows } from './table.ts';
 
@@ -15,7 +15,7 @@ function cellText(value: unknown): string {
   if (value instanceof Date) {
     return (value.toJSON() ?? '').replace(/(?:T00:00:00)?\.\d+Z$/, '').replace('T', ' ');
   }
-  return typeof value === 'number' ? numberText(value) : `${(value as string | null) ?? ''}`;
+  return typeof value === 'number' ? rawNumber(value) : `${(value as string | null) ?? ''}`;
 }
 
 async function sheetsOf(bytes: Buffer): Promise<Sheet[]> {

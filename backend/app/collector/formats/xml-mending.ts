@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities/decode';
+import { FileFault, MalformedXml } from '../file-faults.ts';
 import type { SourceRecord } from '../normalise/raw-offer.ts';
-import { FileFault, MalformedXml } from './faults.ts';
 import type { XmlFeedParser } from './xml-parser.ts';
 
 const VERBATIM = String.raw`<!\[CDATA\[[^]*?(?:\]\]>|$)|<!--[^]*?(?:-->|$)`;

@@ -1,7 +1,7 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
+import { checkNesting, MalformedXml } from '../file-faults.ts';
 import { quoted } from '../normalise/faults.ts';
 import type { SourceRecord } from '../normalise/raw-offer.ts';
-import { checkNesting, MalformedXml } from './faults.ts';
 import { ENTITIES } from './xml-entities.ts';
 import { ElementPaths, type ElementPath } from './xml-paths.ts';
 import { XmlRecord, type XmlFormat } from './xml-record.ts';

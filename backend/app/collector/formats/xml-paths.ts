@@ -1,5 +1,5 @@
 import { detached } from '../../core/memo.ts';
-import { MAX_PATH_LENGTH } from './limits.ts';
+import { MAX_PATH_LENGTH } from '../file-limits.ts';
 
 const MAX_REMEMBERED_PATHS = 5000;
 

@@ -1,3 +1,4 @@
+import { FileFault } from '../file-faults.ts';
 import { instantOf } from '../normalise/dates.ts';
 import { quoted } from '../normalise/faults.ts';
 import type { SourceRecord } from '../normalise/raw-offer.ts';
@@ -7,7 +8,6 @@ import type { Fingerprints, LonePieces, ReadAside, RecordBatch } from './batches
 import { cian } from './cian.ts';
 import { decoding, type Decode } from './decoding.ts';
 import { domclick } from './domclick.ts';
-import { FileFault } from './faults.ts';
 import type { FeedFormat } from './options.ts';
 import { parseOrMend } from './xml-mending.ts';
 import { XmlFeedParser } from './xml-parser.ts';

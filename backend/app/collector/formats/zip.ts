@@ -1,8 +1,8 @@
 import { crc32 } from 'node:zlib';
 import { fromBufferPromise, type Entry, type ZipFile } from 'yauzl';
+import { checkUnpackedSize, FileFault } from '../file-faults.ts';
+import { MAX_WORKBOOK_MB, MAX_ZIP_MB } from '../file-limits.ts';
 import { quoted } from '../normalise/faults.ts';
-import { checkUnpackedSize, FileFault } from './faults.ts';
-import { MAX_WORKBOOK_MB, MAX_ZIP_MB } from './limits.ts';
 import { checkSheetSizes } from './sheet-size.ts';
 
 const MB = 1024 ** 2;

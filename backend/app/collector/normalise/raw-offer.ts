@@ -63,3 +63,9 @@ export interface SourceRecord {
   /** Why its values cannot be trusted, when the format can tell. */
   flaw?: string;
 }
+
+/** A stored number's decimal point is certain, and a fourth decimal keeps 1.234 from looking like 1,234. */
+export function rawNumber(value: number): string {
+  const text = String(value);
+  return /\.\d{3}$/.test(text) ? `${text}0` : text;
+}

@@ -4,7 +4,7 @@ import {
   officeClassCoded,
   quarterCoded,
   splitCategory,
-} from '../formats/cian-codes.ts';
+} from '../normalise/cian-codes.ts';
 import type { RawOffer } from '../normalise/raw-offer.ts';
 import { propertyNamed } from '../normalise/vocabulary.ts';
 import type { JsonNode } from './json-node.ts';

@@ -1,4 +1,4 @@
-import { bathroomsCounted } from '../formats/cian-codes.ts';
+import { bathroomsCounted } from '../normalise/cian-codes.ts';
 import type { RawOffer } from '../normalise/raw-offer.ts';
 import { propertyNamed } from '../normalise/vocabulary.ts';
 import type { JsonNode } from './json-node.ts';

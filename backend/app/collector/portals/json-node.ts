@@ -1,5 +1,5 @@
-import { FileFault } from '../formats/faults.ts';
-import { numberText } from '../formats/layout.ts';
+import { FileFault } from '../file-faults.ts';
+import { rawNumber } from '../normalise/raw-offer.ts';
 
 /** A portal's page has some dozens of offers. */
 const MAX_LIST_LENGTH = 2000;
@@ -30,7 +30,7 @@ export class JsonNode {
   text(...paths: string[]): string | undefined {
     for (const path of paths.length > 0 ? paths : ['']) {
       const { value } = this.at(path);
-      if (typeof value === 'number') return numberText(value);
+      if (typeof value === 'number') return rawNumber(value);
       if (typeof value === 'boolean') return String(value);
       if (typeof value === 'string' && value.trim()) return value.trim();
     }

@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { FileFault } from '../formats/faults.ts';
+import { FileFault } from '../file-faults.ts';
 import { JsonNode, parseJson } from './json-node.ts';
 import { Microdata } from './microdata.ts';
 

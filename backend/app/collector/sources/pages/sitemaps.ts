@@ -1,9 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { DAY_MS } from '@kvartal/shared';
 import { SaxesParser } from 'saxes';
+import { checkNesting, FileFault } from '../../file-faults.ts';
 import { openContent } from '../../formats/content.ts';
 import { decoding, textOf } from '../../formats/decoding.ts';
-import { checkNesting, FileFault } from '../../formats/faults.ts';
 import { linkTo } from '../../portals/page.ts';
 import { nameOf } from './client.ts';
 import { isWanted, noteGap, type Walk } from './walk.ts';

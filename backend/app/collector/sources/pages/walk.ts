@@ -2,7 +2,7 @@
 import { copyFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { OperatorError } from '../../../core/operator-error.ts';
-import { FileFault } from '../../formats/faults.ts';
+import { FileFault } from '../../file-faults.ts';
 import { BlockPage, readPage, type PageReading } from '../../portals/index.ts';
 import type { Page } from '../../portals/page.ts';
 import { FetchRefused, type FetchContext } from '../snapshot.ts';

@@ -1,5 +1,5 @@
 // CIAN's feeds and pages share these codes. Those of choices and flags are in the fact words.
-import { vocabulary } from '../normalise/vocabulary.ts';
+import { vocabulary } from './vocabulary.ts';
 
 export const quarterCoded = vocabulary({ 1: 'first', 2: 'second', 3: 'third', 4: 'fourth' });
 

@@ -1,10 +1,10 @@
-import { OperatorError } from '../../core/operator-error.ts';
+import { OperatorError } from '../core/operator-error.ts';
 import {
   MAX_NESTING,
   MAX_PACKING_RATIO,
   MAX_UNPACKED_BYTES,
   PACKING_RATIO_FROM_BYTES,
-} from './limits.ts';
+} from './file-limits.ts';
 
 /** Refuses a whole file. The reader puts the file's name before the message. */
 export class FileFault extends Error {}
