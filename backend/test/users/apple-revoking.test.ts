@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { finishDeletions } from '../../app/services/accounts/deletion.ts';
+import { finishDeletions } from '../../app/services/account-deletion.ts';
 import { emptyConfig } from '../support/store.ts';
 import { appleStandIn } from './apple-stand-in.ts';
 import { serve } from './people.ts';

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { finishDeletions } from '../../services/accounts/deletion.ts';
+import { finishDeletions } from '../../services/account-deletion.ts';
 import type { Context } from '../../services/context.ts';
 import type { Router } from '../router.ts';
 import { authRouter } from './auth.ts';

@@ -4,7 +4,7 @@ import {
   profileChangeSchema,
   userProfileSchema,
 } from '@kvartal/shared';
-import { deleteAccount } from '../../services/accounts/deletion.ts';
+import { deleteAccount } from '../../services/account-deletion.ts';
 import { changePassword } from '../../services/accounts/passwords.ts';
 import { changeProfile } from '../../services/accounts/profile.ts';
 import { registerDevice, signOut } from '../../services/accounts/sessions.ts';

@@ -1,13 +1,13 @@
-import { eraseListings } from '../../catalogue/own-listings.ts';
-import { listOwnedListings } from '../../repositories/users/own-listings.ts';
-import { anonymiseReports } from '../../repositories/users/reports.ts';
-import { noteSessionsDeleted } from '../../repositories/users/sessions.ts';
-import { deleteUser } from '../../repositories/users/users.ts';
-import type { Context } from '../context.ts';
-import { sweepPhotos } from '../photos/sweep.ts';
-import { revokeOrphanedGrants } from './apple-grants.ts';
-import { liftLockOut } from './lock-out.ts';
-import { writeAs, type Caller } from './sessions.ts';
+import { eraseListings } from '../catalogue/own-listings.ts';
+import { listOwnedListings } from '../repositories/users/own-listings.ts';
+import { anonymiseReports } from '../repositories/users/reports.ts';
+import { noteSessionsDeleted } from '../repositories/users/sessions.ts';
+import { deleteUser } from '../repositories/users/users.ts';
+import { revokeOrphanedGrants } from './accounts/apple-grants.ts';
+import { liftLockOut } from './accounts/lock-out.ts';
+import { writeAs, type Caller } from './accounts/sessions.ts';
+import type { Context } from './context.ts';
+import { sweepPhotos } from './photos/sweep.ts';
 
 /** The part of deleting that lies outside the database. It never fails, and can be run at any time. */
 export async function finishDeletions(context: Context): Promise<void> {
