@@ -1,11 +1,11 @@
 import { MEASURED_ORDERS, type CatalogueQuery, type GeoPoint } from '@kvartal/shared';
 import { firstSlot, hasSlot } from './bitset.ts';
-import { offerByCommute } from './location/commute-order.ts';
+import { offerByCommute } from './commute-order.ts';
 import { chordOf, unitVector } from './patches.ts';
 import type { Plan } from './plan.ts';
 import type { Segment } from './segment.ts';
-import { TopK } from './top-k.ts';
 import { partitionPoint } from './sorting.ts';
+import { TopK } from './top-k.ts';
 
 /** Looking up a match's value costs about this many steps along a sorted column. */
 const STEPS_PER_LOOK_UP = 3;

@@ -1,7 +1,7 @@
 import { MAX_COMMUTE_MINUTES } from '@kvartal/shared';
-import type { Segment } from '../segment.ts';
-import type { TopK } from '../top-k.ts';
-import type { CommuteArea } from './commute-area.ts';
+import type { CommuteArea } from './location/commute-area.ts';
+import type { Segment } from './segment.ts';
+import type { TopK } from './top-k.ts';
 
 /** Working out this many journeys one by one costs about as much as drawing one band. */
 const FEW_MATCHES = 40;
