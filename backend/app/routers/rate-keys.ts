@@ -1,7 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../services/context.ts';
-import { identify } from './users/access.ts';
+import { identify } from './access.ts';
 
 export const addressOf = (request: FastifyRequest): string => normalizeIP(request.ip);
 

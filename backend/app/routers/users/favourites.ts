@@ -13,8 +13,8 @@ import {
   removeFavourite,
 } from '../../services/saved/favourites.ts';
 import { withStation, withStations } from '../../services/travel.ts';
+import { admitOnly, callerOf } from '../access.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
-import { admitOnly, callerOf } from './access.ts';
 import { idParams, listOf, NO_CONTENT, whenDone } from './shapes.ts';
 
 const config = RATE_TIERS.writing;

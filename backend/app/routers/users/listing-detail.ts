@@ -1,8 +1,8 @@
 import { listingDetailSchema } from '@kvartal/shared';
 import { openListing } from '../../services/listing-access.ts';
 import { withStations } from '../../services/travel.ts';
+import { identify } from '../access.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
-import { identify } from './access.ts';
 import { idParams } from './shapes.ts';
 
 export const listingDetailRouter: Router = async (app, { context }) => {

@@ -8,8 +8,8 @@ import { deleteAccount } from '../../services/account-deletion.ts';
 import { changePassword } from '../../services/accounts/passwords.ts';
 import { changeProfile } from '../../services/accounts/profile.ts';
 import { registerDevice, signOut } from '../../services/accounts/sessions.ts';
+import { admitOnly, callerOf } from '../access.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
-import { admitOnly, callerOf } from './access.ts';
 import { NO_CONTENT, whenDone } from './shapes.ts';
 
 const config = RATE_TIERS.writing;

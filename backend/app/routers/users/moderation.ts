@@ -10,8 +10,8 @@ import {
 import { reportListing, reportQueue } from '../../services/moderation/reports.ts';
 import { splitOff } from '../../services/moderation/splitting.ts';
 import { hiddenListings, moderate } from '../../services/moderation/verdicts.ts';
+import { admitOnly, callerOf } from '../access.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
-import { admitOnly, callerOf } from './access.ts';
 import { idParams, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';
 
 const config = RATE_TIERS.writing;

@@ -13,8 +13,8 @@ import {
   moveListing,
 } from '../../services/publishing/publishing.ts';
 import { withStation } from '../../services/travel.ts';
+import { admitOnly, callerOf } from '../access.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
-import { admitOnly, callerOf } from './access.ts';
 import { idParams as params, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';
 
 const config = RATE_TIERS.writing;

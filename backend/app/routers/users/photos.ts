@@ -4,8 +4,8 @@ import { listingDetailSchema, MAX_PHOTO_BYTES, refusal } from '@kvartal/shared';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { addPhoto, readPhoto } from '../../services/photos/photos.ts';
+import { admitOnly, callerOf, identify } from '../access.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
-import { admitOnly, callerOf, identify } from './access.ts';
 import { idParams, whenCreated } from './shapes.ts';
 
 /** With room for the form's own boundaries, headers and a few stray fields. */

@@ -1,7 +1,7 @@
 import { openedSearchSchema, savedSearchSchema, searchToSaveSchema } from '@kvartal/shared';
 import { deleteSearch, openSearch, saveSearch, searchesOf } from '../../services/saved/searches.ts';
+import { admitOnly, callerOf } from '../access.ts';
 import { RATE_TIERS, type Router } from '../router.ts';
-import { admitOnly, callerOf } from './access.ts';
 import { idParams, listOf, NO_CONTENT, whenCreated, whenDone } from './shapes.ts';
 
 const config = RATE_TIERS.writing;

@@ -1,7 +1,7 @@
 import { refusal } from '@kvartal/shared';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Store } from '../../db/store.ts';
-import { findCaller, refuseToken, type Caller } from '../../services/accounts/sessions.ts';
+import type { Store } from '../db/store.ts';
+import { findCaller, refuseToken, type Caller } from '../services/accounts/sessions.ts';
 
 const callers = new WeakMap<FastifyRequest, Caller>();
 const lookUps = new WeakMap<FastifyRequest, Promise<Caller | null>>();
