@@ -2,3 +2,10 @@
 export function foldText(text: string): string {
   return text.toLowerCase().replaceAll('ё', 'е').replace(/\s+/g, ' ').trim();
 }
+
+/** By code units, so the order is the same in every locale. A missing text counts as an empty one. */
+export function compareTexts(a: string | null | undefined, b: string | null | undefined): number {
+  const first = a ?? '';
+  const second = b ?? '';
+  return first < second ? -1 : Number(first > second);
+}

@@ -1,7 +1,8 @@
+import { compareTexts } from '@kvartal/shared';
 import { listAt } from '../../core/lists.ts';
 import { partitionPoint } from '../../search/sorting.ts';
 import { blocksAround } from './blocks.ts';
-import { compareByName, compareText, type Candidate } from './candidate.ts';
+import { compareByName, type Candidate } from './candidate.ts';
 import { mayBeOneHome } from './compare.ts';
 
 /**
@@ -16,7 +17,7 @@ function compareOffers(a: Candidate, b: Candidate): number {
     a.price - b.price ||
     (a.fields.floor ?? 0) - (b.fields.floor ?? 0) ||
     (a.fields.areaM2 ?? 0) - (b.fields.areaM2 ?? 0) ||
-    compareText(a.fields.unitNumber, b.fields.unitNumber) ||
+    compareTexts(a.fields.unitNumber, b.fields.unitNumber) ||
     compareByName(a, b)
   );
 }

@@ -1,4 +1,4 @@
-import type { Seller } from '@kvartal/shared';
+import { compareTexts, type Seller } from '@kvartal/shared';
 import type { DecisionRow } from '../../db/tables/offers.ts';
 import type { MatchFields } from './fields.ts';
 import type { Timeline } from './timeline.ts';
@@ -28,9 +28,9 @@ export interface TrackedOffer extends Candidate {
 
 export type Pair<Offer = TrackedOffer> = readonly [Offer, Offer];
 
-export const compareText = (a = '', b = '') => (a < b ? -1 : Number(a > b));
-
 /** By what the sites show, so that the order in which sources ran decides no tie. */
 export function compareByName(a: Candidate, b: Candidate): number {
-  return compareText(a.externalId, b.externalId) || compareText(a.source, b.source) || a.id - b.id;
+  return (
+    compareTexts(a.externalId, b.externalId) || compareTexts(a.source, b.source) || a.id - b.id
+  );
 }

@@ -1,4 +1,4 @@
-import { compareText } from '../../catalogue/matching/candidate.ts';
+import { compareTexts } from '@kvartal/shared';
 import { recordSpooled } from './record-offers.ts';
 import type { WritingRun } from './run.ts';
 import type { SpooledOffer } from './spooled-offer.ts';
@@ -8,7 +8,7 @@ import type { SpooledOffer } from './spooled-offer.ts';
  * repeated gives them the same ids. Neighbours get close ids, and are then matched in one batch.
  */
 export function addOffers(run: WritingRun, arrivals: SpooledOffer[]): Promise<void> {
-  arrivals.sort((a, b) => a.block - b.block || compareText(a.externalId, b.externalId));
+  arrivals.sort((a, b) => a.block - b.block || compareTexts(a.externalId, b.externalId));
   return recordSpooled(run, 'Adding new offers', arrivals, async (recorder, batch, transaction) => {
     const firstId = await transaction.reserveIds('offers', batch.length);
     // Ids break ties in "newest", which should follow the feed and not group by type and area.

@@ -1,8 +1,9 @@
 import type { PriceEvent, PriceStep, PublicationEvent } from '../../schemas/history.ts';
 import type { ListingDetail } from '../../schemas/listing.ts';
+import { compareTexts } from '../text.ts';
 import { toIsoTime } from '../time.ts';
 import { headlineOf, type Headline, type HeadlineStep } from './headline.ts';
-import { compareTexts, startOf, type PriceLines } from './price-lines.ts';
+import { startOf, type PriceLines } from './price-lines.ts';
 import { firstQuote, quoteBefore, type Stint } from './stints.ts';
 import { describeMove } from './summary.ts';
 

@@ -1,4 +1,5 @@
 import { sameSeller, sellerKey, type Seller } from '../listing/same-seller.ts';
+import { compareTexts } from '../text.ts';
 import { DAY_MS, moscowDay } from '../time.ts';
 import type { Advert } from './adverts.ts';
 import { firstQuote, lastQuote, stintsOf, type Stint } from './stints.ts';
@@ -18,10 +19,6 @@ export interface PriceLines {
 export function sellerOf({ site, offer }: Advert): Seller {
   const { phone, sellerType, sellerName } = offer;
   return { site: site ?? '', phone, sellerType, name: sellerKey(sellerName) };
-}
-
-export function compareTexts(a: string | null, b: string | null): number {
-  return a === b ? 0 : (a ?? '') < (b ?? '') ? -1 : 1;
 }
 
 function inLineOrder(a: Stint, b: Stint): number {
