@@ -17,7 +17,7 @@ export type FactFilterName = keyof FactFilters;
 export const MAX_NAMES_IN_A_FILTER = 50;
 
 const bound = z.number().min(0).max(1e13);
-const spelling = z
+const codec = z
   .string()
   .trim()
   .min(1)
@@ -41,7 +41,7 @@ function filtersOf(fact: FactName): Record<string, Filter<unknown>> {
   const list = (member: z.ZodType<string, string>, written = AS_TEXT): Filter<string[]> => ({
     fact,
     schema: z.array(member).max(MAX_NAMES_IN_A_FILTER),
-    spelling: asList(written),
+    codec: asList(written),
     about: 'A comma means “or”',
     condition: (values) => anyOf(values),
   });
@@ -51,7 +51,7 @@ function filtersOf(fact: FactName): Record<string, Filter<unknown>> {
       const end = (name: 'min' | 'max'): Filter<number> => ({
         fact,
         schema: bound,
-        spelling: AS_NUMBER,
+        codec: AS_NUMBER,
         about: UNITS[row.unit],
         condition: (value) => ({
           ...{ kind: 'factRange', fact, min: -Infinity, max: Infinity, orUnknown: false },
@@ -66,7 +66,7 @@ function filtersOf(fact: FactName): Record<string, Filter<unknown>> {
       const filter: Filter<boolean> = {
         fact,
         schema: z.boolean(),
-        spelling: AS_YES_OR_NO,
+        codec: AS_YES_OR_NO,
         about: row.warning ? '`false` means “not known to be”' : 'Known to be so, or known not to',
         condition: (wanted) => anyOf([wanted], row.warning && !wanted),
       };
@@ -75,7 +75,7 @@ function filtersOf(fact: FactName): Record<string, Filter<unknown>> {
     case 'choice':
       return { [fact]: list(z.enum(row.options)) };
     case 'name':
-      return { [fact]: list(spelling, AS_NAME) };
+      return { [fact]: list(codec, AS_NAME) };
     case 'fraction':
       return {};
   }

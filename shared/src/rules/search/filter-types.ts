@@ -5,7 +5,7 @@ import type { FactName } from '../facts/table.ts';
 import type { NameKind } from '../place-names/dictionary.ts';
 import type { PropertyTrait } from '../property-types.ts';
 import type { Measure, SearchedFact, Tag } from './attributes.ts';
-import type { Spelling } from './parameters.ts';
+import type { ParamCodec } from './parameters.ts';
 
 /** What a filter asks of a listing, in the few forms that the plain search and the index know. */
 export type Condition =
@@ -24,7 +24,7 @@ export type LocationCondition =
 
 export interface Filter<Value> {
   schema: z.ZodType<Value, Value>;
-  spelling: Spelling;
+  codec: ParamCodec;
   about: string;
   /** With no trait, deal or fact, the filter fits every search. */
   trait?: PropertyTrait;

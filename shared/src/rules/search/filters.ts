@@ -34,12 +34,12 @@ function number(
   condition: Filter<number>['condition'],
   trait?: PropertyTrait,
 ): Filter<number> {
-  return { schema, spelling: AS_NUMBER, about, condition, trait };
+  return { schema, codec: AS_NUMBER, about, condition, trait };
 }
 
 function flag(tag: Tag, about: string, trait?: PropertyTrait): Filter<boolean> {
   const condition = (): Condition => ({ kind: 'anyTag', tags: [tag] });
-  return { schema: z.boolean(), spelling: AS_FLAG, about, condition, trait };
+  return { schema: z.boolean(), codec: AS_FLAG, about, condition, trait };
 }
 
 /** The schema, the query string, OpenAPI, the plain search and the index all follow this table. */
@@ -78,14 +78,14 @@ export const FILTERS = {
   ),
   rooms: filter({
     schema: z.array(z.int().min(0).max(4)).max(5),
-    spelling: asList(AS_NUMBER),
+    codec: asList(AS_NUMBER),
     about: '0 is a studio, and 4 is four or more',
     trait: 'rooms',
     condition: (counts) => ({ kind: 'anyTag', tags: counts.map((count) => ROOM_TAGS[count]!) }),
   }),
   seller: filter({
     schema: z.array(sellerKindSchema).max(3),
-    spelling: asList(AS_TEXT),
+    codec: asList(AS_TEXT),
     about: 'The seller type as shown',
     condition: (tags) => ({ kind: 'anyTag', tags }),
   }),
@@ -109,7 +109,7 @@ export const FILTERS = {
   ...LOCATION_FILTERS,
   url: filter({
     schema: z.string().max(2000),
-    spelling: AS_TEXT,
+    codec: AS_TEXT,
     about: 'A source’s link to an offer; finds its home in either deal, removed or not',
     condition: (url) => ({ kind: 'link', url: url.trim() }),
   }),
@@ -120,7 +120,7 @@ export const FILTERS = {
   ...FACT_FILTERS,
   orUnknown: filter({
     schema: z.array(z.enum(FILTERED_FACTS)).max(FILTERED_FACTS.length),
-    spelling: asList(AS_TEXT),
+    codec: asList(AS_TEXT),
     about: 'Facts whose filters also pass the listings that do not state them',
     condition: () => null,
   }),

@@ -15,7 +15,7 @@ const together = <Value>(entry: Omit<Filter<Value>, 'condition'>): Filter<Value>
 const names = (about: string) =>
   together({
     schema: z.array(z.string().trim().min(1).max(200)).max(MAX_PLACES),
-    spelling: asList(AS_TEXT),
+    codec: asList(AS_TEXT),
     about,
   });
 
@@ -25,7 +25,7 @@ export const LOCATION_FILTERS = {
       .string()
       .max(500)
       .refine((text) => text.split(',').length <= MAX_PLACES, `at most ${MAX_PLACES} names`),
-    spelling: AS_TEXT,
+    codec: AS_TEXT,
     about: 'Typed names of places of any kind; a comma means “or”, except within an address',
   }),
   stations: names('Metro stations, within `walkMax` of any of them'),
@@ -35,12 +35,12 @@ export const LOCATION_FILTERS = {
   streets: names('Streets, such as Химки/улица Ленина'),
   walkMax: together({
     schema: z.int().min(1).max(LONGEST_WALK_MINUTES),
-    spelling: AS_NUMBER,
+    codec: AS_NUMBER,
     about: `Minutes on foot to one of \`stations\` (${DEFAULT_WALK_MINUTES} by default), or to any station`,
   }),
   commute: together({
     schema: z.array(commutePlaceSchema).max(MAX_COMMUTE_PLACES),
-    spelling: asSeries(asCoordinates('lat', 'lng', 'minutes')),
+    codec: asSeries(asCoordinates('lat', 'lng', 'minutes')),
     about: `lat,lng,minutes for each of up to ${MAX_COMMUTE_PLACES} places, joined by “;”`,
   }),
 };

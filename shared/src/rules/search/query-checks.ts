@@ -1,5 +1,5 @@
+import type { ResultOrder } from '../../schemas/enums.ts';
 import type { FieldProblem } from '../../schemas/errors.ts';
-import type { CatalogueQuery, ListingFilters } from '../../schemas/search-query.ts';
 import { RANGE_FACTS } from './fact-filters.ts';
 
 /** Each has the filters `…Min` and `…Max`. */
@@ -14,19 +14,24 @@ export const RANGES = [
 ] as const;
 export type RangeName = (typeof RANGES)[number];
 
+type RangeLimits = Partial<Record<`${RangeName}${'Min' | 'Max'}`, number>>;
+
+/** The parts of a query that are checked here. The query's own schema is built on these checks. */
+interface CheckedQuery {
+  filters: RangeLimits & { radiusKm?: number; commute?: readonly unknown[] };
+  sort: ResultOrder;
+  near: object | null;
+}
+
 /** One problem for each minimum that is above its maximum, on the minimum's field. */
-export function rangeProblems(filters: ListingFilters): FieldProblem[] {
+export function rangeProblems(filters: RangeLimits): FieldProblem[] {
   return RANGES.filter(
     (range) => (filters[`${range}Min`] ?? -Infinity) > (filters[`${range}Max`] ?? Infinity),
   ).map((range) => ({ field: `${range}Min`, message: `must not be above ${range}Max` }));
 }
 
 /** Why a query whose values are each valid still cannot run. */
-export function queryProblems({
-  filters,
-  sort,
-  near,
-}: Pick<CatalogueQuery, 'filters' | 'sort' | 'near'>): FieldProblem[] {
+export function queryProblems({ filters, sort, near }: CheckedQuery): FieldProblem[] {
   const problems = rangeProblems(filters);
   if (!near && sort === 'distance')
     problems.push({ field: 'near', message: 'is needed for sort=distance' });

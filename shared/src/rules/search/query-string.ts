@@ -19,29 +19,29 @@ import { TRAVEL_PARAMETERS } from './travel.ts';
 
 export const DEFAULT_PAGE_SIZE = 20;
 
-export type Parameter = Pick<Filter<unknown>, 'schema' | 'spelling' | 'about'>;
+export type Parameter = Pick<Filter<unknown>, 'schema' | 'codec' | 'about'>;
 /** Decoded parameters, as Fastify and expo-router give them. */
 export type QueryParams = Record<string, string | string[] | undefined>;
 
 const { dealType, types, sort } = draftQuerySchema.shape;
 
 export const QUERY_PARAMETERS = {
-  deal: { schema: dealType, spelling: AS_TEXT, about: 'Buy or rent' },
-  types: { schema: types, spelling: asList(AS_TEXT), about: 'All types if absent' },
+  deal: { schema: dealType, codec: AS_TEXT, about: 'Buy or rent' },
+  types: { schema: types, codec: asList(AS_TEXT), about: 'All types if absent' },
   ...FILTERS,
   bounds: {
     schema: geoBoundsSchema,
-    spelling: asCoordinates('west', 'south', 'east', 'north'),
+    codec: asCoordinates('west', 'south', 'east', 'north'),
     about: 'west,south,east,north',
   },
-  near: { schema: geoPointSchema, spelling: asCoordinates('lat', 'lng'), about: 'lat,lng' },
-  nearLabel: { schema: pointLabelSchema, spelling: AS_TEXT, about: 'Names `near`; has no effect' },
+  near: { schema: geoPointSchema, codec: asCoordinates('lat', 'lng'), about: 'lat,lng' },
+  nearLabel: { schema: pointLabelSchema, codec: AS_TEXT, about: 'Names `near`; has no effect' },
   commuteLabels: {
     schema: z.array(pointLabelSchema).max(MAX_COMMUTE_PLACES),
-    spelling: asSeries(AS_TEXT),
+    codec: asSeries(AS_TEXT),
     about: 'Names the places of `commute`, joined by “;”; has no effect',
   },
-  sort: { schema: sort, spelling: AS_TEXT, about: 'Missing values go last, and ties go by id' },
+  sort: { schema: sort, codec: AS_TEXT, about: 'Missing values go last, and ties go by id' },
 } satisfies Record<string, Parameter>;
 
 export const SCOPE_PARAMETERS = { deal: QUERY_PARAMETERS.deal, types: QUERY_PARAMETERS.types };
@@ -50,17 +50,17 @@ export const PAGE_PARAMETERS = {
   ...QUERY_PARAMETERS,
   limit: {
     schema: z.int().min(1).max(100).default(DEFAULT_PAGE_SIZE),
-    spelling: AS_NUMBER,
+    codec: AS_NUMBER,
     about: 'Listings on a page',
   },
-  cursor: { schema: z.string().max(200), spelling: AS_TEXT, about: 'The last page’s `nextCursor`' },
+  cursor: { schema: z.string().max(200), codec: AS_TEXT, about: 'The last page’s `nextCursor`' },
 } satisfies Record<string, Parameter>;
 
 export const CLUSTER_PARAMETERS = {
   ...QUERY_PARAMETERS,
   zoom: {
     schema: z.number().min(0).max(30),
-    spelling: AS_NUMBER,
+    codec: AS_NUMBER,
     about: 'Web map zoom: the world is 256 × 2^zoom points wide',
   },
 } satisfies Record<string, Parameter>;
@@ -87,7 +87,7 @@ function readValues<Table extends Record<string, Parameter>>(table: Table, param
       });
       continue;
     }
-    const { data, error } = parameter.schema.safeParse(parameter.spelling.read(text));
+    const { data, error } = parameter.schema.safeParse(parameter.codec.read(text));
     const issue = error?.issues[0];
     if (!issue) values[field] = data;
     else if (issue.code === 'invalid_type' && issue.expected === 'object')
@@ -144,7 +144,7 @@ export function parseTravelParams(params: QueryParams): { from: GeoPoint; to: Ge
 export function toQueryParams(query: CatalogueQuery): Record<string, string> {
   const params: Record<string, string> = {};
   const put = (name: keyof typeof QUERY_PARAMETERS, value: unknown) => {
-    params[name] = QUERY_PARAMETERS[name].spelling.write(value);
+    params[name] = QUERY_PARAMETERS[name].codec.write(value);
   };
   if (query.dealType !== DEFAULT_QUERY.dealType) put('deal', query.dealType);
   if (query.types.length > 0) put('types', query.types);

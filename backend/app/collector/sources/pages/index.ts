@@ -13,7 +13,7 @@ import { addSearch } from './search-queue.ts';
 import { walkSearches } from './searches.ts';
 import type { PagesSettings } from './settings.ts';
 import { addSitemap, walkSitemaps } from './sitemaps.ts';
-import { countStandings, forgetAbsent, isWhole, stockLines } from './stock.ts';
+import { countStates, forgetAbsent, isWhole, stockLines } from './stock.ts';
 import { gapOf, LayoutChanged, type Walk } from './walk.ts';
 
 export { pagesSchema } from './settings.ts';
@@ -61,8 +61,8 @@ async function walkAll(walk: Walk, progress: Progress): Promise<void> {
 
   // Counts can agree by chance, when one offer slips between pages as another is added. So before
   // an offer is ended by its absence alone, the lists must miss it twice.
-  const standings = countStandings(walk);
-  if (progress.looks > 1 || standings.absent === 0 || !isWhole(walk, standings)) return;
+  const states = countStates(walk);
+  if (progress.looks > 1 || states.absent === 0 || !isWhole(walk, states)) return;
   beginLook(walk, progress);
   await walkAll(walk, progress);
 }
@@ -70,12 +70,12 @@ async function walkAll(walk: Walk, progress: Progress): Promise<void> {
 /** `stop` is what ended the walk early, if anything did. */
 function snapshotOf(walk: Walk, stop: FetchRefused | LayoutChanged | undefined): Snapshot {
   if (stop instanceof LayoutChanged) return { inputs: [], whole: false, held: stop.message };
-  const standings = countStandings(walk);
-  const whole = !stop && isWhole(walk, standings);
-  if (standings.live + standings.ended === 0 && (!whole || standings.other > 0)) {
+  const states = countStates(walk);
+  const whole = !stop && isWhole(walk, states);
+  if (states.live + states.ended === 0 && (!whole || states.other > 0)) {
     throw stop ?? new OperatorError(gapOf(walk) ?? 'No page that was found gave an offer');
   }
-  const gap = stop?.message ?? gapOf(walk) ?? `Pages that are yet to be read: ${standings.unknown}`;
+  const gap = stop?.message ?? gapOf(walk) ?? `Pages that are yet to be read: ${states.unknown}`;
   const open = () => Readable.from(stockLines(walk, stop !== undefined));
   return {
     inputs: [{ name: 'The walk', open }],

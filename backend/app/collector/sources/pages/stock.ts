@@ -17,9 +17,9 @@ const TERMS: OfferField[] = ['status', 'price', 'priceUnit', 'pricePeriod', 'cur
  * - `unknown`: it may be on offer, but this walk has nothing to show for it.
  * - `other`: the link is not an offer's.
  */
-export type Standing = 'live' | 'ended' | 'absent' | 'unknown' | 'other';
+export type LinkState = 'live' | 'ended' | 'absent' | 'unknown' | 'other';
 
-export function standingOf(walk: Walk, link: LinkRow): Standing {
+function stateOf(walk: Walk, link: LinkRow): LinkState {
   const { offerId, seenIn, isListed, askedIn, outcome, misses, readIn } = link;
   const isBarred = outcome === 'barred' || walk.settings.offerPageHours === 0;
   if (seenIn < walk.links.walk) {
@@ -51,23 +51,23 @@ function offerOf({ links }: Walk, link: LinkRow): RawOffer {
   };
 }
 
-export function countStandings(walk: Walk): Record<Standing, number> {
+export function countStates(walk: Walk): Record<LinkState, number> {
   const counts = { live: 0, ended: 0, absent: 0, unknown: 0, other: 0 };
-  for (const link of walk.links.current()) counts[standingOf(walk, link)] += 1;
+  for (const link of walk.links.current()) counts[stateOf(walk, link)] += 1;
   return counts;
 }
 
-export const isWhole = (walk: Walk, { unknown }: Record<Standing, number>) =>
+export const isWhole = (walk: Walk, { unknown }: Record<LinkState, number>) =>
   !gapOf(walk) && unknown === 0;
 
 /** With `endsNothing`, offers that were found to have ended are left for the next walk to report. */
 export function* stockLines(walk: Walk, endsNothing: boolean): Generator<Buffer> {
   let lines = '';
   for (const link of walk.links.current()) {
-    const standing = standingOf(walk, link);
-    if (standing !== 'live' && standing !== 'ended') continue;
+    const state = stateOf(walk, link);
+    if (state !== 'live' && state !== 'ended') continue;
     const offer = offerOf(walk, link);
-    if (standing === 'ended') offer.status = 'withdrawn';
+    if (state === 'ended') offer.status = 'withdrawn';
     if (offer.status && endsNothing) continue;
     // The keys are sorted, so that an unchanged offer is the same line wherever its parts came from.
     const fields = Object.entries(offer).sort(([a], [b]) => (a < b ? -1 : 1));
@@ -82,10 +82,8 @@ export function* stockLines(walk: Walk, endsNothing: boolean): Generator<Buffer>
 /** After a run that was applied: a missing offer is asked after again only while it may be live. */
 export function forgetAbsent(walk: Walk, wasWhole: boolean): void {
   walk.links.forgetAbsent((link) => {
-    const standing = standingOf(walk, link);
-    if (standing === 'live') return !offerOf(walk, link).status;
-    return (
-      standing === 'unknown' || (standing === 'absent' && !wasWhole && link.misses < MAX_MISSES)
-    );
+    const state = stateOf(walk, link);
+    if (state === 'live') return !offerOf(walk, link).status;
+    return state === 'unknown' || (state === 'absent' && !wasWhole && link.misses < MAX_MISSES);
   });
 }
