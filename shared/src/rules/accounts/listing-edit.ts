@@ -1,4 +1,4 @@
-import { parseOrRefuse } from '../../schemas/errors.ts';
+import { parseOrRefuse, refusal } from '../../schemas/errors.ts';
 import type { ListingDetail } from '../../schemas/listing.ts';
 import { ownListingSchema, type OwnListingChange } from '../../schemas/own-listing.ts';
 import { hasTrait } from '../property-types.ts';
@@ -12,7 +12,6 @@ import {
 } from './edits.ts';
 import { MAX_PHOTOS } from './limits.ts';
 import { statementOf, type ListingStatement } from './own-listing.ts';
-import { refusal } from './refusals.ts';
 
 const SHOWN_AS_STATED = [
   'dealType',

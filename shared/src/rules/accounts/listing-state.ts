@@ -1,5 +1,5 @@
 import type { ListingState } from '../../schemas/enums.ts';
-import { refusal } from './refusals.ts';
+import { refusal } from '../../schemas/errors.ts';
 
 /** What an owner can do to a listing's state, and what its publication history calls that. */
 export const OWNER_MOVES = {

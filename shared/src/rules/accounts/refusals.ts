@@ -7,8 +7,6 @@ import {
   MAX_SAVED_SEARCHES,
 } from './limits.ts';
 
-export { refusal };
-
 const ALLOWANCES = {
   'active listings': ['activeListingsLimit', MAX_ACTIVE_LISTINGS],
   'listings, drafts included': ['listingsLimit', MAX_OWN_LISTINGS],

@@ -1,5 +1,5 @@
+import { refusal } from '../../schemas/errors.ts';
 import type { ListingDetail } from '../../schemas/listing.ts';
-import { refusal } from './refusals.ts';
 
 /** A split names its listing, so that one made from an outdated screen moves nothing. */
 export function ensureSplittable(
