@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { geoBoundsSchema, geoPointSchema } from './geo.ts';
 import { listingSummarySchema } from './listing.ts';
 
-export const resultCountsSchema = z.object({ total: z.int(), withoutPosition: z.int() });
+const resultCountsSchema = z.object({ total: z.int(), withoutPosition: z.int() });
 export type ResultCounts = z.infer<typeof resultCountsSchema>;
 
 export const searchCountsSchema = resultCountsSchema.extend({

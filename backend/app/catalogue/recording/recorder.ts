@@ -19,7 +19,7 @@ import { lastSighting } from '../listed-offers.ts';
 import type { OfferColumns } from '../offer-columns.ts';
 import { queueNeighbours } from './neighbours.ts';
 
-export const EARLIEST_PUBLICATION = Date.UTC(2000, 0, 1);
+const EARLIEST_PUBLICATION = Date.UTC(2000, 0, 1);
 
 /** The run that is being recorded. */
 export interface RecordedRun {

@@ -23,7 +23,7 @@ export interface Wanted {
   initial?: string;
 }
 
-export function streetTypesIn(text: string): string[] {
+function streetTypesIn(text: string): string[] {
   return splitWords(text).flatMap((word) => {
     const type = typeOf(word);
     return type?.kind === 'street' ? type.type : [];

@@ -9,7 +9,7 @@ import { FILTER_NAMES, FILTERS, type FilterName } from './filters.ts';
 import { AS_FLAG } from './parameters.ts';
 import { matchPlainly, type PlainListing } from './plain-search.ts';
 
-export const MAX_NAMES_OFFERED = 3000;
+const MAX_NAMES_OFFERED = 3000;
 
 const SWITCHES = FILTER_NAMES.filter((name) => FILTERS[name].spelling === AS_FLAG);
 

@@ -4,7 +4,7 @@ import { DEFAULT_WALK_MINUTES, LONGEST_WALK_MINUTES } from '../metro/walking.ts'
 import type { Filter } from './filter-types.ts';
 import { AS_NUMBER, AS_TEXT, asCoordinates, asList, asSeries } from './parameters.ts';
 
-export const MAX_PLACES = 30;
+const MAX_PLACES = 30;
 
 /** These act together, so `locationConditions` reads them all at once. */
 const together = <Value>(entry: Omit<Filter<Value>, 'condition'>): Filter<Value> => ({

@@ -1,6 +1,6 @@
 import { numberText } from '@kvartal/shared';
 
-export const ALWAYS_ALLOWED = 50;
+const ALWAYS_ALLOWED = 50;
 export const USUAL_SHARE = 0.2;
 export const EXAMPLES = 3;
 
