@@ -13,7 +13,7 @@ const POSITIONS = new Map(FILTER_NAMES.map((name, at) => [name, at]));
 
 function isActive(filters: ListingFilters, name: FilterName): boolean {
   const value = filters[name];
-  return value !== undefined && FILTERS[name].spelling.write(value).trim() !== '';
+  return value !== undefined && FILTERS[name].codec.write(value).trim() !== '';
 }
 
 /** The filters that are set: a switch that is off, an empty list and blank text are not. */

@@ -11,16 +11,16 @@ const STATIONS_SHOWN = 3;
 const AS_POINT = asCoordinates('lat', 'lng');
 
 export const TRAVEL_PARAMETERS = {
-  from: { schema: geoPointSchema, spelling: AS_POINT, about: 'lat,lng' },
+  from: { schema: geoPointSchema, codec: AS_POINT, about: 'lat,lng' },
   to: {
     schema: z.array(geoPointSchema).max(MAX_COMMUTE_PLACES),
-    spelling: asSeries(AS_POINT),
+    codec: asSeries(AS_POINT),
     about: `lat,lng for each of up to ${MAX_COMMUTE_PLACES} places, joined by “;”`,
   },
 };
 
 export function travelQueryString(from: GeoPoint, to: readonly GeoPoint[]): string {
-  return `from=${AS_POINT.write(from)}&to=${encodeURIComponent(TRAVEL_PARAMETERS.to.spelling.write(to))}`;
+  return `from=${AS_POINT.write(from)}&to=${encodeURIComponent(TRAVEL_PARAMETERS.to.codec.write(to))}`;
 }
 
 /** The stations near a point, and its routes to some places, with the minutes that its card has. */
