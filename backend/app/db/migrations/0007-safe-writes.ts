@@ -5,7 +5,10 @@ const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const goesWith = (parent: string) => (column: ColumnDefinitionBuilder) =>
   column.notNull().references(parent).onDelete('cascade');
 
-async function decodeEmails(db: Kysely<{ users: { id: string; email: string } }>): Promise<void> {
+/** Release 1.0.0 stored a domain as the browser had encoded it, and sign-in now decodes it. */
+export async function decodeEmails(
+  db: Kysely<{ users: { id: string; email: string } }>,
+): Promise<void> {
   const encoded = await db
     .selectFrom('users')
     .select(['id', 'email'])
