@@ -46,7 +46,9 @@ test('a cheap home says so, shows its working, and leads to its neighbours and b
   await expect(page.getByTestId('estimate-card')).toContainText('From asking prices');
   await expect(page.getByTestId('chart-market')).toHaveCount(1);
   await expect(page.getByTestId('market-counts')).toContainText('3 cut their price');
-  await expect(rowsOf(page, 'Similar homes by month').first()).toContainText(/\d+ homes\s· 3 cut/);
+  await expect(rowsOf(page, 'Similar listings by month').first()).toContainText(
+    /\d+ listings\s· 3 cut/,
+  );
   await expect(page.getByTestId('building-card').getByRole('link')).toHaveText([
     /40 days on the market16,000,000/,
     /Gone\s· 40 days on the market7,000,000/,

@@ -2,11 +2,12 @@ import type english from '../en/market';
 import type { RussianOf } from '../translation';
 
 export default {
+  similar: { home: 'похожих', plot: 'похожих участков', office: 'похожих офисов' },
   verdict: {
-    tooGood: 'Подозрительно дёшево: на {{percent}} ниже похожих',
-    below: 'На {{percent}} дешевле похожих',
-    within: 'Цена на уровне похожих',
-    above: 'На {{percent}} дороже похожих',
+    tooGood: 'Подозрительно дёшево: на {{percent}} ниже {{similar}}',
+    below: 'На {{percent}} дешевле {{similar}}',
+    within: 'Цена на уровне {{similar}}',
+    above: 'На {{percent}} дороже {{similar}}',
   },
   tooGood: {
     title: 'Ничего не платите до проверки',

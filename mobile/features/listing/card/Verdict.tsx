@@ -20,12 +20,13 @@ interface Props {
 }
 
 /** The price against similar homes', in whole percents, since an estimate is no more exact. */
-export function Verdict({ listing: { priceVerdict, vsEstimatePct }, always }: Props) {
+export function Verdict({ listing: { priceVerdict, vsEstimatePct, propertyType }, always }: Props) {
   const { t } = useTranslation('market');
   const language = useLanguage();
   if (!priceVerdict || vsEstimatePct === null || (priceVerdict === 'within' && !always))
     return null;
   const percent = percentText(Math.max(1, Math.round(Math.abs(vsEstimatePct))), language);
+  const kind = propertyType === 'plot' || propertyType === 'office' ? propertyType : 'home';
   return (
     <IconLine
       icon={priceVerdict === 'tooGood' ? TriangleAlert : Scale}
@@ -33,7 +34,7 @@ export function Verdict({ listing: { priceVerdict, vsEstimatePct }, always }: Pr
       weight="semibold"
       testID="price-verdict"
     >
-      {t(`verdict.${priceVerdict}`, { percent })}
+      {t(`verdict.${priceVerdict}`, { percent, similar: t(`similar.${kind}`) })}
     </IconLine>
   );
 }
