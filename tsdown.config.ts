@@ -4,6 +4,7 @@ import { defineConfig } from 'tsdown';
 export default defineConfig({
   entry: {
     kvartal: 'backend/app/cli/main.ts',
+    'log-thread': 'backend/app/db/log-thread.ts',
     'run-thread': 'backend/app/collector/run/thread.ts',
     'catalogue-thread': 'backend/app/catalogue/regrouping/thread.ts',
   },

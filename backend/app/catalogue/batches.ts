@@ -2,12 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { inSlices } from '../core/lists.ts';
 import type { ProgressListener } from '../core/progress.ts';
 import { THREAD_COUNT } from '../core/threads.ts';
+import { LogKeeper } from '../db/log-keeper.ts';
 import type { Store } from '../db/store.ts';
 
 /** Long enough for a waiting writer, which retries every 2 ms, to take its turn. */
 const PAUSE_MS = 5;
-/** Threads are always reading, so SQLite would never find a moment to start its log afresh. */
-const BATCHES_PER_LOG = 24;
 /** Each thread has one batch in hand and one waiting. */
 const BATCHES_AHEAD = 2 * THREAD_COUNT;
 
@@ -50,27 +49,28 @@ export async function inPipeline<Item, Prepared>(
 ): Promise<void> {
   const inThreads = items.length > threadsFrom;
   const waiting: { batch: Item[]; prepared: Promise<Prepared> }[] = [];
-  let [done, started] = [0, 0];
+  const log = inThreads && store.kind === 'sqlite' ? new LogKeeper(store) : null;
+  let done = 0;
 
   async function saveNext(): Promise<void> {
     const { batch, prepared } = waiting.shift()!;
     onProgress(stage, done, items.length);
     await Promise.all([prepared, done > 0 && sleep(PAUSE_MS)]);
     await save(batch, await prepared);
+    await log?.afterBatch(() => Promise.all(waiting.map((next) => next.prepared)));
     done += batch.length;
   }
 
-  for (const batch of inSlices(items, batchSize)) {
-    if (inThreads && ++started % BATCHES_PER_LOG === 0) {
-      await Promise.all(waiting.map(({ prepared }) => prepared));
-      store.checkpoint({ whole: true });
-      if (waiting.length > 0) await saveNext();
+  try {
+    for (const batch of inSlices(items, batchSize)) {
+      const prepared = prepare(batch, inThreads);
+      // It is awaited in its turn, and till then a failure would count as unhandled.
+      prepared.catch(() => undefined);
+      waiting.push({ batch, prepared });
+      if (waiting.length > (inThreads ? BATCHES_AHEAD : 0)) await saveNext();
     }
-    const prepared = prepare(batch, inThreads);
-    // It is awaited in its turn, and till then a failure would count as unhandled.
-    prepared.catch(() => undefined);
-    waiting.push({ batch, prepared });
-    if (waiting.length > (inThreads ? BATCHES_AHEAD : 0)) await saveNext();
+    while (waiting.length > 0) await saveNext();
+  } finally {
+    await log?.close();
   }
-  while (waiting.length > 0) await saveNext();
 }

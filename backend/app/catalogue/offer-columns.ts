@@ -1,4 +1,5 @@
 import type { Located, Offer } from '@kvartal/shared';
+import { lookUpKey } from '../core/hash.ts';
 import type { Db } from '../db/store.ts';
 import type { OfferRow } from '../db/tables/offers.ts';
 import { parseAddress, type AddressReading } from '../places/index.ts';
@@ -19,6 +20,7 @@ export function offerColumnsOf(offer: Offer, address: AddressReading, place: Loc
     addressBlock,
     pointBlock,
     linkKey: linkKeyOf(offer.url),
+    photoKeys: offer.photos.map((photo) => lookUpKey(photo).toString(36)).join(' ') || null,
   } satisfies Partial<OfferRow>;
 }
 

@@ -47,13 +47,16 @@ export class Threads<Own extends Tasks> {
   private readonly started: Promise<Piscina>[] = [];
   private sent = 0;
 
-  constructor(private readonly entry: ThreadEntry) {}
+  constructor(
+    private readonly entry: ThreadEntry,
+    private readonly count = THREAD_COUNT,
+  ) {}
 
   async run<Name extends keyof Own>(
     name: Name,
     input: Parameters<Own[Name]>[0],
   ): Promise<Awaited<ReturnType<Own[Name]>>> {
-    const starting = (this.started[this.sent++ % THREAD_COUNT] ??= startThread(this.entry));
+    const starting = (this.started[this.sent++ % this.count] ??= startThread(this.entry));
     const answer: unknown = await (await starting).run({ name, input }).catch(withCode);
     return answer as Awaited<ReturnType<Own[Name]>>;
   }

@@ -9,8 +9,8 @@ export interface Engine {
   reader: Db;
   /** Runs `work` as the only writer, across processes, so what it read still holds at commit. */
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
-  /** Lets commits return before they are on disk. A checkpoint, or another writer's commit, puts them there. */
-  deferSyncing(): void;
+  /** While it is on, commits return before they are on disk, and the log is moved only by `checkpoint`. */
+  deferSyncing(on: boolean): void;
   /** Moves the log into the database. For the `whole` of it, it waits briefly for readers and starts it afresh. */
   checkpoint(options: { whole: boolean }): void;
   /** Leaves no copy of deleted rows in an embedded database's files, at once or when its readers allow. */

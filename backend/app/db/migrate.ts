@@ -13,6 +13,7 @@ import * as locating from './migrations/0008-locating.ts';
 import * as judging from './migrations/0009-judging.ts';
 import * as probableAgencies from './migrations/0010-probable-agencies.ts';
 import * as estimates from './migrations/0011-estimates.ts';
+import * as photoKeys from './migrations/0012-photo-keys.ts';
 import * as linkIds from './migrations/0014-link-ids.ts';
 
 /** In order. A released migration never changes: add a new one. */
@@ -28,6 +29,7 @@ const MIGRATIONS = {
   '0009-judging': judging,
   '0010-probable-agencies': probableAgencies,
   '0011-estimates': estimates,
+  '0012-photo-keys': photoKeys,
   '0014-link-ids': linkIds,
 };
 

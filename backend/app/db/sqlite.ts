@@ -15,19 +15,23 @@ const READERS_WAIT_MS = 200;
 const PURGE_RETRY_MS = 1000;
 const CACHED_STATEMENTS = 300;
 
+const SYNCING = `
+  pragma synchronous = full;
+  pragma wal_autocheckpoint = 16000;
+  pragma journal_size_limit = 134217728;
+`;
+
 const WRITER_SETTINGS = `
   -- Halves the system calls of an import. Larger pages make a daily run's scattered writes dear.
   pragma page_size = 8192;
   pragma journal_mode = wal;
-  pragma synchronous = full;
   pragma foreign_keys = on;
   -- A deleted account must not stay in free pages.
   pragma secure_delete = on;
   -- For runs: a many-row insert keeps a journal of its own, and batches rewrite the same pages.
   pragma temp_store = memory;
   pragma cache_size = -64000;
-  pragma wal_autocheckpoint = 16000;
-  pragma journal_size_limit = 134217728;
+  ${SYNCING}
 `;
 
 const DEFERRED_SYNCING = `
@@ -150,10 +154,12 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
     kind: 'sqlite',
     reader: withKysely(reading),
     transact: (work) => inTurn(() => transactNow(work)),
-    deferSyncing: () => void writing.exec(DEFERRED_SYNCING),
+    deferSyncing: (on) => void writing.exec(on ? DEFERRED_SYNCING : SYNCING),
     checkpoint({ whole }) {
       const [waitMs, mode] = whole ? [READERS_WAIT_MS, 'restart'] : [0, 'passive'];
-      writing.exec(`pragma busy_timeout = ${waitMs}; pragma wal_checkpoint(${mode})`);
+      writing.exec(
+        `pragma busy_timeout = ${waitMs}; pragma wal_checkpoint(${mode}); pragma busy_timeout = 0`,
+      );
     },
     async snapshot(work) {
       const connection = new Sqlite(file, { readonly: true });

@@ -17,15 +17,15 @@ export async function findContents(db: Db, ids: readonly number[]) {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-export function findContentsAfter(db: Db, id: number, limit: number) {
-  return db
-    .selectFrom('offerContents')
-    .select(['id', 'offer'])
-    .where('id', '>', id)
-    .orderBy('id')
-    .limit(limit)
-    .$narrowType<{ offer: string }>()
-    .execute();
+/** For each offer in a range of ids, its id and then its photos' keys. One long text costs far less than many rows. */
+export async function findPhotoKeys(db: Db, from: number, before: number): Promise<string[][]> {
+  const { text } = await db
+    .selectFrom('offers')
+    .select(sql<string | null>`string_agg(id || ' ' || "photoKeys", ',')`.as('text'))
+    .where('id', '>=', from)
+    .where('id', '<', before)
+    .executeTakeFirstOrThrow();
+  return text?.split(',').map((offer) => offer.split(' ')) ?? [];
 }
 
 export async function findLastOfferId(db: Db): Promise<number> {

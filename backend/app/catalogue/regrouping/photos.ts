@@ -1,12 +1,10 @@
 // A photo shows that two offers are one home only if no other home has it, as many have a
 // developer's picture or an agency's logo. Few merges depend on one, so photos have no index:
-// when one first does, every offer is read once to find its holders.
-import type { Offer } from '@kvartal/shared';
+// when one first does, every offer's photo keys are read once to find its holders.
 import { lookUpKey } from '../../core/hash.ts';
-import type { Db } from '../../db/store.ts';
-import { findContentsAfter, findLastOfferId } from '../../repositories/offers.ts';
+import { FIRST_ID, type Db } from '../../db/store.ts';
+import { findLastOfferId, findPhotoKeys } from '../../repositories/offers.ts';
 import { findPhotoHolders, savePhotoHolders } from '../../repositories/photo-holders.ts';
-import { FIRST_ID } from '../../db/store.ts';
 import type { Job } from '../batches.ts';
 import type { TrackedOffer } from '../matching/candidate.ts';
 import { whyNotAlike } from '../matching/compare.ts';
@@ -35,14 +33,12 @@ export async function withPhotoTest<Result>(
 
 export async function learnPhotoHolders({ store, onProgress, batchSize }: Job, keys: number[]) {
   const holders = new Map(keys.map((key): [number, number[]] => [key, []]));
+  const byText = new Map([...holders].map(([key, ids]) => [key.toString(36), ids]));
   const lastId = await findLastOfferId(store.reader);
-  for (let id = 0; id < lastId;) {
-    const rows = await findContentsAfter(store.reader, id, batchSize);
-    for (const row of rows)
-      for (const photo of (JSON.parse(row.offer) as Offer).photos)
-        holders.get(lookUpKey(photo))?.push(row.id);
-    id = rows.at(-1)?.id ?? lastId;
-    onProgress('Comparing photos', id - FIRST_ID, lastId - FIRST_ID + 1);
+  for (let from = FIRST_ID; from <= lastId; from += batchSize) {
+    onProgress('Comparing photos', from - FIRST_ID, lastId - FIRST_ID + 1);
+    for (const [id, ...photos] of await findPhotoKeys(store.reader, from, from + batchSize))
+      for (const photo of photos) byText.get(photo)?.push(Number(id));
   }
   await store.write(({ db }) => savePhotoHolders(db, holders));
 }

@@ -29,6 +29,8 @@ export interface OfferRow {
   /** Its source and point, when it has no house number: see `crowdedPoints`. */
   loosePoint: number | null;
   linkKey: number | null;
+  /** Of its photos, joined by spaces; null if it has none. */
+  photoKeys: string | null;
 }
 
 export interface OfferContentRow {
