@@ -25,6 +25,7 @@ import { listOwnedListings } from '../repositories/users/own-listings.ts';
 import { queuePhotoSweep } from '../repositories/users/photo-sweeps.ts';
 import { findUser } from '../repositories/users/users.ts';
 import { jsonOrNull } from './derive.ts';
+import { dropOutdatedEstimate } from './estimates/outdating.ts';
 
 const SAME_HOUSE_KM = 0.1;
 
@@ -103,6 +104,7 @@ export async function restate(
 ): Promise<void> {
   const { columns, description } = splitStatement(statement);
   const place = await placeColumns(gazetteer, statement, state);
+  await dropOutdatedEstimate(transaction, id, { ...columns, ...place });
   await updateListing(transaction, id, { ...columns, ...place });
   await saveDescription(transaction.db, id, description);
 }

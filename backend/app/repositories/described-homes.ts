@@ -1,8 +1,8 @@
-import type { DescribedHome, Standing } from '@kvartal/shared';
+import type { AskingSpan, DescribedHome, Standing } from '@kvartal/shared';
 import { CompiledQuery } from 'kysely';
-import { numberList } from '../db/bulk.ts';
+import { isSqlite, numberList } from '../db/bulk.ts';
 import { JSON_SQL, JsonFields } from '../db/json-sql.ts';
-import type { Db, Store } from '../db/store.ts';
+import type { Db } from '../db/store.ts';
 
 type SurveyedListing = DescribedHome &
   Standing & { id: number; price: number; address: string | null };
@@ -28,32 +28,60 @@ const SURVEYED = new JsonFields<SurveyedListing>({
   locationPrecision: 'column',
 });
 
-/** The listings with an exact point in a range of ids. */
-export async function findDescribedHomes(
-  { kind, reader }: Store,
-  { from, before }: { from: number; before: number },
-): Promise<SurveyedListing[]> {
-  const dialect = JSON_SQL[kind];
-  const { rows } = await reader.executeQuery<{ json: string }>(
+const dialectOf = (db: Db) => JSON_SQL[isSqlite(db) ? 'sqlite' : 'postgres'];
+
+async function selectListings<Row>(
+  db: Db,
+  fields: JsonFields<Row>,
+  where: string,
+  parameters: unknown[] = [],
+): Promise<Row[]> {
+  const dialect = dialectOf(db);
+  const all = dialect.arrayOfRows(fields.asArray(dialect));
+  const { rows } = await db.executeQuery<{ json: string }>(
     CompiledQuery.raw(
-      `select cast(${dialect.arrayOfRows(SURVEYED.asArray(dialect))} as text) as json from listings
-        where id >= ${from} and id < ${before} and "locationPrecision" = 'house'`,
+      `select cast(${all} as text) as json from listings where ${where}`,
+      parameters,
     ),
   );
-  return (JSON.parse(rows[0]!.json) as unknown[]).map(SURVEYED.rowOf);
+  return (JSON.parse(rows[0]!.json) as unknown[]).map(fields.rowOf);
 }
 
-const selectAmong = (db: Db, ids: readonly number[]) =>
-  db.selectFrom('listings').select('id').where('id', 'in', numberList(db, ids));
+/** The listings with an exact point in a range of ids. */
+export function findDescribedHomes(db: Db, { from, before }: { from: number; before: number }) {
+  const where = `id >= ${from} and id < ${before} and "locationPrecision" = 'house'`;
+  return selectListings(db, SURVEYED, where);
+}
 
 export async function findAddresses(db: Db, ids: readonly number[]) {
-  const rows = await selectAmong(db, ids).select('address').execute();
+  const rows = await db
+    .selectFrom('listings')
+    .select(['id', 'address'])
+    .where('id', 'in', numberList(db, ids))
+    .execute();
   return new Map(rows.map(({ id, address }) => [id, address]));
 }
 
-export function findAskingHistories(db: Db, ids: readonly number[]) {
-  return selectAmong(db, ids)
-    .select(['areaM2', 'facts', 'askingSpans', 'checkedAt', 'shownBy'])
-    .where('state', '<>', 'hidden')
-    .execute();
+interface AskingHistory {
+  id: number;
+  areaM2: number;
+  askingSpans: AskingSpan[];
+  checkedAt: number;
+  shownBy: string[];
+}
+
+const HISTORY = new JsonFields<AskingHistory>({
+  id: 'column',
+  areaM2: 'column',
+  askingSpans: 'json',
+  checkedAt: 'column',
+  shownBy: 'json',
+});
+
+/** Of those among `ids` that were collected, and are neither hidden nor auctions. */
+export function findAskingHistories(db: Db, ids: readonly number[]): Promise<AskingHistory[]> {
+  const dialect = dialectOf(db);
+  const where = `${dialect.amongIds} and "askingSpans" is not null and "areaM2" > 0
+    and state <> 'hidden' and facts not like '%"isAuction":true%'`;
+  return selectListings(db, HISTORY, where, [dialect.idList(ids)]);
 }

@@ -4,6 +4,7 @@ import { scoreEstimates } from '../../bench/estimates-score.ts';
 import { jobOn } from '../../app/catalogue/batches.ts';
 import { marketOfCell } from '../../app/catalogue/estimates/cells.ts';
 import { ComparableFinder } from '../../app/catalogue/estimates/comparable-finder.ts';
+import { dropOutdatedEstimate } from '../../app/catalogue/estimates/outdating.ts';
 import { refreshEstimates } from '../../app/catalogue/estimates/refresh.ts';
 import { layOut, newSurvey, surveyHomes } from '../../app/catalogue/estimates/survey.ts';
 import { rebuild } from '../../app/catalogue/rebuild.ts';
@@ -162,6 +163,19 @@ it('houses are estimated only where their market’s errors are small', async ()
     await scoreEstimates((await catalogueOf(erratic)).store),
   ];
   expect([regular.estimated, irregular.estimated]).toEqual([120, 0]);
+});
+
+it('a user’s listing has an estimate, until its home is described anew', async () => {
+  const catalogue = await catalogueOf(stack(7));
+  const { store } = catalogue;
+  await store.write((transaction) => updateListing(transaction, FIRST_ID, { origin: 'user' }));
+  await refreshEstimates(jobOn(store));
+  const verdictAfter = async (edit) => {
+    await store.write((transaction) => dropOutdatedEstimate(transaction, FIRST_ID, edit));
+    return (await open(catalogue, 0)).priceVerdict;
+  };
+  expect(await verdictAfter({ price: 8e6, areaM2: 54 })).toBe('within');
+  expect(await verdictAfter({ areaM2: 90 })).toBeNull();
 });
 
 it('a rough point or an auction has no estimate', async () => {

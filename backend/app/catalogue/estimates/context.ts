@@ -40,7 +40,7 @@ export async function loadMarketContext(db: Db, card: ListingSummary): Promise<M
   const market = marketOf(card);
   if (market === null) return NO_MARKET_CONTEXT;
   const listing = card as PlacedListing;
-  const [estimate] = await findEstimates(db, [Number(listing.id)]);
+  const [estimate] = listing.priceVerdict ? await findEstimates(db, [Number(listing.id)]) : [];
   const comparableIds = [...unpackIntegers(estimate?.comparables ?? '')].filter(Boolean);
   const { homes, ...counts } = await findHousemates(db, listing, market);
   const housemateIds = homes.map(({ id }) => id);

@@ -1,12 +1,4 @@
-import {
-  isSimilarArea,
-  MARKET_LINE,
-  marketLineOf,
-  reachKmOf,
-  type AskingSpan,
-  type ListingFacts,
-  type MarketHome,
-} from '@kvartal/shared';
+import { isSimilarArea, MARKET_LINE, marketLineOf, reachKmOf } from '@kvartal/shared';
 import type { Db } from '../../db/store.ts';
 import { findAskingHistories } from '../../repositories/described-homes.ts';
 import { lastCheckedAt } from '../../repositories/read-times.ts';
@@ -33,17 +25,12 @@ export async function loadMarketLine(db: Db, listing: PlacedListing, market: num
   if (similar.size < MARKET_LINE.minHomes) return null;
   const sources = await findSources(db);
   const readAt = new Map(sources.map(({ name, readAt }) => [name, readAt]));
-  const homes: MarketHome[] = [];
-  for (const row of await findAskingHistories(db, [...similar.keys()])) {
-    const { areaM2, askingSpans, checkedAt, shownBy } = row;
-    if (!areaM2 || !askingSpans || (JSON.parse(row.facts) as ListingFacts).isAuction) continue;
-    homes.push({
-      km: similar.get(row.id)!.km,
-      areaM2,
-      askingSpans: JSON.parse(askingSpans) as AskingSpan[],
-      lastCheckedAt: lastCheckedAt(checkedAt, JSON.parse(shownBy!) as string[], readAt)!,
-    });
-  }
+  const homes = (await findAskingHistories(db, [...similar.keys()])).map((row) => ({
+    km: similar.get(row.id)!.km,
+    areaM2: row.areaM2,
+    askingSpans: row.askingSpans,
+    lastCheckedAt: lastCheckedAt(row.checkedAt, row.shownBy, readAt)!,
+  }));
   const daysRead = sources.flatMap((source) => JSON.parse(source.daysRead) as number[]);
   return marketLineOf(listing.areaM2, homes, daysRead);
 }

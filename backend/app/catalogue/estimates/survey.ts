@@ -1,4 +1,4 @@
-// Every collected home as numbers, in memory that threads share. A home's row is its id less FIRST_ID.
+// Every home as numbers, in memory that threads share. A home's row is its id less FIRST_ID.
 import { crc32 } from 'node:zlib';
 import { HomeTable, marketOf, MAX_COMPARABLES, roleOf, ROLES } from '@kvartal/shared';
 import { FIRST_ID, type Store } from '../../db/store.ts';
@@ -31,7 +31,7 @@ export interface IdRange {
 
 export async function surveyHomes(store: Store, survey: Survey, range: IdRange): Promise<void> {
   const table = new HomeTable(survey.values);
-  for (const listing of await findDescribedHomes(store, range)) {
+  for (const listing of await findDescribedHomes(store.reader, range)) {
     const market = marketOf(listing);
     if (market === null) continue;
     const home = listing.id - FIRST_ID;

@@ -7,6 +7,8 @@ export const MIN_COMPARABLES = 5;
 /** Prices are logarithms here. One that is twice or half the middle one is taken for a mistake. */
 const MAX_DEVIATION = Math.LN2;
 const HALF_WEIGHT_DEVIATION = 0.2;
+/** Beside much closer comparables, one with less weight than this would only be noise. */
+const LEAST_WEIGHT = 0.01;
 /** Comparables that agree more closely than this do so by luck. */
 const LEAST_SCATTER = 0.04;
 /** A range wider than this on either side would say nothing. */
@@ -71,6 +73,9 @@ export function appraise(
   const middle = middlePrice(all);
   const believed = all.filter(({ logPrice }) => Math.abs(logPrice - middle) <= MAX_DEVIATION);
   if (believed.length < MIN_COMPARABLES) return null;
+  const least = LEAST_WEIGHT * believed.reduce((sum, { weight }) => sum + weight, 0);
+  while (believed.length > MIN_COMPARABLES && believed[believed.length - 1]!.weight < least)
+    believed.pop();
   let [logPrice, deviation] = [0, 0];
   for (const witness of weigh(believed)) logPrice += witness.weight * witness.logPrice;
   for (const witness of believed) deviation += Math.abs(witness.logPrice - logPrice);

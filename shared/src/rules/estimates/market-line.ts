@@ -3,7 +3,7 @@ import type { AskingSpan } from '../history/asking-spans.ts';
 import { DAY_MS, MONTHS_PER_YEAR, moscowDay } from '../time.ts';
 
 /** The line is drawn from this many of the nearest homes of a similar area. */
-export const MARKET_LINE = { homes: 80, shareOfReach: 0.5, minHomes: 5 };
+export const MARKET_LINE = { homes: 60, shareOfReach: 0.5, minHomes: 5 };
 
 const AREA_RATIO = 1.25;
 

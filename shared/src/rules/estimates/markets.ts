@@ -4,20 +4,20 @@ import type { ListingSummary } from '../../schemas/listing.ts';
 import { KM_PER_LAT, KM_PER_LNG, MOSCOW_CENTRE } from '../geo.ts';
 
 /** What an estimate reads of a listing, besides its price. */
-export type DescribedHome = Pick<
-  ListingSummary,
-  | 'dealType'
-  | 'propertyType'
-  | 'areaM2'
-  | 'landM2'
-  | 'rooms'
-  | 'floor'
-  | 'floorsTotal'
-  | 'facts'
-  | 'lat'
-  | 'lng'
-  | 'locationPrecision'
->;
+export const HOME_FIELDS = [
+  'dealType',
+  'propertyType',
+  'areaM2',
+  'landM2',
+  'rooms',
+  'floor',
+  'floorsTotal',
+  'facts',
+  'lat',
+  'lng',
+  'locationPrecision',
+] as const;
+export type DescribedHome = Pick<ListingSummary, (typeof HOME_FIELDS)[number]>;
 
 /** Homes are compared within their kind, and no farther off than this many kilometres. */
 const REACH_KM = { flats: 3, apartments: 3, rooms: 3, offices: 3, houses: 9, plots: 9 };

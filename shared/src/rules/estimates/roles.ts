@@ -8,7 +8,7 @@ export const ROLES = {
   gone: 2,
   /** An auction's opening bid is not an asking price. */
   live: 3,
-  /** It gets an estimate. Which of two prices to believe is still open, so it gives none. */
+  /** It gets an estimate, and sways no other: it is a user's, or its price is in doubt. */
   estimated: 4,
   comparable: 5,
 };
@@ -18,9 +18,9 @@ export type Standing = Pick<ListingSummary, 'origin' | 'state' | 'lapsed' | 'fac
 };
 
 export function roleOf({ origin, state, lapsed, facts, unsettled }: Standing): number {
-  if (origin !== 'aggregated' || (state !== 'active' && state !== 'removed')) return ROLES.none;
-  if (state === 'removed') return ROLES.gone;
+  const isCollected = origin === 'aggregated';
+  if (state !== 'active') return isCollected && state === 'removed' ? ROLES.gone : ROLES.none;
   if (lapsed) return ROLES.lapsed;
   if (facts.isAuction) return ROLES.live;
-  return unsettled ? ROLES.estimated : ROLES.comparable;
+  return isCollected && !unsettled ? ROLES.comparable : ROLES.estimated;
 }
