@@ -135,7 +135,7 @@ for (const [part, cut] of Object.entries(CUTS)) {
     await cut(page, 'POST', /^\/listings$/);
     await button(page, 'Save draft').click();
     await expect(shown(page, 'Draft saved on this device')).toBeVisible();
-    await page.reload();
+    await page.goto('/my-listings');
     await expect(cards(page)).toHaveCount(part === 'answer' ? 1 : 0);
     await expect(button(page, 'Manage listing')).toHaveCount(1);
 
