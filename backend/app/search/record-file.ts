@@ -1,23 +1,37 @@
 import { open, rename, rm, type FileHandle } from 'node:fs/promises';
-import { Deserializer, Serializer } from 'node:v8';
+import { DefaultSerializer, Deserializer } from 'node:v8';
 import { crc32 } from 'node:zlib';
 
-/** Each record starts with its length and its checksum. */
-const PREFIX_BYTES = 8;
+// A record is a prefix, an outline in V8's format, and then the bytes of its typed arrays. Those go
+// straight between memory and the file, since copies of them would raise the server's peak memory.
 
-/** Unlike `v8.serialize`, these give each typed array a buffer of its own, which bitsets need. */
-function encode(record: unknown): Buffer {
-  const serializer = new Serializer();
-  serializer.writeHeader();
-  serializer.writeValue(record);
-  return serializer.releaseBuffer();
+const KINDS = [Float64Array, Int32Array, Uint32Array, Uint16Array];
+type NumberArray = InstanceType<(typeof KINDS)[number]>;
+
+class OutlineWriter extends DefaultSerializer {
+  readonly arrays: NumberArray[] = [];
+
+  _writeHostObject(array: NumberArray): void {
+    this.arrays.push(array);
+    this.writeUint32(KINDS.findIndex((kind) => array instanceof kind));
+    this.writeUint32(array.length);
+  }
 }
 
-function decode(bytes: Buffer): unknown {
-  const deserializer = new Deserializer(bytes);
-  deserializer.readHeader();
-  return deserializer.readValue();
+/** Its arrays are blank, for the caller to fill. */
+class OutlineReader extends Deserializer {
+  readonly arrays: NumberArray[] = [];
+
+  _readHostObject(): NumberArray {
+    const array = new KINDS[this.readUint32()]!(this.readUint32());
+    this.arrays.push(array);
+    return array;
+  }
 }
+
+// An empty array may have a null pointer, at which zlib starts its sum afresh.
+const checksumOf = (arrays: NumberArray[]) =>
+  arrays.reduce((sum, array) => (array.length > 0 ? crc32(array, sum) : sum), 0);
 
 /** Replaces the file in one step. It is not synced, since a reader notices what a power cut tore. */
 export async function writeRecords(path: string, records: unknown[]): Promise<void> {
@@ -25,9 +39,15 @@ export async function writeRecords(path: string, records: unknown[]): Promise<vo
   const file = await open(draft, 'w', 0o600);
   try {
     for (const record of records) {
-      const bytes = encode(record);
-      await file.appendFile(Buffer.from(Uint32Array.of(bytes.length, crc32(bytes)).buffer));
-      await file.appendFile(bytes);
+      const writer = new OutlineWriter();
+      writer.writeHeader();
+      writer.writeValue(record);
+      const outline = writer.releaseBuffer();
+      const prefix = Uint32Array.of(outline.length, crc32(outline), checksumOf(writer.arrays));
+      const parts = [prefix, outline, ...writer.arrays];
+      const { bytesWritten } = await file.writev(parts);
+      if (bytesWritten < parts.reduce((sum, part) => sum + part.byteLength, 0))
+        throw new Error('the disk is full');
     }
     await rename(draft, path);
   } finally {
@@ -39,17 +59,27 @@ export async function writeRecords(path: string, records: unknown[]): Promise<vo
 /** Gives a function that reads the next record, and throws if that is damaged or missing. */
 export async function recordsIn(file: FileHandle): Promise<() => Promise<unknown>> {
   let left = (await file.stat()).size;
-  let buffer = Buffer.alloc(0);
-  async function take(length: number): Promise<Buffer> {
-    if ((left -= length) < 0) throw new Error('the file is cut short');
-    if (buffer.length < length) buffer = Buffer.allocUnsafe(2 * length);
-    const { bytesRead } = await file.read(buffer, 0, length);
-    return buffer.subarray(0, bytesRead);
+  function ensure(isSound: boolean): void {
+    if (!isSound) throw new Error('the file is damaged or cut short');
+  }
+  async function fill(parts: NodeJS.ArrayBufferView[]): Promise<void> {
+    left -= parts.reduce((sum, part) => sum + part.byteLength, 0);
+    ensure(left >= 0);
+    if (parts.length > 0) await file.readv(parts);
   }
   return async () => {
-    const [length, checksum] = new Uint32Array(Uint8Array.from(await take(PREFIX_BYTES)).buffer);
-    const bytes = await take(length!);
-    if (bytes.length === 0 || crc32(bytes) !== checksum) throw new Error('the file is damaged');
-    return decode(bytes);
+    const prefix = new Uint32Array(3);
+    await fill([prefix]);
+    const [length = 0, outlineSum, arraysSum] = prefix;
+    ensure(length > 0 && length <= left);
+    const outline = Buffer.alloc(length);
+    await fill([outline]);
+    ensure(crc32(outline) === outlineSum);
+    const reader = new OutlineReader(outline);
+    reader.readHeader();
+    const record: unknown = reader.readValue();
+    await fill(reader.arrays);
+    ensure(checksumOf(reader.arrays) === arraysSum);
+    return record;
   };
 }

@@ -11,12 +11,16 @@ type Windows = Map<string, { requests: number; endsAt: number }>;
 
 /** Each visitor's requests in their current minute. Windows are dropped a generation at a time. */
 function requestCounter() {
-  let [recent, older]: [Windows, Windows] = [new Map(), new Map()];
+  let recent: Windows = new Map();
+  let older = recent;
   let generationEndsAt = 0;
   return (visitor: string) => {
     const now = Date.now();
-    if (now >= generationEndsAt || recent.size >= MAX_VISITORS)
-      [older, recent, generationEndsAt] = [recent, new Map(), now + RATE_WINDOW_MS];
+    if (now >= generationEndsAt || recent.size >= MAX_VISITORS) {
+      older = recent;
+      recent = new Map();
+      generationEndsAt = now + RATE_WINDOW_MS;
+    }
     let window = recent.get(visitor) ?? older.get(visitor);
     if (!window || window.endsAt <= now) window = { requests: 0, endsAt: now + RATE_WINDOW_MS };
     recent.set(visitor, window);
