@@ -10,12 +10,13 @@ export function findEstimates(db: Db, ids: readonly number[]): Promise<EstimateR
 
 /** `moved` are the listings whose cards this changes. */
 export async function saveEstimates(
-  { db, touch }: Transaction,
+  transaction: Transaction,
   { rows, dropped, moved }: { rows: EstimateRow[]; dropped: number[]; moved: number[] },
 ): Promise<void> {
+  const { db } = transaction;
   await insertRows(db, 'estimates', rows, 'id');
   await db.deleteFrom('estimates').where('id', 'in', numberList(db, dropped)).execute();
-  touch(moved);
+  transaction.touch(moved);
 }
 
 export function findContents(db: Db, table: ContentTable, ids: readonly number[]) {
