@@ -8,7 +8,7 @@ import ts from 'typescript-eslint';
 
 const TESTS = ['*/test/**', 'e2e/**', '*.config.ts'];
 
-/** A backend folder may import only the folders on later lines. */
+/** In each of these lists, a folder may import only the folders after it. */
 const BACKEND_LAYERS = [
   'cli',
   'routers',
@@ -28,12 +28,27 @@ const MOBILE_LAYERS = ['app', 'features', 'components', 'stores', 'services', 'c
   (folder) => `./mobile/${folder}`,
 );
 
+const SHARED_LAYERS = ['api', 'rules', 'format', 'schemas', 'problems', 'domain'].map(
+  (folder) => `./shared/src/${folder}`,
+);
+
+const COLLECTOR_LAYERS = ['run', 'sources', 'formats', 'portals', 'normalise'].map(
+  (folder) => `./backend/app/collector/${folder}`,
+);
+
 const oneWay = (layers) =>
   layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
 
 const zones = [
   ...oneWay(BACKEND_LAYERS),
+  ...oneWay(COLLECTOR_LAYERS),
+  ...oneWay(SHARED_LAYERS),
   ...oneWay(MOBILE_LAYERS),
+  {
+    target: './backend/app/services',
+    from: './backend/app/collector',
+    message: 'Services change listings through catalogue/.',
+  },
   {
     target: './backend/app/routers',
     from: './backend/app/repositories',

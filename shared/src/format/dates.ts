@@ -1,6 +1,6 @@
-import { DAY_MS, MOSCOW_OFFSET_MS } from '../rules/time.ts';
-import type { Language } from '../schemas/enums.ts';
-import { NBSP } from './numbers.ts';
+import type { Language } from '../domain/enums.ts';
+import { NBSP } from '../domain/numbers.ts';
+import { DAY_MS, MOSCOW_OFFSET_MS } from '../domain/time.ts';
 
 const MONTHS = {
   en: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),

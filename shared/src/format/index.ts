@@ -1,7 +1,6 @@
 export * from './dates.ts';
 export * from './measures.ts';
 export * from './money.ts';
-export { numberText, percentText } from './numbers.ts';
 export * from './phone.ts';
 export * from './titles.ts';
 export * from './typed-numbers.ts';

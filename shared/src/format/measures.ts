@@ -1,6 +1,6 @@
-import { M2_PER_HECTARE, M2_PER_SOTKA } from '../rules/property-types.ts';
-import type { Language } from '../schemas/enums.ts';
-import { countText, fixedText, NBSP, numberText } from './numbers.ts';
+import type { Language } from '../domain/enums.ts';
+import { countText, fixedText, NBSP, numberText } from '../domain/numbers.ts';
+import { M2_PER_HECTARE, M2_PER_SOTKA } from '../domain/property-types.ts';
 
 const UNITS = {
   en: { m2: 'm²', hectare: 'ha', km: 'km', sotka: ['sotka', 'sotki'] },

@@ -1,8 +1,8 @@
-import { M2_PER_SOTKA, pricePerM2, PROPERTY_KIND_RULES } from '../rules/property-types.ts';
-import { MONTHS_PER_YEAR } from '../rules/time.ts';
-import type { DealKind, Language } from '../schemas/enums.ts';
+import type { DealKind, Language } from '../domain/enums.ts';
+import { fixedText, NBSP, numberText } from '../domain/numbers.ts';
+import { M2_PER_SOTKA, pricePerM2, PROPERTY_KIND_RULES } from '../domain/property-types.ts';
+import { MONTHS_PER_YEAR } from '../domain/time.ts';
 import type { ListingSummary } from '../schemas/listing.ts';
-import { fixedText, NBSP, numberText } from './numbers.ts';
 
 const SCALES = [
   { size: 1e9, en: 'bn', ru: 'млрд' },

@@ -1,8 +1,8 @@
-import { PROPERTY_KIND_RULES, type PropertyKindRules } from '../rules/property-types.ts';
-import type { Language, PropertyKind } from '../schemas/enums.ts';
+import type { Language, PropertyKind } from '../domain/enums.ts';
+import { countText, NBSP, numberText, type NounForms } from '../domain/numbers.ts';
+import { PROPERTY_KIND_RULES, type PropertyKindRules } from '../domain/property-types.ts';
 import type { ListingSummary } from '../schemas/listing.ts';
 import { areaText, landText } from './measures.ts';
-import { countText, NBSP, numberText, type NounForms } from './numbers.ts';
 
 type TitledListing = Pick<
   ListingSummary,
@@ -126,7 +126,11 @@ function titleParts(listing: TitledListing, language: Language, showPlotM2: bool
       floor,
     ],
     room: () => [phrase(kind, area, rooms && words.inFlat(rooms)), floor],
-    share: () => [landM2 ? words.houseShare(facts.shareFraction) : words.share(facts.shareFraction, rooms), shareAreaPart(listing, language), landM2 && landText(landM2, language)],
+    share: () => [
+      landM2 ? words.houseShare(facts.shareFraction) : words.share(facts.shareFraction, rooms),
+      shareAreaPart(listing, language),
+      landM2 && landText(landM2, language),
+    ],
     house: () => [
       phrase(kind, area),
       landM2 && landText(landM2, language),

@@ -1,4 +1,4 @@
-import { foldText } from '../rules/text.ts';
+import { foldText } from '../domain/text.ts';
 
 const MAX_TYPED_LENGTH = 40;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { numberText } from '../format/numbers.ts';
-import type { Language } from '../schemas/enums.ts';
+import type { Language } from '../domain/enums.ts';
+import { numberText } from '../domain/numbers.ts';
 import { CHECK_WORDINGS, FIELD_WORDINGS } from './field-wordings.ts';
 import { REFUSAL_WORDINGS } from './refusal-wordings.ts';
 

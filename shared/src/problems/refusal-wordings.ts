@@ -1,4 +1,4 @@
-import { MAX_PHOTO_MB } from '../rules/accounts/limits.ts';
+import { MAX_PHOTO_MB } from '../domain/limits.ts';
 
 /** Why a call can be turned down: its HTTP code, the field at fault if there is one, and its words. */
 export const REFUSAL_WORDINGS = {

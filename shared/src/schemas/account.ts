@@ -1,8 +1,8 @@
 import punycode from 'punycode/punycode.js';
 import { z } from 'zod';
+import { MIN_PASSWORD_LENGTH } from '../domain/limits.ts';
+import { normalisePhone } from '../domain/phone.ts';
 import { because } from '../problems/schema-messages.ts';
-import { MIN_PASSWORD_LENGTH } from '../rules/accounts/limits.ts';
-import { normalisePhone } from '../rules/accounts/phone.ts';
 import { instantSchema } from './history.ts';
 import { typedText } from './typed-text.ts';
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { because } from '../problems/schema-messages.ts';
 import {
   FACT_NAMES,
   FACTS,
   type Fact,
   type FactName,
   type FactTable,
-} from '../rules/facts/table.ts';
+} from '../domain/facts/table.ts';
+import { because } from '../problems/schema-messages.ts';
 
 export const MAX_FACT_NAME_LENGTH = 200;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sellerKindSchema } from './enums.ts';
+import { sellerKindSchema } from '../domain/enums.ts';
 
 export const instantSchema = z.iso.datetime();
 

@@ -5,7 +5,7 @@ import {
   listingStateSchema,
   propertyKindSchema,
   sellerKindSchema,
-} from './enums.ts';
+} from '../domain/enums.ts';
 import {
   adjustmentSchema,
   marketLineSchema,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { dealKindSchema, propertyKindSchema } from '../domain/enums.ts';
+import { MAX_DESCRIPTION_LENGTH, MAX_PHOTOS } from '../domain/limits.ts';
 import { because, toMessage } from '../problems/schema-messages.ts';
-import { areaProblems } from '../rules/accounts/area-checks.ts';
-import { MAX_DESCRIPTION_LENGTH, MAX_PHOTOS } from '../rules/accounts/limits.ts';
 import { phoneSchema } from './account.ts';
-import { dealKindSchema, propertyKindSchema } from './enums.ts';
+import { areaProblems } from './area-checks.ts';
 import { boundedFactsSchema, listingFactsSchema } from './facts.ts';
 import { latitudeSchema, longitudeSchema } from './geo.ts';
 import { listingSummarySchema } from './listing.ts';

@@ -40,3 +40,8 @@ export type MapCluster = z.infer<typeof clusterSchema>;
 
 export const clusterPageSchema = resultCountsSchema.extend({ clusters: z.array(clusterSchema) });
 export type ClusterPage = z.infer<typeof clusterPageSchema>;
+
+export interface PageRequest {
+  cursor?: string;
+  limit?: number;
+}

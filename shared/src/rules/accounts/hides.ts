@@ -1,5 +1,5 @@
-import type { ListingState } from '../../schemas/enums.ts';
-import { MAX_ACTIVE_LISTINGS } from './limits.ts';
+import type { ListingState } from '../../domain/enums.ts';
+import { MAX_ACTIVE_LISTINGS } from '../../domain/limits.ts';
 
 const UNDO_MS = 10 * 60_000;
 

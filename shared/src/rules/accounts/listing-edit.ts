@@ -1,7 +1,8 @@
+import { MAX_PHOTOS } from '../../domain/limits.ts';
+import { hasTrait } from '../../domain/property-types.ts';
 import { parseOrRefuse, refusal } from '../../schemas/errors.ts';
 import type { ListingDetail } from '../../schemas/listing.ts';
 import { ownListingSchema, type OwnListingChange } from '../../schemas/own-listing.ts';
-import { hasTrait } from '../property-types.ts';
 import {
   clashingFields,
   mergeFields,
@@ -10,7 +11,6 @@ import {
   refuseClashes,
   type Fields,
 } from './edits.ts';
-import { MAX_PHOTOS } from './limits.ts';
 import { statementOf, type ListingStatement } from './own-listing.ts';
 
 const SHOWN_AS_STATED = [

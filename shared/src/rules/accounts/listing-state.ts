@@ -1,4 +1,4 @@
-import type { ListingState } from '../../schemas/enums.ts';
+import type { ListingState } from '../../domain/enums.ts';
 import { refusal } from '../../schemas/errors.ts';
 
 /** What an owner can do to a listing's state, and what its publication history calls that. */

@@ -1,11 +1,11 @@
 import type { z } from 'zod';
+import { factNamesOf } from '../../domain/facts/table.ts';
+import { hasTrait } from '../../domain/property-types.ts';
 import { refusal } from '../../schemas/errors.ts';
 import type { ListingFacts } from '../../schemas/facts.ts';
 import type { GeoPoint } from '../../schemas/geo.ts';
 import type { ownListingSchema } from '../../schemas/own-listing.ts';
-import { factNamesOf } from '../facts/table.ts';
 import { greatCircleKm, pointOf } from '../geo.ts';
-import { hasTrait } from '../property-types.ts';
 import { isInRegion } from './region.ts';
 
 const ROUNDING_M2 = 0.5;

@@ -1,5 +1,5 @@
+import { MAX_PHOTO_BYTES } from '../../domain/limits.ts';
 import { refusal } from '../../schemas/errors.ts';
-import { MAX_PHOTO_BYTES } from './limits.ts';
 
 const JPEG = [0xff, 0xd8, 0xff];
 const PNG = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];

@@ -1,11 +1,11 @@
-import { refusal } from '../../schemas/errors.ts';
 import {
   MAX_ACTIVE_LISTINGS,
   MAX_FAVOURITES,
   MAX_OWN_LISTINGS,
   MAX_PHOTOS,
   MAX_SAVED_SEARCHES,
-} from './limits.ts';
+} from '../../domain/limits.ts';
+import { refusal } from '../../schemas/errors.ts';
 
 const ALLOWANCES = {
   'active listings': ['activeListingsLimit', MAX_ACTIVE_LISTINGS],

@@ -1,7 +1,7 @@
+import { withoutPhones } from '../../domain/phone.ts';
 import { refusal } from '../../schemas/errors.ts';
 import type { SourceOffer } from '../../schemas/history.ts';
 import type { ListingDetail, ListingSummary } from '../../schemas/listing.ts';
-import { withoutPhones } from './phone.ts';
 
 /** Null is a guest. */
 export type Viewer = { id: string; isModerator: boolean } | null;

@@ -1,8 +1,8 @@
+import { toIsoTime } from '../../domain/time.ts';
 import type { SourceOffer } from '../../schemas/history.ts';
 import { askingSpansOf, describeHistory, priceLinesOf, summarisePrices } from '../history/index.ts';
 import type { ListedOffer } from '../listing/offers.ts';
 import { currentOffers, describeHome, descriptionOf } from '../listing/presentation.ts';
-import { toIsoTime } from '../time.ts';
 import { factOriginsOf, factsOfHome } from './home-facts.ts';
 import { priceOffers, savingOf, type PricedOffer } from './priced-offers.ts';
 import { agencySignOf, contactOf, describeSeller, offersToCall } from './seller.ts';

@@ -1,5 +1,5 @@
+import { factNamesOf, FACTS, type FactName } from '../../domain/facts/table.ts';
 import type { FactOrigins, FactValue, ListingFacts } from '../../schemas/facts.ts';
-import { factNamesOf, FACTS, type FactName } from '../facts/table.ts';
 import type { ListedOffer } from '../listing/offers.ts';
 import { currentOffers, fullestFirst } from '../listing/presentation.ts';
 import type { PricedOffer } from './priced-offers.ts';

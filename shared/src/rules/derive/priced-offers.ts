@@ -1,10 +1,10 @@
-import type { SellerKind } from '../../schemas/enums.ts';
+import type { SellerKind } from '../../domain/enums.ts';
+import { compareTexts } from '../../domain/text.ts';
 import type { ListingSummary } from '../../schemas/listing.ts';
 import { sellerOf, type PriceLines } from '../history/price-lines.ts';
 import { lastQuote } from '../history/stints.ts';
 import type { ListedOffer } from '../listing/offers.ts';
 import { sameSeller } from '../listing/same-seller.ts';
-import { compareTexts } from '../text.ts';
 
 /** An offer with what its listing's other offers say of its price and its seller. */
 export interface PricedOffer {

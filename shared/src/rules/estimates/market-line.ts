@@ -1,6 +1,6 @@
+import { DAY_MS, MONTHS_PER_YEAR, moscowDay } from '../../domain/time.ts';
 import type { MarketLine } from '../../schemas/estimate.ts';
 import type { AskingSpan } from '../history/asking-spans.ts';
-import { DAY_MS, MONTHS_PER_YEAR, moscowDay } from '../time.ts';
 
 /** The line is drawn from this many of the nearest homes of a similar area. */
 export const MARKET_LINE = { homes: 60, shareOfReach: 0.5, minHomes: 5 };

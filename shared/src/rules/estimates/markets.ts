@@ -1,4 +1,4 @@
-import type { PropertyKind } from '../../schemas/enums.ts';
+import type { PropertyKind } from '../../domain/enums.ts';
 import type { GeoPoint } from '../../schemas/geo.ts';
 import type { ListingSummary } from '../../schemas/listing.ts';
 import { KM_PER_LAT, KM_PER_LNG, MOSCOW_CENTRE } from '../geo.ts';

@@ -1,4 +1,4 @@
-import { moscowDay } from '../time.ts';
+import { moscowDay } from '../../domain/time.ts';
 import type { PriceLines } from './price-lines.ts';
 import { lastQuote, quoteBefore } from './stints.ts';
 

@@ -1,5 +1,5 @@
+import { DAY_MS } from '../../domain/time.ts';
 import type { ListingSummary } from '../../schemas/listing.ts';
-import { DAY_MS } from '../time.ts';
 
 /** A price that was last seen longer ago than this is not called the current one. */
 const FRESH_DAYS = 3;

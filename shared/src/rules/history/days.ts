@@ -1,4 +1,4 @@
-import { moscowDay } from '../time.ts';
+import { moscowDay } from '../../domain/time.ts';
 import type { Quote, Stint } from './stints.ts';
 
 export interface Change {

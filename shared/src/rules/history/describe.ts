@@ -1,7 +1,7 @@
+import { compareTexts } from '../../domain/text.ts';
+import { toIsoTime } from '../../domain/time.ts';
 import type { PriceEvent, PriceStep, PublicationEvent } from '../../schemas/history.ts';
 import type { ListingDetail } from '../../schemas/listing.ts';
-import { compareTexts } from '../text.ts';
-import { toIsoTime } from '../time.ts';
 import { headlineOf, type Headline, type HeadlineStep } from './headline.ts';
 import { startOf, type PriceLines } from './price-lines.ts';
 import { firstQuote, quoteBefore, type Stint } from './stints.ts';

@@ -1,4 +1,4 @@
-import { moscowDay } from '../time.ts';
+import { moscowDay } from '../../domain/time.ts';
 import type { Stint } from './stints.ts';
 
 /** A return after this many days off the market starts a new spell. */

@@ -1,6 +1,6 @@
+import { compareTexts } from '../../domain/text.ts';
+import { DAY_MS, moscowDay } from '../../domain/time.ts';
 import { sameSeller, sellerKey, type Seller } from '../listing/same-seller.ts';
-import { compareTexts } from '../text.ts';
-import { DAY_MS, moscowDay } from '../time.ts';
 import type { Advert } from './adverts.ts';
 import { firstQuote, lastQuote, stintsOf, type Stint } from './stints.ts';
 import { settleTypos } from './typos.ts';

@@ -1,5 +1,5 @@
+import { moscowDay } from '../../domain/time.ts';
 import type { Observation } from '../listing/offers.ts';
-import { moscowDay } from '../time.ts';
 import type { Advert } from './adverts.ts';
 
 /** A price that an advert showed, from the moment at which it first did. */

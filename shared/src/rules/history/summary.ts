@@ -1,5 +1,5 @@
+import { toIsoTime } from '../../domain/time.ts';
 import type { PriceMove } from '../../schemas/history.ts';
-import { toIsoTime } from '../time.ts';
 import { headlineOf, type SellersMove } from './headline.ts';
 import { marketTimeOf, type MarketTime } from './market-time.ts';
 import type { PriceLines } from './price-lines.ts';

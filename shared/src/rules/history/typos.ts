@@ -1,4 +1,4 @@
-import { moscowDay } from '../time.ts';
+import { moscowDay } from '../../domain/time.ts';
 import type { Advert } from './adverts.ts';
 import { lastQuote, quoteBefore, type Quote, type Stint } from './stints.ts';
 

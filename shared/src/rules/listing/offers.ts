@@ -1,4 +1,4 @@
-import type { DealKind, PropertyKind, SellerKind } from '../../schemas/enums.ts';
+import type { DealKind, PropertyKind, SellerKind } from '../../domain/enums.ts';
 import type { ListingFacts } from '../../schemas/facts.ts';
 
 /** One offer of one source, normalised: whole roubles (monthly for rent), m², null if unknown. */

@@ -1,4 +1,4 @@
-import { foldText } from '../text.ts';
+import { foldText } from '../../domain/text.ts';
 import { withoutFlatNumber } from './flat-number.ts';
 import type { ListedOffer } from './offers.ts';
 

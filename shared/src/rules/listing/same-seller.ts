@@ -1,5 +1,5 @@
-import type { SellerKind } from '../../schemas/enums.ts';
-import { foldText } from '../text.ts';
+import type { SellerKind } from '../../domain/enums.ts';
+import { foldText } from '../../domain/text.ts';
 
 /** What portals print when a seller gave no name. */
 const NO_NAME = new Set(['', 'пользователь', 'частное лицо', 'собственник', 'агентство', 'агент']);

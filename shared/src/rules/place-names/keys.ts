@@ -1,4 +1,4 @@
-import { foldText } from '../text.ts';
+import { foldText } from '../../domain/text.ts';
 
 /** Words that people add or drop freely: «Тверская» is the station and «ул. Тверская» alike. */
 const OPTIONAL_WORDS = new Set(

@@ -1,4 +1,4 @@
-import { foldText } from '../text.ts';
+import { foldText } from '../../domain/text.ts';
 
 /** Longer spellings come first. The usual systems and people's own habits are mixed freely. */
 const SPELLINGS = Object.entries({

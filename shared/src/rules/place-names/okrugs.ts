@@ -1,4 +1,4 @@
-import { foldText } from '../text.ts';
+import { foldText } from '../../domain/text.ts';
 import { placeNameKey } from './keys.ts';
 
 /** Moscow's okrugs. New Moscow's have their districts from both before and after 2024. */

@@ -1,4 +1,4 @@
-import { foldText } from '../text.ts';
+import { foldText } from '../../domain/text.ts';
 import {
   keyOfName,
   liesIn,

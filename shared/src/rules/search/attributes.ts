@@ -1,7 +1,7 @@
+import type { FactName } from '../../domain/facts/table.ts';
 import type { FactValue } from '../../schemas/facts.ts';
 import type { ListingSummary } from '../../schemas/listing.ts';
 import { isBelowEstimate, vsEstimatePct, type MaybeEstimated } from '../estimates/verdict.ts';
-import type { FactName } from '../facts/table.ts';
 
 /** What search reads of a listing. A null is an unknown value, which fails every filter on it. */
 export interface SearchableListing

@@ -1,10 +1,10 @@
-import type { CatalogueQuery, ListingFilters } from '../../schemas/search-query.ts';
-import { FACTS } from '../facts/table.ts';
-import { hasTrait } from '../property-types.ts';
+import { FACTS } from '../../domain/facts/table.ts';
+import { hasTrait } from '../../domain/property-types.ts';
 import { FILTERED_FACTS, filterNamesOf, type FilteredFact } from './fact-filters.ts';
 import type { Condition, Filter } from './filter-types.ts';
 import { FILTER_NAMES, FILTERS, type FilterName } from './filters.ts';
 import { locationConditions } from './location.ts';
+import type { CatalogueQuery, ListingFilters } from './query.ts';
 
 /** The deal and types of a search. No types means all of them. */
 export type SearchScope = Pick<CatalogueQuery, 'dealType' | 'types'>;

@@ -1,13 +1,13 @@
+import { factNameKey } from '../../domain/facts/names.ts';
+import { FACTS } from '../../domain/facts/table.ts';
 import type { FactValue } from '../../schemas/facts.ts';
-import { DEFAULT_QUERY, type CatalogueQuery } from '../../schemas/search-query.ts';
 import type { FilterFacets, ResultCounts, SearchCounts } from '../../schemas/search-results.ts';
-import { factNameKey } from '../facts/names.ts';
-import { FACTS } from '../facts/table.ts';
 import { conditionsOf, factsFilteredOn, type SearchScope } from './conditions.ts';
 import { FILTERED_FACTS, type FilteredFact } from './fact-filters.ts';
 import { FILTER_NAMES, FILTERS, type FilterName } from './filters.ts';
 import { AS_FLAG } from './parameters.ts';
 import { matchPlainly, type PlainListing } from './plain-search.ts';
+import { DEFAULT_QUERY, type CatalogueQuery } from './query.ts';
 
 const MAX_NAMES_OFFERED = 3000;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { FACT_NAMES, FACTS, type FactName, type FactsWhere } from '../../domain/facts/table.ts';
 import { MAX_FACT_NAME_LENGTH, type ListingFacts } from '../../schemas/facts.ts';
-import { FACT_NAMES, FACTS, type FactName, type FactsWhere } from '../facts/table.ts';
 import type { SearchedFact } from './attributes.ts';
 import type { Filter } from './filter-types.ts';
 import { AS_NAME, AS_NUMBER, AS_TEXT, AS_YES_OR_NO, asList } from './parameters.ts';

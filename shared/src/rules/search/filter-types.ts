@@ -1,9 +1,9 @@
 import type { z } from 'zod';
-import type { DealKind } from '../../schemas/enums.ts';
+import type { DealKind } from '../../domain/enums.ts';
+import type { FactName } from '../../domain/facts/table.ts';
+import type { PropertyTrait } from '../../domain/property-types.ts';
 import type { CommutePlace } from '../../schemas/travel.ts';
-import type { FactName } from '../facts/table.ts';
 import type { NameKind } from '../place-names/dictionary.ts';
-import type { PropertyTrait } from '../property-types.ts';
 import type { Measure, SearchedFact, Tag } from './attributes.ts';
 import type { ParamCodec } from './parameters.ts';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { sellerKindSchema } from '../../schemas/enums.ts';
-import type { PropertyTrait } from '../property-types.ts';
-import { DAY_MS } from '../time.ts';
+import { sellerKindSchema } from '../../domain/enums.ts';
+import type { PropertyTrait } from '../../domain/property-types.ts';
+import { DAY_MS } from '../../domain/time.ts';
 import type { Measure, Tag } from './attributes.ts';
 import { FACT_FILTERS, FILTERED_FACTS } from './fact-filters.ts';
 import type { Condition, Filter } from './filter-types.ts';

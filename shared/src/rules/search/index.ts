@@ -13,5 +13,6 @@ export * from './plain-clusters.ts';
 export * from './plain-search.ts';
 export * from './query-checks.ts';
 export * from './query-string.ts';
+export * from './query.ts';
 export * from './summary.ts';
 export * from './travel.ts';

@@ -1,4 +1,3 @@
-import type { ListingFilters } from '../../schemas/search-query.ts';
 import type { CommutePlace } from '../../schemas/travel.ts';
 import { cellOfListing, NO_CELL, type Positioned } from '../metro/cells.ts';
 import { minutesFromCell } from '../metro/journey.ts';
@@ -8,6 +7,7 @@ import type { PlaceDictionary, PlaceFields } from '../place-names/dictionary.ts'
 import { placesInText, placesPicked } from '../place-names/place-text.ts';
 import type { LocationCondition } from './filter-types.ts';
 import { PICKED_KINDS, PLACE_FILTER_OF_KIND } from './location-filters.ts';
+import type { ListingFilters } from './query.ts';
 
 export function locationConditions(filters: ListingFilters): LocationCondition[] {
   const { place: text = '', stations = [], walkMax, commute = [] } = filters;

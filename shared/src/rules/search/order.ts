@@ -1,8 +1,8 @@
-import type { ResultOrder } from '../../schemas/enums.ts';
+import type { ResultOrder } from '../../domain/enums.ts';
 import { Refusal } from '../../schemas/errors.ts';
-import type { CatalogueQuery } from '../../schemas/search-query.ts';
 import type { Measure } from './attributes.ts';
 import { toQueryString } from './query-string.ts';
+import type { CatalogueQuery } from './query.ts';
 
 /** Every order but distance and commute: a listing's sort key is its measure times the sign. */
 export const MEASURED_ORDERS: Record<

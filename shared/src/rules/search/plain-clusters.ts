@@ -1,9 +1,9 @@
-import type { CatalogueQuery } from '../../schemas/search-query.ts';
 import type { ClusterPage } from '../../schemas/search-results.ts';
 import { pointOf } from '../geo.ts';
 import { NO_METRO } from '../metro/metro.ts';
 import { ClusterGrid, clusterOf, WHOLE_WORLD, type CellTotals } from './cluster-grid.ts';
 import { matchPlainly, type PlainListing } from './plain-search.ts';
+import type { CatalogueQuery } from './query.ts';
 
 /** The definition of the map's clusters. With no bounds it covers the world. */
 export function clusterPlainly(

@@ -1,7 +1,5 @@
-import type { PageRequest } from '../../schemas/api.ts';
-import type { CatalogueQuery } from '../../schemas/search-query.ts';
-import type { ResultCounts, ResultPage } from '../../schemas/search-results.ts';
-import { comparedAs } from '../facts/names.ts';
+import { comparedAs } from '../../domain/facts/names.ts';
+import type { PageRequest, ResultCounts, ResultPage } from '../../schemas/search-results.ts';
 import { greatCircleKm, isWithin, pointOf } from '../geo.ts';
 import { NO_METRO, type Metro } from '../metro/metro.ts';
 import { PlaceDictionary } from '../place-names/dictionary.ts';
@@ -11,6 +9,7 @@ import type { Condition } from './filter-types.ts';
 import { locationTest, minutesTo } from './location.ts';
 import { cursorAfter, MEASURED_ORDERS, rankOfCursor, type Rank } from './order.ts';
 import { DEFAULT_PAGE_SIZE } from './query-string.ts';
+import type { CatalogueQuery } from './query.ts';
 import { summariseListing, type StoredListing } from './summary.ts';
 
 export interface PlainListing extends StoredListing {

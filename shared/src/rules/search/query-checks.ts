@@ -1,4 +1,4 @@
-import type { ResultOrder } from '../../schemas/enums.ts';
+import type { ResultOrder } from '../../domain/enums.ts';
 import type { FieldProblem } from '../../schemas/errors.ts';
 import { RANGE_FACTS } from './fact-filters.ts';
 

@@ -1,20 +1,15 @@
 import { z } from 'zod';
 import { fromMessage } from '../../problems/schema-messages.ts';
-import type { PageRequest } from '../../schemas/api.ts';
 import { fieldProblem, Refusal, type FieldProblem } from '../../schemas/errors.ts';
 import { geoBoundsSchema, geoPointSchema, type GeoPoint } from '../../schemas/geo.ts';
-import {
-  DEFAULT_QUERY,
-  draftQuerySchema,
-  pointLabelSchema,
-  type CatalogueQuery,
-} from '../../schemas/search-query.ts';
+import type { PageRequest } from '../../schemas/search-results.ts';
 import { MAX_COMMUTE_PLACES } from '../../schemas/travel.ts';
 import { activeFilterNames } from './conditions.ts';
 import type { Filter } from './filter-types.ts';
 import { FILTERS } from './filters.ts';
 import { AS_NUMBER, AS_TEXT, asCoordinates, asList, asSeries } from './parameters.ts';
 import { queryProblems } from './query-checks.ts';
+import { DEFAULT_QUERY, draftQuerySchema, pointLabelSchema, type CatalogueQuery } from './query.ts';
 import { TRAVEL_PARAMETERS } from './travel.ts';
 
 export const DEFAULT_PAGE_SIZE = 20;

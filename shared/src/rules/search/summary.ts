@@ -1,12 +1,12 @@
+import { pricePerM2 } from '../../domain/property-types.ts';
+import { toIsoTime, wholeDaysBetween } from '../../domain/time.ts';
 import type { ListingSummary } from '../../schemas/listing.ts';
-import type { CatalogueQuery } from '../../schemas/search-query.ts';
 import { priceVerdict, vsEstimatePct, type MaybeEstimated } from '../estimates/verdict.ts';
 import { greatCircleKm, pointOf } from '../geo.ts';
 import { NO_METRO, type Metro } from '../metro/metro.ts';
 import { nearestStationOf } from '../metro/nearest-station.ts';
-import { pricePerM2 } from '../property-types.ts';
-import { toIsoTime, wholeDaysBetween } from '../time.ts';
 import { minutesTo } from './location.ts';
+import type { CatalogueQuery } from './query.ts';
 
 type Derived =
   | 'pricePerM2'

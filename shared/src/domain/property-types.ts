@@ -1,4 +1,4 @@
-import type { PropertyKind } from '../schemas/enums.ts';
+import type { PropertyKind } from './enums.ts';
 
 export const M2_PER_SOTKA = 100;
 export const M2_PER_HECTARE = 10_000;

@@ -1,4 +1,4 @@
-import { propertyKindSchema, type DealKind, type PropertyKind } from '../../schemas/enums.ts';
+import { propertyKindSchema, type DealKind, type PropertyKind } from '../enums.ts';
 
 export type FactUnit = 'm2' | 'm' | 'km' | 'roubles' | 'percent' | 'year' | 'quarter';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { FILTER_NAMES, FILTERS, type FilterName } from '../rules/search/filters.ts';
-import { queryProblems } from '../rules/search/query-checks.ts';
-import { dealKindSchema, propertyKindSchema, resultOrderSchema } from './enums.ts';
-import { geoBoundsSchema, geoPointSchema } from './geo.ts';
+import { dealKindSchema, propertyKindSchema, resultOrderSchema } from '../../domain/enums.ts';
+import { geoBoundsSchema, geoPointSchema } from '../../schemas/geo.ts';
+import { FILTER_NAMES, FILTERS, type FilterName } from './filters.ts';
+import { queryProblems } from './query-checks.ts';
 
 const filterShape = Object.fromEntries(
   FILTER_NAMES.map((name) => [name, FILTERS[name].schema]),

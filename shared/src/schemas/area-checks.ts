@@ -1,7 +1,7 @@
-import { problem, type Problem } from '../../problems/problem.ts';
-import type { DealKind, PropertyKind } from '../../schemas/enums.ts';
-import type { ListingFacts } from '../../schemas/facts.ts';
-import { FACTS, factsOfKind, hasFact } from '../facts/table.ts';
+import type { DealKind, PropertyKind } from '../domain/enums.ts';
+import { FACTS, factsOfKind, hasFact } from '../domain/facts/table.ts';
+import { problem, type Problem } from '../problems/problem.ts';
+import type { ListingFacts } from './facts.ts';
 
 interface Areas {
   dealType: DealKind;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { dealKindSchema, propertyKindSchema } from '../domain/enums.ts';
 import { because } from '../problems/schema-messages.ts';
-import { dealKindSchema, propertyKindSchema } from './enums.ts';
-import { instantSchema } from './history.ts';
-import { listingSummarySchema } from './listing.ts';
-import { catalogueQuerySchema } from './search-query.ts';
-import { typedText } from './typed-text.ts';
+import { catalogueQuerySchema } from '../rules/search/query.ts';
+import { instantSchema } from '../schemas/history.ts';
+import { listingSummarySchema } from '../schemas/listing.ts';
+import { typedText } from '../schemas/typed-text.ts';
 
 export const favouriteSchema = z.object({
   listingId: z.string(),

@@ -1,4 +1,4 @@
-import type { Language } from '../schemas/enums.ts';
+import type { Language } from './enums.ts';
 
 /** Keeps a number and its unit on one line. */
 export const NBSP = '\u00a0';

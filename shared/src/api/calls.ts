@@ -1,5 +1,6 @@
 import type { OwnerMove } from '../rules/accounts/listing-state.ts';
 import type { SearchScope } from '../rules/search/conditions.ts';
+import type { CatalogueQuery } from '../rules/search/query.ts';
 import type {
   AppleSignInInput,
   DeviceRegistration,
@@ -10,18 +11,27 @@ import type {
   SignInInput,
   SignUpInput,
   UserProfile,
-} from './account.ts';
-import type { GeoPoint } from './geo.ts';
-import type { ListingDetail, ListingSummary } from './listing.ts';
+} from '../schemas/account.ts';
+import type { GeoPoint } from '../schemas/geo.ts';
+import type { ListingDetail, ListingSummary } from '../schemas/listing.ts';
 import type {
   ListingReport,
   ModeratorAction,
   QueuedReport,
   ReportInput,
   Split,
-} from './moderation.ts';
-import type { OwnListingChange, OwnListingInput, OwnSummary } from './own-listing.ts';
-import type { Basemap, GeocodeMatch, PlaceName } from './places.ts';
+} from '../schemas/moderation.ts';
+import type { OwnListingChange, OwnListingInput, OwnSummary } from '../schemas/own-listing.ts';
+import type { Basemap, GeocodeMatch, PlaceName } from '../schemas/places.ts';
+import type {
+  ClusterPage,
+  FilterFacets,
+  PageRequest,
+  ResultPage,
+  SearchCounts,
+} from '../schemas/search-results.ts';
+import type { ServerInfo } from '../schemas/server-info.ts';
+import type { Travel } from '../schemas/travel.ts';
 import type {
   Favourite,
   FavouriteList,
@@ -30,15 +40,6 @@ import type {
   SearchToSave,
   StoredSearch,
 } from './saved.ts';
-import type { CatalogueQuery } from './search-query.ts';
-import type { ClusterPage, FilterFacets, ResultPage, SearchCounts } from './search-results.ts';
-import type { ServerInfo } from './server-info.ts';
-import type { Travel } from './travel.ts';
-
-export interface PageRequest {
-  cursor?: string;
-  limit?: number;
-}
 
 /**
  * Every call that the app makes, implemented by the HTTP client and by the in-memory stand-in.
