@@ -96,10 +96,17 @@ test.each([
       const newer = listings.filter(
         ({ firstSeenAt, enteredAt }) => firstSeenAt > newAfter || enteredAt > newAfter,
       );
+      const cheaper = listings.filter(
+        (listing) =>
+          !newer.includes(listing) &&
+          listing.lastMove?.amount < 0 &&
+          Date.parse(listing.lastMove.at) > newAfter,
+      );
       if (!query.filters.place)
-        expect(await index.count(query, { newAfter })).toEqual(
-          countPlainly(newer, query, NOW, METRO),
-        );
+        expect([
+          await index.count(query, { newAfter }),
+          await index.count(query, { cutAfter: newAfter }),
+        ]).toEqual([newer, cheaper].map((news) => countPlainly(news, query, NOW, METRO)));
       expect(await index.countWithUnstated(query)).toEqual(
         countWithUnstated(query, (wider) => countPlainly(listings, wider, NOW, METRO)),
       );

@@ -149,6 +149,10 @@ export function someRow(chance, serial) {
     enteredAt: someTime(chance),
     lapsed: Number(chance.odds(0.05)),
     priceChangePct: maybe(chance, lumpy(chance, -10, 10)),
+    lastMove: maybe(
+      chance,
+      JSON.stringify({ amount: chance.pick([-1, 1]), pct: 0, at: new Date(someTime(chance)) }),
+    ),
     saving: maybe(chance, '{"amount":1,"cheapestSite":"A","dearestSite":"B"}', 0.4),
   });
 }

@@ -157,6 +157,7 @@ export default {
     original: 'Original',
     seen: 'First seen {{first}} · last seen {{last}}',
     open: 'Open original',
+    openMain: 'Open original\u00a0· {{site}}',
     openOn: 'Open original on {{site}}',
   },
   timeline: {

@@ -1,6 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Button } from '@/components/ui';
-import { dotted, useListingWords } from '../useListingWords';
+import { useListingWords } from '../useListingWords';
 import { openOriginal } from './outside-actions';
 
 /** The main button of a listing with no phone: its seller can be reached only on the site. */
@@ -9,7 +9,7 @@ export function OriginalButton({ site, link }: { site: string; link: string }) {
   return (
     <Button
       icon={ExternalLink}
-      title={dotted([t('sources.open'), site])}
+      title={t('sources.openMain', { site })}
       onPress={() => void openOriginal(link)}
     />
   );

@@ -83,7 +83,7 @@ export function mainFactsText({ facts }: ListingSummary, { language }: ListingWo
     MAIN_FACTS.map(
       (fact) =>
         facts[fact] !== undefined &&
-        factPhrase(fact, facts[fact], language).replace(/ (?=\d)/, '\u00a0'),
+        factPhrase(fact, facts[fact], language).replace(/ /g, '\u00a0'),
     ),
   );
 }
