@@ -61,7 +61,7 @@ export default {
     title: 'In this building',
     live: '{{count, grouped}} on the market',
     gone: '{{count, grouped}} gone',
-    shown: '{{count, grouped}} shown',
+    closest: 'These are the closest in area.',
     removed: 'Gone',
     lapsed: 'Not seen lately',
   },

@@ -72,7 +72,7 @@ export default {
     title: 'В этом доме',
     live: 'На рынке: {{count, grouped}}',
     gone: 'Снято: {{count, grouped}}',
-    shown: 'Показано: {{count, grouped}}',
+    closest: 'Ниже — самые близкие по площади.',
     removed: 'Снято',
     lapsed: 'Не проверялось',
   },

@@ -25,9 +25,11 @@ export function BuildingCard({ listing: { building } }: { listing: ListingDetail
           {dotted([
             liveCount > 0 && t('building.live', { count: liveCount }),
             goneCount > 0 && t('building.gone', { count: goneCount }),
-            homes.length < liveCount + goneCount && t('building.shown', { count: homes.length }),
           ])}
         </Text>
+        {homes.length < liveCount + goneCount && (
+          <Text variant="caption">{t('building.closest')}</Text>
+        )}
         <Folded rows={homes}>
           {(shown) => (
             <View>
