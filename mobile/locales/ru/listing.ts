@@ -170,7 +170,7 @@ export default {
     original: 'Оригинал',
     seen: 'Найдено {{first}} · подтверждено {{last}}',
     open: 'Оригинал',
-    openMain: 'Открыть оригинал\u00a0· {{site}}',
+    openMain: 'Открыть на {{site}}',
     openOn: 'Открыть оригинал на {{site}}',
   },
   timeline: {
