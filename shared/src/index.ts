@@ -3,7 +3,7 @@ export * from './api/saved.ts';
 export * from './domain/enums.ts';
 export * from './domain/facts/index.ts';
 export * from './domain/limits.ts';
-export { numberText, percentText } from './domain/numbers.ts';
+export { numberText, percentText, toHundredths } from './domain/numbers.ts';
 export * from './domain/phone.ts';
 export * from './domain/property-types.ts';
 export * from './domain/text.ts';

@@ -1,6 +1,7 @@
+import { HOUR_MS } from '@kvartal/shared';
 import { Cron } from 'croner';
 
-const RETRY_FAILED_AFTER_MS = 3_600_000;
+const RETRY_FAILED_AFTER_MS = HOUR_MS;
 /** Machines that share a database may disagree about the time by this much. */
 const CLOCK_SKEW_MS = 600_000;
 

@@ -1,5 +1,5 @@
 // A collector that has stopped reports no error, so its silence has to become one.
-import { DAY_MS, toIsoTime } from '@kvartal/shared';
+import { DAY_MS, HOUR_MS, toIsoTime } from '@kvartal/shared';
 import { z } from 'zod';
 import { trySourceLock } from '../catalogue/lock.ts';
 import { staleAfterMs } from '../catalogue/recording/lapses.ts';
@@ -13,7 +13,7 @@ import { readSetting } from '../repositories/settings.ts';
 import { trackOf } from '../repositories/source-track.ts';
 
 /** How long after its time a run may finish. */
-const GRACE_MS = 2 * 3_600_000;
+const GRACE_MS = 2 * HOUR_MS;
 /** The same for one that is under way, since a polite walk of a site's pages can take a day. */
 const RUNNING_GRACE_MS = 2 * DAY_MS;
 const FROZEN_AFTER_MS = 14 * DAY_MS;

@@ -1,10 +1,10 @@
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { STOP_SIGNALS } from '../core/signals.ts';
 import { tryFileLock } from '../db/sqlite.ts';
 
 const PREFIX = '.kvartal-';
 const NAME = /^\.kvartal-[\dA-Za-z]{6}$/;
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 const tryOwning = (folder: string) => tryFileLock(join(folder, 'in-use.lock'));
 const remove = (folder: string) => rmSync(folder, { recursive: true, force: true });

@@ -51,3 +51,7 @@ export function countText(
   const english = shown === 1 ? one : few;
   return numberText(shown, language, decimals) + NBSP + (language === 'ru' ? russian : english);
 }
+
+export function toHundredths(value: number): number {
+  return Math.round(value * 100) / 100;
+}

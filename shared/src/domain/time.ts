@@ -1,8 +1,9 @@
-export const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 export const MONTHS_PER_YEAR = 12;
 
 /** Moscow has kept UTC+3, with no summer time, since October 2014. */
-export const MOSCOW_OFFSET_MS = 3 * 3_600_000;
+export const MOSCOW_OFFSET_MS = 3 * HOUR_MS;
 
 /** The number of the Moscow calendar day that holds this instant. */
 export function moscowDay(at: number): number {
@@ -33,5 +34,5 @@ export function toIsoTime(at: number): string {
   }
   const ms = Math.trunc(at) - day * DAY_MS;
   const part = (unitMs: number) => TWO_DIGITS[Math.floor(ms / unitMs) % 60]!;
-  return `${date}T${part(3_600_000)}:${part(60_000)}:${part(1000)}.${String(ms % 1000).padStart(3, '0')}Z`;
+  return `${date}T${part(HOUR_MS)}:${part(60_000)}:${part(1000)}.${String(ms % 1000).padStart(3, '0')}Z`;
 }

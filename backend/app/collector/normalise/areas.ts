@@ -1,8 +1,8 @@
-import { hasTrait, type PropertyKind } from '@kvartal/shared';
+import { hasTrait, toHundredths, type PropertyKind } from '@kvartal/shared';
 import { LAND_BOUNDS, POSSIBLE_AREAS, type Bounds } from './bounds.ts';
 import type { ValueContext } from './context.ts';
 import { readFraction } from './fractions.ts';
-import { areaOf, hasTwoReadings, toHundredths } from './quantities.ts';
+import { areaOf, hasTwoReadings } from './quantities.ts';
 import type { RawOffer } from './raw-offer.ts';
 import { isHousePart } from './vocabulary.ts';
 

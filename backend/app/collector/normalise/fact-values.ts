@@ -1,6 +1,7 @@
 import {
   FACTS,
   foldText,
+  toHundredths,
   type FactName,
   type FactUnit,
   type FactValue,
@@ -11,7 +12,7 @@ import { FACT_WORDS, SILENT } from './fact-words.ts';
 import { readFraction } from './fractions.ts';
 import { plainName } from './plain-text.ts';
 import { splitAmount } from './price.ts';
-import { areaOf, numberOf, splitQuantity, toHundredths } from './quantities.ts';
+import { areaOf, numberOf, splitQuantity } from './quantities.ts';
 import type { Notation } from './raw-offer.ts';
 
 /**

@@ -1,4 +1,10 @@
-import { foldText, M2_PER_HECTARE, M2_PER_SOTKA, parseTypedNumber } from '@kvartal/shared';
+import {
+  foldText,
+  M2_PER_HECTARE,
+  M2_PER_SOTKA,
+  parseTypedNumber,
+  toHundredths,
+} from '@kvartal/shared';
 import { memoize } from '../../core/memo.ts';
 import type { ValueContext } from './context.ts';
 import type { Notation, OfferField } from './raw-offer.ts';
@@ -46,10 +52,6 @@ export function numberOf(digits: string, notation: Notation): number | null {
 export function numberWithin(text: string | undefined, notation: Notation): number | null {
   const quantity = text ? splitQuantity(text.replace(/^[^\d−-]+/, '')) : null;
   return quantity && numberOf(quantity.digits, notation);
-}
-
-export function toHundredths(value: number): number {
-  return Math.round(value * 100) / 100;
 }
 
 /** Square metres, or null when the text is no area. A bare number is in m². */

@@ -6,13 +6,13 @@ import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { OperatorError } from '../../core/operator-error.ts';
+import { STOP_SIGNALS } from '../../core/signals.ts';
 import { fileInput } from './inputs.ts';
 import type { Fetcher } from './snapshot.ts';
 
 const ERROR_TAIL_LENGTH = 300;
 /** The catalogue's own settings, its database's password among them, are not the program's business. */
 const OWN_VARIABLE = /^(?:KVARTAL_|DATABASE_URL$|PGPASSWORD$)/;
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 export interface CommandSettings {
   /** The program and its arguments, each passed as it is. */

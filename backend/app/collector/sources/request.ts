@@ -1,13 +1,14 @@
 import { STATUS_CODES } from 'node:http';
 import { unescape } from 'node:querystring';
 import { MIMEType } from 'node:util';
+import { HOUR_MS } from '@kvartal/shared';
 import type { Dispatcher } from 'undici';
 import { OperatorError } from '../../core/operator-error.ts';
 import type { FetchSettings } from './fetch-settings.ts';
 import { eachHop } from './redirects.ts';
 
-const MAX_REDIRECTS = 5;
-const MAX_DOWNLOAD_MS = 3_600_000;
+export const MAX_REDIRECTS = 5;
+const MAX_DOWNLOAD_MS = HOUR_MS;
 /** Servers say this when they have been told nothing, and it cannot hold Russian. */
 const SERVERS_DEFAULT_CHARSET = /^(iso-8859-1|us-ascii)$/i;
 

@@ -24,9 +24,9 @@ export const PLACE_KINDS: readonly PlaceKind[] = [
 /** A place before its point is known. */
 export type PlaceSketch = Omit<Place, 'lat' | 'lng' | 'imported' | 'weight'>;
 
-type Surroundings = Locality & Pick<Place, 'region' | 'estate'>;
+type ParentPlaces = Locality & Pick<Place, 'region' | 'estate'>;
 
-export const NOWHERE: Surroundings = {
+export const NOWHERE: ParentPlaces = {
   region: null,
   municipality: null,
   settlement: null,
@@ -49,7 +49,7 @@ export function surroundingsOf({
   settlement,
   quarter,
   estate,
-}: AddressReading): Surroundings {
+}: AddressReading): ParentPlaces {
   return {
     region: region === 'moscow' || region === 'oblast' ? region : null,
     municipality,
@@ -59,7 +59,7 @@ export function surroundingsOf({
   };
 }
 
-function baseKeyOf(kind: PlaceKind, name: string, around: Surroundings): string | null {
+function baseKeyOf(kind: PlaceKind, name: string, around: ParentPlaces): string | null {
   if (kind === 'station' || kind === 'district') return null;
   const { region, municipality, settlement, estate } = around;
   const parts = [
@@ -75,7 +75,7 @@ function baseKeyOf(kind: PlaceKind, name: string, around: Surroundings): string 
 export function sketchPlace(
   kind: PlaceKind,
   name: string,
-  around: Surroundings,
+  around: ParentPlaces,
   baseKey = baseKeyOf(kind, name, around),
 ): PlaceSketch {
   // A station is one whichever side of the border its offers lie on.

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@kvartal/shared';
 import type { FastifyInstance } from 'fastify';
 import { finishDeletions } from '../../services/account-deletion.ts';
 import type { Context } from '../../services/context.ts';
@@ -10,8 +11,6 @@ import { moderationRouter, reportsRouter } from './moderation.ts';
 import { ownListingsRouter } from './own-listings.ts';
 import { photosRouter, photoUploadRouter } from './photos.ts';
 import { savedSearchesRouter } from './saved-searches.ts';
-
-const HOUR_MS = 3_600_000;
 
 /** Takes up what the last process did not live to complete, and what Apple has yet to confirm. */
 function keepFinishingDeletions(app: FastifyInstance, context: Context): void {

@@ -1,4 +1,4 @@
-import { emailSchema, type SignInInput } from '@kvartal/shared';
+import { emailSchema, HOUR_MS, type SignInInput } from '@kvartal/shared';
 import { OperatorError } from '../../core/operator-error.ts';
 import type { Store } from '../../db/store.ts';
 import type { UserRow } from '../../db/tables/accounts.ts';
@@ -27,7 +27,7 @@ export async function issueResetCode(store: Store, email: string): Promise<strin
   const code = randomSecret(RESET_CODE_BYTES);
   await changeAccount(store, email, {
     resetCodeHash: sha256(code),
-    resetExpiresAt: Date.now() + RESET_CODE_HOURS * 3_600_000,
+    resetExpiresAt: Date.now() + RESET_CODE_HOURS * HOUR_MS,
   });
   return code;
 }

@@ -9,6 +9,7 @@ import {
   phoneText,
   pointOf,
   PROPERTY_KIND_RULES,
+  toHundredths,
   WITH_REASONS,
   type EditableListing,
   type OwnListingInput,
@@ -24,7 +25,6 @@ function read(text: string, parse = parseTypedNumber): number | null {
   return text.trim() === '' ? null : (parse(text) ?? NaN);
 }
 
-const toHundredths = (value: number) => Math.round(value * 100) / 100;
 const scaled = (value: number | null, factor: number) => value && toHundredths(value * factor);
 
 const m2PerAreaUnit = (kind: PropertyKind) =>

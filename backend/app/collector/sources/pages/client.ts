@@ -15,13 +15,19 @@ import { conditionsOf, saveBody, withRetries } from '../download.ts';
 import type { FetchSettings } from '../fetch-settings.ts';
 import { parseLink } from '../link.ts';
 import { asLink } from '../redirects.ts';
-import { charsetOf, getOneHop, headerOf, RetryableError, retryAfterMs } from '../request.ts';
+import {
+  charsetOf,
+  getOneHop,
+  headerOf,
+  MAX_REDIRECTS,
+  RetryableError,
+  retryAfterMs,
+} from '../request.ts';
 import { FetchRefused } from '../snapshot.ts';
 import { Pace } from './pace.ts';
 import type { PagesSettings } from './settings.ts';
 
 const ROBOT = 'Kvartal';
-const MAX_REDIRECTS = 5;
 const MAX_CRAWL_DELAY_SECONDS = 300;
 /** As much of robots.txt as RFC 9309 has a crawler read. */
 const MAX_ROBOTS_LENGTH = 512 * 1024;

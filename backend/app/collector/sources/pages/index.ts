@@ -2,6 +2,7 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
+import { HOUR_MS } from '@kvartal/shared';
 import { OperatorError } from '../../../core/operator-error.ts';
 import type { FetchSettings } from '../fetch-settings.ts';
 import { FetchRefused, type Fetcher, type Snapshot } from '../snapshot.ts';
@@ -19,7 +20,7 @@ import { gapOf, LayoutChanged, type Walk } from './walk.ts';
 export { pagesSchema } from './settings.ts';
 
 /** What an older walk saw is too stale to pass for today's. */
-const RESUME_WITHIN_MS = 24 * 3_600_000;
+const RESUME_WITHIN_MS = 24 * HOUR_MS;
 
 interface Progress {
   number: number;

@@ -1,11 +1,11 @@
 // Asks for the pages of offers that are new, changed, or missing from today's lists.
+import { HOUR_MS } from '@kvartal/shared';
 import type { RawOffer } from '../../normalise/raw-offer.ts';
 import { UnknownLayout } from '../../portals/index.ts';
 import { nameOf } from './client.ts';
 import type { LinkRow, Outcome } from './links.ts';
 import { layoutChanged, visit, type Walk } from './walk.ts';
 
-const HOUR_MS = 3_600_000;
 const SUSPECT_IN_A_ROW = 10;
 /** So many pages must fail before the layout is blamed. */
 const WITNESSES = 3;
