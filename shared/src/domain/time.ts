@@ -5,6 +5,9 @@ export const MONTHS_PER_YEAR = 12;
 /** Moscow has kept UTC+3, with no summer time, since October 2014. */
 export const MOSCOW_OFFSET_MS = 3 * HOUR_MS;
 
+/** Exporters fill a date that they lack with the start of the epoch, so no earlier one is believed. */
+export const EARLIEST_REAL_DATE = Date.UTC(2000, 0);
+
 /** The number of the Moscow calendar day that holds this instant. */
 export function moscowDay(at: number): number {
   return Math.floor((at + MOSCOW_OFFSET_MS) / DAY_MS);

@@ -1,4 +1,4 @@
-import { moscowDay, type Offer } from '@kvartal/shared';
+import { EARLIEST_REAL_DATE, moscowDay, type Offer } from '@kvartal/shared';
 import type { Db, Transaction } from '../../db/store.ts';
 import type { SourceRow } from '../../db/tables/catalogue.ts';
 import type { ObservationRow, OfferContentRow, OfferRow } from '../../db/tables/offers.ts';
@@ -18,8 +18,6 @@ import { insertUndoRows } from '../../repositories/undo-log.ts';
 import { lastSighting } from '../listed-offers.ts';
 import type { OfferColumns } from '../offer-columns.ts';
 import { queueNeighbours } from './neighbours.ts';
-
-const EARLIEST_PUBLICATION = Date.UTC(2000, 0, 1);
 
 /** The run that is being recorded. */
 export interface RecordedRun {
@@ -206,7 +204,7 @@ export class Recorder {
   }
 
   private isPast(time: number | null): boolean {
-    return time !== null && time >= EARLIEST_PUBLICATION && time <= this.run.at;
+    return time !== null && time >= EARLIEST_REAL_DATE && time <= this.run.at;
   }
 
   private observation(

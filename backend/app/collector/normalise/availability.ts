@@ -1,12 +1,10 @@
-import { DAY_MS } from '@kvartal/shared';
+import { DAY_MS, EARLIEST_REAL_DATE } from '@kvartal/shared';
 import type { ValueContext } from './context.ts';
 import { readDate } from './dates.ts';
 import { OfferFault, quoted } from './faults.ts';
 import type { RawOffer } from './raw-offer.ts';
 import { vocabulary } from './vocabulary.ts';
 
-/** Exporters fill a date that they lack with the start of the epoch. */
-const EARLIEST_REAL_DATE = Date.UTC(2000, 0);
 const HAS_TIME = /\d:\d\d|^\d{10}|^\d{5}\.\d+$/;
 
 /** «Сдан» is not here: it is said of a finished building. */

@@ -1,4 +1,4 @@
-import type { Offer } from '@kvartal/shared';
+import { EARLIEST_REAL_DATE, type Offer } from '@kvartal/shared';
 import type { ValueContext } from './context.ts';
 import { readDate } from './dates.ts';
 import { OfferFault } from './faults.ts';
@@ -7,7 +7,6 @@ import { LIST_SEPARATOR, type RawOffer } from './raw-offer.ts';
 const MAX_REPORTED_PRICES = 200;
 /** A step this large is a change of unit: CIAN keeps some offices' history as the price of a m². */
 const MAX_STEP = 5;
-const EARLIEST = Date.UTC(2000, 0);
 
 type PriceReader = (terms: RawOffer) => number;
 
@@ -38,7 +37,7 @@ export function readReportedPrices(
       at: readDate('reportedPrices.at', time.trim(), context) ?? 0,
       text: amounts[index]!.trim(),
     }))
-    .filter(({ at }) => at >= EARLIEST)
+    .filter(({ at }) => at >= EARLIEST_REAL_DATE)
     .sort((a, b) => b.at - a.at)
     .slice(0, MAX_REPORTED_PRICES);
 
