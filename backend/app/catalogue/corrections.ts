@@ -15,7 +15,7 @@ import { regroupNow } from './regrouping/passes.ts';
 
 const idsOf = (offers: { id: number }[]) => offers.map(({ id }) => id);
 
-export async function listingNamed(db: Db, id: string): Promise<ListingRow> {
+async function listingNamed(db: Db, id: string): Promise<ListingRow> {
   const listing = await findListing(db, parseRowId(id) ?? 0);
   if (!listing) throw new OperatorError(`There is no listing ${id}`);
   return listing;

@@ -21,7 +21,7 @@ import { deleteListings, saveListings, updateListing } from '../repositories/lis
 import { saveDescription } from '../repositories/listings.ts';
 import { countListingsWithPhone } from '../repositories/seller-marks.ts';
 import { noteFavouritesGone } from '../repositories/users/favourites.ts';
-import { listOwnedListings } from '../repositories/users/own-listings.ts';
+import { listOwnedListings, type OwnedListing } from '../repositories/users/own-listings.ts';
 import { queuePhotoSweep } from '../repositories/users/photo-sweeps.ts';
 import { findUser } from '../repositories/users/users.ts';
 import { jsonOrNull } from './derive.ts';
@@ -138,8 +138,6 @@ export async function recordHistory(
     updatedAt: now,
   });
 }
-
-type OwnedListing = Awaited<ReturnType<typeof listOwnedListings>>[number];
 
 /** `owned` are all the listings of its account. */
 export async function badgeOf(db: Db, listing: OwnedListing, owned: OwnedListing[]) {

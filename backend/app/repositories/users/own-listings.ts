@@ -3,7 +3,7 @@ import type { Db } from '../../db/store.ts';
 import type { OwnListingRow } from '../../db/tables/accounts.ts';
 import type { ListingRow } from '../../db/tables/catalogue.ts';
 
-type OwnedListing = ListingRow & Pick<OwnListingRow, 'clientId' | 'declaredSellerType'>;
+export type OwnedListing = ListingRow & Pick<OwnListingRow, 'clientId' | 'declaredSellerType'>;
 
 /** The last created first. */
 export function listOwnedListings(db: Db, userId: string): Promise<OwnedListing[]> {

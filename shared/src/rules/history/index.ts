@@ -5,4 +5,3 @@ export { describeHistory, type ListingHistory } from './describe.ts';
 export { priceLinesOf, REPOST_OVERLAP_DAYS, sellerOf, type PriceLines } from './price-lines.ts';
 export * from './sellers.ts';
 export { summarisePrices, type PriceSummary } from './summary.ts';
-export { isLikelyTypo } from './typos.ts';

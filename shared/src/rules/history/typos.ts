@@ -10,7 +10,7 @@ function ratioOf(one: number, other: number): number {
   return Math.max(one, other) / Math.min(one, other);
 }
 
-export function isLikelyTypo(onePrice: number, otherPrice: number): boolean {
+function isLikelyTypo(onePrice: number, otherPrice: number): boolean {
   return ratioOf(onePrice, otherPrice) >= TYPO_RATIO;
 }
 
