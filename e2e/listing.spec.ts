@@ -112,8 +112,9 @@ test('a removed home shows its last price and no phone', async ({ page, ownBacke
     [flat('1', 9_000_000, { photos: ['https://gone.example/1.jpg'] })],
     daysAgo(9),
   );
-  await openWith(page, ownBackend.url, 'Photo unavailable');
+  await openWith(page, ownBackend.url, '1 source');
   await cardOf(page).click();
+  await expect(page.getByText('Photo unavailable')).toBeVisible();
   await expect(button(page, 'Call')).toBeVisible();
 
   await ownBackend.importOffers('A', [flat('2', 5_000_000, { floor: 2 })]);

@@ -25,7 +25,8 @@ export const expectTotal = (page, count) =>
   expect(page.getByRole('heading', { name: new RegExp(`^${count} listings?$`) })).toBeVisible();
 
 /** The cards that are mounted, from the top down. The list recycles them in any DOM order. */
-export function mountedCards(page) {
+export async function mountedCards(page) {
+  await expect(list(page).locator('[aria-busy=true]')).toHaveCount(0);
   return list(page).evaluate((scroller) =>
     [...scroller.querySelectorAll('[data-testid=listing-card]')]
       .map((card) => {

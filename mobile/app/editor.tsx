@@ -1,1 +1,1 @@
-export { EditorScreen as default } from '@/features/my-listings';
+export { EditorScreen as default } from '@/features/deferred';

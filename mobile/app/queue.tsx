@@ -1,1 +1,1 @@
-export { QueueScreen as default } from '@/features/moderation';
+export { QueueScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/features/account';
+export { SignInScreen as default } from '@/features/deferred';

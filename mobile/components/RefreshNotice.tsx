@@ -1,7 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useBackendReachable } from '@/services/connectivity';
 import { ConnectionBanner } from './ConnectionBanner';
-import { FormFailure } from './form';
+import { FormFailure } from './form/FormFailure';
 import { SlowNotice } from './ui';
 
 interface Props {

@@ -29,6 +29,10 @@ const useQueryState = create<QueryState>()(
 /** The search that the list and the map both show. */
 export const useCatalogueQuery = () => useQueryState((state) => state.query);
 
+/** Tells of a new query before any screen draws it. */
+export const onQueryChange = (listener: (query: CatalogueQuery) => void) =>
+  useQueryState.subscribe(({ query }) => listener(query));
+
 export const useQueryRestored = () => useQueryState((state) => state.restored);
 
 /** With no workplace left there is no time to sort by. */

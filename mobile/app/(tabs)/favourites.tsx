@@ -1,1 +1,1 @@
-export { FavouritesScreen as default } from '@/features/favourites';
+export { FavouritesScreen as default } from '@/features/deferred';

@@ -1,1 +1,6 @@
-export { CatalogueScreen as default } from '@/features/search';
+import { SaveSearchButton } from '@/features/deferred';
+import { CatalogueScreen } from '@/features/search';
+
+export default function SearchRoute() {
+  return <CatalogueScreen SaveButton={SaveSearchButton} />;
+}

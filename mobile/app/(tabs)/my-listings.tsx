@@ -1,1 +1,1 @@
-export { MyListingsScreen as default } from '@/features/my-listings';
+export { MyListingsScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { OwnProfileScreen as default } from '@/features/account';
+export { OwnProfileScreen as default } from '@/features/deferred';

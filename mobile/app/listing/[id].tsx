@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
+import { ListingScreen, ReportButton } from '@/features/deferred';
 import { FavouriteButton } from '@/features/favourites';
-import { ListingScreen } from '@/features/listing';
-import { ReportButton } from '@/features/moderation';
 
 export default function ListingRoute() {
   // Messengers take the full stop or bracket after a link for a part of it.
@@ -14,7 +13,7 @@ export default function ListingRoute() {
       actions={(listing) => (
         <>
           <ReportButton listing={listing} />
-          <FavouriteButton listing={listing} ground="none" />
+          <FavouriteButton listing={listing} />
         </>
       )}
     />

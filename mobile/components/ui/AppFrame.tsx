@@ -9,13 +9,14 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAppTheme } from '@/constants';
 import { deviceLanguage, i18n } from '@/locales';
 import { useQueryRestored } from '@/stores/query';
+import { GestureRoot } from './gestures';
 import { ToastHost } from './Toast';
 
 const FONTS = { SourceSans3_400Regular, SourceSans3_600SemiBold, SourceSans3_700Bold };
+const FILL = { flex: 1 };
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -45,11 +46,11 @@ export function AppFrame({ children }: { children: ReactNode }) {
     border: colors.divider,
   };
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={FILL}>
       <ThemeProvider value={{ ...base, colors: navigationColors }}>{children}</ThemeProvider>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ToastHost />
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size as sizes, useAppTheme, type Palette } from '@/constants';
 
@@ -10,13 +11,14 @@ interface Props {
 }
 
 /** A decorative icon: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = 'secondary', size = sizes.icon, filled }: Props) {
+export const Icon = memo(function Icon(props: Props) {
+  const { icon: Glyph, color = 'secondary', size = sizes.icon, filled } = props;
   const ink = useAppTheme().colors[color];
   return (
     <View aria-hidden style={styles.box}>
       <Glyph size={size} color={ink} fill={filled ? ink : 'none'} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ box: { pointerEvents: 'none' } });

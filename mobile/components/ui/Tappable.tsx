@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, type ViewProps } from 'react-native';
-import { Pressable as GesturePressable } from 'react-native-gesture-handler';
+import { GesturePressable } from './gestures';
 
 export const InsideSheet = createContext(false);
 

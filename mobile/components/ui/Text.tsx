@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { typeface, typeScale, useAppTheme, type Palette } from '@/constants';
+import { themedStyles, typeface, typeScale, type Palette } from '@/constants';
 
 type Variant = keyof typeof typeScale;
 
@@ -32,15 +32,15 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const { colors } = useAppTheme();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
         styles[variant],
-        { color: colors[color ?? USUAL_COLOR[variant]] },
-        weight && { fontFamily: typeface[weight] },
+        inks[color ?? USUAL_COLOR[variant]],
+        weight && styles[weight],
         tabular && styles.tabular,
         centered && styles.centered,
         style,
@@ -49,8 +49,16 @@ export function Text({
   );
 }
 
+// The web makes a class of each style in a sheet, and works out any other at every render.
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 const styles = StyleSheet.create({
   ...typeScale,
+  regular: { fontFamily: typeface.regular },
+  semibold: { fontFamily: typeface.semibold },
+  bold: { fontFamily: typeface.bold },
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -5,6 +5,7 @@ export { Card } from './Card';
 export { Chip, ChipGroup, ChipRow } from './Chip';
 export { ConfirmPrompt } from './ConfirmPrompt';
 export { CrashNotice } from './CrashNotice';
+export { deferredBundle, loadDeferred } from './deferred';
 export { EmptyNotice } from './EmptyNotice';
 export { Field, type TextFieldProps } from './Field';
 export { Icon } from './Icon';

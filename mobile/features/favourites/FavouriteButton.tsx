@@ -9,11 +9,9 @@ import { useIsFavourite, wishFavourite } from './favourites';
 
 interface Props {
   listing: Pick<ListingSummary, 'id'>;
-  /** It lies on a photo unless told otherwise. */
-  ground?: 'plate' | 'none';
 }
 
-export function FavouriteButton({ listing: { id }, ground = 'plate' }: Props) {
+export function FavouriteButton({ listing: { id } }: Props) {
   const { t } = useTranslation('favourites');
   const errorText = useErrorText();
   const saved = useIsFavourite(id);
@@ -27,8 +25,7 @@ export function FavouriteButton({ listing: { id }, ground = 'plate' }: Props) {
       icon={Heart}
       label={t(saved ? 'remove' : 'add')}
       filled={saved}
-      color={saved && ground !== 'plate' ? 'link' : undefined}
-      ground={ground === 'none' ? undefined : ground}
+      color={saved ? 'link' : undefined}
       onPress={() => whenSignedIn(toggle)}
     />
   );

@@ -30,7 +30,6 @@ export function PinSheet({ pin, onGone }: { pin: TappedPin; onGone: () => void }
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
   const filteredOn = useFilteredFacts();
-  const compact = pin.count > 1;
   const choose = (listing: ListingSummary) => {
     chosen.current = listing;
     setOpen(false);
@@ -38,7 +37,7 @@ export function PinSheet({ pin, onGone }: { pin: TappedPin; onGone: () => void }
   const leave = () => {
     const listing = chosen.current;
     chosen.current = undefined;
-    if (!listing || !compact) onGone();
+    if (!listing || pin.count === 1) onGone();
     if (listing) openListing(listing);
   };
   const loadMore = () => void request.fetchNextPage();
@@ -50,13 +49,18 @@ export function PinSheet({ pin, onGone }: { pin: TappedPin; onGone: () => void }
       onClosed={leave}
       scrollRef={scrollRef}
     >
-      <Loadable request={request} skeleton={<ListingCardSkeleton compact={compact} />}>
+      <Loadable request={request} skeleton={<ListingCardSkeleton />}>
         {(listings) =>
           listings.length === 0 ? (
             <Text>{t('pinGone')}</Text>
           ) : (
             listings.map((listing) => (
-              <ListingCard key={listing.id} listing={listing} compact={compact} filteredOn={filteredOn} onPress={choose} />
+              <ListingCard
+                key={listing.id}
+                listing={listing}
+                filteredOn={filteredOn}
+                onPress={choose}
+              />
             ))
           )
         }

@@ -35,9 +35,9 @@ export function HiddenList() {
       rows={request.data ?? []}
       keyOf={({ id }) => id}
       renderRow={(listing) => (
-        <ListingCard compact listing={listing} footer={<UnhideButton listingId={listing.id} />} />
+        <ListingCard listing={listing} footer={<UnhideButton listingId={listing.id} />} />
       )}
-      skeleton={<ListingCardSkeleton compact />}
+      skeleton={<ListingCardSkeleton />}
       empty={<EmptyNotice icon={Eye} title={t('noneHidden')} message={t('noneHiddenHint')} />}
     />
   );

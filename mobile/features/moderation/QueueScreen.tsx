@@ -70,10 +70,8 @@ function Queue() {
       request={request}
       rows={request.data ?? []}
       keyOf={({ listing }) => listing.id}
-      renderRow={(entry) => (
-        <ListingCard compact listing={entry.listing} footer={<Verdict {...entry} />} />
-      )}
-      skeleton={<ListingCardSkeleton compact />}
+      renderRow={(entry) => <ListingCard listing={entry.listing} footer={<Verdict {...entry} />} />}
+      skeleton={<ListingCardSkeleton />}
       empty={<EmptyNotice icon={ShieldCheck} title={t('empty')} message={t('emptyHint')} />}
     />
   );

@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmPrompt, Loadable, Skeleton, Text, toast } from '@/components/ui';
 import { useAction } from '@/components/useAction';
-import { listingDetailOptions, OfferColumns } from '@/features/listing';
+import { listingDetailOptions } from '@/features/listing';
+// Not through the feature's index, all of which the web app loads before its first card.
+import { OfferColumns } from '../listing/history/OfferColumns';
 import { api } from '@/services/api';
 import { refreshCatalogue } from '@/services/query-cache';
 

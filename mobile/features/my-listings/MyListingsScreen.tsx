@@ -41,7 +41,7 @@ function OwnList({ accountId }: { accountId: string }) {
         renderRow={(entry) => (
           <OwnRow entry={entry} onPress={() => setMenu({ entry, open: true })} />
         )}
-        skeleton={<ListingCardSkeleton compact />}
+        skeleton={<ListingCardSkeleton />}
         empty={<EmptyNotice icon={Building} title={t('empty')} message={t('emptyHint')} />}
       />
       {menu && <OwnActions {...menu} onClose={() => setMenu({ ...menu, open: false })} />}

@@ -57,15 +57,7 @@ export function OwnRow({ entry, onPress }: { entry: OwnEntry; onPress: () => voi
   const menu = <IconButton icon={Ellipsis} label={t('manage')} onPress={onPress} />;
   const badges = <StateBadges {...entry} />;
   if (entry.listing)
-    return (
-      <ListingCard
-        compact
-        listing={entry.listing}
-        action={menu}
-        footer={badges}
-        onPress={onPress}
-      />
-    );
+    return <ListingCard listing={entry.listing} action={menu} footer={badges} onPress={onPress} />;
   return (
     <Card flush style={styles.draft}>
       <Tappable onPress={onPress} style={styles.summary}>

@@ -6,12 +6,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Segmented, Tappable, Text } from '@/components/ui';
+import { Icon, Segmented, Tappable, Text, useSettled } from '@/components/ui';
 import { corner, size, space, themedStyles } from '@/constants';
 import { useLanguage } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import type { FilterDraft } from './filters/draft';
-import { FiltersSheet, type FilterScope } from './filters/FiltersSheet';
+import { FiltersSheet } from './filters/DeferredFiltersSheet';
+import type { FilterScope } from './filters/FiltersSheet';
 import { placeChips } from './location/chosen-places';
 import { constraintsOf } from './query/constraints';
 import { sentQuery, withDeal } from './query/edits';
@@ -26,8 +27,9 @@ export function SearchBar() {
   const styles = useStyles();
   const { t } = useTranslation(['search', 'common']);
   const query = useCatalogueQuery();
-  // So that the sheet opens with its rows, and none appears or goes under a finger.
-  usePrefetchQuery(facetsOptions(sentQuery(query)));
+  // So that the sheet opens with its rows, and none appears or goes under a finger. The
+  // results go first.
+  usePrefetchQuery(facetsOptions(sentQuery(useSettled(query))));
   const language = useLanguage();
   const count = constraintsOf(query, language).length;
   const places = placeChips(query.filters, language)

@@ -1,15 +1,18 @@
 import { propertyKindSchema, propertyKindText, type PropertyKind } from '@kvartal/shared';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type ScrollView } from 'react-native';
-import { Chip, ChipRow } from '@/components/ui';
-import { size } from '@/constants';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { Chip, ChipGroup, ChipRow, IconButton } from '@/components/ui';
+import { size, space } from '@/constants';
 import { useLanguage } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import { sentQuery, withTypeToggled } from './query/edits';
 
 const TYPES = propertyKindSchema.options;
 
+/** One line that scrolls, and unfolds to show every type at once. */
 export function TypeChips() {
   const { t } = useTranslation('search');
   const language = useLanguage();
@@ -19,33 +22,57 @@ export function TypeChips() {
   const row = useRef<ScrollView>(null);
   const scrolled = useRef(0);
   const [lefts, setLefts] = useState<Partial<Record<PropertyKind, number>>>({});
+  const [unfolded, setUnfolded] = useState(false);
   const latest = types.at(-1);
   const left = latest && lefts[latest];
 
   // A type chosen by a link, a saved search or the last run may lie beyond the screen's edge.
   useEffect(() => {
-    if (left === undefined) return;
+    if (left === undefined || unfolded) return;
     const inView =
-      left > scrolled.current - size.touch && left < scrolled.current + width - size.touch;
+      left > scrolled.current - size.touch && left < scrolled.current + width - 2 * size.touch;
     if (!inView) row.current?.scrollTo({ x: left - width / 3, animated: false });
-  }, [left, width]);
+  }, [left, width, unfolded]);
 
+  const chips = TYPES.map((type) => (
+    <View
+      key={type}
+      onLayout={({ nativeEvent: { layout } }) => setLefts((old) => ({ ...old, [type]: layout.x }))}
+    >
+      <Chip
+        label={propertyKindText(type, language)}
+        selected={types.includes(type)}
+        onPress={() => changeQuery(withTypeToggled(query, type))}
+      />
+    </View>
+  ));
+  const toggle = () => {
+    scrolled.current = 0;
+    setUnfolded(!unfolded);
+  };
   return (
-    <ChipRow ref={row} label={t('types')} onScroll={(x) => (scrolled.current = x)}>
-      {TYPES.map((type) => (
-        <View
-          key={type}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setLefts((old) => ({ ...old, [type]: layout.x }))
-          }
-        >
-          <Chip
-            label={propertyKindText(type, language)}
-            selected={types.includes(type)}
-            onPress={() => changeQuery(withTypeToggled(query, type))}
-          />
-        </View>
-      ))}
-    </ChipRow>
+    <View style={styles.line}>
+      <View style={[styles.chips, unfolded && styles.unfolded]}>
+        {unfolded ? (
+          <ChipGroup label={t('types')}>{chips}</ChipGroup>
+        ) : (
+          <ChipRow ref={row} label={t('types')} onScroll={(x) => (scrolled.current = x)}>
+            {chips}
+          </ChipRow>
+        )}
+      </View>
+      <IconButton
+        icon={unfolded ? ChevronUp : ChevronDown}
+        label={t('allTypes')}
+        aria-expanded={unfolded}
+        onPress={toggle}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', paddingRight: space.sm },
+  chips: { flex: 1 },
+  unfolded: { paddingLeft: space.md },
+});

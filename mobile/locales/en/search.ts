@@ -1,6 +1,7 @@
 export default {
   deal: 'Buy or rent',
   types: 'Property types',
+  allTypes: 'All property types',
   where: 'Place or link',
   found_one: '{{count, grouped}} listing',
   found_other: '{{count, grouped}} listings',

@@ -4,6 +4,7 @@ import type { RussianOf } from '../translation';
 export default {
   deal: 'Купить или снять',
   types: 'Типы недвижимости',
+  allTypes: 'Все типы недвижимости',
   where: 'Где искать',
   found_one: '{{count, grouped}} объявление',
   found_few: '{{count, grouped}} объявления',

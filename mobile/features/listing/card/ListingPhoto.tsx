@@ -15,10 +15,11 @@ interface Props {
   /** Too small for words. */
   thumbnail?: boolean;
   ofHiddenListing?: boolean;
+  onBroken?: (path: string) => void;
 }
 
 /** Fills its parent with a photo, or says why there is none. */
-export function ListingPhoto({ path, label = '', thumbnail, ofHiddenListing }: Props) {
+export function ListingPhoto({ path, label = '', thumbnail, ofHiddenListing, onBroken }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('listing');
   // A path and not a flag, because a recycled card keeps its state.
@@ -33,7 +34,7 @@ export function ListingPhoto({ path, label = '', thumbnail, ofHiddenListing }: P
         accessibilityLabel={label}
         accessible={Boolean(label)}
         draggable={false}
-        onError={() => setBrokenPath(path)}
+        onError={() => (onBroken ?? setBrokenPath)(path)}
         style={styles.fill}
       />
     );

@@ -2,7 +2,7 @@ import { dayText, uncheckedSince, type ListingSummary } from '@kvartal/shared';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/ui';
+import { Badge, Text } from '@/components/ui';
 import { space } from '@/constants';
 import { dotted, useListingWords } from '../useListingWords';
 import { shortMoneyText } from './card-texts';
@@ -28,7 +28,8 @@ function TimeBadge({ listing }: { listing: ListingSummary }) {
     const label = t('unchecked.title', { date: dayText(checkedAt, language) });
     return <Badge label={label} tone="warning" icon={ClockAlert} />;
   }
-  if (daysOnMarket > 0) return <Badge label={t('daysOnMarket', { count: daysOnMarket })} />;
+  if (daysOnMarket > 0)
+    return <Text variant="caption">{t('daysOnMarket', { count: daysOnMarket })}</Text>;
   return state === 'active' && <Badge label={t('newToday')} tone="good" />;
 }
 
@@ -38,12 +39,18 @@ export function MarketBadges({ listing }: { listing: ListingSummary }) {
   return (
     <View style={styles.badges}>
       <SellerBadge listing={listing} />
-      {sourceCount > 0 && <Badge label={t('sourceCount', { count: sourceCount })} />}
+      {sourceCount > 0 && <Text variant="caption">{t('sourceCount', { count: sourceCount })}</Text>}
       <TimeBadge listing={listing} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    marginTop: space.xs,
+  },
 });

@@ -12,7 +12,7 @@ import { IconLine } from './IconLine';
 
 interface Props {
   listing: ListingSummary;
-  /** The whole address where a card has three lines. */
+  /** The whole address and the station, which a card shows beside its photo. */
   inFull?: boolean;
 }
 
@@ -22,10 +22,11 @@ export function Whereabouts({ listing, inFull }: Props) {
   // With no minutes to go by, the detail lists every station that the sources name.
   const isMeasured = typeof nearestStation?.walkMinutes === 'number';
   const named = inFull && !isMeasured && metro.length > 1 ? metro.map(plainStationName) : null;
+  const station = inFull ? nearestStation : null;
   const setting = settingText(listing, words);
   return (
     <>
-      <IconLine icon={MapPin} numberOfLines={inFull ? undefined : 3} selectable={inFull}>
+      <IconLine icon={MapPin} numberOfLines={inFull ? undefined : 2} selectable={inFull}>
         {addressText(listing, words)}
       </IconLine>
       {setting !== '' && (
@@ -33,12 +34,12 @@ export function Whereabouts({ listing, inFull }: Props) {
           {setting}
         </IconLine>
       )}
-      {(nearestStation || named || distanceKm !== null) && (
+      {(station || named || distanceKm !== null) && (
         <View style={styles.row}>
           {named ? (
             <IconLine icon={TrainFront}>{named.join(', ')}</IconLine>
           ) : (
-            nearestStation && <StationLine station={nearestStation} />
+            station && <StationLine station={station} />
           )}
           {distanceKm !== null && (
             <IconLine icon={Navigation} color="link" weight="semibold" testID="card-distance">

@@ -10,7 +10,12 @@ export function StationLine({ station }: { station: NearestStation }) {
   const { t } = useTranslation('places');
   const { name, color, walkMinutes } = station;
   return (
-    <IconLine icon={TrainFront} mark={color && <LineDot color={color} />} testID="card-station">
+    <IconLine
+      icon={TrainFront}
+      mark={color && <LineDot color={color} />}
+      color="heading"
+      testID="card-station"
+    >
       {dotted([name, walkMinutes !== null && t('onFoot', { count: walkMinutes })])}
     </IconLine>
   );

@@ -12,6 +12,9 @@ const NAMES = Object.keys(QUERY_PARAMETERS);
 const ours = (params: Record<string, string | string[] | undefined>) =>
   Object.fromEntries(NAMES.map((name) => [name, params[name]]));
 
+/** A new address redraws every navigator, which would hold up the results. */
+const RESULTS_FIRST_MS = 400;
+
 const NOTHING = JSON.stringify(ours({}));
 
 /**
@@ -42,7 +45,16 @@ export function useQueryInUrl() {
       }
     }
     if (!focused) return;
-    written.current = inQuery;
-    router.setParams(queryParams);
+    const timer = setTimeout(() => {
+      written.current = inQuery;
+      router.setParams(queryParams);
+    }, RESULTS_FIRST_MS);
+    return () => clearTimeout(timer);
   });
+}
+
+/** The same as a component, so that a change of address redraws nothing else. */
+export function QueryInUrl() {
+  useQueryInUrl();
+  return null;
 }

@@ -6,13 +6,10 @@ import { ListingCardSkeleton } from '@/features/listing';
 import { NothingFound } from './NothingFound';
 import type { Results } from './useResults';
 
-/** Room for the floating buttons under the last card. */
-const CLEARANCE = 88;
-
 /** What follows the cards, or stands in for them: loading, failed, empty or ended. */
 export function ResultsFooter({ results, columns }: { results: Results; columns: number }) {
   const { t } = useTranslation('search');
-  const { request, rows } = results;
+  const { request, rows, outdated } = results;
   const retryPage = () => void request.fetchNextPage();
 
   const skeletons = (
@@ -27,6 +24,7 @@ export function ResultsFooter({ results, columns }: { results: Results; columns:
   );
 
   const afterCards = () => {
+    if (outdated) return rows.length === 0 && skeletons;
     if (rows.length === 0) return <NothingFound />;
     if (!request.hasNextPage) {
       return (
@@ -38,11 +36,14 @@ export function ResultsFooter({ results, columns }: { results: Results; columns:
     if (request.isFetchNextPageError && !request.isFetching) {
       return <FailureNotice error={request.error} onRetry={retryPage} />;
     }
+    // A skeleton pulses out of sight too, and in a browser that keeps the page busy.
     return (
-      <>
-        {request.isFetching && <SlowNotice onRetry={retryPage} />}
-        {skeletons}
-      </>
+      request.isFetchingNextPage && (
+        <>
+          <SlowNotice onRetry={retryPage} />
+          {skeletons}
+        </>
+      )
     );
   };
 
@@ -56,7 +57,7 @@ export function ResultsFooter({ results, columns }: { results: Results; columns:
 }
 
 const styles = StyleSheet.create({
-  footer: { padding: space.sm, paddingBottom: CLEARANCE },
-  skeletons: { flexDirection: 'row', gap: space.md },
-  column: { flex: 1, gap: space.md },
+  footer: { padding: space.xs, paddingBottom: space.lg },
+  skeletons: { flexDirection: 'row', gap: space.sm },
+  column: { flex: 1, gap: space.sm },
 });

@@ -13,7 +13,7 @@ export function useNextPage(
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = request;
   const end = `${listKey} ${data?.pages.length}`;
   const [reached, setReached] = useState<string>();
-  const wanted = reached === end && hasNextPage && !isFetching;
+  const wanted = reached === end && hasNextPage && !isFetching && !request.isPlaceholderData;
   const online = useBackendReachable();
 
   useEffect(() => {

@@ -42,7 +42,7 @@ interface Props {
 const SLIDE = { timing: { duration: 220, easing: Easing.out(Easing.cubic) } };
 
 /** A modal bottom sheet. Its children are mounted afresh each time that it opens. */
-export function Sheet(props: Props) {
+export function SlidingSheet(props: Props) {
   const { title, onClose, onClosed } = props;
   // A Modal covers every screen, and its own can go behind, as by the browser's Back.
   const open = useIsFocused() && props.open;

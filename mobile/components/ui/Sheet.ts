@@ -1,0 +1,1 @@
+export { SlidingSheet as Sheet } from './SlidingSheet';

@@ -1,0 +1,4 @@
+export {
+  GestureHandlerRootView as GestureRoot,
+  Pressable as GesturePressable,
+} from 'react-native-gesture-handler';

@@ -1,0 +1,6 @@
+import { deferredBundle } from '@/components/ui';
+
+export const FiltersSheet = deferredBundle(() => import('./FiltersSheet')).part(
+  (code) => code.FiltersSheet,
+  () => true,
+);
