@@ -7,16 +7,11 @@ import { Chip, ChipGroup, Field, Text } from '@/components/ui';
 import { space } from '@/constants';
 import { useLanguage } from '@/locales';
 import { api } from '@/services/api';
-import {
-  factPlaceChips,
-  placeChips,
-  townOfPicked,
-  withTypedPlaces,
-} from '../location/chosen-places';
-import { factSuggestions, withPicked, type PlaceSuggestion } from '../location/place-suggestions';
+import { factPlaceChips, placeChips, townOfPicked, withTypedPlaces } from '../query/chosen-places';
 import { linkIn } from './draft';
 import type { FilterForm } from './form';
 import { LinkLookUp } from './LinkLookUp';
+import { factSuggestions, withPicked, type PlaceSuggestion } from './place-suggestions';
 
 interface Props {
   form: FilterForm;

@@ -13,7 +13,7 @@ import {
   type RangeName,
   type SearchScope,
 } from '@kvartal/shared';
-import { withTypedPlaces } from '../location/chosen-places';
+import { withTypedPlaces } from '../query/chosen-places';
 import { sentQuery } from '../query/edits';
 import { isMoney, scaleOf } from '../query/ranges';
 

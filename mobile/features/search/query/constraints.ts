@@ -16,7 +16,7 @@ import {
 } from '@kvartal/shared';
 import { factLabel, factValueText, factWord } from '@/locales/fact-texts';
 import { i18n } from '@/locales';
-import { locationChips } from '../location/chosen-places';
+import { locationChips } from './chosen-places';
 import { sentQuery, withoutFact, withoutFilters } from './edits';
 import { isRangeFact, rangeWordsOf } from './ranges';
 

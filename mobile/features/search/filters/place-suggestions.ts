@@ -5,8 +5,8 @@ import {
   type ListingFilters,
   type PlaceName,
 } from '@kvartal/shared';
-import type { FilterForm } from '../filters/form';
-import { PLACE_FACTS } from './chosen-places';
+import { PLACE_FACTS } from '../query/chosen-places';
+import type { FilterForm } from './form';
 
 const MOST_OF_A_FACT = 2;
 
