@@ -4,8 +4,6 @@ import { dropShelvedPhoto } from '@/services/photo-shelf';
 import { storedAs } from '@/services/stored';
 import { storedDraftsSchema, upgradeDrafts, type ListingDraft } from './draft-schema';
 
-export type { DraftPhoto, DraftValues, ListingDraft } from './draft-schema';
-
 interface Drafts {
   drafts: ListingDraft[];
 }

@@ -12,7 +12,7 @@ import { Badge, Card, IconButton, Tappable, Text, type Tone } from '@/components
 import { space } from '@/constants';
 import { ListingCard } from '@/features/listing';
 import { useLanguage } from '@/locales';
-import type { ListingDraft } from '@/stores/drafts';
+import type { ListingDraft } from '@/stores/draft-schema';
 
 /** A listing on the server, a draft on the device, or a listing with changes that are not yet sent. */
 export type OwnEntry =

@@ -4,7 +4,8 @@ import { listingDetailOptions } from '@/features/listing';
 import { api } from '@/services/api';
 import { queryClient, refreshCatalogue } from '@/services/query-cache';
 import { unlessGone } from '@/services/retries';
-import { discardDrafts, type ListingDraft } from '@/stores/drafts';
+import type { ListingDraft } from '@/stores/draft-schema';
+import { discardDrafts } from '@/stores/drafts';
 
 const ownListingsOptions = queryOptions({
   queryKey: ['own-listings'],

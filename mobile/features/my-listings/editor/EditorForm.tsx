@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormField } from '@/components/form';
 import { Card, Screen, Section } from '@/components/ui';
 import { space } from '@/constants';
-import type { ListingDraft } from '@/stores/drafts';
+import type { ListingDraft } from '@/stores/draft-schema';
 import { ContactFields } from './ContactFields';
 import type { EditorControl } from './draft-values';
 import { EditorFooter } from './EditorFooter';

@@ -13,7 +13,8 @@ import { useAction } from '@/components/useAction';
 import { usePhotoSource } from '@/components/usePhotoSource';
 import { corner, size, space, themedStyles, useAppTheme } from '@/constants';
 import { shelvedPhotoUri } from '@/services/photo-shelf';
-import { latestOf, useDraftStore, type DraftPhoto, type ListingDraft } from '@/stores/drafts';
+import type { DraftPhoto, ListingDraft } from '@/stores/draft-schema';
+import { latestOf, useDraftStore } from '@/stores/drafts';
 import { movePhotoEarlier, pathOf, pickPhotos, removePhoto, stagePhoto } from './draft-photos';
 
 /** On a narrower screen, a tap on the middle of a third-width tile would land on Remove. */

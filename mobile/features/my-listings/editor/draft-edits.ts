@@ -10,7 +10,7 @@ import {
   type FactName,
   type ListingDetail,
 } from '@kvartal/shared';
-import type { DraftPhoto, DraftValues, ListingDraft } from '@/stores/drafts';
+import type { DraftPhoto, DraftValues, ListingDraft } from '@/stores/draft-schema';
 import { pathOf } from './draft-photos';
 import { toDraftValues, toListingInput, type CheckedListing } from './draft-values';
 

@@ -2,13 +2,8 @@ import { ensureRoomFor, MAX_PHOTOS } from '@kvartal/shared';
 import { api } from '@/services/api';
 import { fitForUpload, pickFromLibrary } from '@/services/photo-picker';
 import { dropShelvedPhoto, readShelvedPhoto, shelvePhoto } from '@/services/photo-shelf';
-import {
-  changeDraft,
-  latestOf,
-  storedStateOf,
-  type DraftPhoto,
-  type ListingDraft,
-} from '@/stores/drafts';
+import type { DraftPhoto, ListingDraft } from '@/stores/draft-schema';
+import { changeDraft, latestOf, storedStateOf } from '@/stores/drafts';
 import { randomId } from '../random-id';
 
 /** Where the server has the photo, if it has it yet. */

@@ -17,7 +17,7 @@ import {
 } from '@kvartal/shared';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import type { DraftValues } from '@/stores/drafts';
+import type { DraftValues } from '@/stores/draft-schema';
 import { factTextsOf, readFacts } from './fact-values';
 
 /** An empty field is unknown. An unreadable one is NaN, which the schema refuses. */

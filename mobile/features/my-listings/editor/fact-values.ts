@@ -7,7 +7,7 @@ import {
   type FactName,
   type ListingFacts,
 } from '@kvartal/shared';
-import type { DraftValues } from '@/stores/drafts';
+import type { DraftValues } from '@/stores/draft-schema';
 
 /** The facts that the editor has a field for. A share's whole area goes in the main area field. */
 export function editedFactsOf({

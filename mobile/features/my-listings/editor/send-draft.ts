@@ -10,7 +10,8 @@ import {
 } from '@kvartal/shared';
 import { api } from '@/services/api';
 import { dropShelvedPhoto } from '@/services/photo-shelf';
-import { changeDraft, discardDrafts, latestOf, type ListingDraft } from '@/stores/drafts';
+import type { ListingDraft } from '@/stores/draft-schema';
+import { changeDraft, discardDrafts, latestOf } from '@/stores/drafts';
 import { recordOwnListing } from '../own-listings';
 import { caughtUp, editOf } from './draft-edits';
 import { forgetUploads, stageWaitingPhotos } from './draft-photos';

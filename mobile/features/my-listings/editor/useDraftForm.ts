@@ -1,13 +1,8 @@
 import { changedFields } from '@kvartal/shared';
 import { useEffect } from 'react';
 import { useServerForm } from '@/components/form';
-import {
-  changeDraft,
-  discardDrafts,
-  storedStateOf,
-  useDraftStore,
-  type ListingDraft,
-} from '@/stores/drafts';
+import type { ListingDraft } from '@/stores/draft-schema';
+import { changeDraft, discardDrafts, storedStateOf, useDraftStore } from '@/stores/drafts';
 import { hasEdits } from './draft-edits';
 import { draftValuesSchema } from './draft-values';
 import { catchUp, findListing } from './send-draft';
