@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui';
-import { IconLine } from './IconLine';
+import { IconLine } from '../IconLine';
 import { dotted, useListingWords } from '../useListingWords';
 import { factLabel, factPhrase } from '@/locales/fact-texts';
 

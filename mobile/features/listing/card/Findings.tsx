@@ -6,9 +6,9 @@ import Tag from 'lucide-react-native/icons/tag';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
+import { IconLine } from '../IconLine';
 import { useListingWords } from '../useListingWords';
 import { moveText } from './card-texts';
-import { IconLine } from './IconLine';
 import { Verdict } from './Verdict';
 
 /** How far the headline has come from its own seller's first price. */

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { Palette } from '@/constants';
 import { useLanguage } from '@/locales';
-import { IconLine } from './IconLine';
+import { IconLine } from '../IconLine';
 
 export const VERDICT_INKS: Record<PriceVerdict, keyof Palette> = {
   tooGood: 'warning',

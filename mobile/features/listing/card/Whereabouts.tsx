@@ -4,11 +4,11 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Signpost from 'lucide-react-native/icons/signpost';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { StyleSheet, View } from 'react-native';
+import { IconLine } from '../IconLine';
 import { CommuteLines } from '../location/CommuteLines';
 import { StationLine } from '../location/StationLine';
 import { useListingWords } from '../useListingWords';
 import { addressText, settingText } from './card-texts';
-import { IconLine } from './IconLine';
 
 interface Props {
   listing: ListingSummary;

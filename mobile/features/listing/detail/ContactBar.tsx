@@ -6,8 +6,8 @@ import { Button, IconButton, Text } from '@/components/ui';
 import { space } from '@/constants';
 import { shortMoneyText } from '../card/card-texts';
 import { otherContactOf, sellerText } from '../history/offer-texts';
+import { callPhone, copyText } from '../outside-actions';
 import { dotted, useListingWords } from '../useListingWords';
-import { callPhone, copyText } from './outside-actions';
 
 /** When the phone is not the headline's, Call says whose it is and what they ask. */
 export function ContactBar({ listing, phone }: { listing: ListingDetail; phone: string }) {

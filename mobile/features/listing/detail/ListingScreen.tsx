@@ -26,6 +26,7 @@ import { TimelineCard } from '../history/TimelineCard';
 import { LocationCard } from '../location/LocationCard';
 import { BuildingCard } from '../market/BuildingCard';
 import { EstimateCard } from '../market/EstimateCard';
+import { originalLinkOf, shareListing } from '../outside-actions';
 import { listingDetailOptions, tappedSummaryOptions } from '../queries';
 import { dotted, useListingWords } from '../useListingWords';
 import { ContactBar } from './ContactBar';
@@ -34,7 +35,6 @@ import { FactsCard } from './FactsCard';
 import { Gallery, GALLERY_RATIO } from './Gallery';
 import { HeaderCard } from './HeaderCard';
 import { OriginalButton } from './OriginalButton';
-import { originalLinkOf, shareListing } from './outside-actions';
 import { SellerCard } from './SellerCard';
 
 interface Props {

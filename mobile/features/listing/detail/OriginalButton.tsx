@@ -1,7 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Button } from '@/components/ui';
+import { openOriginal } from '../outside-actions';
 import { useListingWords } from '../useListingWords';
-import { openOriginal } from './outside-actions';
 
 /** The main button of a listing with no phone: its seller can be reached only on the site. */
 export function OriginalButton({ site, link }: { site: string; link: string }) {

@@ -3,9 +3,9 @@ import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 import { Card, Section, Text } from '@/components/ui';
 import { space } from '@/constants';
-import { IconLine } from '../card/IconLine';
 import { SellerBadge } from '../card/MarketBadges';
 import { otherContactOf, sellerText } from '../history/offer-texts';
+import { IconLine } from '../IconLine';
 import { useListingWords } from '../useListingWords';
 
 export function SellerCard({ listing }: { listing: ListingDetail }) {

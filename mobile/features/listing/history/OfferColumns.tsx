@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { corner, space, themedStyles } from '@/constants';
 import { ListingPhoto } from '../card/ListingPhoto';
-import { openOriginal, originalLinkOf } from '../detail/outside-actions';
+import { openOriginal, originalLinkOf } from '../outside-actions';
 import { dotted, useListingWords, type ListingWords } from '../useListingWords';
 import { measuresText, sellerText } from './offer-texts';
 

@@ -1,10 +1,10 @@
 import { dayText, moneyChangeText, moneyText, percentText, type PriceEvent } from '@kvartal/shared';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
+import { Folded } from '../Folded';
 import { useListingWords } from '../useListingWords';
-import { Folded } from './Folded';
+import { useTableStyles } from '../useTableStyles';
 import { changeText, newestFirst } from './history-texts';
-import { useTableStyles } from './useTableStyles';
 
 /** Every price that every site has shown, newest first. */
 export function PriceTable({ events }: { events: PriceEvent[] }) {

@@ -11,11 +11,11 @@ import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Section, Text } from '@/components/ui';
 import { space } from '@/constants';
-import { callPhone, openOriginal, originalLinkOf } from '../detail/outside-actions';
+import { Folded } from '../Folded';
+import { callPhone, openOriginal, originalLinkOf } from '../outside-actions';
 import { useListingWords } from '../useListingWords';
-import { Folded } from './Folded';
+import { useTableStyles } from '../useTableStyles';
 import { inTableOrder, measuresText, sellerText } from './offer-texts';
-import { useTableStyles } from './useTableStyles';
 
 export function SourcesCard({ listing: { sources, price } }: { listing: ListingDetail }) {
   const { t } = useListingWords();

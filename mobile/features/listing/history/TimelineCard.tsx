@@ -8,8 +8,8 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { Card, Icon, Section, Text } from '@/components/ui';
 import { corner, space, themedStyles, useAppTheme } from '@/constants';
+import { Folded } from '../Folded';
 import { dotted, useListingWords } from '../useListingWords';
-import { Folded } from './Folded';
 import { kindOfChange, siteText } from './history-texts';
 import { timelineEntries, type TimelineEntry } from './timeline-entries';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { commutePlaceName } from '@/components/places';
 import { useLanguage } from '@/locales';
 import { useCatalogueQuery } from '@/stores/query';
-import { IconLine } from '../card/IconLine';
+import { IconLine } from '../IconLine';
 
 /** The minutes to each place of the search that found this card. */
 export function CommuteLines({ minutes }: { minutes: number[] }) {

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { space, themedStyles } from '@/constants';
-import { IconLine } from '../card/IconLine';
+import { IconLine } from '../IconLine';
 import { dotted } from '../useListingWords';
 import { LineDot } from './LineDot';
 

@@ -1,7 +1,7 @@
 import type { NearestStation } from '@kvartal/shared';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { useTranslation } from 'react-i18next';
-import { IconLine } from '../card/IconLine';
+import { IconLine } from '../IconLine';
 import { dotted } from '../useListingWords';
 import { LineDot } from './LineDot';
 

@@ -9,10 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Section, Tappable, Text } from '@/components/ui';
 import { marketTimeText } from '../card/card-texts';
-import { Folded } from '../history/Folded';
-import { useTableStyles } from '../history/useTableStyles';
+import { Folded } from '../Folded';
 import { openListing } from '../queries';
 import { dotted, useListingWords } from '../useListingWords';
+import { useTableStyles } from '../useTableStyles';
 
 export function BuildingCard({ listing: { building } }: { listing: ListingDetail }) {
   const { t } = useTranslation('market');

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { space } from '@/constants';
 import { useLanguage } from '@/locales';
-import { Folded } from '../history/Folded';
-import { useTableStyles } from '../history/useTableStyles';
+import { Folded } from '../Folded';
 import { dotted } from '../useListingWords';
+import { useTableStyles } from '../useTableStyles';
 import { roughMoneyText } from './market-texts';
 
 const MONTHS_AT_FIRST = 2;
