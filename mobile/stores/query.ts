@@ -29,6 +29,8 @@ const useQueryState = create<QueryState>()(
 /** The search that the list and the map both show. */
 export const useCatalogueQuery = () => useQueryState((state) => state.query);
 
+export const currentQuery = () => useQueryState.getState().query;
+
 /** Tells of a new query before any screen draws it. */
 export const onQueryChange = (listener: (query: CatalogueQuery) => void) =>
   useQueryState.subscribe(({ query }) => listener(query));

@@ -140,13 +140,17 @@ test('a listing that comes again on a later page shows once, and one divider pre
     items: pairs.map(([id, distanceKm]) => ({ id, distanceKm })),
   });
   const pages = [page(['a', 1], ['b', null]), page(['b', null], ['c', null])];
-  expect(rowsOf(pages, queryOf({}, [], NEAR)).map(({ key }) => key)).toEqual([
+  expect(rowsOf(pages, queryOf({}, [], NEAR)).map((row) => row.listing?.id ?? row.kind)).toEqual([
     'a',
     'unplaced',
     'b',
     'c',
   ]);
-  expect(rowsOf(pages, DEFAULT_QUERY).map(({ key }) => key)).toEqual(['a', 'b', 'c']);
+  expect(rowsOf(pages, DEFAULT_QUERY).map((row) => row.listing?.id ?? row.kind)).toEqual([
+    'a',
+    'b',
+    'c',
+  ]);
 });
 
 test('a limit is cleared when a change of type changes its unit', () => {

@@ -1,7 +1,7 @@
 import type { CatalogueQuery } from '@kvartal/shared';
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
-import { memo, type ComponentType } from 'react';
+import { memo, useDeferredValue, useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, PageTitle } from '@/components/ui';
@@ -23,18 +23,22 @@ export const CatalogueScreen = memo(function CatalogueScreen({ SaveButton }: Pro
   const styles = useStyles();
   const { t } = useTranslation();
   const language = useLanguage();
-  const sent = useSentQuery();
+  // These buttons can wait for the results.
+  const sent = useDeferredValue(useSentQuery());
   const choice = usePointChoice();
-  const actions = (
-    <View style={styles.actions}>
-      <SaveButton query={sent} defaultName={searchName(sent, language)} />
-      <IconButton
-        icon={MapIcon}
-        color="link"
-        label={t('tabs.map')}
-        onPress={() => router.navigate('/map')}
-      />
-    </View>
+  const actions = useMemo(
+    () => (
+      <View style={styles.actions}>
+        <SaveButton query={sent} defaultName={searchName(sent, language)} />
+        <IconButton
+          icon={MapIcon}
+          color="link"
+          label={t('tabs.map')}
+          onPress={() => router.navigate('/map')}
+        />
+      </View>
+    ),
+    [SaveButton, sent, language, styles, t],
   );
   return (
     <View style={styles.page}>

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui';
 import { useLanguage } from '@/locales';
@@ -8,7 +9,7 @@ import { missesNewbuilds } from './query/edits';
 import { TypeChips } from './TypeChips';
 
 /** The row of property types, and under it each active filter as a chip that removes it. */
-export function QueryChips() {
+export const QueryChips = memo(function QueryChips() {
   const { t } = useTranslation('search');
   const query = useCatalogueQuery();
   const constraints = constraintsOf(query, useLanguage());
@@ -31,4 +32,4 @@ export function QueryChips() {
       )}
     </>
   );
-}
+});

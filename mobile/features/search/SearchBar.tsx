@@ -2,7 +2,7 @@ import { dealKindSchema, type CatalogueQuery } from '@kvartal/shared';
 import { usePrefetchQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,7 @@ const LEAST_WIDTH_FOR_TEXT = 340;
 type Unapplied = { query?: CatalogueQuery } & Partial<Record<FilterScope, FilterDraft>>;
 
 /** The top of a screen: the deal toggle, and the two ways into the filters. */
-export function SearchBar() {
+export const SearchBar = memo(function SearchBar() {
   const styles = useStyles();
   const { t } = useTranslation(['search', 'common']);
   const query = useCatalogueQuery();
@@ -96,7 +96,7 @@ export function SearchBar() {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: {

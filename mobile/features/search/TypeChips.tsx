@@ -1,27 +1,48 @@
 import { propertyKindSchema, propertyKindText, type PropertyKind } from '@kvartal/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { Chip, ChipGroup, ChipRow, IconButton } from '@/components/ui';
 import { size, space } from '@/constants';
 import { useLanguage } from '@/locales';
-import { changeQuery, useCatalogueQuery } from '@/stores/query';
-import { sentQuery, withTypeToggled } from './query/edits';
+import { changeQuery, currentQuery } from '@/stores/query';
+import { withTypeToggled } from './query/edits';
+import { useSentQuery } from './query/useSentQuery';
 
 const TYPES = propertyKindSchema.options;
+
+type Lefts = Partial<Record<PropertyKind, number>>;
+
+interface ChipProps {
+  type: PropertyKind;
+  selected: boolean;
+  setLefts: (change: (old: Lefts) => Lefts) => void;
+}
+
+const TypeChip = memo(function TypeChip({ type, selected, setLefts }: ChipProps) {
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => setLefts((old) => ({ ...old, [type]: layout.x }))}
+    >
+      <Chip
+        label={propertyKindText(type, useLanguage())}
+        selected={selected}
+        onPress={() => changeQuery(withTypeToggled(currentQuery(), type))}
+      />
+    </View>
+  );
+});
 
 /** One line that scrolls, and unfolds to show every type at once. */
 export function TypeChips() {
   const { t } = useTranslation('search');
-  const language = useLanguage();
-  const query = useCatalogueQuery();
-  const { types } = sentQuery(query);
+  const { types } = useSentQuery();
   const { width } = useWindowDimensions();
   const row = useRef<ScrollView>(null);
   const scrolled = useRef(0);
-  const [lefts, setLefts] = useState<Partial<Record<PropertyKind, number>>>({});
+  const [lefts, setLefts] = useState<Lefts>({});
   const [unfolded, setUnfolded] = useState(false);
   const latest = types.at(-1);
   const left = latest && lefts[latest];
@@ -35,16 +56,7 @@ export function TypeChips() {
   }, [left, width, unfolded]);
 
   const chips = TYPES.map((type) => (
-    <View
-      key={type}
-      onLayout={({ nativeEvent: { layout } }) => setLefts((old) => ({ ...old, [type]: layout.x }))}
-    >
-      <Chip
-        label={propertyKindText(type, language)}
-        selected={types.includes(type)}
-        onPress={() => changeQuery(withTypeToggled(query, type))}
-      />
-    </View>
+    <TypeChip key={type} type={type} selected={types.includes(type)} setLefts={setLefts} />
   ));
   const toggle = () => {
     scrolled.current = 0;

@@ -63,4 +63,6 @@ export function FilteredFacts({ listing: { facts }, filteredOn }: Props) {
   ) : null;
 }
 
-const styles = StyleSheet.create({ warnings: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 } });
+const styles = StyleSheet.create({
+  warnings: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: 2 },
+});

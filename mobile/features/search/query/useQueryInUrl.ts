@@ -1,9 +1,11 @@
 import { parseQueryString, QUERY_PARAMETERS, toQueryParams } from '@kvartal/shared';
+import { useIsFetching } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
 import { changeQuery } from '@/stores/query';
+import { RESULTS_KEY } from './requests';
 import { useSentQuery } from './useSentQuery';
 
 const NAMES = Object.keys(QUERY_PARAMETERS);
@@ -13,7 +15,7 @@ const ours = (params: Record<string, string | string[] | undefined>) =>
   Object.fromEntries(NAMES.map((name) => [name, params[name]]));
 
 /** A new address redraws every navigator, which would hold up the results. */
-const RESULTS_FIRST_MS = 400;
+const WRITE_AFTER_MS = { answered: 200, unanswered: 2000 };
 
 const NOTHING = JSON.stringify(ours({}));
 
@@ -24,6 +26,7 @@ const NOTHING = JSON.stringify(ours({}));
 export function useQueryInUrl() {
   const { t } = useTranslation('search');
   const focused = useIsFocused();
+  const searching = useIsFetching({ queryKey: RESULTS_KEY }) > 0;
   const routeParams = ours(useLocalSearchParams());
   const queryParams = ours(toQueryParams(useSentQuery()));
   const seen = useRef(NOTHING);
@@ -45,10 +48,13 @@ export function useQueryInUrl() {
       }
     }
     if (!focused) return;
-    const timer = setTimeout(() => {
-      written.current = inQuery;
-      router.setParams(queryParams);
-    }, RESULTS_FIRST_MS);
+    const timer = setTimeout(
+      () => {
+        written.current = inQuery;
+        router.setParams(queryParams);
+      },
+      WRITE_AFTER_MS[searching ? 'unanswered' : 'answered'],
+    );
     return () => clearTimeout(timer);
   });
 }

@@ -56,7 +56,8 @@ export function ResultList({ choice, actions }: { choice: PointChoice; actions: 
       testID="results"
       data={rows}
       numColumns={columns}
-      keyExtractor={(row) => row.key}
+      // Cells go by position, so that a new search's cards keep the order in which they are read.
+      keyExtractor={(_, index) => String(index)}
       getItemType={(row) => row.kind}
       overrideItemLayout={(layout, row) => {
         layout.span = row.kind === 'unplaced' ? columns : 1;

@@ -1,8 +1,8 @@
 import type { CatalogueQuery, ListingSummary, ResultPage } from '@kvartal/shared';
 
 export type ResultRow =
-  | { kind: 'listing'; key: string; listing: ListingSummary; isNew: boolean }
-  | { kind: 'unplaced'; key: string; count: number };
+  | { kind: 'listing'; listing: ListingSummary; isNew: boolean }
+  | { kind: 'unplaced'; count: number };
 
 /** The pages as one list. By distance, a divider stands before the listings that have no point. */
 export function rowsOf(
@@ -15,9 +15,9 @@ export function rowsOf(
   for (const { items, withoutPosition } of pages) {
     for (const listing of items) {
       if (sort === 'distance' && listing.distanceKm === null) {
-        rows.set('unplaced', { kind: 'unplaced', key: 'unplaced', count: withoutPosition });
+        rows.set('unplaced', { kind: 'unplaced', count: withoutPosition });
       }
-      rows.set(listing.id, { kind: 'listing', key: listing.id, listing, isNew: isNew(listing) });
+      rows.set(listing.id, { kind: 'listing', listing, isNew: isNew(listing) });
     }
   }
   return [...rows.values()];
