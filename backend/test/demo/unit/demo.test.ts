@@ -24,6 +24,7 @@ test('an interrupted demo is built again, and the collector finds exactly the ho
     const listings = await store.reader.selectFrom('listings').selectAll().execute();
     const offers = await store.reader
       .selectFrom('offers')
+      .innerJoin('members', 'members.offerId', 'offers.id')
       .select(['listingId', 'externalId'])
       .execute();
     const homeOf = ({ externalId }) => externalId.slice(2);
