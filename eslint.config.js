@@ -36,12 +36,17 @@ const COLLECTOR_LAYERS = ['run', 'sources', 'formats', 'portals', 'normalise'].m
   (folder) => `./backend/app/collector/${folder}`,
 );
 
+const CATALOGUE_LAYERS = ['recording', 'regrouping', 'estimates', 'matching'].map(
+  (folder) => `./backend/app/catalogue/${folder}`,
+);
+
 const oneWay = (layers) =>
   layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
 
 const zones = [
   ...oneWay(BACKEND_LAYERS),
   ...oneWay(COLLECTOR_LAYERS),
+  ...oneWay(CATALOGUE_LAYERS),
   ...oneWay(SHARED_LAYERS),
   ...oneWay(MOBILE_LAYERS),
   {

@@ -7,6 +7,7 @@ export default defineConfig({
     'log-thread': 'backend/app/db/log-thread.ts',
     'run-thread': 'backend/app/collector/run/thread.ts',
     'catalogue-thread': 'backend/app/catalogue/regrouping/thread.ts',
+    'estimates-thread': 'backend/app/catalogue/estimates/thread.ts',
   },
   platform: 'node',
   target: 'node20',

@@ -1,3 +1,4 @@
+import { Threads } from '../../core/threads.ts';
 import { FIRST_ID, type Store } from '../../db/store.ts';
 import type { ContentRow } from '../../db/tables/estimates.ts';
 import { nextId } from '../../repositories/counters.ts';
@@ -5,7 +6,6 @@ import { saveContents, saveEstimates } from '../../repositories/estimates.ts';
 import { listIds } from '../../repositories/id-queues.ts';
 import { inPipeline, jobOn, type Job } from '../batches.ts';
 import { withRunLock } from '../lock.ts';
-import { withThreads, type Pass } from '../regrouping/passes.ts';
 import {
   changedContents,
   takeStep,
@@ -16,10 +16,15 @@ import {
 import { samplesByMarket, type MarketModel } from './fitting.ts';
 import { modelKeyOf } from './model-key.ts';
 import { layOut, newSurvey, type IdRange, type Layout } from './survey.ts';
+import type { EstimateTasks } from './thread.ts';
 
 const HOMES_PER_BATCH = 10_000;
 /** An estimate costs far less than a regrouping, so threads pay off later. */
 const BATCHES_FOR_THREADS = 5;
+
+interface Pass extends Job {
+  threads: Threads<EstimateTasks>;
+}
 
 /** Takes a step on each batch, in threads if there are many, and saves what each gives. */
 function forEachBatch<Name extends StepName>(
@@ -96,7 +101,10 @@ export async function refreshEstimates(job: Job, homesPerBatch = HOMES_PER_BATCH
   const survey = newSurvey(before - FIRST_ID);
   const ranges = idRanges(before, homesPerBatch).map((range) => ({ ...range, survey }));
   const threadsFrom = ranges.length > BATCHES_FOR_THREADS ? 0 : Infinity;
-  await withThreads({ ...job, threadsFrom }, async (pass) => {
+  const source = new URL('./thread.ts', import.meta.url);
+  const threads = new Threads<EstimateTasks>({ name: 'estimates-thread', source });
+  const pass = { ...job, threadsFrom, threads };
+  try {
     await forEachBatch(pass, 'Surveying the market', 'survey', ranges);
 
     const layout = layOut(survey);
@@ -123,7 +131,9 @@ export async function refreshEstimates(job: Job, homesPerBatch = HOMES_PER_BATCH
       if (changes.rows.length + changes.dropped.length > 0)
         await store.write((transaction) => saveEstimates(transaction, changes));
     });
-  });
+  } finally {
+    await threads.stop();
+  }
 }
 
 /** For one who has made several runs with `estimatesLater`. */

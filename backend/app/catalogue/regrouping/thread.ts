@@ -2,7 +2,6 @@
 import { serveTasks } from '../../core/threads.ts';
 import type { StoreLocation } from '../../db/store.ts';
 import { closeThreadStore, threadStore } from '../../db/thread-store.ts';
-import { takeStep, type StepInput, type StepName } from '../estimates/estimating.ts';
 import { findOutdatedOffers } from '../offer-columns.ts';
 import { makePlan, type PlanRequest } from './plan.ts';
 
@@ -11,8 +10,6 @@ const TASKS = {
     (await threadStore(location)).snapshot((db) => makePlan(db, request)),
   findOutdated: async ({ location, ids }: { location: StoreLocation; ids: number[] }) =>
     findOutdatedOffers((await threadStore(location)).reader, ids),
-  estimate: async (task: { location: StoreLocation; name: StepName; input: StepInput<StepName> }) =>
-    takeStep(await threadStore(task.location), task.name, task.input),
   close: closeThreadStore,
 };
 
