@@ -1,13 +1,13 @@
-import type { AskingSpan, DescribedHome, Standing } from '@kvartal/shared';
+import type { AskingSpan, DescribedHome, RoleFields } from '@kvartal/shared';
 import { CompiledQuery } from 'kysely';
 import { isSqlite, numberList } from '../db/bulk.ts';
 import { JSON_SQL, JsonFields } from '../db/json-sql.ts';
 import type { Db } from '../db/store.ts';
 
-type SurveyedListing = DescribedHome &
-  Standing & { id: number; price: number; address: string | null };
+type EstimatedListing = DescribedHome &
+  RoleFields & { id: number; price: number; address: string | null };
 
-const SURVEYED = new JsonFields<SurveyedListing>({
+const ESTIMATED_FIELDS = new JsonFields<EstimatedListing>({
   id: 'column',
   origin: 'column',
   state: 'column',
@@ -50,7 +50,7 @@ async function selectListings<Row>(
 /** The listings with an exact point in a range of ids. */
 export function findDescribedHomes(db: Db, { from, before }: { from: number; before: number }) {
   const where = `id >= ${from} and id < ${before} and "locationPrecision" = 'house'`;
-  return selectListings(db, SURVEYED, where);
+  return selectListings(db, ESTIMATED_FIELDS, where);
 }
 
 export async function findAddresses(db: Db, ids: readonly number[]) {

@@ -1,12 +1,11 @@
-import { HomeTable, reachKmOf, Shortlist } from '@kvartal/shared';
+import { HomeTable, reachKmOf, TopComparables } from '@kvartal/shared';
 import { describe, expect, it } from 'vitest';
-import { scoreEstimates } from '../../bench/estimates-score.ts';
 import { jobOn } from '../../app/catalogue/batches.ts';
 import { marketOfCell } from '../../app/catalogue/estimates/cells.ts';
 import { ComparableFinder } from '../../app/catalogue/estimates/comparable-finder.ts';
+import { layOut, newHomeArrays, loadHomes } from '../../app/catalogue/estimates/home-arrays.ts';
 import { dropOutdatedEstimate } from '../../app/catalogue/estimates/outdating.ts';
 import { refreshEstimates } from '../../app/catalogue/estimates/refresh.ts';
-import { layOut, newSurvey, surveyHomes } from '../../app/catalogue/estimates/survey.ts';
 import { rebuild } from '../../app/catalogue/rebuild.ts';
 import { undoRun } from '../../app/catalogue/recording/undo.ts';
 import { FIRST_ID } from '../../app/db/store.ts';
@@ -14,6 +13,7 @@ import { Chance } from '../../app/demo/chance.ts';
 import { changesAfter, latestVersion } from '../../app/repositories/changes.ts';
 import { updateListing } from '../../app/repositories/listing-writes.ts';
 import { openListing } from '../../app/services/listing-access.ts';
+import { scoreEstimates } from '../../bench/estimates-score.ts';
 import { emptyCatalogue, flat, hide } from './support.ts';
 
 /** Prices rise to the east, and a designer's repair adds 25%. */
@@ -96,13 +96,13 @@ describe('a district', () => {
 
   it('finds by the grid nearly all the comparables that a look at every home finds', async () => {
     const { store } = await catalogueOf(homes);
-    const survey = newSurvey(homes.length);
-    await surveyHomes(store, survey, { from: FIRST_ID, before: FIRST_ID + homes.length });
-    const finder = new ComparableFinder(survey, layOut(survey));
-    const table = new HomeTable(survey.values);
+    const arrays = newHomeArrays(homes.length);
+    await loadHomes(store, arrays, { from: FIRST_ID, before: FIRST_ID + homes.length });
+    const finder = new ComparableFinder(arrays, layOut(arrays));
+    const table = new HomeTable(arrays.values);
     let [wanted, found] = [0, 0];
     for (const home of homes.keys()) {
-      const list = new Shortlist(table, home, reachKmOf(marketOfCell(survey.cells[home])));
+      const list = new TopComparables(table, home, reachKmOf(marketOfCell(arrays.cells[home])));
       for (const other of homes.keys()) list.offer(other);
       wanted += list.comparables().length;
       found += finder

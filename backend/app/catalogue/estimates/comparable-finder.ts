@@ -4,10 +4,10 @@ import {
   HomeTable,
   MAX_AREA_GAP,
   reachKmOf,
-  Shortlist,
+  TopComparables,
 } from '@kvartal/shared';
 import { cellBeside, cellKmOf, CELLS_IN_REACH, marketOfCell } from './cells.ts';
-import type { Layout, Survey } from './survey.ts';
+import type { Layout, HomeArrays } from './home-arrays.ts';
 
 /** A tower may have thousands of flats of one size, and any of them will do. */
 const MAX_STEPS = 32;
@@ -17,7 +17,7 @@ const MAX_OFFERED = 48;
 const RINGS = [0, 2, 5, CELLS_IN_REACH];
 
 /** A cell's comparables, as places in the layout, and its offset from the home's cell. */
-interface Stock {
+interface NearCell {
   start: number;
   end: number;
   east: number;
@@ -38,7 +38,7 @@ function firstAtLeast(sorted: Uint32Array | Float32Array, from: number, to: numb
 
 const lengthOf = (across: number, up: number) => Math.sqrt(across * across + up * up);
 const cellsBetween = (offset: number) => Math.max(0, Math.abs(offset) - 1);
-const nearestFirst = (a: Stock, b: Stock) =>
+const nearestFirst = (a: NearCell, b: NearCell) =>
   a.gap - b.gap || lengthOf(a.east, a.north) - lengthOf(b.east, b.north);
 
 /** From a position in its cell, 0 to 1, to the nearest edge of the cell at `offset`. */
@@ -50,49 +50,49 @@ export class ComparableFinder {
   readonly table: HomeTable;
   private key = -1;
   /** The cells around `key`, nearest first, out to `RINGS[ring]`. */
-  private stocks: Stock[] = [];
+  private nearCells: NearCell[] = [];
   private ring = 0;
   private offered = 0;
 
   constructor(
-    private readonly survey: Survey,
+    private readonly arrays: HomeArrays,
     private readonly layout: Layout,
   ) {
-    this.table = new HomeTable(survey.values);
+    this.table = new HomeTable(arrays.values);
   }
 
   /** Quickest when the homes of one cell are asked for one after another. */
   comparablesOf(home: number): number[] {
     const { table } = this;
-    const key = this.survey.cells[home]!;
-    if (key !== this.key) [this.key, this.stocks, this.ring] = [key, [], 0];
-    const { stocks } = this;
+    const key = this.arrays.cells[home]!;
+    if (key !== this.key) [this.key, this.nearCells, this.ring] = [key, [], 0];
+    const { nearCells } = this;
     this.offered = 0;
     const market = marketOfCell(key);
     const cellKm = cellKmOf(market);
-    const list = new Shortlist(table, home, reachKmOf(market));
+    const list = new TopComparables(table, home, reachKmOf(market));
     const across = table.east(home) / cellKm - Math.floor(table.east(home) / cellKm);
     const up = table.north(home) / cellKm - Math.floor(table.north(home) / cellKm);
     for (let at = 0; ; at++) {
-      while (at === stocks.length) {
+      while (at === nearCells.length) {
         const reached = RINGS[this.ring]!;
         if (reached === CELLS_IN_REACH || distanceCost(reached * cellKm) > list.worstCost)
           return list.comparables();
         this.addRing();
       }
-      const stock = stocks[at]!;
-      if (this.offered >= MAX_OFFERED || distanceCost(stock.gap * cellKm) > list.worstCost)
+      const nearCell = nearCells[at]!;
+      if (this.offered >= MAX_OFFERED || distanceCost(nearCell.gap * cellKm) > list.worstCost)
         return list.comparables();
-      const km = lengthOf(cellsTo(across, stock.east), cellsTo(up, stock.north)) * cellKm;
+      const km = lengthOf(cellsTo(across, nearCell.east), cellsTo(up, nearCell.north)) * cellKm;
       const leastCost = distanceCost(km);
-      if (leastCost <= list.worstCost) this.offerStock(stock, home, leastCost, list);
+      if (leastCost <= list.worstCost) this.offerCell(nearCell, home, leastCost, list);
     }
   }
 
   private addRing(): void {
     const { keys, starts, comparableEnds } = this.layout;
     const [inner, outer] = [RINGS[this.ring]!, RINGS[++this.ring]!];
-    const added: Stock[] = [];
+    const added: NearCell[] = [];
     for (let north = -outer; north <= outer; north++) {
       const middle = cellBeside(this.key, 0, north);
       let cell = firstAtLeast(keys, 0, keys.length, middle - outer);
@@ -103,10 +103,15 @@ export class ComparableFinder {
           added.push({ start: starts[cell]!, end: comparableEnds[cell]!, east, north, gap });
       }
     }
-    this.stocks.push(...added.sort(nearestFirst));
+    this.nearCells.push(...added.sort(nearestFirst));
   }
 
-  private offerStock({ start, end }: Stock, home: number, leastCost: number, list: Shortlist) {
+  private offerCell(
+    { start, end }: NearCell,
+    home: number,
+    leastCost: number,
+    list: TopComparables,
+  ) {
     const { homes, areas } = this.layout;
     const area = this.table.logArea(home);
     let above = firstAtLeast(areas, start, end, area);

@@ -1,4 +1,4 @@
-// The steps of a refresh that threads can share. They write to the survey, and only read the database.
+// The steps of a refresh that threads can share. They write to the home arrays, and only read the database.
 import {
   appraise,
   estimateOf,
@@ -13,11 +13,17 @@ import { findContents, findEstimatesBetween } from '../../repositories/estimates
 import { marketOfCell, packCell, packIntegers } from './cells.ts';
 import { ComparableFinder } from './comparable-finder.ts';
 import { fitMarket, holdsUp, type FitRequest, type MarketModel } from './fitting.ts';
+import {
+  ESTIMATE_WIDTH,
+  loadHomes,
+  type IdRange,
+  type Layout,
+  type HomeArrays,
+} from './home-arrays.ts';
 import { foldOf } from './model-key.ts';
-import { ESTIMATE_WIDTH, surveyHomes, type IdRange, type Layout, type Survey } from './survey.ts';
 
 interface CellsRequest {
-  survey: Survey;
+  arrays: HomeArrays;
   layout: Layout;
   models: Map<number, MarketModel>;
   /** Places in the layout's list of cells. */
@@ -25,8 +31,8 @@ interface CellsRequest {
 }
 
 /** Estimates the homes of these cells, and gives the cells whose lists of homes have changed. */
-async function estimateCells(store: Store, { survey, layout, models, cells }: CellsRequest) {
-  const finder = new ComparableFinder(survey, layout);
+async function estimateCells(store: Store, { arrays, layout, models, cells }: CellsRequest) {
+  const finder = new ComparableFinder(arrays, layout);
   const { table } = finder;
 
   function estimate(home: number, model: MarketModel | undefined): void {
@@ -36,9 +42,9 @@ async function estimateCells(store: Store, { survey, layout, models, cells }: Ce
       appraisal && estimateOf(appraisal, model?.widths[table.newbuild(home)] ?? USUAL_WIDTH);
     if (!kept) return;
     const { estimatePrice, estimateLow, estimateHigh } = kept;
-    survey.estimates.set([estimatePrice, estimateLow, estimateHigh], home * ESTIMATE_WIDTH);
+    arrays.estimates.set([estimatePrice, estimateLow, estimateHigh], home * ESTIMATE_WIDTH);
     appraisal.comparables.forEach((other, at) => {
-      survey.comparables[home * MAX_COMPARABLES + at] = FIRST_ID + other;
+      arrays.comparables[home * MAX_COMPARABLES + at] = FIRST_ID + other;
     });
   }
 
@@ -47,11 +53,11 @@ async function estimateCells(store: Store, { survey, layout, models, cells }: Ce
     const homes = [...layout.homes.subarray(layout.starts[cell], layout.starts[cell + 1])];
     const model = models.get(marketOfCell(id));
     if (holdsUp(marketOfCell(id), model))
-      for (const home of homes) if (survey.roles[home]! >= ROLES.estimated) estimate(home, model);
+      for (const home of homes) if (arrays.roles[home]! >= ROLES.estimated) estimate(home, model);
     const listed = homes.map((home) => ({
       id: FIRST_ID + home,
-      role: survey.roles[home]!,
-      addressHash: survey.addressHashes[home]!,
+      role: arrays.roles[home]!,
+      addressHash: arrays.addressHashes[home]!,
       east: table.east(home),
       north: table.north(home),
       areaM2: Math.exp(table.logArea(home)),
@@ -75,7 +81,7 @@ export async function changedContents(
   return rows.filter(({ id, content }) => stored.get(id) !== content);
 }
 
-function estimateRowOf({ estimates, comparables }: Survey, id: number): EstimateRow | null {
+function estimateRowOf({ estimates, comparables }: HomeArrays, id: number): EstimateRow | null {
   const home = id - FIRST_ID;
   const at = home * ESTIMATE_WIDTH;
   if (!estimates[at]) return null;
@@ -90,13 +96,16 @@ function estimateRowOf({ estimates, comparables }: Survey, id: number): Estimate
   };
 }
 
-/** What must be written for these listings' estimates to be those of the survey. */
-async function compareEstimates(store: Store, { survey, ...range }: IdRange & { survey: Survey }) {
+/** What must be written for these listings' estimates to be those of the home arrays. */
+async function compareEstimates(
+  store: Store,
+  { arrays, ...range }: IdRange & { arrays: HomeArrays },
+) {
   const found = await findEstimatesBetween(store.reader, range);
   const stored = new Map(found.map((row) => [row.id, row]));
   const changes = { rows: [] as EstimateRow[], dropped: [] as number[], moved: [] as number[] };
   for (let id = range.from; id < range.before; id++) {
-    const [row, old] = [estimateRowOf(survey, id), stored.get(id)];
+    const [row, old] = [estimateRowOf(arrays, id), stored.get(id)];
     const hasMoved =
       row?.estimatePrice !== old?.estimatePrice ||
       row?.estimateLow !== old?.estimateLow ||
@@ -108,9 +117,9 @@ async function compareEstimates(store: Store, { survey, ...range }: IdRange & { 
   return changes;
 }
 
-export const STEPS = {
-  survey: (store: Store, { survey, ...range }: IdRange & { survey: Survey }) =>
-    surveyHomes(store, survey, range),
+const STEPS = {
+  load: (store: Store, { arrays, ...range }: IdRange & { arrays: HomeArrays }) =>
+    loadHomes(store, arrays, range),
   fit: (_: Store, request: FitRequest) => fitMarket(request),
   estimateCells,
   compareEstimates,

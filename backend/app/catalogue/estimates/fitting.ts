@@ -11,8 +11,8 @@ import {
 import { listAt } from '../../core/lists.ts';
 import { marketOfCell } from './cells.ts';
 import { ComparableFinder } from './comparable-finder.ts';
+import type { Layout, HomeArrays } from './home-arrays.ts';
 import { foldOf, FOLDS } from './model-key.ts';
-import type { Layout, Survey } from './survey.ts';
 
 /** More homes than this would change a fit by less than an estimate's rounding. */
 const MAX_SAMPLE = 8000;
@@ -126,14 +126,14 @@ export function samplesByMarket({ homes, keys, starts, comparableEnds }: Layout)
 }
 
 export interface FitRequest {
-  survey: Survey;
+  arrays: HomeArrays;
   layout: Layout;
   market: number;
   sample: number[];
 }
 
-export async function fitMarket({ survey, layout, market, sample }: FitRequest) {
-  const finder = new ComparableFinder(survey, layout);
+export async function fitMarket({ arrays, layout, market, sample }: FitRequest) {
+  const finder = new ComparableFinder(arrays, layout);
   const examples = sample.map((home) => ({ home, comparables: finder.comparablesOf(home) }));
   const worths = await fitWorths(finder.table, examples);
   const model: MarketModel = { worths, ...measureErrors(finder.table, examples, worths) };

@@ -14,8 +14,8 @@ import {
   type StepResult,
 } from './estimating.ts';
 import { samplesByMarket, type MarketModel } from './fitting.ts';
+import { layOut, newHomeArrays, type IdRange, type Layout } from './home-arrays.ts';
 import { modelKeyOf } from './model-key.ts';
-import { layOut, newSurvey, type IdRange, type Layout } from './survey.ts';
 import type { EstimateTasks } from './thread.ts';
 
 const HOMES_PER_BATCH = 10_000;
@@ -98,22 +98,22 @@ async function saveModels(store: Store, models: Map<number, MarketModel>): Promi
 export async function refreshEstimates(job: Job, homesPerBatch = HOMES_PER_BATCH): Promise<void> {
   const { store } = job;
   const before = await nextId(store.reader, 'listings');
-  const survey = newSurvey(before - FIRST_ID);
-  const ranges = idRanges(before, homesPerBatch).map((range) => ({ ...range, survey }));
+  const arrays = newHomeArrays(before - FIRST_ID);
+  const ranges = idRanges(before, homesPerBatch).map((range) => ({ ...range, arrays }));
   const threadsFrom = ranges.length > BATCHES_FOR_THREADS ? 0 : Infinity;
   const source = new URL('./thread.ts', import.meta.url);
   const threads = new Threads<EstimateTasks>({ name: 'estimates-thread', source });
   const pass = { ...job, threadsFrom, threads };
   try {
-    await forEachBatch(pass, 'Surveying the market', 'survey', ranges);
+    await forEachBatch(pass, 'Surveying the market', 'load', ranges);
 
-    const layout = layOut(survey);
+    const layout = layOut(arrays);
     const models = new Map<number, MarketModel>();
     await forEachBatch(
       pass,
       'Fitting the markets',
       'fit',
-      samplesByMarket(layout).map((sample) => ({ ...sample, survey, layout })),
+      samplesByMarket(layout).map((sample) => ({ ...sample, arrays, layout })),
       ({ market, model }) => models.set(market, model),
     );
     const batches = cellBatches(layout, homesPerBatch);
@@ -121,7 +121,7 @@ export async function refreshEstimates(job: Job, homesPerBatch = HOMES_PER_BATCH
       pass,
       'Estimating prices',
       'estimateCells',
-      batches.map((cells) => ({ survey, layout, models, cells })),
+      batches.map((cells) => ({ arrays, layout, models, cells })),
       (rows) => saveChanged(store, 'homeCells', rows, []),
     );
     await saveChanged(store, 'homeCells', [], await idsOtherThan(store, 'homeCells', layout.keys));

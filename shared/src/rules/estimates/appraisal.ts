@@ -3,7 +3,7 @@ import type { HomeTable } from './home-table.ts';
 import { TRAITS, type Worths } from './traits.ts';
 import { percentOver, type KeptEstimate } from './verdict.ts';
 
-export const MIN_COMPARABLES = 5;
+const MIN_COMPARABLES = 5;
 /** Prices are logarithms here. One that is twice or half the middle one is taken for a mistake. */
 const MAX_DEVIATION = Math.LN2;
 const HALF_WEIGHT_DEVIATION = 0.2;

@@ -3,7 +3,7 @@ export * from './home-table.ts';
 export * from './market-line.ts';
 export * from './markets.ts';
 export * from './roles.ts';
-export * from './shortlist.ts';
+export * from './top-comparables.ts';
 export * from './traits.ts';
 export * from './verdict.ts';
 export * from './working.ts';

@@ -13,11 +13,11 @@ export const ROLES = {
   comparable: 5,
 };
 
-export type Standing = Pick<ListingSummary, 'origin' | 'state' | 'lapsed' | 'facts'> & {
+export type RoleFields = Pick<ListingSummary, 'origin' | 'state' | 'lapsed' | 'facts'> & {
   unsettled?: boolean;
 };
 
-export function roleOf({ origin, state, lapsed, facts, unsettled }: Standing): number {
+export function roleOf({ origin, state, lapsed, facts, unsettled }: RoleFields): number {
   const isCollected = origin === 'aggregated';
   if (state !== 'active') return isCollected && state === 'removed' ? ROLES.gone : ROLES.none;
   if (lapsed) return ROLES.lapsed;

@@ -16,7 +16,7 @@ const trait = (factor: PriceFactor, worth: number, of: Trait['of']): Trait => ({
 });
 
 const log = (value: number | null | undefined) => (value ? Math.log(value) : NaN);
-const within = (least: number, value: number, most: number) =>
+const clamp = (least: number, value: number, most: number) =>
   Math.min(most, Math.max(least, value));
 const YEAR_2000 = 2000;
 
@@ -30,7 +30,7 @@ const TABLE = {
   rooms: trait('layout', 0, ({ rooms }) => Math.min(rooms ?? NaN, 5)),
   newness: trait('building', 0.1, ({ facts }) => {
     const year = facts.yearBuilt ?? facts.completionYear ?? NaN;
-    return (within(1955, year, 2050) - YEAR_2000) / 50;
+    return (clamp(1955, year, 2050) - YEAR_2000) / 50;
   }),
   newbuild: trait('building', 0, ({ propertyType }) => +(propertyType === 'newbuild')),
   repair: trait('repair', 0.03, ({ facts: { repair } }) =>
@@ -42,7 +42,7 @@ const TABLE = {
   land: trait('land', 0.2, ({ landM2 }) => log(landM2)),
   studio: trait('layout', 0, ({ rooms }) => (rooms === null ? NaN : +(rooms === 0))),
   kitchen: trait('layout', 0.03, ({ facts }) => log(facts.kitchenM2)),
-  ceiling: trait('layout', 0.05, ({ facts }) => within(2.4, facts.ceilingM ?? NaN, 3.6)),
+  ceiling: trait('layout', 0.05, ({ facts }) => clamp(2.4, facts.ceilingM ?? NaN, 3.6)),
   floor: trait('floor', 0.01, ({ floor }) => (floor === null ? NaN : log(Math.max(1, floor)))),
   groundFloor: trait('floor', -0.05, ({ floor }) => (floor === null ? NaN : +(floor <= 1))),
   topFloor: trait('floor', -0.02, ({ floor, floorsTotal }) =>

@@ -7,7 +7,7 @@ import type { Worths } from './traits.ts';
 import type { KeptEstimate } from './verdict.ts';
 
 /** How many of a building's homes its list shows. */
-export const BUILDING_LIST = { live: 6, gone: 3 };
+const BUILDING_LIST = { live: 6, gone: 3 };
 
 /** An estimate with its working. */
 export function explainEstimate(

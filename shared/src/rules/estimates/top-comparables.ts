@@ -5,7 +5,7 @@ export const MAX_COMPARABLES = 10;
 const SPARES = 2;
 
 /** The homes most like one home, among those offered. Of two that may be copies, one stays. */
-export class Shortlist {
+export class TopComparables {
   /** The most alike first. */
   readonly homes: number[] = [];
   private readonly costs: number[] = [];

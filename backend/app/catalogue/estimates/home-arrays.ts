@@ -11,7 +11,7 @@ const shared = (bytes: number) => new SharedArrayBuffer(bytes);
 /** The price, low and high of each estimate. */
 export const ESTIMATE_WIDTH = 3;
 
-export function newSurvey(size: number) {
+export function newHomeArrays(size: number) {
   return {
     values: new Float32Array(shared(size * HomeTable.BYTES_PER_HOME)),
     roles: new Uint8Array(shared(size)),
@@ -22,23 +22,23 @@ export function newSurvey(size: number) {
     comparables: new Int32Array(shared(size * MAX_COMPARABLES * 4)),
   };
 }
-export type Survey = ReturnType<typeof newSurvey>;
+export type HomeArrays = ReturnType<typeof newHomeArrays>;
 
 export interface IdRange {
   from: number;
   before: number;
 }
 
-export async function surveyHomes(store: Store, survey: Survey, range: IdRange): Promise<void> {
-  const table = new HomeTable(survey.values);
+export async function loadHomes(store: Store, arrays: HomeArrays, range: IdRange): Promise<void> {
+  const table = new HomeTable(arrays.values);
   for (const listing of await findDescribedHomes(store.reader, range)) {
     const market = marketOf(listing);
     if (market === null) continue;
     const home = listing.id - FIRST_ID;
     table.set(home, listing);
-    survey.roles[home] = roleOf(listing);
-    survey.cells[home] = cellKey(market, table.east(home), table.north(home));
-    survey.addressHashes[home] = crc32(listing.address ?? '');
+    arrays.roles[home] = roleOf(listing);
+    arrays.cells[home] = cellKey(market, table.east(home), table.north(home));
+    arrays.addressHashes[home] = crc32(listing.address ?? '');
   }
 }
 
@@ -64,7 +64,7 @@ function toShared(values: ArrayLike<number>): Uint32Array {
 const AREA_STEPS = 2 ** 24;
 const NOT_COMPARABLE = 2 ** 31;
 
-export function layOut({ values, roles, cells }: Survey): Layout {
+export function layOut({ values, roles, cells }: HomeArrays): Layout {
   const table = new HomeTable(values);
   const ranks = new Uint32Array(roles.length);
   for (let home = 0; home < roles.length; home++) {
