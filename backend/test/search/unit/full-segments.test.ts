@@ -41,6 +41,7 @@ test('a partition beyond one full segment still equals the plain search', async 
         ...someQuery(chance),
         dealType: 'sale',
         types: [],
+        bounds: null,
         sort,
         filters: { floorMin: 2, kitchenM2Min: 10.5, repair: ['euro'], orUnknown: ['repair'] },
       };
