@@ -169,10 +169,16 @@ test('going back from a listing or another tab keeps the scroll position', async
   await page.goBack();
   await expect.poll(cardInView).toBe(before);
 
-  await page.getByRole('button', { name: 'Map', exact: true }).click();
+  await page.getByRole('tab', { name: 'Map' }).click();
   await expect(page).toHaveURL(/\/map/);
   await page.getByRole('tab', { name: 'Search' }).click();
   await expect.poll(cardInView).toBe(before);
+});
+
+test('the Map button opens the map with the same query', async ({ page }) => {
+  await page.goto('/?types=plot');
+  await page.getByRole('button', { name: 'Map', exact: true }).click();
+  await expect(page).toHaveURL(/\/map\?types=plot/);
 });
 
 test('after a scroll, the cards stand in the DOM in the order that they are seen', async ({

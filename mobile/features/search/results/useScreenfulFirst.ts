@@ -12,8 +12,14 @@ export function useScreenfulFirst<Row>(all: Row[], screenful: number, listKey: s
   const hasRows = all.length > 0;
   useEffect(() => {
     if (!hasRows) return;
-    const timer = setTimeout(() => setPaintedKey(listKey), PAINT_MS);
-    return () => clearTimeout(timer);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => setPaintedKey(listKey), PAINT_MS);
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [listKey, hasRows]);
   const isWhole = paintedKey === listKey || all.length <= screenful;
   const rows = useMemo(() => (isWhole ? all : all.slice(0, screenful)), [all, isWhole, screenful]);
