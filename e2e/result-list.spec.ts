@@ -1,21 +1,32 @@
 import { gzipSync } from 'node:zlib';
 import { button, openTab } from './account-page.ts';
-import { flat, openWith } from './listing-fixtures.ts';
+import { daysAgo, flat, openWith } from './listing-fixtures.ts';
 import { list, scrollBy, sheet, tick, openFilters } from './search-page.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
 
 const cardsOf = (page) => list(page).getByTestId('listing-card');
 const DEFERRED_SCRIPTS = /\/(?!index-)[\w-]+\.js$/;
 
-test('three cards with photos fit the screen, each with all its figures', async ({ page }) => {
-  await page.goto('/?types=flat&withPhotos=true');
-  for (const at of [0, 1, 2]) {
-    const card = cardsOf(page).nth(at);
+test('three cards with photos fit the screen, each with all its figures', async ({
+  page,
+  ownBackend,
+}) => {
+  const photos = ['https://photos.example/1.png'];
+  await page.route(photos[0], (route) => route.fulfill({ path: 'mobile/assets/icon.png' }));
+  const flats = (price) => [2, 3, 4].map((floor) => flat(String(floor), price, { floor, photos }));
+  await ownBackend.importOffers('A', flats(9_000_000), daysAgo(3));
+  await ownBackend.importOffers('A', flats(8_500_000));
+  await ownBackend.importOffers('B', flats(8_700_000));
+  await openWith(page, ownBackend.url, '2 sources');
+
+  await expect(cardsOf(page)).toHaveCount(3);
+  for (const card of await cardsOf(page).all()) {
     await expect(card).toBeInViewport({ ratio: 1 });
     await expect(card.getByTestId('card-photo').locator('img')).toBeVisible();
-    await expect(card.getByTestId('card-price')).toHaveText(/\d\s₽/);
-    await expect(card.getByTestId('card-title')).toHaveText(/(room|Studio).*\d\sm²/);
-    for (const text of [/₽\/m²/, /Моск/, /Owner|Agency|Not stated/, /\d sources?/])
+    await expect(card.getByTestId('card-price')).toHaveText(/^8,500,000\s₽$/);
+    await expect(card.getByTestId('card-title')).toHaveText(/^2-room flat\s· 54\sm²/);
+    await expect(card.getByTestId('price-drop')).toBeVisible();
+    for (const text of [/157,407\s₽\/m²/, 'Лесная улица, 7', 'Owner', '2 sources'])
       await expect(card).toContainText(text);
   }
   await expectAccessible(page);

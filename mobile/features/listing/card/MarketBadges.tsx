@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 10,
+    rowGap: 2,
     marginTop: space.xs,
   },
 });

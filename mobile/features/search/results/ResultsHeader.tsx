@@ -45,7 +45,8 @@ export function ResultsHeader({ results, choice, actions }: Props) {
                 <Text
                   role="heading"
                   aria-live="polite"
-                  variant="subheading"
+                  variant="small"
+                  weight="bold"
                   color={outdated ? 'label' : 'heading'}
                   tabular
                 >
@@ -93,5 +94,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  count: { flexShrink: 1, paddingVertical: 2 },
+  // A long count wraps sooner than it pushes the sort to a line of its own.
+  count: { flexGrow: 1, flexBasis: 100, paddingVertical: 2 },
 });
