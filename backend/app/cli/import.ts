@@ -62,7 +62,15 @@ export function addImportCommand(program: Command): void {
     .option('--accept-changes', 'apply a run that changes many offers, or an older feed')
     .option('--json', 'print the outcome as JSON');
   addReadingOptions(command).action(async (locations: string[], flags: ImportFlags) => {
-    const { source, site, partial, staleAfter: staleAfterDays, at, acceptRemovals, acceptChanges } = flags;
+    const {
+      source,
+      site,
+      partial,
+      staleAfter: staleAfterDays,
+      at,
+      acceptRemovals,
+      acceptChanges,
+    } = flags;
     const reading = await readingOptionsOf(flags);
     const report = await withRealStore(flags, (store) =>
       withProgressBar((onProgress) =>

@@ -2,7 +2,8 @@ import { figure } from '../collector/run/judging/many.ts';
 import { percentText } from '../collector/tally.ts';
 import type { RunQuality } from '../repositories/runs.ts';
 
-const withBefore = (now: string, before: string) => (now === before ? now : `${now} (was ${before})`);
+const withBefore = (now: string, before: string) =>
+  now === before ? now : `${now} (was ${before})`;
 
 const namesIn = (now: object, before: object) => Object.keys({ ...now, ...before });
 

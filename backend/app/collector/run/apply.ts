@@ -25,11 +25,7 @@ async function recordObservations(run: WritingRun, diff: SourceDiff, removals: R
   await run.threads.stop();
 }
 
-function sourceAfter(
-  run: Run,
-  diff: SourceDiff,
-  removals: Removals,
-): SourceRow {
+function sourceAfter(run: Run, diff: SourceDiff, removals: Removals): SourceRow {
   const { source, at, counts, partial } = run;
   const same = !diff.isReworded && diff.unknown.length + counts.removed + counts.repriced === 0;
   const days = new Set([...(JSON.parse(source.daysRead) as number[]), moscowDay(at)]);

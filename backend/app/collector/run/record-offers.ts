@@ -68,7 +68,13 @@ export function recordSpooled<Item extends SpooledOffer>(
       return [
         item,
         {
-          columns: Object.assign(columns, { externalId, fingerprint, readingKey, loosePoint, profile }),
+          columns: Object.assign(columns, {
+            externalId,
+            fingerprint,
+            readingKey,
+            loosePoint,
+            profile,
+          }),
           content: { offer: texts[index]!, place },
           publishedAt,
           reportedPrices,
