@@ -52,18 +52,20 @@ test('two processes share one rate limit, search each write at once, and finish 
   const slow = begin('POST', '/listings', token);
   slow.setHeader('expect', '100-continue').flushHeaders();
   await once(slow, 'continue');
+  const answered = once(slow, 'response');
   const exit = server.stop();
-  await expect
-    .poll(
-      () =>
-        call('GET', '/health').then(
-          ({ status }) => status,
-          () => 0,
-        ),
-      { timeout: 5000 },
-    )
-    .not.toBe(200);
-  const [response] = await once(slow.end(JSON.stringify(FLAT)), 'response');
+  // A connection that comes as the workers close may get no answer until the command has ended.
+  const health = () =>
+    fetch(`${server.url}/health`, {
+      signal: AbortSignal.timeout(1000),
+      headers: { connection: 'close' },
+    }).then(
+      ({ status }) => status,
+      () => 0,
+    );
+  await expect.poll(health, { timeout: 5000 }).not.toBe(200);
+  slow.end(JSON.stringify(FLAT));
+  const [response] = await answered;
   expect(response.resume().statusCode).toBe(201);
   expect(await exit).toBe(0);
 }, 240_000);
