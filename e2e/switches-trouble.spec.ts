@@ -14,7 +14,8 @@ for (const [part, cut] of Object.entries(CUTS)) {
     await alerts.click();
     await expect(unreachable(page)).toBeVisible();
     await expect(alerts).toBeEnabled();
-    await alerts.setChecked(wanted);
+    await expect(alerts).toBeChecked({ checked: !wanted });
+    await alerts.click();
     await expect
       .poll(async () => (await account.call('GET', '/me')).notifySavedSearches)
       .toBe(wanted);
@@ -46,9 +47,12 @@ for (const [part, cut] of Object.entries(CUTS)) {
     await signInAt(page, '/my-listings', account);
     await cut(page, 'DELETE', /^\/listings\/\d+$/);
     await manage(page, 'Delete');
+    await expect(shown(page, 'Delete this listing?')).toBeVisible();
     await button(page, 'Delete').click();
     await expect(unreachable(page)).toBeVisible();
+    await expect(button(page, 'Delete')).toHaveCount(0);
     await manage(page, 'Delete');
+    await expect(shown(page, 'Delete this listing?')).toBeVisible();
     await button(page, 'Delete').click();
     await expect(shown(page, 'No listings yet')).toBeVisible();
     expect(await ownListings(account)).toEqual([]);
