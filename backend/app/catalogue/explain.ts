@@ -1,12 +1,13 @@
 import type { Db } from '../db/store.ts';
 import {
-  findOffersInBlocks,
   findOffersOfListings,
+  findPlacedOffers,
+  listOffersInBlocks,
   type PlacedOffer,
 } from '../repositories/members.ts';
 import { groupBy } from '../core/lists.ts';
 import { loadSources } from './listed-offers.ts';
-import { blocksAround } from './matching/blocks.ts';
+import { blocksAround, joinBlocks } from './matching/blocks.ts';
 import type { Pair } from './matching/candidate.ts';
 import type { MatchFields } from './matching/fields.ts';
 import type { Evidence, MergeRefusal } from './matching/rules.ts';
@@ -45,10 +46,7 @@ async function findNeighbours(db: Db, own: PlacedOffer[]): Promise<PlacedOffer[]
       ),
     );
   });
-  const nearby = await findOffersInBlocks(db, {
-    byAddress: arounds.flatMap(({ byAddress }) => byAddress),
-    byPoint: arounds.flatMap(({ byPoint }) => byPoint),
-  });
+  const nearby = await findPlacedOffers(db, await listOffersInBlocks(db, joinBlocks(arounds)));
   const latest = own.at(-1)!;
   const ranked = nearby
     .filter(({ listingId }) => listingId !== null && listingId !== latest.listingId)

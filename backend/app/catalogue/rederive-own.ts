@@ -4,7 +4,8 @@ import { findEvents } from '../repositories/events.ts';
 import { listIds } from '../repositories/id-queues.ts';
 import { updateListing } from '../repositories/listing-writes.ts';
 import { selectOwnListings } from '../repositories/users/own-listings.ts';
-import { inBatches, type Job } from './batches.ts';
+import { inBatches } from './batches.ts';
+import type { Job } from './job.ts';
 import { jsonOrNull } from './derive.ts';
 
 /** Works out anew what its history puts on the row of each user's listing. A draft has no history. */

@@ -3,17 +3,19 @@ import type { Store } from '../db/store.ts';
 import { enqueue } from '../repositories/id-queues.ts';
 import { selectOfferIds } from '../repositories/offers.ts';
 import { findSources, moveSource, saveSource } from '../repositories/runs.ts';
-import { jobOn, type Job } from './batches.ts';
+import { runJob, type JobOptions } from './job.ts';
 import { refreshEstimates } from './estimates/refresh.ts';
-import { withRunLock } from './lock.ts';
 import { lapseDueOffers } from './recording/lapses.ts';
 import { settleListings } from './regrouping/passes.ts';
 import { findSourceNamed, sourceNamed } from './sources.ts';
 
 /** Lapses the source's offers and gives their number. Its next run, if any, brings it back. */
-export function retireSource(store: Store, name: string, options?: Partial<Job>): Promise<number> {
-  const job = jobOn(store, options);
-  return withRunLock(store, job.onProgress, async () => {
+export function retireSource(
+  store: Store,
+  name: string,
+  options: JobOptions = {},
+): Promise<number> {
+  return runJob(store, options, async (job) => {
     const source = await sourceNamed(store.reader, name);
     await store.write(({ db }) =>
       saveSource(db, { ...source, retiredAt: source.retiredAt ?? Date.now() }),
@@ -26,9 +28,8 @@ export function retireSource(store: Store, name: string, options?: Partial<Job>)
 }
 
 /** Its site is renamed too, unless that has a name of its own. */
-export function renameSource(store: Store, from: string, to: string, options?: Partial<Job>) {
-  const job = jobOn(store, options);
-  return withRunLock(store, job.onProgress, async () => {
+export function renameSource(store: Store, from: string, to: string, options: JobOptions = {}) {
+  return runJob(store, options, async (job) => {
     await store.write(async ({ db }) => {
       const { name } = await sourceNamed(db, from);
       const others = (await findSources(db)).filter((source) => source.name !== name);

@@ -12,13 +12,13 @@ const isCurrent = async ({ reader }: Store) =>
 export async function upgradeCatalogue(store: Store, onProgress?: ProgressListener): Promise<void> {
   if (await isCurrent(store)) return;
   // Every command comes here, and nearly none needs these.
-  const [{ withRunLock }, { rederive }] = await Promise.all([
-    import('./lock.ts'),
+  const [{ runJob }, { rederive }] = await Promise.all([
+    import('./job.ts'),
     import('./rebuild.ts'),
   ]);
-  await withRunLock(store, onProgress, async () => {
+  await runJob(store, { onProgress }, async (job) => {
     if (await isCurrent(store)) return;
-    await rederive(store, onProgress);
+    await rederive(job);
     await store.write(({ db }) => writeSetting(db, 'derivedVersion', DERIVED_VERSION));
   });
 }

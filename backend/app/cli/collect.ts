@@ -4,6 +4,8 @@ import { refreshEstimatesAfterRuns } from '../catalogue/estimates/refresh.ts';
 import { loadSourcesFile, type SourcesFile } from '../collector/sources/sources-file.ts';
 import { OperatorError } from '../core/operator-error.ts';
 import { sourceKey } from '../core/source-name.ts';
+import { withThreads, type Threads } from '../core/threads.ts';
+import type { Store } from '../db/store.ts';
 import { collectIfDue, collectSource } from '../tasks/collect.ts';
 import { dataCommand, withRealStore, type DataOption } from './command.ts';
 import { withProgressBar } from './progress.ts';
@@ -34,7 +36,7 @@ async function collect(flags: CollectFlags): Promise<void> {
   const file = narrowedTo(await loadSourcesFile(flags.sources), flags.source);
   const { acceptRemovals, acceptChanges } = flags;
   const limit = pLimit(SOURCES_AT_ONCE);
-  await withRealStore(flags, async (store) => {
+  async function collectAll(store: Store, threads: Threads) {
     const outcomes = await Promise.allSettled(
       file.sources.map((source) =>
         limit(async () => {
@@ -43,6 +45,7 @@ async function collect(flags: CollectFlags): Promise<void> {
               acceptRemovals,
               acceptChanges,
               estimatesLater: true,
+              threads,
               onProgress,
             }),
           );
@@ -53,8 +56,11 @@ async function collect(flags: CollectFlags): Promise<void> {
     );
     for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
     if (outcomes.some((outcome) => outcome.status === 'fulfilled' && outcome.value))
-      await withProgressBar((onProgress) => refreshEstimatesAfterRuns(store, { onProgress }));
-  });
+      await withProgressBar((onProgress) =>
+        refreshEstimatesAfterRuns(store, { threads, onProgress }),
+      );
+  }
+  await withRealStore(flags, (store) => withThreads((threads) => collectAll(store, threads)));
 }
 
 export function addCollectCommand(program: Command): void {

@@ -1,6 +1,5 @@
 // A thread does not inherit the TypeScript loader of tsx or Vitest.
-import { workerData } from 'piscina';
 import { register } from 'tsx/esm/api';
 
 register();
-export default (await import(workerData)).default;
+export default async (task) => (await import(task.source)).default(task);

@@ -11,25 +11,30 @@ const YOUNG_HEAP_MB = 96;
 const OLD_HEAP_MB = 1800;
 
 type Task = (input: never) => unknown;
-/** What a thread's entry can do. `close` is its last task. */
+/** What an entry can do. `close` is its last task. */
 export type Tasks = Record<string, Task> & { close(): Promise<void> };
 
 /** `name` is the entry's name in the bundle, and `source` its file. */
-export interface ThreadEntry {
+export interface ThreadEntry<Own extends Tasks = Tasks> {
   name: string;
   source: URL;
+  /** Never set: it gives the types of the entry's tasks. */
+  tasks?: Own;
+}
+
+interface Thread {
+  started: Promise<Piscina>;
+  entries: Set<ThreadEntry>;
+  unfinished: number;
 }
 
 function withCode(error: Error): never {
   throw Object.assign(error, error.cause);
 }
 
-async function startThread({ name, source }: ThreadEntry): Promise<Piscina> {
+async function startThread(): Promise<Piscina> {
   const { Piscina } = await import('piscina');
-  const fromSource = import.meta.url.endsWith('.ts');
   return new Piscina({
-    filename: new URL(`./${fromSource ? 'thread-from-source' : name}.js`, import.meta.url).href,
-    workerData: source.href,
     minThreads: 1,
     maxThreads: 1,
     concurrentTasksPerWorker: QUEUED_PER_THREAD,
@@ -42,32 +47,57 @@ async function startThread({ name, source }: ThreadEntry): Promise<Piscina> {
   });
 }
 
-/** Worker threads that take tasks in turn. Each starts with its first task, and keeps its state. */
-export class Threads<Own extends Tasks> {
-  private readonly started: Promise<Piscina>[] = [];
-  private sent = 0;
+async function send(thread: Thread, entry: ThreadEntry, task: object): Promise<unknown> {
+  const file = import.meta.url.endsWith('.ts') ? 'thread-from-source' : entry.name;
+  const filename = new URL(`./${file}.js`, import.meta.url).href;
+  thread.entries.add(entry);
+  thread.unfinished++;
+  return (await thread.started)
+    .run({ ...task, source: entry.source.href }, { filename })
+    .catch(withCode)
+    .finally(() => thread.unfinished--);
+}
 
-  constructor(
-    private readonly entry: ThreadEntry,
-    private readonly count = THREAD_COUNT,
-  ) {}
+/**
+ * Worker threads, each started by its first task. They serve all the stages of a command, since a
+ * new thread takes seconds to load and compile its code.
+ */
+export class Threads {
+  private readonly all: Thread[] = [];
 
-  async run<Name extends keyof Own>(
+  constructor(private readonly count = THREAD_COUNT) {}
+
+  get haveStarted(): boolean {
+    return this.all.length > 0;
+  }
+
+  run<Own extends Tasks, Name extends keyof Own>(
+    entry: ThreadEntry<Own>,
     name: Name,
     input: Parameters<Own[Name]>[0],
   ): Promise<Awaited<ReturnType<Own[Name]>>> {
-    const starting = (this.started[this.sent++ % this.count] ??= startThread(this.entry));
-    const answer: unknown = await (await starting).run({ name, input }).catch(withCode);
-    return answer as Awaited<ReturnType<Own[Name]>>;
+    const { all } = this;
+    if (all.length < this.count)
+      all.push({ started: startThread(), entries: new Set(), unfinished: 0 });
+    const freest = all.reduce((best, next) => (next.unfinished < best.unfinished ? next : best));
+    return send(freest, entry, { name, input }) as Promise<Awaited<ReturnType<Own[Name]>>>;
   }
 
   async stop(): Promise<void> {
-    const stopping = this.started.splice(0).map(async (starting) => {
-      const thread = await starting;
-      await thread.run({ name: 'close' }).finally(() => thread.destroy());
+    const stopping = this.all.splice(0).map(async (thread) => {
+      try {
+        for (const entry of thread.entries) await send(thread, entry, { name: 'close' });
+      } finally {
+        await (await thread.started).destroy();
+      }
     });
     await Promise.allSettled(stopping);
   }
+}
+
+export function withThreads<Result>(work: (threads: Threads) => Promise<Result>) {
+  const threads = new Threads();
+  return work(threads).finally(() => threads.stop());
 }
 
 /** The default export of a thread's entry. */

@@ -1,5 +1,7 @@
-import { CompiledQuery, SqliteAdapter, sql, type RawBuilder } from 'kysely';
+import { CompiledQuery, SqliteAdapter, sql, type Expression, type RawBuilder } from 'kysely';
+import { groupBy } from '../core/lists.ts';
 import type { Db } from './engine.ts';
+import { JSON_SQL } from './json-sql.ts';
 import type { Tables } from './tables/index.ts';
 
 /** Few sizes, so that statements are reused. SQLite is quickest with short ones, and needs no trips. */
@@ -29,19 +31,20 @@ function targetText(db: Db, table: string, sample: object, rowCount: number): st
 }
 
 /**
- * Inserts rows that all have the same keys. With `replaceBy`, a row that exists is overwritten.
- * Bytes are stored as the UTF-8 text that they hold. The query builder takes longer over each value than
- * the database does, so it is bypassed.
+ * Inserts rows that all have the same keys. With `replaceBy`, a row that exists is overwritten,
+ * whole or in its `replaced` columns. Bytes are stored as the UTF-8 text that they hold. The query
+ * builder takes longer over each value than the database does, so it is bypassed.
  */
 export async function insertRows<Table extends keyof Tables>(
   db: Db,
   table: Table,
   rows: readonly Tables[Table][],
   replaceBy?: keyof Tables[Table] & string,
+  replaced?: string[],
 ): Promise<void> {
   const [sample = {}] = rows;
   const columns = Object.keys(sample) as (keyof Tables[Table] & string)[];
-  const updates = columns
+  const updates = (replaced ?? columns)
     .filter((name) => name !== replaceBy)
     .map((name) => `"${name}" = excluded."${name}"`);
   const onConflict = replaceBy
@@ -62,6 +65,23 @@ export async function insertRows<Table extends keyof Tables>(
   }
 }
 
+/** Sets only the columns that differ, since SQLite rewrites each index of a column that is set. */
+export async function changeRows<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  key: keyof Tables[Table] & string,
+  changes: readonly { before: Tables[Table]; row: Tables[Table] }[],
+): Promise<void> {
+  const alike = groupBy(changes, ({ before, row }) =>
+    (Object.keys(row) as (typeof key)[]).filter((name) => row[name] !== before[name]).join(),
+  );
+  alike.delete('');
+  for (const [names, group] of alike) {
+    const rows = group.map(({ row }) => row);
+    await insertRows(db, table, rows, key, names.split(','));
+  }
+}
+
 /** A subquery with one column, `value`, over any number of values sent as one parameter. */
 function valueList<Value>(
   db: Db,
@@ -75,3 +95,26 @@ function valueList<Value>(
 
 export const numberList = (db: Db, values: readonly number[]) => valueList(db, values, 'bigint');
 export const textList = (db: Db, values: readonly string[]) => valueList(db, values, 'text');
+
+/**
+ * Reads a query's columns, each as one list in JSON, which costs far less than many rows.
+ * Those that are `'json'` hold JSON already.
+ */
+export async function readColumns<Row>(
+  db: Db,
+  query: Expression<{ [Name in keyof Row]: unknown }>,
+  kinds: Record<keyof Row, 'value' | 'json'>,
+): Promise<{ [Name in keyof Row]: Row[Name][] }> {
+  const { arrayOfRows } = JSON_SQL[isSqlite(db) ? 'sqlite' : 'postgres'];
+  const lists = Object.entries(kinds).map(([name, kind]) => {
+    const list =
+      kind === 'json'
+        ? `concat('[', string_agg(coalesce("${name}", 'null'), ','), ']')`
+        : arrayOfRows(`"${name}"`);
+    return `cast(${list} as text) as "${name}"`;
+  });
+  const { rows } = await sql<Record<string, string>>`
+    select ${sql.raw(lists.join())} from ${query} as asked`.execute(db);
+  const columns = Object.entries(rows[0]!).map(([name, list]) => [name, JSON.parse(list)] as const);
+  return Object.fromEntries(columns) as { [Name in keyof Row]: Row[Name][] };
+}

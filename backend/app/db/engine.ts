@@ -11,6 +11,8 @@ export interface Engine {
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** While it is on, commits return before they are on disk, and the log is moved only by `checkpoint`. */
   deferSyncing(on: boolean): void;
+  /** How many pages the log holds, and how many of them are not yet in the database. */
+  logSize(): { pages: number; unmoved: number };
   /** Moves the log into the database. For the `whole` of it, it waits briefly for readers and starts it afresh. */
   checkpoint(options: { whole: boolean }): void;
   /** Leaves no copy of deleted rows in an embedded database's files, at once or when its readers allow. */

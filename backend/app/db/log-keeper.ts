@@ -1,45 +1,58 @@
-import { Threads } from '../core/threads.ts';
+import { Threads, type ThreadEntry } from '../core/threads.ts';
 import type { LogTasks } from './log-thread.ts';
 import type { Store } from './store.ts';
 
 /** Threads are always reading, so SQLite would never find a moment to start its log afresh. */
-const BATCHES_PER_LOG = 24;
-/** Batches rewrite the same pages of the index of phones, so moving them early is wasted. */
-const MOVE_FROM_BATCH = 14;
+const MAX_LOG_PAGES = 48_000;
+/** Batches rewrite the same pages of the indexes, so moving them early is wasted. */
+const PAGES_PER_MOVE = 10_000;
+
+const LOG_THREAD: ThreadEntry<LogTasks> = {
+  name: 'log-thread',
+  source: new URL('./log-thread.ts', import.meta.url),
+};
 
 /**
  * Takes the disk's work off a writer of many batches. A power cut may then undo the last of them,
  * as if the process had been killed a little earlier.
  */
 export class LogKeeper {
-  private readonly thread = new Threads<LogTasks>(
-    { name: 'log-thread', source: new URL('./log-thread.ts', import.meta.url) },
-    1,
-  );
+  private readonly thread = new Threads(1);
   private moving: Promise<void> | undefined;
-  private saved = 0;
+  private isOn = false;
+  private pagesBefore = 0;
 
-  constructor(private readonly store: Store) {
-    store.deferSyncing(true);
+  constructor(private readonly store: Store) {}
+
+  start(): void {
+    this.store.deferSyncing((this.isOn = true));
   }
 
   /** `readersDone` tells when no thread is reading. */
   async afterBatch(readersDone: () => Promise<unknown>): Promise<void> {
-    const turn = ++this.saved % BATCHES_PER_LOG;
-    if (turn === 0) {
-      await Promise.all([readersDone(), this.moving]);
+    if (!this.isOn) return;
+    const { pages, unmoved } = this.store.logSize();
+    // A long reader, such as a backup, keeps the log from starting afresh. The next try is then as far on.
+    const isFull = Math.floor(pages / MAX_LOG_PAGES) > Math.floor(this.pagesBefore / MAX_LOG_PAGES);
+    this.pagesBefore = pages;
+    if (isFull) {
+      await Promise.all([readersDone(), this.move()]);
       this.store.checkpoint({ whole: true });
-    } else if (turn >= MOVE_FROM_BATCH) {
-      // What it fails to move stays in the log, and the next checkpoint here reports the fault.
-      this.moving ??= this.thread
-        .run('move', this.store.location)
-        .catch(() => undefined)
-        .finally(() => (this.moving = undefined));
-    }
+    } else if (unmoved >= PAGES_PER_MOVE) void this.move();
   }
 
-  async close(): Promise<void> {
+  /** The next commit is on disk when it returns, and so are all before it. */
+  async stop(): Promise<void> {
+    if (!this.isOn) return;
     await this.thread.stop();
-    this.store.deferSyncing(false);
+    this.store.deferSyncing((this.isOn = false));
+  }
+
+  /** What it fails to move stays in the log, and the writer's next checkpoint reports the fault. */
+  private move(): Promise<void> {
+    return (this.moving ??= this.thread
+      .run(LOG_THREAD, 'move', this.store.location)
+      .catch(() => undefined)
+      .finally(() => (this.moving = undefined)));
   }
 }

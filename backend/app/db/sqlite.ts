@@ -155,6 +155,12 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
     reader: withKysely(reading),
     transact: (work) => inTurn(() => transactNow(work)),
     deferSyncing: (on) => void writing.exec(on ? DEFERRED_SYNCING : SYNCING),
+    logSize() {
+      const [size] = writing.pragma('wal_checkpoint(noop)') as [
+        { log: number; checkpointed: number },
+      ];
+      return { pages: size.log, unmoved: size.log - size.checkpointed };
+    },
     checkpoint({ whole }) {
       const [waitMs, mode] = whole ? [READERS_WAIT_MS, 'restart'] : [0, 'passive'];
       writing.exec(

@@ -1,56 +1,66 @@
 import type { AskingSpan, DescribedHome, RoleFields } from '@kvartal/shared';
-import { CompiledQuery } from 'kysely';
-import { isSqlite, numberList } from '../db/bulk.ts';
-import { JSON_SQL, JsonFields } from '../db/json-sql.ts';
+import { numberList, readColumns } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 
-type EstimatedListing = DescribedHome &
+type SurveyedHome = DescribedHome &
   RoleFields & { id: number; price: number; address: string | null };
 
-const ESTIMATED_FIELDS = new JsonFields<EstimatedListing>({
-  id: 'column',
-  origin: 'column',
-  state: 'column',
-  lapsed: { holds: 'lapsed = 1' },
-  unsettled: { holds: 'unsettled = 1' },
-  dealType: 'column',
-  propertyType: 'column',
-  price: 'column',
-  areaM2: 'column',
-  landM2: 'column',
-  rooms: 'column',
-  floor: 'column',
-  floorsTotal: 'column',
+const SURVEYED = {
+  id: 'value',
+  origin: 'value',
+  state: 'value',
+  lapsed: 'value',
+  unsettled: 'value',
+  dealType: 'value',
+  propertyType: 'value',
+  price: 'value',
+  areaM2: 'value',
+  landM2: 'value',
+  rooms: 'value',
+  floor: 'value',
+  floorsTotal: 'value',
   facts: 'json',
-  address: 'column',
-  lat: 'column',
-  lng: 'column',
-  locationPrecision: 'column',
-});
-
-const dialectOf = (db: Db) => JSON_SQL[isSqlite(db) ? 'sqlite' : 'postgres'];
-
-async function selectListings<Row>(
-  db: Db,
-  fields: JsonFields<Row>,
-  where: string,
-  parameters: unknown[] = [],
-): Promise<Row[]> {
-  const dialect = dialectOf(db);
-  const all = dialect.arrayOfRows(fields.asArray(dialect));
-  const { rows } = await db.executeQuery<{ json: string }>(
-    CompiledQuery.raw(
-      `select cast(${all} as text) as json from listings where ${where}`,
-      parameters,
-    ),
-  );
-  return (JSON.parse(rows[0]!.json) as unknown[]).map(fields.rowOf);
-}
+  address: 'value',
+  lat: 'value',
+  lng: 'value',
+} as const;
 
 /** The listings with an exact point in a range of ids. */
-export function findDescribedHomes(db: Db, { from, before }: { from: number; before: number }) {
-  const where = `id >= ${from} and id < ${before} and "locationPrecision" = 'house'`;
-  return selectListings(db, ESTIMATED_FIELDS, where);
+export async function findDescribedHomes(
+  db: Db,
+  { from, before }: { from: number; before: number },
+): Promise<SurveyedHome[]> {
+  const query = db
+    .selectFrom('listings')
+    .selectAll()
+    .where('id', '>=', from)
+    .where('id', '<', before)
+    .where('locationPrecision', '=', 'house');
+  const all = await readColumns<Pick<Required<SurveyedHome>, keyof typeof SURVEYED>>(
+    db,
+    query,
+    SURVEYED,
+  );
+  return all.id.map((id, at) => ({
+    id,
+    origin: all.origin[at]!,
+    state: all.state[at]!,
+    lapsed: Boolean(all.lapsed[at]),
+    unsettled: Boolean(all.unsettled[at]),
+    dealType: all.dealType[at]!,
+    propertyType: all.propertyType[at]!,
+    price: all.price[at]!,
+    areaM2: all.areaM2[at] ?? null,
+    landM2: all.landM2[at] ?? null,
+    rooms: all.rooms[at] ?? null,
+    floor: all.floor[at] ?? null,
+    floorsTotal: all.floorsTotal[at] ?? null,
+    facts: all.facts[at]!,
+    address: all.address[at] ?? null,
+    lat: all.lat[at] ?? null,
+    lng: all.lng[at] ?? null,
+    locationPrecision: 'house',
+  }));
 }
 
 export async function findAddresses(db: Db, ids: readonly number[]) {
@@ -70,18 +80,31 @@ interface AskingHistory {
   shownBy: string[];
 }
 
-const HISTORY = new JsonFields<AskingHistory>({
-  id: 'column',
-  areaM2: 'column',
-  askingSpans: 'json',
-  checkedAt: 'column',
-  shownBy: 'json',
-});
-
 /** Of those among `ids` that were collected, and are neither hidden nor auctions. */
-export function findAskingHistories(db: Db, ids: readonly number[]): Promise<AskingHistory[]> {
-  const dialect = dialectOf(db);
-  const where = `${dialect.amongIds} and "askingSpans" is not null and "areaM2" > 0
-    and state <> 'hidden' and facts not like '%"isAuction":true%'`;
-  return selectListings(db, HISTORY, where, [dialect.idList(ids)]);
+export async function findAskingHistories(
+  db: Db,
+  ids: readonly number[],
+): Promise<AskingHistory[]> {
+  const query = db
+    .selectFrom('listings')
+    .selectAll()
+    .where('id', 'in', numberList(db, ids))
+    .where('askingSpans', 'is not', null)
+    .where('areaM2', '>', 0)
+    .where('state', '!=', 'hidden')
+    .where('facts', 'not like', '%"isAuction":true%');
+  const all = await readColumns<AskingHistory>(db, query, {
+    id: 'value',
+    areaM2: 'value',
+    askingSpans: 'json',
+    checkedAt: 'value',
+    shownBy: 'json',
+  });
+  return all.id.map((id, at) => ({
+    id,
+    areaM2: all.areaM2[at]!,
+    askingSpans: all.askingSpans[at]!,
+    checkedAt: all.checkedAt[at]!,
+    shownBy: all.shownBy[at]!,
+  }));
 }

@@ -1,6 +1,7 @@
 import { insertRows, numberList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 import type { AliasRow, MemberRow } from '../db/tables/offers.ts';
+import { listIds } from './id-queues.ts';
 
 const selectOffers = (db: Db) =>
   db
@@ -19,14 +20,22 @@ export function findPlacedOffers(db: Db, ids: readonly number[]) {
   return selectOffers(db).where('id', 'in', numberList(db, ids)).orderBy('id').execute();
 }
 
+const selectMemberIds = (db: Db, listingIds: readonly number[]) =>
+  db
+    .selectFrom('members')
+    .select('offerId as id')
+    .where('listingId', 'in', numberList(db, listingIds));
+
+export const listOffersOfListings = (db: Db, listingIds: readonly number[]) =>
+  listIds(db, selectMemberIds(db, listingIds));
+
 /** Ended ones too, oldest first. */
 export function findOffersOfListings(db: Db, listingIds: readonly number[]) {
   // With the condition on the outer join, SQLite would read every offer.
-  const members = db
-    .selectFrom('members')
-    .select('offerId')
-    .where('listingId', 'in', numberList(db, listingIds));
-  return selectOffers(db).where('id', 'in', members).orderBy('id').execute();
+  return selectOffers(db)
+    .where('id', 'in', selectMemberIds(db, listingIds))
+    .orderBy('id')
+    .execute();
 }
 
 export interface Blocks {
@@ -40,9 +49,8 @@ export function selectIdsInBlocks(db: Db, { byAddress, byPoint }: Blocks) {
   return idsIn('addressBlock', byAddress).unionAll(idsIn('pointBlock', byPoint));
 }
 
-export function findOffersInBlocks(db: Db, blocks: Blocks) {
-  return selectOffers(db).where('id', 'in', selectIdsInBlocks(db, blocks)).execute();
-}
+export const listOffersInBlocks = (db: Db, blocks: Blocks) =>
+  listIds(db, selectIdsInBlocks(db, blocks));
 
 export async function saveMembers(db: Db, added: MemberRow[], changed: MemberRow[]): Promise<void> {
   // Rows that cannot replace any other are much quicker to insert.

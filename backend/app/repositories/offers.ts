@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { insertRows, numberList, textList } from '../db/bulk.ts';
+import { changeRows, insertRows, numberList, readColumns, textList } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 import type { OfferContentRow, OfferRow } from '../db/tables/offers.ts';
 
@@ -48,6 +48,16 @@ export async function replaceOffers(db: Db, rows: OfferRow[], contents: OfferCon
   await insertRows(db, 'offerContents', contents, 'id');
 }
 
+/** Quicker than `replaceOffers`, for a caller that has the stored rows. */
+export async function changeOffers(
+  db: Db,
+  changes: { before: OfferRow; row: OfferRow }[],
+  contents: OfferContentRow[],
+) {
+  await changeRows(db, 'offers', 'id', changes);
+  await replaceOffers(db, [], contents);
+}
+
 export async function updateOffers(db: Db, ids: readonly number[], change: Partial<OfferRow>) {
   await db.updateTable('offers').set(change).where('id', 'in', numberList(db, ids)).execute();
 }
@@ -85,23 +95,25 @@ const KNOWN_COLUMNS = [
 
 export type KnownOffer = Pick<OfferRow, (typeof KNOWN_COLUMNS)[number]>;
 
-export type StoredRecord = [id: number, fingerprint: number, profile: string];
+export interface StoredFingerprints {
+  ids: number[];
+  /** −1 for an offer that must be read again. */
+  fingerprints: number[];
+  profiles: string[];
+}
 
-/**
- * A source's active offers, with the fingerprint −1 for one that must be read again.
- * One long text costs far less than many rows.
- */
-export async function findFingerprints(
+/** Of a source's active offers. */
+export function findFingerprints(
   db: Db,
   source: string,
   readingKey: number,
-): Promise<StoredRecord[]> {
+): Promise<StoredFingerprints> {
   const print = sql`coalesce(case when "readingKey" = ${readingKey} and profile is not null then fingerprint end, -1)`;
-  const record = sql`'[' || id || ',' || ${print} || ',"' || coalesce(profile, '') || '"]'`;
-  const { records } = await offersOf(db, source, 1)
-    .select(sql<string | null>`string_agg(${record}, ',')`.as('records'))
-    .executeTakeFirstOrThrow();
-  return JSON.parse(`[${records ?? ''}]`) as StoredRecord[];
+  return readColumns<{ ids: number; fingerprints: number; profiles: string }>(
+    db,
+    offersOf(db, source, 1).select(['id as ids', print.as('fingerprints'), 'profile as profiles']),
+    { ids: 'value', fingerprints: 'value', profiles: 'value' },
+  );
 }
 
 /** The active offers that are marked as absent, or have one of these ids, external ids or loose points. */

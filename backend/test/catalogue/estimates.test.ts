@@ -1,11 +1,10 @@
 import { HomeTable, reachKmOf, TopComparables } from '@kvartal/shared';
 import { describe, expect, it } from 'vitest';
-import { jobOn } from '../../app/catalogue/batches.ts';
 import { marketOfCell } from '../../app/catalogue/estimates/cells.ts';
 import { ComparableFinder } from '../../app/catalogue/estimates/comparable-finder.ts';
 import { layOut, newHomeArrays, loadHomes } from '../../app/catalogue/estimates/home-arrays.ts';
 import { dropOutdatedEstimate } from '../../app/catalogue/estimates/outdating.ts';
-import { refreshEstimates } from '../../app/catalogue/estimates/refresh.ts';
+import { refreshEstimatesAfterRuns } from '../../app/catalogue/estimates/refresh.ts';
 import { rebuild } from '../../app/catalogue/rebuild.ts';
 import { undoRun } from '../../app/catalogue/recording/undo.ts';
 import { FIRST_ID } from '../../app/db/store.ts';
@@ -90,7 +89,7 @@ describe('a district', () => {
 
     for (const table of ['estimates', 'homeCells'])
       await store.write(({ db }) => db.deleteFrom(table).execute());
-    await refreshEstimates(jobOn(store), 50);
+    await refreshEstimatesAfterRuns(store, { batchSize: 10 });
     expect(await derived(catalogue)).toEqual(before);
   });
 
@@ -98,11 +97,16 @@ describe('a district', () => {
     const { store } = await catalogueOf(homes);
     const arrays = newHomeArrays(homes.length);
     await loadHomes(store, arrays, { from: FIRST_ID, before: FIRST_ID + homes.length });
-    const finder = new ComparableFinder(arrays, layOut(arrays));
+    const layout = layOut(arrays);
+    const finder = new ComparableFinder(arrays, layout);
     const table = new HomeTable(arrays.values);
     let [wanted, found] = [0, 0];
     for (const home of homes.keys()) {
-      const list = new TopComparables(table, home, reachKmOf(marketOfCell(arrays.cells[home])));
+      const list = new TopComparables(
+        table,
+        home,
+        reachKmOf(marketOfCell(arrays.cells[layout.rows[home]])),
+      );
       for (const other of homes.keys()) list.offer(other);
       wanted += list.comparables().length;
       found += finder
@@ -134,7 +138,7 @@ describe('comparables', () => {
   ])('leave out %s', async (_, change) => {
     const catalogue = await catalogueOf(stack(7));
     await catalogue.store.write((transaction) => updateListing(transaction, FIRST_ID + 6, change));
-    await refreshEstimates(jobOn(catalogue.store));
+    await refreshEstimatesAfterRuns(catalogue.store);
     expect(serialsOf((await open(catalogue, 0)).estimate.comparables)).toEqual([1, 2, 3, 4, 5]);
   });
 
@@ -169,7 +173,7 @@ it('a user’s listing has an estimate, until its home is described anew', async
   const catalogue = await catalogueOf(stack(7));
   const { store } = catalogue;
   await store.write((transaction) => updateListing(transaction, FIRST_ID, { origin: 'user' }));
-  await refreshEstimates(jobOn(store));
+  await refreshEstimatesAfterRuns(store);
   const verdictAfter = async (edit) => {
     await store.write((transaction) => dropOutdatedEstimate(transaction, FIRST_ID, edit));
     return (await open(catalogue, 0)).priceVerdict;
@@ -183,7 +187,7 @@ it('a rough point or an auction has no estimate', async () => {
   await catalogue.store.write((transaction) =>
     updateListing(transaction, FIRST_ID, { locationPrecision: 'street' }),
   );
-  await refreshEstimates(jobOn(catalogue.store));
+  await refreshEstimatesAfterRuns(catalogue.store);
   for (const serial of [0, 1])
     expect(await open(catalogue, serial)).toMatchObject({ estimate: null, vsEstimatePct: null });
 });

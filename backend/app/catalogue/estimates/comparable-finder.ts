@@ -64,7 +64,7 @@ export class ComparableFinder {
   /** Quickest when the homes of one cell are asked for one after another. */
   comparablesOf(home: number): number[] {
     const { table } = this;
-    const key = this.arrays.cells[home]!;
+    const key = this.arrays.cells[this.layout.rows[home]!]!;
     if (key !== this.key) [this.key, this.nearCells, this.ring] = [key, [], 0];
     const { nearCells } = this;
     this.offered = 0;
@@ -112,7 +112,7 @@ export class ComparableFinder {
     leastCost: number,
     list: TopComparables,
   ) {
-    const { homes, areas } = this.layout;
+    const { areas } = this.layout;
     const area = this.table.logArea(home);
     let above = firstAtLeast(areas, start, end, area);
     let below = above - 1;
@@ -122,7 +122,7 @@ export class ComparableFinder {
       const gap = over <= under ? over : under;
       if (gap > MAX_AREA_GAP || leastCost * areaCost(gap) > list.worstCost) return;
       this.offered++;
-      list.offer(homes[over <= under ? above++ : below--]!);
+      list.offer(over <= under ? above++ : below--);
     }
   }
 }

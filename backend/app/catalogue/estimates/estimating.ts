@@ -10,7 +10,7 @@ import {
 import { FIRST_ID, type Store } from '../../db/store.ts';
 import type { ContentRow, EstimateRow } from '../../db/tables/estimates.ts';
 import { findContents, findEstimatesBetween } from '../../repositories/estimates.ts';
-import { marketOfCell, packCell, packIntegers } from './cells.ts';
+import { marketOfCell, packCell, packIntegers, type CellHome } from './cells.ts';
 import { ComparableFinder } from './comparable-finder.ts';
 import { fitMarket, holdsUp, type FitRequest, type MarketModel } from './fitting.ts';
 import {
@@ -42,26 +42,30 @@ async function estimateCells(store: Store, { arrays, layout, models, cells }: Ce
       appraisal && estimateOf(appraisal, model?.widths[table.newbuild(home)] ?? USUAL_WIDTH);
     if (!kept) return;
     const { estimatePrice, estimateLow, estimateHigh } = kept;
-    arrays.estimates.set([estimatePrice, estimateLow, estimateHigh], home * ESTIMATE_WIDTH);
+    const row = layout.rows[home]!;
+    arrays.estimates.set([estimatePrice, estimateLow, estimateHigh], row * ESTIMATE_WIDTH);
     appraisal.comparables.forEach((other, at) => {
-      arrays.comparables[home * MAX_COMPARABLES + at] = FIRST_ID + other;
+      arrays.comparables[row * MAX_COMPARABLES + at] = FIRST_ID + layout.rows[other]!;
     });
   }
 
   const rows = cells.map((cell): ContentRow => {
     const id = layout.keys[cell]!;
-    const homes = [...layout.homes.subarray(layout.starts[cell], layout.starts[cell + 1])];
     const model = models.get(marketOfCell(id));
-    if (holdsUp(marketOfCell(id), model))
-      for (const home of homes) if (arrays.roles[home]! >= ROLES.estimated) estimate(home, model);
-    const listed = homes.map((home) => ({
-      id: FIRST_ID + home,
-      role: arrays.roles[home]!,
-      addressHash: arrays.addressHashes[home]!,
-      east: table.east(home),
-      north: table.north(home),
-      areaM2: Math.exp(table.logArea(home)),
-    }));
+    const isEstimated = holdsUp(marketOfCell(id), model);
+    const listed: CellHome[] = [];
+    for (let home = layout.starts[cell]!; home < layout.starts[cell + 1]!; home++) {
+      const row = layout.rows[home]!;
+      if (isEstimated && arrays.roles[row]! >= ROLES.estimated) estimate(home, model);
+      listed.push({
+        id: FIRST_ID + row,
+        role: arrays.roles[row]!,
+        addressHash: arrays.addressHashes[row]!,
+        east: table.east(home),
+        north: table.north(home),
+        areaM2: Math.exp(table.logArea(home)),
+      });
+    }
     return { id, content: packCell(listed) };
   });
   return changedContents(store, 'homeCells', rows);

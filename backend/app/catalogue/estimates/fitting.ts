@@ -107,22 +107,22 @@ function measureErrors(table: HomeTable, examples: Example[], worths: Worths[]) 
 }
 
 /** It goes by id, so that the sample is much the same from day to day. */
-function sampleOf(homes: number[]): number[] {
+function sampleOf(homes: number[], rows: Layout['rows']): number[] {
   const every = Math.ceil(homes.length / MAX_SAMPLE);
   const step = 2 ** Math.ceil(Math.log2(every));
-  return homes.filter((home) => (Math.imul(home, 0x9e3779b1) >>> 0) * step < 2 ** 32);
+  return homes.filter((home) => (Math.imul(rows[home]!, 0x9e3779b1) >>> 0) * step < 2 ** 32);
 }
 
 /** The homes to fit each market on. One with too few takes the usual worths and width. */
-export function samplesByMarket({ homes, keys, starts, comparableEnds }: Layout) {
+export function samplesByMarket({ rows, keys, starts, comparableEnds }: Layout) {
   const markets = new Map<number, number[]>();
   keys.forEach((key, cell) => {
     const list = listAt(markets, marketOfCell(key));
-    for (let at = starts[cell]!; at < comparableEnds[cell]!; at++) list.push(homes[at]!);
+    for (let at = starts[cell]!; at < comparableEnds[cell]!; at++) list.push(at);
   });
   return [...markets]
     .filter(([, all]) => all.length >= MIN_SAMPLE)
-    .map(([market, all]) => ({ market, sample: sampleOf(all) }));
+    .map(([market, all]) => ({ market, sample: sampleOf(all, rows) }));
 }
 
 export interface FitRequest {

@@ -1,11 +1,11 @@
-import { Threads } from '../../core/threads.ts';
+import type { ThreadEntry } from '../../core/threads.ts';
 import { FIRST_ID, type Store } from '../../db/store.ts';
 import type { ContentRow } from '../../db/tables/estimates.ts';
 import { nextId } from '../../repositories/counters.ts';
 import { saveContents, saveEstimates } from '../../repositories/estimates.ts';
 import { listIds } from '../../repositories/id-queues.ts';
-import { inPipeline, jobOn, type Job } from '../batches.ts';
-import { withRunLock } from '../lock.ts';
+import { inPipeline } from '../batches.ts';
+import { runJob, type Job, type JobOptions } from '../job.ts';
 import {
   changedContents,
   takeStep,
@@ -18,17 +18,17 @@ import { layOut, newHomeArrays, type IdRange, type Layout } from './home-arrays.
 import { modelKeyOf } from './model-key.ts';
 import type { EstimateTasks } from './thread.ts';
 
-const HOMES_PER_BATCH = 10_000;
-/** An estimate costs far less than a regrouping, so threads pay off later. */
-const BATCHES_FOR_THREADS = 5;
+/** An estimate costs far less than a regrouping, so its batches are larger and threads pay off later. */
+const HOMES_PER_ITEM = 5;
 
-interface Pass extends Job {
-  threads: Threads<EstimateTasks>;
-}
+const ESTIMATES_THREAD: ThreadEntry<EstimateTasks> = {
+  name: 'estimates-thread',
+  source: new URL('./thread.ts', import.meta.url),
+};
 
 /** Takes a step on each batch, in threads if there are many, and saves what each gives. */
 function forEachBatch<Name extends StepName>(
-  pass: Pass,
+  pass: Job,
   stage: string,
   name: Name,
   inputs: StepInput<Name>[],
@@ -41,7 +41,11 @@ function forEachBatch<Name extends StepName>(
     inputs,
     ([input], inThread) =>
       inThread
-        ? threads.run('estimate', { location: store.location, name, input: input! })
+        ? threads.run(ESTIMATES_THREAD, 'estimate', {
+            location: store.location,
+            name,
+            input: input!,
+          })
         : takeStep(store, name, input!),
     async (_, result) => save(result as StepResult<Name>),
   );
@@ -95,49 +99,43 @@ async function saveModels(store: Store, models: Map<number, MarketModel>): Promi
  * Works out every estimate from the listings as they are now, and writes those that differ. It keeps
  * nothing from the last time, so whatever a killed refresh leaves is put right by the next.
  */
-export async function refreshEstimates(job: Job, homesPerBatch = HOMES_PER_BATCH): Promise<void> {
+export async function refreshEstimates(job: Job): Promise<void> {
   const { store } = job;
+  const homesPerBatch = job.batchSize * HOMES_PER_ITEM;
   const before = await nextId(store.reader, 'listings');
   const arrays = newHomeArrays(before - FIRST_ID);
   const ranges = idRanges(before, homesPerBatch).map((range) => ({ ...range, arrays }));
-  const threadsFrom = ranges.length > BATCHES_FOR_THREADS ? 0 : Infinity;
-  const source = new URL('./thread.ts', import.meta.url);
-  const threads = new Threads<EstimateTasks>({ name: 'estimates-thread', source });
-  const pass = { ...job, threadsFrom, threads };
-  try {
-    await forEachBatch(pass, 'Surveying the market', 'load', ranges);
+  const isLarge = before - FIRST_ID > job.threadsFrom * HOMES_PER_ITEM;
+  const pass = { ...job, threadsFrom: isLarge ? 0 : Infinity };
+  await forEachBatch(pass, 'Surveying the market', 'load', ranges);
 
-    const layout = layOut(arrays);
-    const models = new Map<number, MarketModel>();
-    await forEachBatch(
-      pass,
-      'Fitting the markets',
-      'fit',
-      samplesByMarket(layout).map((sample) => ({ ...sample, arrays, layout })),
-      ({ market, model }) => models.set(market, model),
-    );
-    const batches = cellBatches(layout, homesPerBatch);
-    await forEachBatch(
-      pass,
-      'Estimating prices',
-      'estimateCells',
-      batches.map((cells) => ({ arrays, layout, models, cells })),
-      (rows) => saveChanged(store, 'homeCells', rows, []),
-    );
-    await saveChanged(store, 'homeCells', [], await idsOtherThan(store, 'homeCells', layout.keys));
+  const layout = layOut(arrays);
+  const models = new Map<number, MarketModel>();
+  await forEachBatch(
+    pass,
+    'Fitting the markets',
+    'fit',
+    samplesByMarket(layout).map((sample) => ({ ...sample, arrays, layout })),
+    ({ market, model }) => models.set(market, model),
+  );
+  const batches = cellBatches(layout, homesPerBatch);
+  await forEachBatch(
+    pass,
+    'Estimating prices',
+    'estimateCells',
+    batches.map((cells) => ({ arrays, layout, models, cells })),
+    (rows) => saveChanged(store, 'homeCells', rows, []),
+  );
+  await saveChanged(store, 'homeCells', [], await idsOtherThan(store, 'homeCells', layout.keys));
 
-    await saveModels(store, models);
-    await forEachBatch(pass, 'Saving estimates', 'compareEstimates', ranges, async (changes) => {
-      if (changes.rows.length + changes.dropped.length > 0)
-        await store.write((transaction) => saveEstimates(transaction, changes));
-    });
-  } finally {
-    await threads.stop();
-  }
+  await saveModels(store, models);
+  await forEachBatch(pass, 'Saving estimates', 'compareEstimates', ranges, async (changes) => {
+    if (changes.rows.length + changes.dropped.length > 0)
+      await store.write((transaction) => saveEstimates(transaction, changes));
+  });
 }
 
 /** For one who has made several runs with `estimatesLater`. */
-export function refreshEstimatesAfterRuns(store: Store, options?: Partial<Job>): Promise<void> {
-  const job = jobOn(store, options);
-  return withRunLock(store, job.onProgress, () => refreshEstimates(job));
+export function refreshEstimatesAfterRuns(store: Store, options: JobOptions = {}): Promise<void> {
+  return runJob(store, options, refreshEstimates);
 }

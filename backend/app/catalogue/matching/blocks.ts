@@ -1,6 +1,7 @@
 import { EARTH_RADIUS_KM, hasTrait, RADIANS_PER_DEGREE, type GeoPoint } from '@kvartal/shared';
 import { lookUpKey } from '../../core/hash.ts';
 import { memoize } from '../../core/memo.ts';
+import type { Blocks } from '../../repositories/members.ts';
 import { AREA_TOLERANCE, SAME_SPOT_KM } from './compare.ts';
 import type { MatchFields } from './fields.ts';
 
@@ -84,3 +85,8 @@ export function blocksAround(home: Blockable, addressBlock: number | null) {
   }
   return { byAddress, byPoint };
 }
+
+export const joinBlocks = (all: Blocks[]): Blocks => ({
+  byAddress: all.flatMap(({ byAddress }) => byAddress),
+  byPoint: all.flatMap(({ byPoint }) => byPoint),
+});

@@ -1,5 +1,6 @@
 // The rules that look only at what two offers say today.
 import { greatCircleKm } from '@kvartal/shared';
+import { memoize } from '../../core/memo.ts';
 import { parseAddress, sameAddress } from '../../places/index.ts';
 import type { Candidate } from './candidate.ts';
 import type { MatchFields } from './fields.ts';
@@ -38,11 +39,13 @@ export function sharePoint(a: MatchFields, b: MatchFields): boolean {
   return (kmApart(a, b) ?? Infinity) <= SAME_SPOT_KM;
 }
 
+const readingOf = memoize(parseAddress);
+
 export function shareAddress(a: MatchFields, b: MatchFields): boolean {
   if (!a.address || !b.address) return false;
   const pinsApartKm = a.point?.isPin && b.point?.isPin ? kmApart(a, b) : null;
   if (a.address === b.address && pinsApartKm === null) return true;
-  return sameAddress(parseAddress(a.address), parseAddress(b.address), pinsApartKm);
+  return sameAddress(readingOf(a.address), readingOf(b.address), pinsApartKm);
 }
 
 /** A known fact that shows two properties, whatever the prices and sellers. */

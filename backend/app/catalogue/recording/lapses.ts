@@ -4,7 +4,8 @@ import { enqueue } from '../../repositories/id-queues.ts';
 import { findObservations, insertObservations } from '../../repositories/observations.ts';
 import { findOffers, findUnseenOffers, updateOffers } from '../../repositories/offers.ts';
 import { findLatestAppliedRun, findSources } from '../../repositories/runs.ts';
-import { inBatches, type Job } from '../batches.ts';
+import { inBatches } from '../batches.ts';
+import type { Job } from '../job.ts';
 import { lastSighting } from '../listed-offers.ts';
 
 const DEFAULT_STALE_AFTER_DAYS = 14;

@@ -3,7 +3,7 @@ import type { OfferRow } from '../../db/tables/offers.ts';
 import { enqueue } from '../../repositories/id-queues.ts';
 import { selectIdsInBlocks } from '../../repositories/members.ts';
 import { selectOfferIds } from '../../repositories/offers.ts';
-import { blocksAround } from '../matching/blocks.ts';
+import { blocksAround, joinBlocks } from '../matching/blocks.ts';
 import type { MatchFields } from '../matching/fields.ts';
 
 /**
@@ -15,10 +15,7 @@ export async function queueNeighbours(db: Db, rows: Pick<OfferRow, 'fields' | 'a
   const arounds = rows.map((row) =>
     blocksAround(JSON.parse(row.fields) as MatchFields, row.addressBlock),
   );
-  const nearby = selectIdsInBlocks(db, {
-    byAddress: arounds.flatMap(({ byAddress }) => byAddress),
-    byPoint: arounds.flatMap(({ byPoint }) => byPoint),
-  });
+  const nearby = selectIdsInBlocks(db, joinBlocks(arounds));
   const gone = selectOfferIds(db)
     .where('id', 'in', nearby)
     .where((where) => where.or([where('active', '=', 0), where('lapsed', '=', 1)]));

@@ -8,12 +8,7 @@ import {
   findObservations,
   insertObservations,
 } from '../../repositories/observations.ts';
-import {
-  findContents,
-  findOffers,
-  insertOffers,
-  replaceOffers,
-} from '../../repositories/offers.ts';
+import { changeOffers, findContents, findOffers, insertOffers } from '../../repositories/offers.ts';
 import { insertUndoRows } from '../../repositories/undo-log.ts';
 import { lastSighting } from '../listed-offers.ts';
 import type { OfferColumns } from '../offer-columns.ts';
@@ -67,7 +62,7 @@ export class Recorder {
     observations: ObservationRow[];
   }[] = [];
   /** Nothing that anyone can see changes in these. */
-  private readonly restamped: OfferRow[] = [];
+  private readonly restamped: { before: OfferRecord; row: OfferRow }[] = [];
 
   constructor(private readonly run: RecordedRun) {}
 
@@ -97,7 +92,7 @@ export class Recorder {
     if (sameContent && old.active && old.fields === row.fields) {
       if (old.lapsed || old.lastSeenAt !== null || old.unreadableSince !== null)
         this.see(before, row);
-      else this.restamped.push(row);
+      else this.restamped.push({ before, row });
       return false;
     }
     // If the record's text is the same, we read it differently, and its seller did nothing.
@@ -162,9 +157,9 @@ export class Recorder {
       added.map(({ row }) => row),
       added.map(({ content }) => content),
     );
-    await replaceOffers(
+    await changeOffers(
       db,
-      [...this.restamped, ...changed.map(({ row }) => row)],
+      [...this.restamped, ...changed].map(({ before, row }) => ({ before: before.row, row })),
       changed.flatMap(({ content }) => content ?? []),
     );
     const observed = changed.filter(

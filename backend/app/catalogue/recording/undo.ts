@@ -31,9 +31,9 @@ import {
   listUndoSteps,
   takeUndoStep,
 } from '../../repositories/undo-log.ts';
-import { inBatches, jobOn, type Job } from '../batches.ts';
+import { inBatches } from '../batches.ts';
+import { runJob, type Job, type JobOptions } from '../job.ts';
 import { refreshEstimates } from '../estimates/refresh.ts';
-import { withRunLock } from '../lock.ts';
 import { settleListings } from '../regrouping/passes.ts';
 import { applyFiveListingRule } from '../regrouping/five-listing-rule.ts';
 import { liveMarksOf } from '../seller-marks.ts';
@@ -151,9 +151,8 @@ async function takeBack(job: Job, run: UndoableRunRow): Promise<void> {
 }
 
 /** Takes back the latest run of a source that wrote anything. Gives the source as that run left it. */
-export function undoRun(store: Store, name: string, options?: Partial<Job>): Promise<SourceRow> {
-  const job = jobOn(store, options);
-  return withRunLock(store, job.onProgress, async () => {
+export function undoRun(store: Store, name: string, options: JobOptions = {}): Promise<SourceRow> {
+  return runJob(store, options, async (job) => {
     const source = await sourceNamed(store.reader, name);
     await forgetOldRuns(job);
     const run = await findLatestUndoable(store.reader, source.name);

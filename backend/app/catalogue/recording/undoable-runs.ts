@@ -14,7 +14,8 @@ import {
   saveUndoable,
   takeUndoStep,
 } from '../../repositories/undo-log.ts';
-import { inBatches, type Job } from '../batches.ts';
+import { inBatches } from '../batches.ts';
+import type { Job } from '../job.ts';
 
 export const UNDO_DAYS = 7;
 

@@ -3,9 +3,9 @@
 import { groupBy } from '../../core/lists.ts';
 import type { Db } from '../../db/store.ts';
 import {
-  findOffersInBlocks,
-  findOffersOfListings,
   findPlacedOffers,
+  listOffersInBlocks,
+  listOffersOfListings,
   type Blocks,
   type PlacedOffer,
 } from '../../repositories/members.ts';
@@ -42,7 +42,7 @@ export class CandidateLoader {
 
   /** In the order of their seeds. */
   async clustersOf(seedIds: readonly number[]): Promise<Cluster[]> {
-    const seeds = (await findPlacedOffers(this.db, seedIds)).map((row) => this.offerOf(row));
+    const seeds = await this.load(seedIds.toSorted((a, b) => a - b));
     for (let frontier = seeds; frontier.length > 0;) {
       await this.link(frontier);
       const next = new Set<ClusterOffer>();
@@ -96,10 +96,9 @@ export class CandidateLoader {
     }
     if (fresh.byAddress.size + fresh.byPoint.size === 0) return;
     const blocks = { byAddress: [...fresh.byAddress], byPoint: [...fresh.byPoint] };
-    for (const row of await findOffersInBlocks(this.db, blocks)) {
-      const offer = this.offerOf(row);
-      if (fresh.byAddress.has(row.addressBlock ?? -1)) this.index.file(offer, 'addressBlock');
-      if (fresh.byPoint.has(row.pointBlock ?? -1)) this.index.file(offer, 'pointBlock');
+    for (const offer of await this.load(await listOffersInBlocks(this.db, blocks))) {
+      if (fresh.byAddress.has(offer.addressBlock ?? -1)) this.index.file(offer, 'addressBlock');
+      if (fresh.byPoint.has(offer.pointBlock ?? -1)) this.index.file(offer, 'pointBlock');
     }
   }
 
@@ -108,16 +107,24 @@ export class CandidateLoader {
       this.listings.has(row.listingId) ? [] : row.listingId!,
     );
     if (ids.length === 0) return;
-    const offers = (await findOffersOfListings(this.db, ids)).map((row) => this.offerOf(row));
+    const offers = await this.load(await listOffersOfListings(this.db, ids));
     for (const [id, mates] of groupBy(offers, ({ row }) => row.listingId))
       this.listings.set(id, mates);
   }
 
+  /** Each of those that exist, once. */
+  private async load(ids: number[]): Promise<ClusterOffer[]> {
+    const unknown = ids.filter((id) => !this.offers.has(id));
+    for (const row of await findPlacedOffers(this.db, unknown))
+      this.offers.set(row.id, this.offerOf(row));
+    return [...new Set(ids)]
+      .map((id) => this.offers.get(id))
+      .filter((offer) => offer !== undefined);
+  }
+
   private offerOf(row: PlacedOffer): ClusterOffer {
-    let offer = this.offers.get(row.id);
-    if (offer) return offer;
     const fields = JSON.parse(row.fields) as MatchFields;
-    offer = {
+    return {
       id: row.id,
       source: row.source,
       site: this.sources.get(row.source)!.site,
@@ -135,7 +142,5 @@ export class CandidateLoader {
       row,
       links: undefined,
     };
-    this.offers.set(row.id, offer);
-    return offer;
   }
 }

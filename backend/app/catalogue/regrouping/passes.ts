@@ -1,27 +1,23 @@
-import { Threads } from '../../core/threads.ts';
+import type { ThreadEntry } from '../../core/threads.ts';
 import type { Transaction } from '../../db/store.ts';
 import { decisionsVersion } from '../../repositories/decisions.ts';
 import { dequeue, enqueue, listIds, listQueued } from '../../repositories/id-queues.ts';
 import { selectUnsettledListings } from '../../repositories/listings.ts';
-import { inPipeline, type Job } from '../batches.ts';
+import { inPipeline } from '../batches.ts';
+import type { Job } from '../job.ts';
 import { learnPhotoHolders } from './photos.ts';
 import { makePlan, type ClusterPlan, type Plan, type PlanRequest } from './plan.ts';
 import type { CatalogueTasks } from './thread.ts';
 import { savePlan } from './writer.ts';
 
-export interface Pass extends Job {
-  threads: Threads<CatalogueTasks>;
-}
+export const CATALOGUE_THREAD: ThreadEntry<CatalogueTasks> = {
+  name: 'catalogue-thread',
+  source: new URL('./thread.ts', import.meta.url),
+};
 
-export async function withThreads<Result>(job: Job, work: (pass: Pass) => Promise<Result>) {
-  const source = new URL('./thread.ts', import.meta.url);
-  const threads = new Threads<CatalogueTasks>({ name: 'catalogue-thread', source });
-  return work({ ...job, threads }).finally(() => threads.stop());
-}
-
-function planAside({ store, threads }: Pass, request: PlanRequest, inThread: boolean) {
+function planAside({ store, threads }: Job, request: PlanRequest, inThread: boolean) {
   return inThread
-    ? threads.run('plan', { location: store.location, request })
+    ? threads.run(CATALOGUE_THREAD, 'plan', { location: store.location, request })
     : store.snapshot((db) => makePlan(db, request));
 }
 
@@ -40,7 +36,7 @@ export interface RegroupOptions {
  * Regroups the clusters of these offers, in the order of their ids. New listings are numbered in
  * that order too, so a pass that is killed and repeated gives the same ids.
  */
-export async function regroupOffers(pass: Pass, ids: number[], options: RegroupOptions = {}) {
+export async function regroupOffers(job: Job, ids: number[], options: RegroupOptions = {}) {
   const { runId, dryRun, onCluster } = options;
   const done = new Set<number>();
   const waiting: ClusterPlan[] = [];
@@ -66,7 +62,7 @@ export async function regroupOffers(pass: Pass, ids: number[], options: RegroupO
   async function save(batch: number[], planned: Plan) {
     if (dryRun) return take(planned);
     if (batch.every((id) => done.has(id))) return;
-    await pass.store.write(async (transaction) => {
+    await job.store.write(async (transaction) => {
       const plan = take(await upToDate(transaction, planned, requestFor(batch)));
       await savePlan(transaction, plan);
       await dequeue(
@@ -78,29 +74,29 @@ export async function regroupOffers(pass: Pass, ids: number[], options: RegroupO
   }
 
   const prepare = (batch: number[], inThread: boolean) =>
-    planAside(pass, requestFor(batch), inThread);
-  await inPipeline(pass, 'Working out listings', ids, prepare, save);
+    planAside(job, requestFor(batch), inThread);
+  await inPipeline(job, 'Working out listings', ids, prepare, save);
   if (waiting.length === 0) return;
   await learnPhotoHolders(
-    pass,
+    job,
     waiting.flatMap(({ unknownPhotos }) => unknownPhotos),
   );
   await regroupOffers(
-    pass,
+    job,
     waiting.map(({ seed }) => seed),
     options,
   );
 }
 
 /** Derives these listings' rows anew from the offers that they have. */
-export function refreshCards(pass: Pass, ids: number[]): Promise<void> {
+export function refreshCards(job: Job, ids: number[]): Promise<void> {
   return inPipeline(
-    pass,
+    job,
     'Refreshing cards',
     ids,
-    (listingIds, inThread) => planAside(pass, { listingIds }, inThread),
+    (listingIds, inThread) => planAside(job, { listingIds }, inThread),
     (listingIds, planned) =>
-      pass.store.write(async (transaction) => {
+      job.store.write(async (transaction) => {
         await dequeue(transaction.db, 'staleListings', listingIds);
         await savePlan(transaction, await upToDate(transaction, planned, { listingIds }));
       }),
@@ -108,14 +104,12 @@ export function refreshCards(pass: Pass, ids: number[]): Promise<void> {
 }
 
 /** Brings the listings up to date with all that has been recorded. */
-export function settleListings(job: Job, options?: RegroupOptions): Promise<void> {
+export async function settleListings(job: Job, options?: RegroupOptions): Promise<void> {
   const { reader } = job.store;
-  return withThreads(job, async (pass) => {
-    await regroupOffers(pass, await listQueued(reader, 'changedOffers'), options);
-    const stale = await listQueued(reader, 'staleListings');
-    const unsettled = await listIds(reader, selectUnsettledListings(reader));
-    await refreshCards(pass, [...new Set([...stale, ...unsettled])]);
-  });
+  await regroupOffers(job, await listQueued(reader, 'changedOffers'), options);
+  const stale = await listQueued(reader, 'staleListings');
+  const unsettled = await listIds(reader, selectUnsettledListings(reader));
+  await refreshCards(job, [...new Set([...stale, ...unsettled])]);
 }
 
 /** The same for a few offers that a person has decided about, in the decision's own transaction. */

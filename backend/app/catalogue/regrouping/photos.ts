@@ -5,7 +5,7 @@ import { lookUpKey } from '../../core/hash.ts';
 import { FIRST_ID, type Db } from '../../db/store.ts';
 import { findLastOfferId, findPhotoKeys } from '../../repositories/offers.ts';
 import { findPhotoHolders, savePhotoHolders } from '../../repositories/photo-holders.ts';
-import type { Job } from '../batches.ts';
+import type { Job } from '../job.ts';
 import type { TrackedOffer } from '../matching/candidate.ts';
 import { whyNotAlike } from '../matching/compare.ts';
 import type { IsOwnPhoto } from '../matching/pair-judge.ts';

@@ -7,7 +7,9 @@ export type RecordBatch = (SourceRecord | UnchangedRecord)[];
 export interface LonePieces {
   /** What a parser must be given before them. */
   opening: string;
-  pieces: { bytes: Uint8Array; fingerprint: number | null }[];
+  /** Of all the pieces, end to end. */
+  bytes: Uint8Array;
+  pieces: { size: number; fingerprint: number | null }[];
 }
 
 /**

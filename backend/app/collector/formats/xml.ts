@@ -19,8 +19,10 @@ const XML_FORMATS = [yrl, cian, avito, domclick];
 /** An end tag that is spelled with spaces, or in UTF-16, is never found; its bytes are then parsed. */
 const MAX_HELD_BACK = 128 * 1024;
 const LOOK_AHEAD = 256;
+/** A thread is sent the new pieces of several chunks at once. */
+const PARCEL = { chunks: 32, newPieces: 100 };
 /** How far cutting may run ahead of the threads that read the pieces. */
-const CHUNKS_IN_FLIGHT = 48;
+const PARCELS_IN_FLIGHT = 24;
 /** For fewer, a message to a thread costs more than parsing them. */
 const MIN_PIECES_ASIDE = 8;
 
@@ -31,9 +33,16 @@ interface Piece {
   known: UnchangedRecord | null;
 }
 
-interface CutChunk<Aside> {
+interface CutChunk {
   size: number;
+  /** Of the text that was parsed before the offers' end tag was known. */
+  headRecords: RecordBatch;
   pieces: Piece[];
+}
+
+interface Parcel<Aside> {
+  chunks: CutChunk[];
+  newPieces: Piece[];
   aside?: Promise<Map<Piece, Aside | null | undefined>>;
 }
 
@@ -80,7 +89,6 @@ export async function* readXml<Aside>(
   /** Unknown until the first offer: the head is cut at every tag, so that offer is a piece too. */
   let endTag: Buffer | undefined;
   let heldBack: Buffer = Buffer.alloc(0);
-  let headRecords: RecordBatch = [];
 
   function parse(text: string, fingerprint: number | null): RecordBatch {
     const records =
@@ -105,7 +113,8 @@ export async function* readXml<Aside>(
     return at < 0 ? -1 : at + mark.length;
   }
 
-  function cut(chunk: Buffer): Piece[] {
+  function cut(chunk: Buffer): CutChunk {
+    const headRecords: RecordBatch = [];
     const joined = Buffer.concat([heldBack, chunk]);
     const pieces: Piece[] = [];
     let from = 0;
@@ -123,25 +132,24 @@ export async function* readXml<Aside>(
       pieces.push({ bytes: heldBack, fingerprint: null, known: null });
       heldBack = Buffer.alloc(0);
     }
-    return pieces;
+    return { size: chunk.length, headRecords, pieces };
   }
 
-  function sendAside(pieces: Piece[]): CutChunk<Aside>['aside'] {
-    const fresh = pieces.filter(({ fingerprint, known }) => fingerprint !== null && !known);
-    if (fresh.length < MIN_PIECES_ASIDE || parser.format?.groups) return undefined;
-    const results = readAside?.({ opening: parser.opening, pieces: fresh })?.then(
-      (answers) => new Map(fresh.map((piece, index) => [piece, answers[index]])),
-    );
+  function sendAside(pieces: Piece[]): Parcel<Aside>['aside'] {
+    if (pieces.length < MIN_PIECES_ASIDE || parser.format?.groups) return undefined;
+    const results = readAside?.({
+      opening: parser.opening,
+      bytes: Buffer.concat(pieces.map(({ bytes }) => bytes)),
+      pieces: pieces.map(({ bytes, fingerprint }) => ({ size: bytes.length, fingerprint })),
+    })?.then((answers) => new Map(pieces.map((piece, index) => [piece, answers[index]])));
     // An earlier fault may end the reading before this is awaited.
     results?.catch(() => undefined);
     return results;
   }
 
-  async function read({ size, pieces, aside }: CutChunk<Aside>) {
+  function read({ size, headRecords, pieces }: CutChunk, results: Awaited<Parcel<Aside>['aside']>) {
     onChunk(size);
-    const results = await aside;
     const batch: (RecordBatch[number] | Aside)[] = headRecords;
-    headRecords = [];
     for (const piece of pieces) {
       const fingerprint = parser.isBetweenOffers ? piece.fingerprint : null;
       const ready =
@@ -157,15 +165,26 @@ export async function* readXml<Aside>(
     return batch;
   }
 
-  const waiting: CutChunk<Aside>[] = [];
-  for await (const chunk of chunks) {
-    const pieces = cut(chunk);
-    waiting.push({ size: chunk.length, pieces, aside: sendAside(pieces) });
-    while (waiting[0] && (!waiting[0].aside || waiting.length > CHUNKS_IN_FLIGHT)) {
-      yield await read(waiting.shift() as CutChunk<Aside>);
-    }
+  async function* readParcel({ chunks, aside }: Parcel<Aside>) {
+    const results = await aside;
+    for (const chunk of chunks) yield read(chunk, results);
   }
-  for (const rest of waiting) yield await read(rest);
+
+  const waiting: Parcel<Aside>[] = [];
+  let parcel: Parcel<Aside> = { chunks: [], newPieces: [] };
+  for await (const bytes of chunks) {
+    const chunk = cut(bytes);
+    parcel.chunks.push(chunk);
+    for (const piece of chunk.pieces)
+      if (piece.fingerprint !== null && !piece.known) parcel.newPieces.push(piece);
+    if (parcel.chunks.length < PARCEL.chunks && parcel.newPieces.length < PARCEL.newPieces)
+      continue;
+    waiting.push({ ...parcel, aside: sendAside(parcel.newPieces) });
+    parcel = { chunks: [], newPieces: [] };
+    while (waiting[0] && (!waiting[0].aside || waiting.length > PARCELS_IN_FLIGHT))
+      yield* readParcel(waiting.shift()!);
+  }
+  for (const rest of [...waiting, parcel]) yield* readParcel(rest);
   const last = parse(decode(heldBack) + decode(), null);
   parser.end();
   yield last;
@@ -173,11 +192,13 @@ export async function* readXml<Aside>(
 
 /** Each piece's record, or null if it is anything but one well-formed offer. */
 export function parseLonePieces(
-  { opening, pieces }: LonePieces,
+  { opening, bytes: all, pieces }: LonePieces,
   encoding: string,
 ): (SourceRecord | null)[] {
   let reader: { parser: XmlFeedParser; decode: Decode } | undefined;
-  return pieces.map(({ bytes, fingerprint }) => {
+  let end = 0;
+  return pieces.map(({ size, fingerprint }) => {
+    const bytes = all.subarray(end, (end += size));
     if (!reader) {
       reader = { parser: new XmlFeedParser(formatOfRoot), decode: decoding(encoding) };
       reader.parser.write(opening, null);

@@ -22,7 +22,6 @@ async function recordObservations(run: WritingRun, diff: SourceDiff, removals: R
   const reused = await updateOffers(run, 'Updating offers', diff.changed);
   await addOffers(run, await reviveOffers(run, diff.unknown.concat(reused)));
   await markAbsences(run, diff, removals.waiting);
-  await run.threads.stop();
 }
 
 function sourceAfter(run: Run, diff: SourceDiff, removals: Removals): SourceRow {
@@ -63,6 +62,7 @@ export async function applyRun(run: Run, diff: SourceDiff, removals: Removals): 
   });
   if (!run.estimatesLater) await refreshEstimates(run);
   await forgetOldRuns(run);
+  await run.log.stop();
 
   const report = await reportOf(run, holdReason ? 'held' : 'applied', holdReason);
   await store.write(async (transaction) => {

@@ -1,11 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, toIsoTime } from '@kvartal/shared';
-import { jobOn, type Job } from '../../catalogue/batches.ts';
-import { withRunLock } from '../../catalogue/lock.ts';
+import { runJob, type JobOptions } from '../../catalogue/job.ts';
 import { findSourceNamed, newSource } from '../../catalogue/sources.ts';
 import { lookUpKey } from '../../core/hash.ts';
 import { OperatorError } from '../../core/operator-error.ts';
 import { sourceKey } from '../../core/source-name.ts';
-import { Threads } from '../../core/threads.ts';
 import type { Store } from '../../db/store.ts';
 import type { SourceRow } from '../../db/tables/catalogue.ts';
 import { openGazetteer } from '../../places/index.ts';
@@ -26,7 +25,7 @@ import { Spool } from './spool.ts';
 /** A mistyped year would otherwise shut out all of the source's later runs. */
 const MAX_LEAD_MS = 31 * DAY_MS;
 
-export interface RunRequest extends Partial<Omit<Job, 'store'>> {
+export interface RunRequest extends JobOptions {
   source: string;
   /** What users see; null is the source's name. Left out, it stays as it was, as does `staleAfterDays`. */
   site?: string | null;
@@ -114,15 +113,14 @@ function sourceFor(sources: SourceRow[], request: RunRequest): SourceRow {
 
 /** One run of one source, recorded whatever its outcome. It throws only if storage fails. */
 export function runSource(store: Store, request: RunRequest): Promise<RunRecord> {
-  const job = jobOn(store, request);
-  return withRunLock(store, job.onProgress, async () => {
+  return runJob(store, request, async (job) => {
     const source = sourceFor(await findSources(store.reader), request);
     const gazetteer = await openGazetteer(store);
     const run: Run = {
       ...job,
       gazetteer,
       spool: new Spool(),
-      threads: new Threads({ name: 'run-thread', source: new URL('./thread.ts', import.meta.url) }),
+      token: randomUUID(),
       source,
       at: request.at ?? Date.now(),
       partial: request.partial ?? false,
@@ -139,7 +137,6 @@ export function runSource(store: Store, request: RunRequest): Promise<RunRecord>
     try {
       return await perform(run, request);
     } finally {
-      await run.threads.stop();
       run.spool.close();
     }
   });

@@ -7,9 +7,12 @@ import {
   type FeedInput,
   type ReadingOptions,
 } from '../formats/index.ts';
-import type { Run } from './run.ts';
+import { RUN_THREAD, type Run } from './run.ts';
 import { prepareToSpool, type ReadyToSpool, type SpooledOffer } from './spooled-offer.ts';
 import { StoredRecords } from './stored-records.ts';
+
+/** The share of a source's stored offers that a run is expected to work on, their neighbours included. */
+const USUALLY_CHANGED = 0.1;
 
 export interface SourceRead {
   /** By external id. */
@@ -90,7 +93,9 @@ export async function readSource(
     saltedWith: JSON.parse(run.source.firstReading ?? '{}') as ReadingOptions,
   };
   const readAside = (excerpt: Excerpt) =>
-    read.incoming.size < run.threadsFrom ? null : run.threads.run('read', { source, excerpt });
+    read.incoming.size + stored.count * USUALLY_CHANGED < run.threadsFrom
+      ? null
+      : run.threads.run(RUN_THREAD, 'read', { token: run.token, source, excerpt });
 
   const emptyFiles: EmptyFile[] = [];
   async function* batchesOf(input: FeedInput) {

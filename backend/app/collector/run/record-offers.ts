@@ -8,7 +8,7 @@ import {
 import type { Transaction } from '../../db/store.ts';
 import type { KnownOffer } from '../../repositories/offers.ts';
 import { locateTexts } from './locate.ts';
-import type { WritingRun } from './run.ts';
+import { RUN_THREAD, type WritingRun } from './run.ts';
 import type { SpooledOffer } from './spooled-offer.ts';
 
 function record(
@@ -54,7 +54,8 @@ export function recordSpooled<Item extends SpooledOffer>(
   const { spool, store, threads, gazetteer, readingKey } = run;
   const locate = (batch: Item[], inThread: boolean) =>
     inThread
-      ? threads.run('locate', {
+      ? threads.run(RUN_THREAD, 'locate', {
+          token: run.token,
           location: store.location,
           spoolFile: spool.share(),
           batch: batch.map(({ offset, bytes }) => ({ offset, bytes })),

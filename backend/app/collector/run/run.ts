@@ -1,5 +1,5 @@
-import type { Job } from '../../catalogue/batches.ts';
-import type { Threads } from '../../core/threads.ts';
+import type { Job } from '../../catalogue/job.ts';
+import type { ThreadEntry } from '../../core/threads.ts';
 import type { SourceRow } from '../../db/tables/catalogue.ts';
 import type { Gazetteer } from '../../places/index.ts';
 import type { RunCounts } from '../../repositories/runs.ts';
@@ -7,11 +7,17 @@ import type { ReadingTally } from '../tally.ts';
 import type { Spool } from './spool.ts';
 import type { RunTasks } from './thread.ts';
 
+export const RUN_THREAD: ThreadEntry<RunTasks> = {
+  name: 'run-thread',
+  source: new URL('./thread.ts', import.meta.url),
+};
+
 /** What the stages of one run share. */
 export interface Run extends Job {
   gazetteer: Gazetteer;
   spool: Spool;
-  threads: Threads<RunTasks>;
+  /** Tells it from the other runs that its threads serve. */
+  token: string;
   /** As it was before the run, but for the settings that the run gives it. */
   source: SourceRow;
   at: number;

@@ -10,13 +10,23 @@ import { locateTexts } from './locate.ts';
 import { Spool, type Spooled } from './spool.ts';
 import { prepareToSpool } from './spooled-offer.ts';
 
-let gazetteer: Promise<Gazetteer> | undefined;
-let spool: Spool | undefined;
+/** What a thread keeps between the tasks of one run. */
+interface RunState {
+  token: string;
+  faultsMet: Map<string, number>;
+  gazetteer?: Promise<Gazetteer>;
+  spool?: Spool;
+}
 
-const faultsMet = new Map<string, number>();
+let latest: RunState | undefined;
+
+function stateOf(token: string): RunState {
+  if (latest?.token !== token) latest = { token, faultsMet: new Map() };
+  return latest;
+}
 
 /** The first faults of each kind are quoted with their lines, which only the main thread knows. */
-function mayBeQuoted(reading: OfferReading): boolean {
+function mayBeQuoted({ faultsMet }: RunState, reading: OfferReading): boolean {
   const kinds =
     'rejection' in reading ? [reading.rejection.reason] : reading.dropped.map(({ field }) => field);
   for (const kind of kinds) faultsMet.set(kind, (faultsMet.get(kind) ?? 0) + 1);
@@ -24,14 +34,20 @@ function mayBeQuoted(reading: OfferReading): boolean {
 }
 
 const TASKS = {
-  read: ({ source, excerpt }: { source: string; excerpt: Excerpt }) =>
+  read: ({ token, source, excerpt }: { token: string; source: string; excerpt: Excerpt }) =>
     readExcerpt(excerpt).map((reading) =>
-      reading && !mayBeQuoted(reading) ? prepareToSpool(source, reading) : null,
+      reading && !mayBeQuoted(stateOf(token), reading) ? prepareToSpool(source, reading) : null,
     ),
-  async locate(task: { location: StoreLocation; spoolFile: number; batch: Spooled[] }) {
-    gazetteer ??= threadStore(task.location).then(openGazetteer);
-    spool ??= new Spool(task.spoolFile);
-    return locateTexts(await gazetteer, spool.read(task.batch));
+  async locate(task: {
+    token: string;
+    location: StoreLocation;
+    spoolFile: number;
+    batch: Spooled[];
+  }) {
+    const run = stateOf(task.token);
+    run.gazetteer ??= threadStore(task.location).then(openGazetteer);
+    run.spool ??= new Spool(task.spoolFile);
+    return locateTexts(await run.gazetteer, run.spool.read(task.batch));
   },
   close: closeThreadStore,
 };

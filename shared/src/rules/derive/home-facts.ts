@@ -28,8 +28,14 @@ function findFacts(
   const all = isAlone ? offers : [...new Set([...current, ...[...offers].reverse()])];
   // A new-build's address may still have the record of the house that stood there.
   const places = propertyType === 'newbuild' ? [] : all.filter(({ place }) => place.facts);
+  const told = new Set<string>();
+  for (const { offer, place } of all) {
+    for (const name in offer.facts) told.add(name);
+    for (const name in place.facts) told.add(name);
+  }
 
   for (const name of factNamesOf(propertyType, dealType)) {
+    if (!told.has(name)) continue;
     const { term, mayChange } = FACTS[name];
     const speakers = term ? headline : mayChange ? current : all;
     // One site's quarter with another's year would make a date that neither gave.

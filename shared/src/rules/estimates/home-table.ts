@@ -54,6 +54,22 @@ export class HomeTable {
       values[at + FIRST_TRAIT + trait] = TRAITS[trait]!.of(listing);
   }
 
+  /** Moves home `order[n]` to row `n`, with no second table. */
+  reorder(order: Uint32Array): void {
+    const { values } = this;
+    const isPlaced = new Uint8Array(order.length);
+    for (let start = 0; start < order.length; start++) {
+      if (isPlaced[start]) continue;
+      const first = values.slice(start * WIDTH, (start + 1) * WIDTH);
+      let to = start;
+      for (let from = order[to]!; from !== start; to = from, from = order[to]!) {
+        values.copyWithin(to * WIDTH, from * WIDTH, (from + 1) * WIDTH);
+        isPlaced[from] = 1;
+      }
+      values.set(first, to * WIDTH);
+    }
+  }
+
   east(home: number): number {
     return this.values[home * WIDTH + EAST]!;
   }
