@@ -1,8 +1,13 @@
 import type { Store } from '../db/store.ts';
 import { listIds } from '../repositories/id-queues.ts';
-import { selectCollectedListings } from '../repositories/listings.ts';
+import {
+  findListings,
+  selectAllListings,
+  selectCollectedListings,
+} from '../repositories/listings.ts';
 import { replaceOffers, selectOfferIds } from '../repositories/offers.ts';
-import { inPipeline } from './batches.ts';
+import { saveCards } from '../repositories/search-cards.ts';
+import { inBatches, inPipeline } from './batches.ts';
 import { runJob, type Job, type JobOptions } from './job.ts';
 import { refreshEstimates } from './estimates/refresh.ts';
 import { findOutdatedOffers } from './offer-columns.ts';
@@ -47,7 +52,7 @@ export function rebuild(
   });
 }
 
-/** Derives every offer's columns and every listing's row and estimate anew. Of collected listings, it writes only what differs. */
+/** Derives every offer's columns and every listing's row, card and estimate anew. */
 export async function rederive(job: Job): Promise<void> {
   const { store, threads } = job;
   const { reader, location } = store;
@@ -63,5 +68,8 @@ export async function rederive(job: Job): Promise<void> {
   );
   await refreshCards(job, await listIds(reader, selectCollectedListings(reader)));
   await rederiveOwnListings(job);
+  await inBatches(job, 'Storing cards', await listIds(reader, selectAllListings(reader)), (ids) =>
+    store.write(async ({ db }) => saveCards(db, await findListings(db, ids))),
+  );
   await refreshEstimates(job);
 }

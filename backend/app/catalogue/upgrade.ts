@@ -2,8 +2,8 @@ import type { ProgressListener } from '../core/progress.ts';
 import { openStore, type Store, type StoreLocation } from '../db/store.ts';
 import { readSetting, writeSetting } from '../repositories/settings.ts';
 
-/** Raise it with any change to a listing's row or an offer's match fields, and each is derived anew. */
-const DERIVED_VERSION = 1;
+/** Raise it with any change to a listing's row or card, or an offer's match fields, and each is derived anew. */
+const DERIVED_VERSION = 2;
 
 const isCurrent = async ({ reader }: Store) =>
   (await readSetting(reader, 'derivedVersion')) === DERIVED_VERSION;

@@ -13,6 +13,8 @@ export function isSqlite(db: Pick<Db, 'getExecutor'>): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
 }
 
+export const engineOf = (db: Db) => (isSqlite(db) ? 'sqlite' : 'postgres');
+
 function targetText(db: Db, table: string, sample: object, rowCount: number): string {
   // SQLite would keep bytes as a blob, even in a column of text.
   const marks = Object.values(sample).map((value) =>
@@ -53,7 +55,7 @@ export async function insertRows<Table extends keyof Tables>(
   // To undo one failed statement, SQLite copies each page that it touches; we undo the transaction.
   const verb = isSqlite(db) && !replaceBy ? 'insert or fail' : 'insert';
   let done = 0;
-  for (const size of ROWS_PER_STATEMENT[isSqlite(db) ? 'sqlite' : 'postgres']) {
+  for (const size of ROWS_PER_STATEMENT[engineOf(db)]) {
     let text: string | undefined;
     for (; rows.length - done >= size; done += size) {
       text ??= `${verb} ${targetText(db, table, sample, size)}${onConflict}`;
@@ -105,7 +107,7 @@ export async function readColumns<Row>(
   query: Expression<{ [Name in keyof Row]: unknown }>,
   kinds: Record<keyof Row, 'value' | 'json'>,
 ): Promise<{ [Name in keyof Row]: Row[Name][] }> {
-  const { arrayOfRows } = JSON_SQL[isSqlite(db) ? 'sqlite' : 'postgres'];
+  const { arrayOfRows } = JSON_SQL[engineOf(db)];
   const lists = Object.entries(kinds).map(([name, kind]) => {
     const list =
       kind === 'json'

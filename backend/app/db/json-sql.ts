@@ -10,7 +10,6 @@ type Kind = Engine['kind'];
 export const JSON_SQL = {
   sqlite: {
     quote: (value: string) => `json_quote(${value})`,
-    embed: (json: string) => `json(${json})`,
     array: (values: string) => `json_array(${values})`,
     arrayOfRows: (row: string) => `json_group_array(${row})`,
     bytes: (text: string) => `cast(${text} as blob)`,
@@ -20,7 +19,6 @@ export const JSON_SQL = {
   },
   postgres: {
     quote: (value: string) => `coalesce(to_json(${value})::text, 'null')`,
-    embed: (json: string) => `(${json})::json`,
     array: (values: string) => `json_build_array(${values})`,
     arrayOfRows: (row: string) => `coalesce(json_agg(${row}), '[]')`,
     bytes: (text: string) => `convert_to(${text}, 'UTF8')`,
@@ -37,38 +35,44 @@ export function forEachEngine(write: (dialect: JsonSql) => string): Record<Kind,
   return { sqlite: write(JSON_SQL.sqlite), postgres: write(JSON_SQL.postgres) };
 }
 
-/** A column of the field's name, plain or holding JSON; a condition; or any other SQL. */
-type Field = 'column' | 'json' | { holds: string } | { sql: string };
+/**
+ * A column of the field's name; another column that holds a number; or a condition. A `word` is
+ * never null and needs no escaping, and `json` is a number or a text of JSON.
+ */
+type Field = 'text' | 'word' | 'json' | { number: string } | { holds: string };
 
-function valueOf(name: string, field: Field): { sql: string; isJson: boolean } {
-  if (typeof field === 'string') return { sql: `"${name}"`, isJson: field === 'json' };
-  if ('sql' in field) return { sql: field.sql, isJson: false };
-  return { sql: `case when ${field.holds} then 'true' else 'false' end`, isJson: true };
+/** As arguments of `concat`. */
+function jsonOf({ quote }: JsonSql, name: string, field: Field): string {
+  if (field === 'text') return quote(`"${name}"`);
+  if (field === 'word') return `'"', "${name}", '"'`;
+  if (field !== 'json' && 'holds' in field)
+    return `case when ${field.holds} then 'true' else 'false' end`;
+  return `coalesce(cast("${field === 'json' ? name : field.number}" as text), 'null')`;
 }
 
-/** The fields of a row, and two ways to select them as JSON. */
+/** Neighbouring constants are joined, since PostgreSQL allows a function only 100 arguments. */
+const concat = (parts: string[]) => `concat(${parts.join(', ').replaceAll(`', '`, '')})`;
+
+/** The fields of a row, selected as JSON. */
 export class JsonFields<Row> {
-  private readonly names: string[];
-  private readonly values: ReturnType<typeof valueOf>[];
-  readonly rowOf: (values: unknown) => Row;
+  private readonly fields: [string, Field][];
+  private readonly rowOf: (values: unknown) => Row;
 
   constructor(fields: Record<keyof Row, Field>) {
-    this.names = Object.keys(fields);
-    this.values = Object.entries<Field>(fields).map(([name, field]) => valueOf(name, field));
-    this.rowOf = rowMaker(this.names);
+    this.fields = Object.entries(fields);
+    this.rowOf = rowMaker(Object.keys(fields));
   }
 
-  /** The text of an object, fit to be sent as it is. */
-  asObject({ quote }: JsonSql): string {
-    const members = this.values.map(({ sql, isJson }, at) => {
-      const key = `'${at === 0 ? '{' : ','}"${this.names[at]}":'`;
-      return `${key}, ${isJson ? `coalesce(${sql}, 'null')` : quote(sql)}`;
-    });
-    return `concat(${members.join()}, '}')`;
+  /** All the rows as one text of their values alone, which are quicker to parse. */
+  asList(dialect: JsonSql): string {
+    const values = this.fields.flatMap(([name, field], at) => [
+      at === 0 ? `'['` : `','`,
+      jsonOf(dialect, name, field),
+    ]);
+    return `concat('[', string_agg(${concat([...values, `']'`])}, ','), ']')`;
   }
 
-  /** The values alone, which are quicker to parse. `rowOf` names them again. */
-  asArray({ array, embed }: JsonSql): string {
-    return array(this.values.map(({ sql, isJson }) => (isJson ? embed(sql) : sql)).join());
+  readList(text: string): Row[] {
+    return (JSON.parse(text) as unknown[]).map(this.rowOf);
   }
 }

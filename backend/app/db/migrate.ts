@@ -15,6 +15,7 @@ import * as probableAgencies from './migrations/0010-probable-agencies.ts';
 import * as estimates from './migrations/0011-estimates.ts';
 import * as photoKeys from './migrations/0012-photo-keys.ts';
 import * as linkIds from './migrations/0014-link-ids.ts';
+import * as cards from './migrations/0015-cards.ts';
 
 /** In order. A released migration never changes: add a new one. */
 const MIGRATIONS = {
@@ -31,6 +32,7 @@ const MIGRATIONS = {
   '0011-estimates': estimates,
   '0012-photo-keys': photoKeys,
   '0014-link-ids': linkIds,
+  '0015-cards': cards,
 };
 
 type Ledger = Kysely<{ migrations: { name: string; appliedAt: number } }>;

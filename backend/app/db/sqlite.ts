@@ -125,6 +125,8 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
   await whenFree(() => writing.exec(WRITER_SETTINGS));
   const writer = withKysely(writing);
   const reading = new Sqlite(file, { readonly: true });
+  // Cards are scattered, so a larger cache would spare few reads.
+  reading.pragma('cache_size = -4000');
   const inTurn = pLimit(1);
 
   async function transactNow<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {

@@ -2,10 +2,16 @@ import { insertRows, numberList } from '../db/bulk.ts';
 import type { Transaction } from '../db/store.ts';
 import type { ListingRow } from '../db/tables/catalogue.ts';
 import { deleteEvents } from './events.ts';
+import { saveCards, type CardTexts } from './search-cards.ts';
 
 /** Inserts the rows, or overwrites those that exist. */
-export async function saveListings(transaction: Transaction, rows: ListingRow[]): Promise<void> {
+export async function saveListings(
+  transaction: Transaction,
+  rows: ListingRow[],
+  cards?: CardTexts[],
+): Promise<void> {
   await insertRows(transaction.db, 'listings', rows, 'id');
+  await saveCards(transaction.db, rows, cards);
   transaction.touch(rows.map(({ id }) => id));
 }
 
@@ -14,7 +20,11 @@ export async function updateListing(
   id: number,
   change: Partial<Omit<ListingRow, 'id'>>,
 ): Promise<void> {
-  await transaction.db.updateTable('listings').set(change).where('id', '=', id).execute();
+  const { db } = transaction;
+  await saveCards(
+    db,
+    await db.updateTable('listings').set(change).where('id', '=', id).returningAll().execute(),
+  );
   transaction.touch([id]);
 }
 

@@ -22,6 +22,8 @@ export function findListings(db: Db, ids: readonly number[]): Promise<ListingRow
   return db.selectFrom('listings').selectAll().where('id', 'in', numberList(db, ids)).execute();
 }
 
+export const selectAllListings = (db: Db) => db.selectFrom('listings').select('id');
+
 export const selectCollectedListings = (db: Db) =>
   db.selectFrom('members').select('listingId as id').distinct();
 

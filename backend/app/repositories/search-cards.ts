@@ -1,112 +1,109 @@
-import { isUtf8 } from 'node:buffer';
-import type { PlainListing, SummaryBasis, SummaryCopies } from '@kvartal/shared';
+import { fixedPartOf, type PlainListing, type SummaryBasis } from '@kvartal/shared';
 import { CompiledQuery } from 'kysely';
-import { forEachEngine, JSON_SQL, JsonFields } from '../db/json-sql.ts';
-import type { Store } from '../db/store.ts';
-import { lastCheckedAt, type SourceReadTimes } from './read-times.ts';
+import { engineOf, insertRows } from '../db/bulk.ts';
+import { forEachEngine, JSON_SQL } from '../db/json-sql.ts';
+import { rowMaker } from '../db/row-maker.ts';
+import type { Db } from '../db/store.ts';
+import type { CardRow, ListingRow } from '../db/tables/catalogue.ts';
+import { lastCheckedAt } from './read-times.ts';
+import { parseOrNull, toStoredListing } from './stored-listing.ts';
 
 /** A listing in two parts, since most of a card goes to the client unread. */
 export interface StoredCard {
-  basis: SummaryBasis & Pick<PlainListing, 'settlement' | 'street'>;
-  /** Its `SummaryCopies`, as JSON in UTF-8. */
-  copies: Buffer;
+  basis: SummaryBasis & Pick<PlainListing, 'settlement' | 'street' | 'enteredAt'> & { id: number };
+  /** What `fixedPartOf` gave, as JSON in UTF-8. */
+  fixed: Buffer;
 }
 
-const BASIS = new JsonFields<StoredCard['basis'] & { shownBy: string[] | null }>({
-  id: { sql: 'cast(id as text)' },
-  price: 'column',
-  estimatePrice: 'column',
-  estimateLow: 'column',
-  estimateHigh: 'column',
-  areaM2: 'column',
-  lat: 'column',
-  lng: 'column',
-  locationPrecision: 'column',
-  metro: 'json',
-  firstSeenAt: 'column',
-  listedAt: 'column',
-  marketStartAt: 'column',
-  enteredAt: 'column',
-  updatedAt: 'column',
-  lastCheckedAt: { sql: '"checkedAt"' },
-  shownBy: 'json',
-  endedAt: 'column',
-  lastMove: 'json',
-  settlement: 'column',
-  street: 'column',
-});
+// Cards are stored: after changing these, or `fixedPartOf`, raise DERIVED_VERSION.
+const BASIS = [
+  'price',
+  'lat',
+  'lng',
+  'locationPrecision',
+  'metro',
+  'lastCheckedAt',
+  'marketStartAt',
+  'endedAt',
+  'settlement',
+  'street',
+] as const;
+const JOINED = ['id', 'enteredAt', 'estimatePrice', 'estimateLow', 'estimateHigh'];
 
-const COPIES = new JsonFields<SummaryCopies>({
-  origin: 'column',
-  state: 'column',
-  dealType: 'column',
-  propertyType: 'column',
-  landM2: 'column',
-  rooms: 'column',
-  floor: 'column',
-  floorsTotal: 'column',
-  facts: 'json',
-  address: 'column',
-  region: 'column',
-  district: 'column',
-  photos: 'json',
-  sellerType: 'column',
-  sellerName: 'column',
-  ownerUserId: 'column',
-  sourceCount: 'column',
-  priceChangePct: 'column',
-  saving: 'json',
-  ownerPrice: 'column',
-  lapsed: { holds: 'lapsed = 1' },
-  ownerAlsoAdvertises: { holds: '"ownerAlsoAdvertises" = 1' },
-  probableAgency: { holds: '"probableAgency" = 1' },
-});
+const basisOf = rowMaker<StoredCard['basis'] & { shownBy: string[] | null }>([
+  ...JOINED,
+  'shownBy',
+  ...BASIS,
+]);
 
-/** Ends each part of each card. JSON never holds this character unescaped. */
-const END = '\x1e';
+export type CardTexts = Pick<CardRow, 'basis' | 'fixed'>;
 
-// One value for all the cards, since the drivers spend longer on a row than the database does.
-const SELECT_CARDS = forEachEngine((dialect) => {
-  const card = `concat(${BASIS.asArray(dialect)}, '${END}', ${COPIES.asObject(dialect)}, '${END}')`;
-  return `select ${dialect.bytes(`coalesce(string_agg(${card}, ''), '')`)} as bytes,
-    coalesce((select value from counters where name = 'changes'), 0) as version,
-    (select cast(${dialect.arrayOfRows(dialect.array('name, "readAt"'))} as text) from sources) as runs
-    from listings left join estimates using (id) where ${dialect.amongIds}`;
-});
-
-function splitCards(bytes: Buffer, readAt: SourceReadTimes): StoredCard[] {
-  const cards: StoredCard[] = [];
-  for (let start = 0; start < bytes.length;) {
-    const middle = bytes.indexOf(END.charCodeAt(0), start);
-    const end = bytes.indexOf(END.charCodeAt(0), middle + 1);
-    const basis = BASIS.rowOf(JSON.parse(bytes.toString('utf8', start, middle)));
-    basis.lastCheckedAt = lastCheckedAt(basis.lastCheckedAt, basis.shownBy, readAt);
-    cards.push({ basis, copies: bytes.subarray(middle + 1, end) });
-    start = end + 1;
-  }
-  return cards;
-}
-
-/** The listings with these ids, in no order, and the change log's version as they were read. */
-export async function findCards(store: Store, ids: readonly number[]) {
-  const { rows } = await store.reader.executeQuery<{
-    bytes: Buffer;
-    version: number;
-    runs: string;
-  }>(CompiledQuery.raw(SELECT_CARDS[store.kind], [JSON_SQL[store.kind].idList(ids)]));
-  const { bytes, version, runs } = rows[0]!;
-  const readAt = new Map(JSON.parse(runs) as [string, number | null][]);
-  // SQLite keeps half a surrogate pair as bytes that strict clients refuse.
+/** They hold nothing that is set as the row is saved, so a thread can write them beforehand. */
+export function cardTextsOf(row: ListingRow): CardTexts {
+  const listing = toStoredListing(row);
   return {
-    cards: splitCards(isUtf8(bytes) ? bytes : Buffer.from(bytes.toString()), readAt),
-    version,
+    basis: JSON.stringify([parseOrNull(row.shownBy), ...BASIS.map((name) => listing[name])]),
+    fixed: JSON.stringify(fixedPartOf(listing)),
   };
 }
 
-export function listingOfCard({ basis, copies }: StoredCard): PlainListing {
-  return Object.assign(JSON.parse(copies.toString()) as SummaryCopies, basis);
+export function saveCards(db: Db, rows: readonly ListingRow[], texts = rows.map(cardTextsOf)) {
+  const cards = rows.map(({ id, enteredAt }, at) => {
+    const { basis, fixed } = texts[at]!;
+    return { id, enteredAt, basis, fixed };
+  });
+  return insertRows(db, 'cards', cards, 'id');
 }
 
-export async function findPlainListings(store: Store, ids: readonly number[]) {
-  return (await findCards(store, ids)).cards.map(listingOfCard);
+/** Parts the cards. JSON never holds this character unescaped. */
+const BETWEEN = 0x1e;
+
+// One row for all the cards, since the drivers spend longer on a row than the database does.
+const SELECT_CARDS = forEachEngine((dialect) => {
+  const joined = JOINED.map((name) => `coalesce(cast("${name}" as text), 'null'), ','`);
+  const fixed = `string_agg(fixed, '${String.fromCharCode(BETWEEN)}')`;
+  return `select string_agg(concat('[', ${joined.join()}, substr(basis, 2)), ',') as bases,
+    ${dialect.bytes(fixed)} as fixed,
+    coalesce((select value from counters where name = 'changes'), 0) as version,
+    (select cast(${dialect.arrayOfRows(dialect.array('name, "readAt"'))} as text) from sources) as runs
+    from cards left join estimates using (id) where ${dialect.amongIds}`;
+});
+
+/** The listings with these ids, in no order, and the change log's version as they were read. */
+export async function findCards(db: Db, ids: readonly number[]) {
+  const engine = engineOf(db);
+  const { rows } = await db.executeQuery<{
+    bases: string | null;
+    fixed: Buffer;
+    version: number;
+    runs: string;
+  }>(CompiledQuery.raw(SELECT_CARDS[engine], [JSON_SQL[engine].idList(ids)]));
+  const { bases, fixed, version, runs } = rows[0]!;
+  const readAt = new Map(JSON.parse(runs) as [string, number | null][]);
+  let end = -1;
+  const cards = (JSON.parse(`[${bases ?? ''}]`) as unknown[]).map((values): StoredCard => {
+    const basis = basisOf(values);
+    basis.lastCheckedAt = lastCheckedAt(basis.lastCheckedAt, basis.shownBy, readAt);
+    const start = end + 1;
+    end = fixed.indexOf(BETWEEN, start);
+    return { basis, fixed: fixed.subarray(start, end < 0 ? undefined : end) };
+  });
+  return { cards, version };
+}
+
+export const readFixedPart = ({ fixed }: StoredCard) =>
+  JSON.parse(fixed.toString()) as ReturnType<typeof fixedPartOf>;
+
+export function listingOfCard(card: StoredCard): PlainListing {
+  const fixed = readFixedPart(card);
+  return Object.assign(fixed, card.basis as Omit<StoredCard['basis'], 'id'>, {
+    id: String(card.basis.id),
+    firstSeenAt: Date.parse(fixed.firstSeenAt),
+    listedAt: Date.parse(fixed.listedAt),
+    updatedAt: Date.parse(fixed.updatedAt),
+  });
+}
+
+export async function findPlainListings(db: Db, ids: readonly number[]) {
+  return (await findCards(db, ids)).cards.map(listingOfCard);
 }

@@ -6,33 +6,33 @@ import type { Store } from '../db/store.ts';
 export type IndexedListing = SearchableListing & { id: number; isOwn?: boolean };
 
 const INDEXED = new JsonFields<IndexedListing>({
-  id: 'column',
-  dealType: 'column',
-  propertyType: 'column',
-  price: 'column',
-  estimatePrice: 'column',
-  estimateLow: 'column',
-  areaM2: 'column',
-  landM2: 'column',
-  rooms: 'column',
-  floor: 'column',
-  floorsTotal: 'column',
+  id: 'json',
+  dealType: 'word',
+  propertyType: 'word',
+  price: 'json',
+  estimatePrice: 'json',
+  estimateLow: 'json',
+  areaM2: 'json',
+  landM2: 'json',
+  rooms: 'json',
+  floor: 'json',
+  floorsTotal: 'json',
   facts: 'json',
-  lat: 'column',
-  lng: 'column',
-  locationPrecision: 'column',
-  region: 'column',
-  district: 'column',
-  settlement: 'column',
-  street: 'column',
+  lat: 'json',
+  lng: 'json',
+  locationPrecision: 'text',
+  region: 'text',
+  district: 'text',
+  settlement: 'text',
+  street: 'text',
   metro: 'json',
-  sellerType: 'column',
+  sellerType: 'word',
   probableAgency: { holds: '"probableAgency" = 1' },
-  firstSeenAt: 'column',
-  listedAt: 'column',
-  marketStartAt: 'column',
-  enteredAt: 'column',
-  priceChangePct: 'column',
+  firstSeenAt: 'json',
+  listedAt: 'json',
+  marketStartAt: 'json',
+  enteredAt: 'json',
+  priceChangePct: 'json',
   lastMove: 'json',
   isOwn: { holds: '"ownerUserId" is not null' },
   hasPhotos: { holds: `photos <> '[]'` },
@@ -43,11 +43,11 @@ const ESTIMATED = 'listings left join estimates using (id)';
 const IN_SEARCH = `state = 'active' and lapsed = 0`;
 
 const selectIndexed = (dialect: JsonSql, from: string) =>
-  `select cast(${dialect.arrayOfRows(INDEXED.asArray(dialect))} as text) as json from ${from}`;
+  `select ${INDEXED.asList(dialect)} as json from ${from}`;
 
 async function readIndexed({ reader }: Store, sql: string, parameter: unknown) {
   const { rows } = await reader.executeQuery<{ json: string }>(CompiledQuery.raw(sql, [parameter]));
-  return (JSON.parse(rows[0]!.json) as unknown[]).map(INDEXED.rowOf);
+  return INDEXED.readList(rows[0]!.json);
 }
 
 /** The `limit` active listings with the next ids, in no order. */

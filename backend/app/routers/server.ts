@@ -5,7 +5,6 @@ import swagger from '@fastify/swagger';
 import { refuseInvalid, WITH_REASONS } from '@kvartal/shared';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type { z } from 'zod';
 import { VERSION } from '../core/version.ts';
 import type { Context } from '../services/context.ts';
@@ -16,6 +15,7 @@ import { accountOrAddress } from './rate-keys.ts';
 import { rateStoreOf } from './rate-store.ts';
 import { RATE_TIERS } from './router.ts';
 import { searchRouter } from './search.ts';
+import { SECURITY_HEADERS } from './security-headers.ts';
 import { statusRouter } from './status.ts';
 import { usersRouter } from './users/index.ts';
 import { serveWebApp } from './web-app.ts';
@@ -23,24 +23,6 @@ import { serveWebApp } from './web-app.ts';
 const BODY_LIMIT_BYTES = 64 * 1024;
 /** Long enough for a photo over a poor mobile link. */
 const REQUEST_TIMEOUT_MS = 300_000;
-
-// Fastify's own plugin would build this anew for each request.
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: {
-      defaultSrc: ["'self'"],
-      // Offers' photos and map tiles are elsewhere; the editor's photos are blobs until sent.
-      imgSrc: ['*', 'data:', 'blob:'],
-      connectSrc: ["'self'", 'data:', 'blob:'],
-      styleSrc: ["'self'", "'unsafe-inline'"],
-      baseUri: ["'none'"],
-      frameAncestors: ["'none'"],
-    },
-  },
-  strictTransportSecurity: { includeSubDomains: false },
-  crossOriginResourcePolicy: { policy: 'same-site' },
-});
 
 /** Builds the server without listening, so that tests can inject requests into the real thing. */
 export function buildServer(context: Context): FastifyInstance {
@@ -62,9 +44,10 @@ export function buildServer(context: Context): FastifyInstance {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
 
-  app.addHook('onRequest', ({ raw }, reply, done) =>
-    setSecurityHeaders(raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
   if (config.corsOrigins.length > 0) {
     app.register(cors, {
       origin: config.corsOrigins,

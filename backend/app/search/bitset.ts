@@ -36,17 +36,11 @@ export function firstSlot(word: number, bits: number): number {
 }
 
 /** V8 compiles `&`, `|` and `^` on these to machine words, which halves the time of a loop. */
-const inPairs = (bits: Bitset) => new BigInt64Array(bits.buffer);
+const inPairs = (bits: Bitset) => new BigInt64Array(bits.buffer, 0, bits.length >>> 1);
 
 export function intersect(target: Bitset, other: Bitset): void {
   const [kept, mask] = [inPairs(target), inPairs(other)];
   for (let pair = 0; pair < kept.length; pair++) kept[pair]! &= mask[pair]!;
-}
-
-/** Keeps the slots that are in `outer` but not in `inner`, which is a part of it. */
-export function keepBetween(target: Bitset, inner: Bitset, outer: Bitset): void {
-  const [kept, less, more] = [inPairs(target), inPairs(inner), inPairs(outer)];
-  for (let pair = 0; pair < kept.length; pair++) kept[pair]! &= more[pair]! ^ less[pair]!;
 }
 
 export function unite(target: Bitset, other: Bitset): void {
@@ -70,13 +64,28 @@ function countBits(bits: number): number {
   return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
+const carryOf = (a: number, b: number, c: number) => (a & (b ^ c)) | (b & c);
+
 /** How many slots from `from` on are in the set. */
 export function countSlots(bits: Bitset, from = 0): number {
   const first = from >>> 5;
   if (first >= bits.length) return 0;
   let count = countBits(bits[first]! & (-1 << from));
-  for (let word = first + 1; word < bits.length; word++) count += countBits(bits[word]!);
-  return count;
+  // Harley and Seal's method: four words are added bit by bit, and only the carries are counted.
+  let [word, ones, twos] = [first + 1, 0, 0];
+  for (; word + 3 < bits.length; word += 4) {
+    const a = bits[word]!;
+    const b = bits[word + 1]!;
+    const c = bits[word + 2]!;
+    const d = bits[word + 3]!;
+    const carried = carryOf(ones, a, b);
+    const alsoCarried = carryOf((ones ^= a ^ b), c, d);
+    ones ^= c ^ d;
+    count += 4 * countBits(carryOf(twos, carried, alsoCarried));
+    twos ^= carried ^ alsoCarried;
+  }
+  for (; word < bits.length; word++) count += countBits(bits[word]!);
+  return count + 2 * countBits(twos) + countBits(ones);
 }
 
 export function dropSlotsFrom(bits: Bitset, from: number): void {

@@ -48,7 +48,10 @@ async function linkedListings(
 ): Promise<PlainListing[] | null> {
   const link = filters.url?.trim();
   if (!link) return null;
-  const listings = await findPlainListings(store, await listingIdsByLink(store.reader, link));
+  const listings = await findPlainListings(
+    store.reader,
+    await listingIdsByLink(store.reader, link),
+  );
   return listings.map((listing) => ({ ...listing, links: [link] }));
 }
 

@@ -33,19 +33,20 @@ async function readPage(
   const shown = ranks.slice(0, limit);
   const ids = shown.map(({ id }) => id);
 
-  const found = await findCards(store, ids);
+  const found = await findCards(store.reader, ids);
   const byId = new Map(found.cards.map((card) => [card.basis.id, card]));
-  let cards = ids.map((id) => byId.get(String(id))).filter((card) => card !== undefined);
+  let cards = ids.map((id) => byId.get(id)).filter((card) => card !== undefined);
   if (found.version !== version) {
     const listings = cards.map(listingOfCard);
     const { matches } = matchPlainly(listings, query, now, metro, index.places);
     const keys = new Map(shown.map(({ id, key }) => [String(id), key]));
     cards = matches
       .filter((listing) => sortKeyOf(listing, query, metro) === keys.get(listing.id))
-      .map(({ id }) => byId.get(id)!);
+      .map(({ id }) => byId.get(Number(id))!);
   }
+  const { near, filters } = query;
   const nextCursor = ranks.length > limit ? cursorAfter(query, shown.at(-1)!) : null;
-  const json = pageAsJson({ ...counts, nextCursor }, cards, now, { ...query, metro });
+  const json = pageAsJson({ nextCursor, ...counts }, cards, now, { near, filters, metro });
   return { json, isWhole: cards.length === ids.length };
 }
 

@@ -1,4 +1,4 @@
-import { MEASURES, type Measure, type ResultCounts } from '@kvartal/shared';
+import { MEASURES, type Measure, type ResultCounts, type Tag } from '@kvartal/shared';
 import {
   countSlots,
   dropSlot,
@@ -21,6 +21,10 @@ import { partitionPoint, sortedPositions } from './sorting.ts';
 
 /** Slots fit 16 bits, a bitset fits the processor's nearest cache, and packing is never long. */
 export const MAX_SEGMENT_SIZE = 2 ** 16;
+
+/** Queries are synchronous, so all segments share it, and it stays in the processor's cache. */
+const SCRATCH = emptyBitset(MAX_SEGMENT_SIZE);
+const NOTHING: ResultCounts = { total: 0, withoutPosition: 0 };
 
 export type SavedSegment = ReturnType<Segment['save']>;
 
@@ -66,7 +70,7 @@ export class Segment {
     const { ids, numbers, live } = columns;
     this.liveCount = countSlots(live);
     this.matches = emptyBitset(ids.length);
-    this.scratch = emptyBitset(ids.length);
+    this.scratch = SCRATCH.subarray(0, this.matches.length);
     this.patches = new Patches(numbers.lat, numbers.lng);
     this.cells = new SlotCells(columns, this.patches, this.scratch);
   }
@@ -100,6 +104,14 @@ export class Segment {
     return places.slotsOf(place).some((slot) => hasSlot(live, slot));
   }
 
+  private keepTagged([first, ...others]: Tag[]): void {
+    const { matches, scratch, columns } = this;
+    if (others.length === 0) return intersect(matches, columns.tags[first!]);
+    scratch.set(columns.tags[first!]);
+    for (const tag of others) unite(scratch, columns.tags[tag]);
+    intersect(matches, scratch);
+  }
+
   private keepPassing(test: FactTest): void {
     const { matches, scratch } = this;
     const column = this.columns.facts.get(test.fact);
@@ -112,17 +124,14 @@ export class Segment {
     subtract(matches, scratch);
   }
 
-  /** Fills `matches`. */
+  /** Fills `matches`, unless the total is 0. */
   match({ ranges, tagChoices, location, facts, bounds, circle }: Plan): ResultCounts {
-    const { matches, scratch, columns, sorted, patches } = this;
+    const { matches, columns, sorted, patches } = this;
     matches.set(columns.live);
-    for (const tags of tagChoices) {
-      scratch.set(columns.tags[tags[0]!]);
-      for (const tag of tags.slice(1)) unite(scratch, columns.tags[tag]);
-      intersect(matches, scratch);
-    }
+    for (const { measure, min, max } of ranges)
+      if (!sorted[measure].keepRange(matches, min, max)) return NOTHING;
+    for (const tags of tagChoices) this.keepTagged(tags);
     for (const test of facts) this.keepPassing(test);
-    for (const { measure, min, max } of ranges) sorted[measure].keepRange(matches, min, max);
     // Last, since it costs a look-up for each match that is left.
     this.cells.narrow(matches, location);
     const withoutPosition = countSlots(matches, patches.located);

@@ -1,8 +1,10 @@
-import { addSlot, dropSlot, emptyBitset, keepBetween, type Bitset } from './bitset.ts';
+import { addSlot, dropSlot, emptyBitset, intersect, subtract, type Bitset } from './bitset.ts';
 import { partitionPoint, sortedPositionsOfDoubles } from './sorting.ts';
 
 /** Each costs a bit per listing, and shortens the stretch that a range clears slot by slot. */
 const CHECKPOINTS = 64;
+/** A look at a value is a trip to main memory, so a search first goes through these, which lie together. */
+const SLOTS_PER_SAMPLE = 32;
 
 /** One column's slots in the order of their values, so that a range of values is a stretch. */
 export class SortedColumn {
@@ -12,6 +14,7 @@ export class SortedColumn {
   // Made at first use, since some columns are never filtered by, or sorted downwards.
   private falling?: Uint16Array;
   private checkpoints?: Bitset[];
+  private samples?: Float64Array;
 
   constructor(
     readonly values: Float64Array,
@@ -56,19 +59,35 @@ export class SortedColumn {
     return checkpoints;
   }
 
-  /** Keeps what lies between the checkpoints around the stretch, then clears the two margins. */
-  keepRange(matches: Bitset, min: number, max: number): void {
-    const { values, rising, step, valued } = this;
-    const from = min === -Infinity ? 0 : partitionPoint(valued, (at) => values[rising[at]!]! < min);
-    const to =
-      max === Infinity ? valued : partitionPoint(valued, (at) => values[rising[at]!]! <= max);
-    if (from >= to) return void matches.fill(0);
-    if (to - from === rising.length) return;
+  /** How many values pass a test that fails from some value up. */
+  private countWhile(passes: (value: number) => boolean): number {
+    const { values, rising, valued } = this;
+    const samples = (this.samples ??= Float64Array.from(
+      { length: Math.floor(valued / SLOTS_PER_SAMPLE) },
+      (_, at) => values[rising[(at + 1) * SLOTS_PER_SAMPLE - 1]!]!,
+    ));
+    const start = partitionPoint(samples.length, (at) => passes(samples[at]!)) * SLOTS_PER_SAMPLE;
+    const rest = Math.min(SLOTS_PER_SAMPLE - 1, valued - start);
+    return start + partitionPoint(rest, (at) => passes(values[rising[start + at]!]!));
+  }
+
+  /**
+   * Keeps what lies between the checkpoints around the stretch, then clears the two margins.
+   * False means that no slot is in the range, and leaves `matches` as it was.
+   */
+  keepRange(matches: Bitset, min: number, max: number): boolean {
+    const { rising, step, valued } = this;
+    const from = min === -Infinity ? 0 : this.countWhile((value) => value < min);
+    const to = max === Infinity ? valued : this.countWhile((value) => value <= max);
+    if (from >= to) return false;
+    if (to - from === rising.length) return true;
     const checkpoints = (this.checkpoints ??= this.makeCheckpoints());
     const first = Math.floor(from / step);
     const last = Math.ceil(to / step);
-    keepBetween(matches, checkpoints[first]!, checkpoints[last]!);
+    if (first > 0) subtract(matches, checkpoints[first]!);
+    if (to < rising.length) intersect(matches, checkpoints[last]!);
     for (let at = first * step; at < from; at++) dropSlot(matches, rising[at]!);
     for (let at = Math.min(last * step, valued) - 1; at >= to; at--) dropSlot(matches, rising[at]!);
+    return true;
   }
 }

@@ -12,7 +12,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { Chance } from '../../app/demo/chance.ts';
 import { deleteListings, saveListings } from '../../app/repositories/listing-writes.ts';
 import { openLiveIndex } from '../../app/search/index.ts';
-import { toStoredListing } from '../../app/catalogue/summary.ts';
+import { toStoredListing } from '../../app/repositories/stored-listing.ts';
 import { saveEstimates } from '../../app/repositories/estimates.ts';
 import { emptyStore } from '../support/store.ts';
 import { FIRST_ID, METRO, NOW, save, someQuery, someRow } from './samples.ts';

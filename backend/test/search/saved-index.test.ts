@@ -4,7 +4,7 @@ import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DEFAULT_QUERY, facetsPlainly, searchPlainly } from '@kvartal/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { toStoredListing } from '../../app/catalogue/summary.ts';
+import { toStoredListing } from '../../app/repositories/stored-listing.ts';
 import { Chance } from '../../app/demo/chance.ts';
 import { pruneChanges } from '../../app/repositories/changes.ts';
 import { deleteListings } from '../../app/repositories/listing-writes.ts';

@@ -1,7 +1,7 @@
 import { DEFAULT_QUERY, searchPlainly, toQueryString } from '@kvartal/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openStore } from '../../app/db/store.ts';
-import { toStoredListing } from '../../app/catalogue/summary.ts';
+import { toStoredListing } from '../../app/repositories/stored-listing.ts';
 import { spawnServer } from '../support/command.ts';
 import { importOffers } from '../support/runs.ts';
 import { flats } from '../support/stock.ts';

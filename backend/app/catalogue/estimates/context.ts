@@ -7,14 +7,14 @@ import {
   roleOf,
   ROLES,
   USUAL_WORTHS,
+  workOutFigures,
   type ListingSummary,
   type MarketContext,
   type Worths,
 } from '@kvartal/shared';
 import type { Db } from '../../db/store.ts';
 import { findContents, findEstimates } from '../../repositories/estimates.ts';
-import { findListings } from '../../repositories/listings.ts';
-import { summariserFor } from '../summary.ts';
+import { findCards, readFixedPart } from '../../repositories/search-cards.ts';
 import { findHousemates } from './building.ts';
 import { unpackIntegers } from './cells.ts';
 import type { PlacedListing } from './homes-near.ts';
@@ -23,9 +23,12 @@ import { foldOf, modelKeyOf } from './model-key.ts';
 
 /** Gives a function that finds these listings' cards. Those hidden or merged away since have none. */
 async function loadCards(db: Db, ids: number[]) {
-  const rows = await findListings(db, [...new Set(ids)]);
-  const summarise = await summariserFor(db, null, rows);
-  const cards = new Map(rows.map((row) => [row.id, summarise(row)]));
+  const cards = new Map<number, ListingSummary>();
+  for (const card of (await findCards(db, ids)).cards)
+    cards.set(
+      card.basis.id,
+      Object.assign(readFixedPart(card), workOutFigures(card.basis, Date.now())),
+    );
   return (wanted: number[]) =>
     wanted.flatMap((id) => cards.get(id) ?? []).filter((card) => roleOf(card) !== ROLES.none);
 }

@@ -5,6 +5,7 @@ import type { AliasRow, MemberRow } from '../../db/tables/offers.ts';
 import { groupBy } from '../../core/lists.ts';
 import { findListings } from '../../repositories/listings.ts';
 import { findAliases } from '../../repositories/members.ts';
+import { cardTextsOf, type CardTexts } from '../../repositories/search-cards.ts';
 import { findAgencyMarks } from '../../repositories/seller-marks.ts';
 import { deriveListingRow } from '../derive.ts';
 import type { ObservedOffer } from '../listed-offers.ts';
@@ -23,6 +24,7 @@ export interface ListingPlan {
   id: number;
   /** Null if it is stored just so. */
   row: ListingRow | null;
+  card: CardTexts | null;
   /** It is new to searchers, so saved searches count it. */
   enters: boolean;
   /** Only those that change. `before` is null for an offer that was in no listing. */
@@ -67,8 +69,8 @@ class ListingPlanner {
     const { id, offerId: anchorId } = kept ?? { id: NO_ID, offerId: offers[0]!.id };
     const formerListings = [...new Set(offers.flatMap(({ row }) => row.listingId ?? []))];
 
-    const card = deriveListingRow(id, offers, { hidden, agencyMarks: this.agencyMarks });
-    const row = Object.assign(card, { enteredAt: 0 });
+    const derived = deriveListingRow(id, offers, { hidden, agencyMarks: this.agencyMarks });
+    const row = Object.assign(derived, { enteredAt: 0 });
     const enters = entersNow(
       row,
       formerListings.map((former) => this.stored.get(former)!),
@@ -89,9 +91,11 @@ class ListingPlanner {
         liveFirm === now.liveFirm;
       return same ? [] : { now, before: old.listingId === null ? null : { livePhone, liveFirm } };
     });
+    const isChanged = enters || differs(row, this.stored.get(id));
     const plan: ListingPlan = {
       id,
-      row: enters || differs(row, this.stored.get(id)) ? row : null,
+      row: isChanged ? row : null,
+      card: isChanged ? cardTextsOf(row) : null,
       enters,
       members,
     };

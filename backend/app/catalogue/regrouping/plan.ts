@@ -1,14 +1,17 @@
-import { groupBy } from '../../core/lists.ts';
+import { groupBy, inSlices } from '../../core/lists.ts';
 import type { Db } from '../../db/store.ts';
 import { decisionsVersion, findDecisions } from '../../repositories/decisions.ts';
 import { findOffersOfListings } from '../../repositories/members.ts';
-import { loadObservedOffers, loadSources } from '../listed-offers.ts';
+import { loadObservedOffers, loadSources, type Sources } from '../listed-offers.ts';
 import { hasDecision } from '../matching/decisions.ts';
 import { countArrivals, type ArrivalCount } from './arrivals.ts';
 import { changesIn, type GroupChange } from './changes.ts';
 import { CandidateLoader, type Cluster } from './clusters.ts';
 import { openListingPlanner, type ListingPlan } from './listing-plans.ts';
 import { loadPasts, regroup, type FullOffer } from './regroup.ts';
+
+/** So few that their offers' contents are dropped before the garbage collector has to move them. */
+const CLUSTERS_AT_ONCE = 200;
 
 export interface ClusterPlan {
   seed: number;
@@ -39,10 +42,8 @@ function asOneCluster(clusters: Cluster[]): Cluster[] {
   return [{ seed: clusters[0]!.seed, offers }];
 }
 
-async function planGroups(db: Db, request: Extract<PlanRequest, { offerIds: number[] }>) {
-  const sources = await loadSources(db);
-  const found = await new CandidateLoader(db, sources).clustersOf(request.offerIds);
-  const loaded = await loadPasts(db, request.asOne ? asOneCluster(found) : found, sources);
+async function planClusters(db: Db, found: Cluster[], sources: Sources, runId = -1) {
+  const loaded = await loadPasts(db, found, sources);
   const observedOf = (offers: FullOffer[]) => offers.map(({ observed }) => observed);
   const { planner, marks } = await openListingPlanner(
     db,
@@ -65,12 +66,25 @@ async function planGroups(db: Db, request: Extract<PlanRequest, { offerIds: numb
         const hidden = group.some((offer) => hasDecision(offer, 'hidden'));
         return planner.plan({ offers: observedOf(group), hidden });
       }),
-      arrivals: groups.flatMap((group) => countArrivals(group, request.runId ?? -1)),
+      arrivals: groups.flatMap((group) => countArrivals(group, runId)),
       changes,
       unknownPhotos,
     });
   }
   return { clusters, marks, agencyMarks: planner.agencyMarks };
+}
+
+async function planGroups(db: Db, request: Extract<PlanRequest, { offerIds: number[] }>) {
+  const sources = await loadSources(db);
+  const found = await new CandidateLoader(db, sources).clustersOf(request.offerIds);
+  const parts = [];
+  for (const some of inSlices(request.asOne ? asOneCluster(found) : found, CLUSTERS_AT_ONCE))
+    parts.push(await planClusters(db, some, sources, request.runId));
+  return {
+    clusters: parts.flatMap(({ clusters }) => clusters),
+    marks: parts.flatMap(({ marks }) => marks),
+    agencyMarks: new Set(parts.flatMap(({ agencyMarks }) => [...agencyMarks])),
+  };
 }
 
 async function planCards(db: Db, listingIds: number[]) {

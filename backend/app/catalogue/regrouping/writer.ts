@@ -55,6 +55,7 @@ export async function savePlan(transaction: Transaction, plan: Plan): Promise<vo
   await saveListings(
     transaction,
     listings.flatMap(({ row }) => row ?? []),
+    listings.flatMap(({ card }) => card ?? []),
   );
   const marks = await moveMembers(transaction, listings);
   await moveIds(transaction, listings);

@@ -113,10 +113,8 @@ export async function* readXml<Aside>(
     return at < 0 ? -1 : at + mark.length;
   }
 
-  function cut(chunk: Buffer): CutChunk {
-    const headRecords: RecordBatch = [];
-    const joined = Buffer.concat([heldBack, chunk]);
-    const pieces: Piece[] = [];
+  function cutInto({ headRecords, pieces }: CutChunk, part: Buffer): void {
+    const joined = heldBack.length > 0 ? Buffer.concat([heldBack, part]) : part;
     let from = 0;
     for (let end; (end = endOfPiece(joined, from)) >= 0; from = end) {
       const bytes = joined.subarray(from, end);
@@ -132,7 +130,15 @@ export async function* readXml<Aside>(
       pieces.push({ bytes: heldBack, fingerprint: null, known: null });
       heldBack = Buffer.alloc(0);
     }
-    return { size: chunk.length, headRecords, pieces };
+  }
+
+  function cut(bytes: Buffer): CutChunk {
+    const chunk = { size: bytes.length, headRecords: [], pieces: [] };
+    // In two parts, so that only the first has to be copied after what was held back.
+    const split = endTag ? Math.max(0, endOfPiece(bytes, 0)) : 0;
+    if (split > 0) cutInto(chunk, bytes.subarray(0, split));
+    cutInto(chunk, bytes.subarray(split));
+    return chunk;
   }
 
   function sendAside(pieces: Piece[]): Parcel<Aside>['aside'] {

@@ -4,6 +4,7 @@ import { lapseDueOffers } from '../../catalogue/recording/lapses.ts';
 import { beginRun, forgetOldRuns } from '../../catalogue/recording/undoable-runs.ts';
 import { settleListings } from '../../catalogue/regrouping/passes.ts';
 import type { SourceRow } from '../../db/tables/catalogue.ts';
+import type { UndoableRunRow } from '../../db/tables/offers.ts';
 import { addCrowdedPoints } from '../../repositories/crowded-points.ts';
 import { insertRun, saveSource, type RunRecord } from '../../repositories/runs.ts';
 import { saveUndoable } from '../../repositories/undo-log.ts';
@@ -39,9 +40,15 @@ function sourceAfter(run: Run, diff: SourceDiff, removals: Removals): SourceRow 
   };
 }
 
-/** Records what the run saw, and then works out the listings that this changes. */
-export async function applyRun(run: Run, diff: SourceDiff, removals: Removals): Promise<RunRecord> {
-  const { store, source, at, counts } = run;
+/** What is left of a run's read once that is recorded, so that its memory is freed. */
+export interface Recorded {
+  undoable: UndoableRunRow;
+  after: SourceRow;
+  holdReason: Removals['holdReason'];
+}
+
+export async function recordRun(run: Run, diff: SourceDiff, removals: Removals): Promise<Recorded> {
+  const { store, source, at } = run;
   // The repeat of a run sees only the offers that are left, and would learn otherwise from them.
   if (!source.unfinished) await run.gazetteer.learn();
   const undoable = await store.write(async (transaction) => {
@@ -49,12 +56,19 @@ export async function applyRun(run: Run, diff: SourceDiff, removals: Removals): 
     await addCrowdedPoints(transaction.db, diff.crowdedPoints, begun.id);
     return begun;
   });
-  const runId = undoable.id;
-  await recordObservations({ ...run, id: runId }, diff, removals);
+  await recordObservations({ ...run, id: undoable.id }, diff, removals);
   const after = sourceAfter(run, diff, removals);
   await store.write(({ db }) => saveSource(db, { ...after, unfinished: 1 }));
+  return { undoable, after, holdReason: removals.holdReason };
+}
 
-  const { holdReason } = removals;
+/** Works out the listings that a recorded run changes, and reports it. */
+export async function finishRun(
+  run: Run,
+  { undoable, after, holdReason }: Recorded,
+): Promise<RunRecord> {
+  const { store, at, counts } = run;
+  const runId = undoable.id;
   if (!holdReason) counts.lapsed = await lapseDueOffers(run, { at, runId });
   await settleListings(run, {
     runId,

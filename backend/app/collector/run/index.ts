@@ -11,7 +11,7 @@ import { openGazetteer } from '../../places/index.ts';
 import { findSources, type RunRecord } from '../../repositories/runs.ts';
 import { READER_VERSION, type FeedInput, type ReadingOptions } from '../formats/index.ts';
 import { ReadingTally } from '../tally.ts';
-import { applyRun } from './apply.ts';
+import { finishRun, recordRun, type Recorded } from './apply.ts';
 import { figure } from './judging/many.ts';
 import { reasonToHoldChanges } from './judging/mass-changes.ts';
 import { judgeRemovals } from './judging/missing.ts';
@@ -76,7 +76,8 @@ async function judge(run: Run, request: RunRequest) {
   return { diff, holdReason: await reasonToHoldChanges(run, diff) };
 }
 
-async function perform(run: Run, request: RunRequest): Promise<RunRecord> {
+/** Gives the report of a run that is not applied. */
+async function judgeAndRecord(run: Run, request: RunRequest): Promise<RunRecord | Recorded> {
   if (request.held) return recordUnapplied(run, 'held', request.held);
   let verdict;
   try {
@@ -86,8 +87,13 @@ async function perform(run: Run, request: RunRequest): Promise<RunRecord> {
   }
   const { diff, holdReason } = verdict;
   if (holdReason) return recordUnapplied(run, 'held', holdReason);
+  return recordRun(run, diff, await judgeRemovals(run, diff, !!request.acceptRemovals));
+}
+
+async function perform(run: Run, request: RunRequest): Promise<RunRecord> {
   try {
-    return await applyRun(run, diff, await judgeRemovals(run, diff, !!request.acceptRemovals));
+    const outcome = await judgeAndRecord(run, request);
+    return 'undoable' in outcome ? await finishRun(run, outcome) : outcome;
   } catch (error) {
     // The fault is in storage, which may well refuse this record too.
     await recordUnapplied(run, 'failed', error).catch(() => undefined);

@@ -71,6 +71,14 @@ export interface ListingRow {
   askingSpans?: string | null;
 }
 
+/** A listing as search sends it. It is written whenever the listing's row is. */
+export interface CardRow extends Pick<ListingRow, 'id' | 'enteredAt'> {
+  /** JSON list of the values that a request needs besides. */
+  basis: string;
+  /** JSON of what `fixedPartOf` gives. */
+  fixed: string;
+}
+
 /** What the publisher of a user's own listing did. */
 export interface EventRow extends OwnerAction {
   listingId: number;
@@ -117,6 +125,7 @@ export interface RunRow {
 
 export interface CatalogueTables {
   listings: ListingRow;
+  cards: CardRow;
   /** Of users' own listings. An aggregated one shows its fullest offer's. */
   descriptions: { listingId: number; text: string };
   events: EventRow;

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { Chance } from '../../../app/demo/chance.ts';
 import { ListingIndex } from '../../../app/search/listing-index.ts';
 import { MAX_SEGMENT_SIZE } from '../../../app/search/segment.ts';
-import { toStoredListing } from '../../../app/catalogue/summary.ts';
+import { toStoredListing } from '../../../app/repositories/stored-listing.ts';
 import { NOW, someQuery, someRow } from '../samples.ts';
 
 const BATCH = 4096;

@@ -4,6 +4,9 @@ import type { MetroGraph, MetroLink, MetroStation } from './graph.ts';
 import { KM_PER_LAT, KM_PER_LNG } from '../geo.ts';
 import { kmToNearest, kmWalkedIn, minutesToWalk } from './walking.ts';
 
+const STRIP_DEGREES = 1 / 128;
+const MAX_STRIPS = 90 / STRIP_DEGREES;
+
 export interface Walk {
   /** Its position in `Metro.stations`. */
   station: number;
@@ -20,6 +23,8 @@ export class Metro {
   private readonly byName = new Map<string, number[]>();
   /** South, north, west and east of each station's exits. */
   private readonly boxes: Float64Array;
+  /** What `stationsBetween` has found. Every card asks, and looking at all stations would show. */
+  private readonly strips = new Map<number, number[]>();
 
   constructor({ stations, links }: MetroGraph) {
     this.stations = stations;
@@ -53,8 +58,7 @@ export class Metro {
     const [south, north] = [from.lat - up, from.lat + up];
     const [west, east] = [from.lng - across, from.lng + across];
     const walks: Walk[] = [];
-    for (let at = 0, count = (among ?? this.stations).length; at < count; at++) {
-      const station = among ? among[at]! : at;
+    for (const station of among ?? this.stationsBetween(south, north)) {
       const box = station * 4;
       if (boxes[box]! > north || boxes[box + 1]! < south) continue;
       if (boxes[box + 2]! > east || boxes[box + 3]! < west) continue;
@@ -62,6 +66,22 @@ export class Metro {
       if (minutesToWalk(km) <= minutes) walks.push({ station, km, minutes: minutesToWalk(km) });
     }
     return walks.sort((a, b) => a.km - b.km || a.station - b.station);
+  }
+
+  /** Those with an exit between two latitudes, and a few more. */
+  private stationsBetween(south: number, north: number): number[] {
+    const [first, last] = [Math.floor(south / STRIP_DEGREES), Math.ceil(north / STRIP_DEGREES)];
+    const key = first * MAX_STRIPS + last;
+    let found = this.strips.get(key);
+    if (!found) {
+      found = [...this.stations.keys()].filter(
+        (at) =>
+          this.boxes[at * 4]! <= last * STRIP_DEGREES &&
+          this.boxes[at * 4 + 1]! >= first * STRIP_DEGREES,
+      );
+      this.strips.set(key, found);
+    }
+    return found;
   }
 
   /**

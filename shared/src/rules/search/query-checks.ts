@@ -14,6 +14,8 @@ export const RANGES = [
 ] as const;
 export type RangeName = (typeof RANGES)[number];
 
+const RANGE_ENDS = RANGES.map((range) => [`${range}Min`, `${range}Max`] as const);
+
 type RangeLimits = Partial<Record<`${RangeName}${'Min' | 'Max'}`, number>>;
 
 /** The parts of a query that are checked here. The query's own schema is built on these checks. */
@@ -25,9 +27,9 @@ interface CheckedQuery {
 
 /** One problem for each minimum that is above its maximum, on the minimum's field. */
 export function rangeProblems(filters: RangeLimits): FieldProblem[] {
-  return RANGES.filter(
-    (range) => (filters[`${range}Min`] ?? -Infinity) > (filters[`${range}Max`] ?? Infinity),
-  ).map((range) => ({ field: `${range}Min`, message: `must not be above ${range}Max` }));
+  return RANGE_ENDS.filter(
+    ([min, max]) => (filters[min] ?? -Infinity) > (filters[max] ?? Infinity),
+  ).map(([min, max]) => ({ field: min, message: `must not be above ${max}` }));
 }
 
 /** Why a query whose values are each valid still cannot run. */

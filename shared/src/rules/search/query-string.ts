@@ -6,7 +6,7 @@ import type { PageRequest } from '../../schemas/search-results.ts';
 import { MAX_COMMUTE_PLACES } from '../../schemas/travel.ts';
 import { activeFilterNames } from './conditions.ts';
 import type { Filter } from './filter-types.ts';
-import { FILTERS } from './filters.ts';
+import { FILTERS, type FilterName } from './filters.ts';
 import { AS_NUMBER, AS_TEXT, asCoordinates, asList, asSeries } from './parameters.ts';
 import { queryProblems } from './query-checks.ts';
 import { DEFAULT_QUERY, draftQuerySchema, pointLabelSchema, type CatalogueQuery } from './query.ts';
@@ -61,8 +61,11 @@ export const CLUSTER_PARAMETERS = {
 } satisfies Record<string, Parameter>;
 
 type Values<Table extends Record<string, Parameter>> = {
-  [Name in keyof Table]?: z.output<Table[Name]['schema']>;
-};
+  [Name in Exclude<keyof Table, FilterName>]?: z.output<Table[Name]['schema']>;
+} & Pick<CatalogueQuery, 'filters'>;
+
+/** V8 would give a plain object a new shape for each mix of filters, and that slows all that reads it. */
+const newDictionary = () => Object.create(null) as Record<string, unknown>;
 
 function refuse(problems: FieldProblem[]): void {
   const [first] = problems;
@@ -70,9 +73,10 @@ function refuse(problems: FieldProblem[]): void {
 }
 
 function readValues<Table extends Record<string, Parameter>>(table: Table, params: QueryParams) {
-  const values: Record<string, unknown> = {};
+  const [values, filters] = [newDictionary(), newDictionary()];
   const problems: FieldProblem[] = [];
-  for (const [field, text] of Object.entries(params)) {
+  for (const field of Object.keys(params)) {
+    const text = params[field];
     if (text === undefined) continue;
     const parameter = Object.hasOwn(table, field) ? table[field] : undefined;
     if (!parameter || typeof text !== 'string') {
@@ -84,17 +88,18 @@ function readValues<Table extends Record<string, Parameter>>(table: Table, param
     }
     const { data, error } = parameter.schema.safeParse(parameter.codec.read(text));
     const issue = error?.issues[0];
-    if (!issue) values[field] = data;
+    if (!issue) (field in FILTERS ? filters : values)[field] = data;
     else if (issue.code === 'invalid_type' && issue.expected === 'object')
       problems.push({ field, message: `must be ${parameter.about}` });
     else problems.push(fieldProblem(field, fromMessage(issue.message)));
   }
   refuse(problems);
+  values.filters = filters;
   return values as Values<Table>;
 }
 
 function assemble(values: Values<typeof QUERY_PARAMETERS>): CatalogueQuery {
-  const { deal, types, sort, bounds, near, nearLabel, commuteLabels, ...filters } = values;
+  const { deal, types, sort, bounds, near, nearLabel, commuteLabels, filters } = values;
   if (filters.commute && commuteLabels)
     filters.commute = filters.commute.map((place, at) => ({ ...place, label: commuteLabels[at] }));
   const query = {
@@ -119,12 +124,14 @@ export function parseScopeParams(params: QueryParams): CatalogueQuery {
 }
 
 export function parsePageParams(params: QueryParams): { query: CatalogueQuery; page: PageRequest } {
-  const { limit, cursor, ...values } = readValues(PAGE_PARAMETERS, params);
+  const values = readValues(PAGE_PARAMETERS, params);
+  const { limit, cursor } = values;
   return { query: assemble(values), page: { limit, cursor } };
 }
 
 export function parseClusterParams(params: QueryParams): { query: CatalogueQuery; zoom: number } {
-  const { zoom, ...values } = readValues(CLUSTER_PARAMETERS, params);
+  const values = readValues(CLUSTER_PARAMETERS, params);
+  const { zoom } = values;
   if (zoom === undefined) refuse([{ field: 'zoom', message: 'is required' }]);
   return { query: assemble(values), zoom: zoom! };
 }
@@ -135,12 +142,10 @@ export function parseTravelParams(params: QueryParams): { from: GeoPoint; to: Ge
   return { from: from!, to };
 }
 
-/** A query as parameters, without its defaults and with its points' labels: the web app's URL. */
-export function toQueryParams(query: CatalogueQuery): Record<string, string> {
-  const params: Record<string, string> = {};
-  const put = (name: keyof typeof QUERY_PARAMETERS, value: unknown) => {
-    params[name] = QUERY_PARAMETERS[name].codec.write(value);
-  };
+function parametersOf(query: CatalogueQuery): [name: string, text: string][] {
+  const params: [string, string][] = [];
+  const put = (name: keyof typeof QUERY_PARAMETERS, value: unknown) =>
+    params.push([name, QUERY_PARAMETERS[name].codec.write(value)]);
   if (query.dealType !== DEFAULT_QUERY.dealType) put('deal', query.dealType);
   if (query.types.length > 0) put('types', query.types);
   for (const name of activeFilterNames(query.filters)) put(name, query.filters[name]);
@@ -153,23 +158,26 @@ export function toQueryParams(query: CatalogueQuery): Record<string, string> {
   return params;
 }
 
+/** A query as parameters, without its defaults and with its points' labels: the web app's URL. */
+export function toQueryParams(query: CatalogueQuery): Record<string, string> {
+  return Object.fromEntries(parametersOf(query));
+}
+
 /** What follows the `?` of an API call. One search has one spelling, so it also serves as a key. */
 export function toQueryString(
   query: CatalogueQuery,
   extra: PageRequest & { zoom?: number } = {},
 ): string {
-  return Object.entries({
-    ...toQueryParams(query),
-    nearLabel: undefined,
-    commuteLabels: undefined,
-    ...extra,
-  })
-    .filter(([, value]) => value !== undefined)
+  return [...parametersOf(query), ...Object.entries(extra)]
+    .filter(
+      ([name, value]) => value !== undefined && name !== 'nearLabel' && name !== 'commuteLabels',
+    )
     .map(([name, value]) => `${name}=${encodeText(String(value))}`)
     .join('&');
 }
 
 /** Half a surrogate pair, as cutting text can leave, makes `encodeURIComponent` throw. */
 function encodeText(text: string): string {
+  if (/^[\w.,-]*$/.test(text)) return text;
   return encodeURIComponent(text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD')).replaceAll('%2C', ',');
 }

@@ -38,29 +38,37 @@ interface StoredTimes {
 export type StoredListing = Omit<ListingSummary, Derived | Times> & StoredTimes & MaybeEstimated;
 
 /** What a summary's figures are worked out from. */
-export type SummaryBasis = StoredTimes &
-  MaybeEstimated &
-  Pick<
-    StoredListing,
-    'id' | 'price' | 'areaM2' | 'lat' | 'lng' | 'locationPrecision' | 'metro' | 'lastMove'
-  >;
-
-/** The rest of a summary, which is shown just as it is kept. */
-export type SummaryCopies = Omit<StoredListing, keyof SummaryBasis>;
+export type SummaryBasis = { id: string | number } & MaybeEstimated &
+  Pick<StoredListing, 'price' | 'lat' | 'lng' | 'locationPrecision' | 'metro'> &
+  Pick<StoredTimes, 'lastCheckedAt' | 'marketStartAt' | 'endedAt'>;
 
 /** What a card's distances and minutes are measured against. */
 export interface Viewpoint extends Partial<Pick<CatalogueQuery, 'near' | 'filters'>> {
   metro?: Metro;
 }
 
+/** A summary's id, and the part of it that can change while its listing does not. */
 export function workOutFigures(
   listing: SummaryBasis,
   now: number,
   { near, filters: { stations, commute } = {}, metro = NO_METRO }: Viewpoint = {},
-): Omit<ListingSummary, keyof SummaryCopies> {
+) {
   const point = near && pointOf(listing);
   return {
-    id: listing.id,
+    id: String(listing.id),
+    nearestStation: nearestStationOf(metro, listing, stations),
+    commuteMinutes: commute?.length ? minutesTo(metro, commute, listing) : null,
+    distanceKm: point ? Math.round(greatCircleKm(near, point) * 10) / 10 : null,
+    lastCheckedAt: listing.lastCheckedAt === null ? null : toIsoTime(listing.lastCheckedAt),
+    daysOnMarket: wholeDaysBetween(listing.marketStartAt, listing.endedAt ?? now),
+    vsEstimatePct: vsEstimatePct(listing),
+    priceVerdict: priceVerdict(listing),
+  };
+}
+
+/** The rest of it. Fields are named one by one, so that nothing else, such as a phone, gets out. */
+export function fixedPartOf(listing: StoredListing) {
+  return {
     price: listing.price,
     areaM2: listing.areaM2,
     pricePerM2: pricePerM2(listing.price, listing.areaM2),
@@ -68,28 +76,11 @@ export function workOutFigures(
     lng: listing.lng,
     locationPrecision: listing.locationPrecision,
     metro: listing.metro,
-    nearestStation: nearestStationOf(metro, listing, stations),
-    commuteMinutes: commute?.length ? minutesTo(metro, commute, listing) : null,
-    distanceKm: point ? Math.round(greatCircleKm(near, point) * 10) / 10 : null,
     firstSeenAt: toIsoTime(listing.firstSeenAt),
     listedAt: toIsoTime(listing.listedAt),
     updatedAt: toIsoTime(listing.updatedAt),
-    lastCheckedAt: listing.lastCheckedAt === null ? null : toIsoTime(listing.lastCheckedAt),
-    daysOnMarket: wholeDaysBetween(listing.marketStartAt, listing.endedAt ?? now),
-    vsEstimatePct: vsEstimatePct(listing),
-    priceVerdict: priceVerdict(listing),
     lastMove: listing.lastMove,
     priceDropped: listing.lastMove !== null && listing.lastMove.amount < 0,
-  };
-}
-
-/** Fields are named one by one, so that nothing else of `listing`, such as a phone, gets out. */
-export function summariseListing(
-  listing: StoredListing,
-  now: number,
-  viewpoint?: Viewpoint,
-): ListingSummary {
-  return Object.assign(workOutFigures(listing, now, viewpoint), {
     origin: listing.origin,
     state: listing.state,
     dealType: listing.dealType,
@@ -113,5 +104,13 @@ export function summariseListing(
     probableAgency: listing.probableAgency,
     ownerPrice: listing.ownerPrice,
     lapsed: listing.lapsed,
-  });
+  };
+}
+
+export function summariseListing(
+  listing: StoredListing,
+  now: number,
+  viewpoint?: Viewpoint,
+): ListingSummary {
+  return Object.assign(fixedPartOf(listing), workOutFigures(listing, now, viewpoint));
 }
