@@ -22,4 +22,6 @@ test('a listing’s address leaves out the flat’s own number', async () => {
   await importOffers(store, 'portal', offers);
   const { items } = (await app.inject('/listings?sort=priceAsc')).json();
   expect(items.map(({ address }) => address)).toEqual(Object.values(SHOWN));
+  for (const { id, address } of items)
+    expect((await app.inject(`/listings/${id}`)).json().sources).toMatchObject([{ address }]);
 });

@@ -100,9 +100,10 @@ onBothBackends((world) => {
     expect((await anna.listing(id)).state).toBe('paused');
   });
 
-  test('a draft opens for its owner alone, and cannot be reported', async () => {
+  test('a draft opens for its owner alone, and cannot be reported or hidden', async () => {
     const [anna, moderator] = [await world.user(), await world.moderator()];
     const { id } = await anna.draft();
+    await expectRefusal(moderator.moderate(id, 'hide'), 'notFound');
     for (const viewer of [world.guest, moderator])
       await expectRefusal(viewer.listing(id), 'notFound');
     await expectRefusal(anna.report(id, { reason: 'fake' }), 'wrongState');

@@ -1,6 +1,6 @@
 import {
+  ensureModeratable,
   QUEUE_LENGTH,
-  refusal,
   resumesOnUnhide,
   type ListingSummary,
   type ModeratorAction,
@@ -50,8 +50,7 @@ export function moderate(
 ): Promise<void> {
   return context.store.write(async (transaction) => {
     const { db } = transaction;
-    const listing = await listingRow(db, id);
-    if (!listing) throw refusal('noListing');
+    const listing = ensureModeratable(await listingRow(db, id));
     if (action === 'hide' || action === 'dismiss')
       await setReportState(db, listing.id, 'resolved', reportIds);
     else await setReportState(db, listing.id, 'open', reportIds ?? []);

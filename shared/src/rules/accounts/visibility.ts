@@ -2,6 +2,7 @@ import { withoutPhones } from '../../domain/phone.ts';
 import { refusal } from '../../schemas/errors.ts';
 import type { SourceOffer } from '../../schemas/history.ts';
 import type { ListingDetail, ListingSummary } from '../../schemas/listing.ts';
+import { withoutFlatNumber } from '../listing/flat-number.ts';
 
 /** Null is a guest. */
 export type Viewer = { id: string; isModerator: boolean } | null;
@@ -44,6 +45,14 @@ export function ensureReportable<Listing extends Guarded>(
   return opened;
 }
 
+/** Hiding a draft would open it to the moderators. */
+export function ensureModeratable<Listing extends Pick<Guarded, 'state'>>(
+  listing: Listing | null | undefined,
+): Listing {
+  if (!listing || listing.state === 'draft') throw refusal('noListing');
+  return listing;
+}
+
 /** Only its owner sees a price that was typed during a pause: nobody has been asked it yet. */
 export function priceShownTo(
   viewer: Viewer,
@@ -52,10 +61,13 @@ export function priceShownTo(
   return owns(viewer, listing) ? listing.price : (listing.lastAskedPrice ?? listing.price);
 }
 
-/** Moderators keep the name, by which they tell whether two offers are for one home. */
+/** Moderators keep the name and the flat's number, by which they tell whether two offers are for one home. */
 function sourceShownTo(viewer: Viewer, source: SourceOffer): SourceOffer {
-  if (source.active || source.lapsed) return source;
-  return { ...source, phone: null, sellerName: viewer?.isModerator ? source.sellerName : null };
+  const hasEnded = !source.active && !source.lapsed;
+  const phone = hasEnded ? null : source.phone;
+  if (viewer?.isModerator) return { ...source, phone };
+  const address = source.address && withoutFlatNumber(source.address);
+  return { ...source, phone, address, sellerName: hasEnded ? null : source.sellerName };
 }
 
 /** A seller who has stopped advertising gets no calls, not even to a number in the description. */
