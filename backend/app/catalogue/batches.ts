@@ -31,7 +31,7 @@ export async function inPipeline<Item, Prepared>(
 ): Promise<void> {
   const inThreads = items.length > threadsFrom || (threads.haveStarted && items.length > batchSize);
   const waiting: { batch: Item[]; prepared: Promise<Prepared> }[] = [];
-  if (inThreads) log.start();
+  if (inThreads) await log.start();
   let done = 0;
 
   async function saveNext(): Promise<void> {

@@ -4,7 +4,7 @@ import type { SourceRow } from '../db/tables/catalogue.ts';
 import type { ObservationRow, OfferRow } from '../db/tables/offers.ts';
 import { findOffersOfListings, type PlacedOffer } from '../repositories/members.ts';
 import { findObservations } from '../repositories/observations.ts';
-import { findContents } from '../repositories/offers.ts';
+import { findOfferContents } from '../repositories/offers.ts';
 import { findSources } from '../repositories/runs.ts';
 
 export const isLive = ({ active, lapsed }: Pick<OfferRow, 'active' | 'lapsed'>) =>
@@ -38,7 +38,7 @@ export async function loadObservedOffers(
   sources: Sources,
 ): Promise<ObservedOffer[]> {
   const ids = rows.map(({ id }) => id);
-  const [contents, observed] = [await findContents(db, ids), await findObservations(db, ids)];
+  const [contents, observed] = [await findOfferContents(db, ids), await findObservations(db, ids)];
   return rows.map((row) => {
     const [content, source] = [contents.get(row.id)!, sources.get(row.source)!];
     const observationRows = observed.get(row.id)!;

@@ -4,7 +4,7 @@ import type { Db } from '../db/store.ts';
 import type { OfferRow } from '../db/tables/offers.ts';
 import { parseAddress, type AddressReading } from '../places/index.ts';
 import { linkKeyOf } from '../repositories/offer-links.ts';
-import { findContents, findOffers } from '../repositories/offers.ts';
+import { findOfferContents, findOffers } from '../repositories/offers.ts';
 import { blocksOf } from './matching/blocks.ts';
 import { matchFieldsOf } from './matching/fields.ts';
 
@@ -28,7 +28,7 @@ export type OfferColumns = ReturnType<typeof offerColumnsOf>;
 
 /** Gives, brought up to date, those of the offers whose columns an earlier release worked out otherwise. */
 export async function findOutdatedOffers(db: Db, ids: number[]): Promise<OfferRow[]> {
-  const contents = await findContents(db, ids);
+  const contents = await findOfferContents(db, ids);
   return (await findOffers(db, ids)).flatMap((row) => {
     const content = contents.get(row.id)!;
     const offer = JSON.parse(content.offer) as Offer;

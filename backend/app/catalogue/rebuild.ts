@@ -16,7 +16,7 @@ import { rederiveOwnListings } from './rederive-own.ts';
 import type { GroupChange } from './regrouping/changes.ts';
 import {
   CATALOGUE_THREAD,
-  refreshCards,
+  rederiveListings,
   regroupOffers,
   settleListings,
 } from './regrouping/passes.ts';
@@ -66,7 +66,7 @@ export async function rederive(job: Job): Promise<void> {
         : findOutdatedOffers(reader, ids),
     (_, rows) => store.write(({ db }) => replaceOffers(db, rows, [])),
   );
-  await refreshCards(job, await listIds(reader, selectCollectedListings(reader)));
+  await rederiveListings(job, await listIds(reader, selectCollectedListings(reader)));
   await rederiveOwnListings(job);
   await inBatches(job, 'Storing cards', await listIds(reader, selectAllListings(reader)), (ids) =>
     store.write(async ({ db }) => saveCards(db, await findListings(db, ids))),

@@ -7,7 +7,7 @@ import { readConfig } from '../core/config.ts';
 import { buildServer } from '../routers/server.ts';
 import { closeContext, openContext } from '../services/context.ts';
 import { refuseDemoCatalogue } from '../services/server-info.ts';
-import { startScheduler, type Surroundings } from '../tasks/scheduler.ts';
+import { startScheduler, type SchedulerContext } from '../tasks/scheduler.ts';
 import { dataCommand, wholeNumberFrom, withStore, type DataOption } from './command.ts';
 import { addListenOptions, listenUntilStopped, type ListenOptions } from './listen.ts';
 import { runWorkers, serveAsWorker } from './processes.ts';
@@ -20,13 +20,13 @@ type ServeOptions = DataOption & ListenOptions & { sources?: string; processes: 
 const announce = (address: string) => console.log(`Kvartal is at ${address}`);
 
 async function whileCollecting(
-  surroundings: Surroundings,
+  context: SchedulerContext,
   sourcesFile: SourcesFile | null,
   serving: () => Promise<void>,
 ): Promise<void> {
   if (!sourcesFile) return serving();
-  await refuseDemoCatalogue(surroundings.store);
-  const stopScheduler = await startScheduler(surroundings, sourcesFile);
+  await refuseDemoCatalogue(context.store);
+  const stopScheduler = await startScheduler(context, sourcesFile);
   try {
     await serving();
   } finally {

@@ -36,18 +36,17 @@ export function forEachEngine(write: (dialect: JsonSql) => string): Record<Kind,
 }
 
 /**
- * A column of the field's name; another column that holds a number; or a condition. A `word` is
- * never null and needs no escaping, and `json` is a number or a text of JSON.
+ * A column of the field's name, or a condition. A `word` is never null and needs no escaping,
+ * and `json` is a number or a text of JSON.
  */
-type Field = 'text' | 'word' | 'json' | { number: string } | { holds: string };
+type Field = 'text' | 'word' | 'json' | { holds: string };
 
 /** As arguments of `concat`. */
 function jsonOf({ quote }: JsonSql, name: string, field: Field): string {
   if (field === 'text') return quote(`"${name}"`);
   if (field === 'word') return `'"', "${name}", '"'`;
-  if (field !== 'json' && 'holds' in field)
-    return `case when ${field.holds} then 'true' else 'false' end`;
-  return `coalesce(cast("${field === 'json' ? name : field.number}" as text), 'null')`;
+  if (field !== 'json') return `case when ${field.holds} then 'true' else 'false' end`;
+  return `coalesce(cast("${name}" as text), 'null')`;
 }
 
 /** Neighbouring constants are joined, since PostgreSQL allows a function only 100 arguments. */

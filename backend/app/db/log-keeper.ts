@@ -24,28 +24,28 @@ export class LogKeeper {
 
   constructor(private readonly store: Store) {}
 
-  start(): void {
-    this.store.deferSyncing((this.isOn = true));
+  async start(): Promise<void> {
+    await this.store.deferSyncing((this.isOn = true));
   }
 
   /** `readersDone` tells when no thread is reading. */
   async afterBatch(readersDone: () => Promise<unknown>): Promise<void> {
     if (!this.isOn) return;
-    const { pages, unmoved } = this.store.logSize();
+    const { pages, unmoved } = await this.store.logSize();
     // A long reader, such as a backup, keeps the log from starting afresh. The next try is then as far on.
     const isFull = Math.floor(pages / MAX_LOG_PAGES) > Math.floor(this.pagesBefore / MAX_LOG_PAGES);
     this.pagesBefore = pages;
     if (isFull) {
       await Promise.all([readersDone(), this.move()]);
-      this.store.checkpoint({ whole: true });
+      await this.store.checkpoint({ whole: true });
     } else if (unmoved >= PAGES_PER_MOVE) void this.move();
   }
 
-  /** The next commit is on disk when it returns, and so are all before it. */
+  /** All that was committed is then on disk. */
   async stop(): Promise<void> {
     if (!this.isOn) return;
     await this.thread.stop();
-    this.store.deferSyncing((this.isOn = false));
+    await this.store.deferSyncing((this.isOn = false));
   }
 
   /** What it fails to move stays in the log, and the writer's next checkpoint reports the fault. */

@@ -53,9 +53,9 @@ export function openPostgres(connectionString: string): Engine {
         }),
       ),
     // The server has processes of its own for writing to disk.
-    deferSyncing: () => undefined,
-    logSize: () => ({ pages: 0, unmoved: 0 }),
-    checkpoint: () => undefined,
+    deferSyncing: async () => undefined,
+    logSize: async () => ({ pages: 0, unmoved: 0 }),
+    checkpoint: async () => undefined,
     // Autovacuum reuses the space; the server's files are its operator's to protect.
     purgeDeleted: () => Promise.resolve(),
     snapshot: (work) =>

@@ -156,17 +156,24 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
     kind: 'sqlite',
     reader: withKysely(reading),
     transact: (work) => inTurn(() => transactNow(work)),
-    deferSyncing: (on) => void writing.exec(on ? DEFERRED_SYNCING : SYNCING),
-    logSize() {
-      const [size] = writing.pragma('wal_checkpoint(noop)') as [
-        { log: number; checkpointed: number },
-      ];
-      return { pages: size.log, unmoved: size.log - size.checkpointed };
+    async deferSyncing(on) {
+      await inTurn(() => writing.exec(on ? DEFERRED_SYNCING : SYNCING));
+      // A commit that changes nothing puts all the earlier ones on disk.
+      if (!on) await inTurn(() => whenFree(() => writing.pragma('user_version = 0')));
     },
-    checkpoint({ whole }) {
+    logSize: () =>
+      inTurn(() => {
+        const [size] = writing.pragma('wal_checkpoint(noop)') as [
+          { log: number; checkpointed: number },
+        ];
+        return { pages: size.log, unmoved: size.log - size.checkpointed };
+      }),
+    async checkpoint({ whole }) {
       const [waitMs, mode] = whole ? [READERS_WAIT_MS, 'restart'] : [0, 'passive'];
-      writing.exec(
-        `pragma busy_timeout = ${waitMs}; pragma wal_checkpoint(${mode}); pragma busy_timeout = 0`,
+      await inTurn(() =>
+        writing.exec(
+          `pragma busy_timeout = ${waitMs}; pragma wal_checkpoint(${mode}); pragma busy_timeout = 0`,
+        ),
       );
     },
     async snapshot(work) {

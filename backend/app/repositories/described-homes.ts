@@ -2,10 +2,10 @@ import type { AskingSpan, DescribedHome, RoleFields } from '@kvartal/shared';
 import { numberList, readColumns } from '../db/bulk.ts';
 import type { Db } from '../db/store.ts';
 
-type SurveyedHome = DescribedHome &
+type HomeToEstimate = DescribedHome &
   RoleFields & { id: number; price: number; address: string | null };
 
-const SURVEYED = {
+const HOME_COLUMNS = {
   id: 'value',
   origin: 'value',
   state: 'value',
@@ -29,17 +29,17 @@ const SURVEYED = {
 export async function findDescribedHomes(
   db: Db,
   { from, before }: { from: number; before: number },
-): Promise<SurveyedHome[]> {
+): Promise<HomeToEstimate[]> {
   const query = db
     .selectFrom('listings')
     .selectAll()
     .where('id', '>=', from)
     .where('id', '<', before)
     .where('locationPrecision', '=', 'house');
-  const all = await readColumns<Pick<Required<SurveyedHome>, keyof typeof SURVEYED>>(
+  const all = await readColumns<Pick<Required<HomeToEstimate>, keyof typeof HOME_COLUMNS>>(
     db,
     query,
-    SURVEYED,
+    HOME_COLUMNS,
   );
   return all.id.map((id, at) => ({
     id,

@@ -28,7 +28,7 @@ export async function updateListing(
   transaction.touch([id]);
 }
 
-/** Deletes users' own listings, with their descriptions and history. */
+/** Their cards, descriptions and history go too. */
 export async function deleteListings(transaction: Transaction, ids: number[]): Promise<void> {
   const { db } = transaction;
   await deleteEvents(db, ids);

@@ -7,7 +7,7 @@ export function findOffers(db: Db, ids: readonly number[]): Promise<OfferRow[]> 
   return db.selectFrom('offers').selectAll().where('id', 'in', numberList(db, ids)).execute();
 }
 
-export async function findContents(db: Db, ids: readonly number[]) {
+export async function findOfferContents(db: Db, ids: readonly number[]) {
   const rows = await db
     .selectFrom('offerContents')
     .selectAll()

@@ -189,9 +189,9 @@ export class ListingIndex {
     further?: Condition[],
   ) {
     const { counts, segments, plan } = this.match(query, now, metro, further);
-    const shortlist = new TopK(size, after);
-    rankMatches(segments, query, plan, shortlist);
-    return { counts, ranks: shortlist.ranks };
+    const list = new TopK(size, after);
+    rankMatches(segments, query, plan, list);
+    return { counts, ranks: list.ranks };
   }
 
   cluster(query: CatalogueQuery, now: number, zoom: number, metro = NO_METRO): ClusterPage {

@@ -99,7 +99,7 @@ function offerWithoutPoint({ matches, patches, columns }: Segment, list: TopK): 
     if (hasSlot(matches, slot)) list.offer(Infinity, columns.ids[slot]!);
 }
 
-/** Fills the shortlist from the segments' matches, in the query's order. */
+/** Fills the list from the segments' matches, in the query's order. */
 export function rankMatches(
   segments: Segment[],
   { sort, near }: CatalogueQuery,

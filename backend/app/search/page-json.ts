@@ -1,8 +1,7 @@
 import { workOutFigures, type ResultPage, type Viewpoint } from '@kvartal/shared';
+import { MAX_BYTES_PER_UNIT } from '../core/utf8.ts';
 import type { StoredCard } from '../repositories/search-cards.ts';
 
-/** No UTF-16 unit takes more in UTF-8. */
-const MAX_BYTES_PER_UNIT = 3;
 const COMMA = 0x2c;
 
 /**

@@ -15,10 +15,14 @@ const RESTART_AFTER_MS = 50_000;
 /** A child that waits for a slow source leaves the next due ones to another. */
 const MAX_CHILDREN = 4;
 
-export type Surroundings = Pick<Context, 'config' | 'log' | 'store'>;
+export type SchedulerContext = Pick<Context, 'config' | 'log' | 'store'>;
 
 /** In a process of its own, a run takes neither the API's event loop nor, afterwards, its memory. */
-async function collectInChild({ config, log }: Surroundings, path: string, signal: AbortSignal) {
+async function collectInChild(
+  { config, log }: SchedulerContext,
+  path: string,
+  signal: AbortSignal,
+) {
   const command = [...process.execArgv, ...process.argv.slice(1, 2)];
   const child = spawn(
     process.execPath,
@@ -35,7 +39,7 @@ async function collectInChild({ config, log }: Surroundings, path: string, signa
 
 /** Keeps the sources collected on their schedules, until the function that it gives is called. */
 export async function startScheduler(
-  context: Surroundings,
+  context: SchedulerContext,
   firstRead: SourcesFile,
 ): Promise<() => Promise<void>> {
   const { store, log } = context;

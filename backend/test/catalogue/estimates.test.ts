@@ -1,6 +1,6 @@
 import { HomeTable, reachKmOf, TopComparables } from '@kvartal/shared';
 import { describe, expect, it } from 'vitest';
-import { marketOfCell } from '../../app/catalogue/estimates/cells.ts';
+import { marketOfCell, unpackCell } from '../../app/catalogue/estimates/cells.ts';
 import { ComparableFinder } from '../../app/catalogue/estimates/comparable-finder.ts';
 import { layOut, newHomeArrays, loadHomes } from '../../app/catalogue/estimates/home-arrays.ts';
 import { dropOutdatedEstimate } from '../../app/catalogue/estimates/outdating.ts';
@@ -180,6 +180,17 @@ it('a user’s listing has an estimate, until its home is described anew', async
   };
   expect(await verdictAfter({ price: 8e6, areaM2: 54 })).toBe('within');
   expect(await verdictAfter({ areaM2: 90 })).toBeNull();
+});
+
+it('a hidden home takes no place among its neighbours', async () => {
+  const catalogue = await catalogueOf(stack(7));
+  const { store } = catalogue;
+  await store.write((transaction) => updateListing(transaction, FIRST_ID, { state: 'hidden' }));
+  await refreshEstimatesAfterRuns(store);
+  const [, , cells] = await derived(catalogue);
+  expect(serialsOf(cells.flatMap(({ content }) => unpackCell(content)))).toEqual([
+    1, 2, 3, 4, 5, 6,
+  ]);
 });
 
 it('a rough point or an auction has no estimate', async () => {

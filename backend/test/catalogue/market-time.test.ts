@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, DEFAULT_QUERY, toIsoTime } from '@kvartal/shared';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { runJob } from '../../app/catalogue/job.ts';
 import { rederive } from '../../app/catalogue/rebuild.ts';
 import { up as addMarketTime } from '../../app/db/migrations/0006-market-time.ts';
 import { importOffers } from '../support/runs.ts';
@@ -136,7 +137,7 @@ test('an upgrade works out the time and the last asked price of users’ listing
   });
   // The first server's prepared statements know the columns in their old order.
   const { guest, withToken, store: upgraded } = await serve(config);
-  await rederive(upgraded);
+  await runJob(upgraded, {}, rederive);
   expect(await guest.listing(id)).toMatchObject({
     price: 10_000_000,
     daysOnMarket: 30,

@@ -63,7 +63,7 @@ const groupsIn = async (store) =>
     )
     .sort();
 
-test.each(['Upgrading the database', 'Upgrading offers', 'Refreshing cards'])(
+test.each(['Upgrading the database', 'Upgrading offers', 'Refreshing listings'])(
   'an upgrade that stops while "%s" keeps every id and price event when it is repeated',
   async (fatalStage) => {
     const config = await oldCatalogue();

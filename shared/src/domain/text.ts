@@ -9,3 +9,8 @@ export function compareTexts(a: string | null | undefined, b: string | null | un
   const second = b ?? '';
   return first < second ? -1 : Number(first > second);
 }
+
+/** Cutting text can leave half a surrogate pair, which URLs and strict readers of JSON refuse. */
+export function wellFormed(text: string): string {
+  return text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
+}

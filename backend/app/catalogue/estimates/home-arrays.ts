@@ -34,10 +34,11 @@ export async function loadHomes(store: Store, arrays: HomeArrays, range: IdRange
   const table = new HomeTable(arrays.values);
   for (const listing of await findDescribedHomes(store.reader, range)) {
     const market = marketOf(listing);
-    if (market === null) continue;
+    const role = roleOf(listing);
+    if (market === null || role === ROLES.none) continue;
     const home = listing.id - FIRST_ID;
     table.set(home, listing);
-    arrays.roles[home] = roleOf(listing);
+    arrays.roles[home] = role;
     arrays.cells[home] = cellKey(market, table.east(home), table.north(home));
     arrays.addressHashes[home] = crc32(listing.address ?? '');
   }
@@ -51,7 +52,7 @@ export interface Layout {
   areas: Float32Array;
   /** Rising. */
   keys: Uint32Array;
-  /** Where each cell starts in `homes`, and where the last one ends. */
+  /** Where each cell starts in `rows`, and where the last one ends. */
   starts: Uint32Array;
   comparableEnds: Uint32Array;
 }

@@ -19,7 +19,7 @@ import { modelKeyOf } from './model-key.ts';
 import type { EstimateTasks } from './thread.ts';
 
 /** An estimate costs far less than a regrouping, so its batches are larger and threads pay off later. */
-const HOMES_PER_ITEM = 5;
+const BATCH_SCALE = 5;
 
 const ESTIMATES_THREAD: ThreadEntry<EstimateTasks> = {
   name: 'estimates-thread',
@@ -101,11 +101,11 @@ async function saveModels(store: Store, models: Map<number, MarketModel>): Promi
  */
 export async function refreshEstimates(job: Job): Promise<void> {
   const { store } = job;
-  const homesPerBatch = job.batchSize * HOMES_PER_ITEM;
+  const homesPerBatch = job.batchSize * BATCH_SCALE;
   const before = await nextId(store.reader, 'listings');
   const arrays = newHomeArrays(before - FIRST_ID);
   const ranges = idRanges(before, homesPerBatch).map((range) => ({ ...range, arrays }));
-  const isLarge = before - FIRST_ID > job.threadsFrom * HOMES_PER_ITEM;
+  const isLarge = before - FIRST_ID > job.threadsFrom * BATCH_SCALE;
   const pass = { ...job, threadsFrom: isLarge ? 0 : Infinity };
   await forEachBatch(pass, 'Surveying the market', 'load', ranges);
 

@@ -8,7 +8,12 @@ import {
   findObservations,
   insertObservations,
 } from '../../repositories/observations.ts';
-import { changeOffers, findContents, findOffers, insertOffers } from '../../repositories/offers.ts';
+import {
+  changeOffers,
+  findOfferContents,
+  findOffers,
+  insertOffers,
+} from '../../repositories/offers.ts';
 import { insertUndoRows } from '../../repositories/undo-log.ts';
 import { lastSighting } from '../listed-offers.ts';
 import type { OfferColumns } from '../offer-columns.ts';
@@ -37,7 +42,10 @@ export interface LocatedOffer extends Pick<Offer, 'publishedAt' | 'reportedPrice
 }
 
 export async function loadOfferRecords(db: Db, ids: number[]): Promise<OfferRecord[]> {
-  const [contents, observations] = [await findContents(db, ids), await findObservations(db, ids)];
+  const [contents, observations] = [
+    await findOfferContents(db, ids),
+    await findObservations(db, ids),
+  ];
   const rows = new Map((await findOffers(db, ids)).map((row) => [row.id, row]));
   return ids.map((id) => ({
     row: rows.get(id)!,

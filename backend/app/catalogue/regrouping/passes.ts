@@ -89,10 +89,10 @@ export async function regroupOffers(job: Job, ids: number[], options: RegroupOpt
 }
 
 /** Derives these listings' rows anew from the offers that they have. */
-export function refreshCards(job: Job, ids: number[]): Promise<void> {
+export function rederiveListings(job: Job, ids: number[]): Promise<void> {
   return inPipeline(
     job,
-    'Refreshing cards',
+    'Refreshing listings',
     ids,
     (listingIds, inThread) => planAside(job, { listingIds }, inThread),
     (listingIds, planned) =>
@@ -109,7 +109,7 @@ export async function settleListings(job: Job, options?: RegroupOptions): Promis
   await regroupOffers(job, await listQueued(reader, 'changedOffers'), options);
   const stale = await listQueued(reader, 'staleListings');
   const unsettled = await listIds(reader, selectUnsettledListings(reader));
-  await refreshCards(job, [...new Set([...stale, ...unsettled])]);
+  await rederiveListings(job, [...new Set([...stale, ...unsettled])]);
 }
 
 /** The same for a few offers that a person has decided about, in the decision's own transaction. */

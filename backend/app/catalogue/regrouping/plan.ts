@@ -87,7 +87,7 @@ async function planGroups(db: Db, request: Extract<PlanRequest, { offerIds: numb
   };
 }
 
-async function planCards(db: Db, listingIds: number[]) {
+async function planListings(db: Db, listingIds: number[]) {
   const rows = await findOffersOfListings(db, listingIds);
   const all = await loadObservedOffers(db, rows, await loadSources(db));
   const decided = await findDecisions(
@@ -112,6 +112,6 @@ export async function makePlan(db: Db, request: PlanRequest): Promise<Plan> {
   const version = await decisionsVersion(db);
   const plan = await ('offerIds' in request
     ? planGroups(db, request)
-    : planCards(db, request.listingIds));
+    : planListings(db, request.listingIds));
   return { ...plan, decisionsVersion: version };
 }

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { appendFileSync, closeSync, openSync, readSync, unlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { MAX_BYTES_PER_UNIT } from '../../core/utf8.ts';
 
 const BUFFER_BYTES = 1 << 20;
-/** No UTF-16 unit takes more in UTF-8. */
-const MAX_BYTES_PER_UNIT = 3;
 
 export interface Spooled {
   offset: number;

@@ -117,7 +117,6 @@ export interface OfferTables {
   staleListings: { id: number };
   /** Points that a source gives to several homes, such as a village's centre. */
   crowdedPoints: { key: number; runId: number };
-  /** Phones that are on enough active listings to be an agency's. */
   /** The phones and organisations' names that are on five listings. */
   agencyMarks: { mark: string };
   /** The offers that had a photo when a merge first depended on it, as a JSON list of ids. */

@@ -43,7 +43,7 @@ export const SAME_PLACE_KM: Record<PlaceKind, number> = {
   district: 10,
 };
 
-export function surroundingsOf({
+export function parentPlacesOf({
   region,
   municipality,
   settlement,
@@ -87,7 +87,7 @@ export function sketchPlace(
 /** The places that an address names, from the narrowest outwards. */
 export function placesNamed(address: AddressReading): PlaceSketch[] {
   const { street, complex, quarter, estate, settlement, baseKey } = address;
-  const around = surroundingsOf(address);
+  const around = parentPlacesOf(address);
   const inTown = { ...around, quarter: null, estate: null };
   return [
     street && sketchPlace('street', street, around, baseKey),

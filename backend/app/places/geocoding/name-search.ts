@@ -49,7 +49,7 @@ export class NameSearch {
     processTerm: (word) => word,
   });
 
-  /** Follows an cache that has not loaded anything yet. */
+  /** Follows a cache that has not loaded anything yet. */
   constructor(cache: PlaceCache) {
     // So that a slip in a type word is forgiven too. No place has this name.
     this.index.add({ id: STREET_TYPES.join(' ') });

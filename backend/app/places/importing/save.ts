@@ -18,7 +18,7 @@ import {
   MAX_PLACE_NAME_LENGTH,
   NOWHERE,
   sketchPlace,
-  surroundingsOf,
+  parentPlacesOf,
   type Place,
 } from '../gazetteer/place.ts';
 import { saveTally } from '../learning/save-tally.ts';
@@ -83,7 +83,7 @@ function namedPlace({ kind, name, within, population, lat, lng }: NamedInput): P
     return null;
   if (name.length + (within?.length ?? 0) > MAX_PLACE_NAME_LENGTH || /\p{Cc}/u.test(name))
     return null;
-  const around = surroundingsOf(address);
+  const around = parentPlacesOf(address);
   if (kind === 'settlement') {
     // «Московская область, Истра» around a village is its municipality.
     const municipality = around.municipality ?? around.settlement;

@@ -10,7 +10,7 @@ import {
   NOWHERE,
   placesNamed,
   sketchPlace,
-  surroundingsOf,
+  parentPlacesOf,
   type Place,
   type PlaceSketch,
 } from '../gazetteer/place.ts';
@@ -165,7 +165,7 @@ export class PinTally {
   }
 
   private liesInRegion(address: AddressReading, pin: PackedPin): boolean {
-    const { region } = surroundingsOf(address);
+    const { region } = parentPlacesOf(address);
     // An imported building may be truer than a simplified border.
     return (
       this.imported === 1 ||

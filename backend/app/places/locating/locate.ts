@@ -4,7 +4,7 @@ import { parseAddress, type AddressReading } from '../address/parse.ts';
 import { REGION_NAMES } from '../address/regions.ts';
 import { nameKey } from '../address/words.ts';
 import type { PlaceCache } from '../gazetteer/place-cache.ts';
-import { surroundingsOf } from '../gazetteer/place.ts';
+import { parentPlacesOf } from '../gazetteer/place.ts';
 import type { BuildingCache } from './building-cache.ts';
 import { judgePin, needsItsHouse } from './judge-pin.ts';
 import { derivePosition, type Position } from './position.ts';
@@ -57,7 +57,7 @@ function describe(
   const reach = position?.standsFor ?? position?.precision;
   const spot = reach === 'street' || reach === 'settlement' ? null : position;
   const facts = factsOf(cache, offer, position);
-  const region = surroundingsOf(address).region ?? (position && cache.borders.regionAt(position));
+  const region = parentPlacesOf(address).region ?? (position && cache.borders.regionAt(position));
   const stations = offer.metro.length > 0 ? offer.metro : address.stations;
   const nearestSettlement = () =>
     spot && region === 'oblast'

@@ -17,6 +17,7 @@ import {
 } from '../../repositories/users/staged-photos.ts';
 import type { Context } from '../context.ts';
 import { listingRow, openListing } from '../listing-access.ts';
+import { withStations } from '../travel.ts';
 import { parseUrls, photoUrl } from './addresses.ts';
 import { photoFilesIn } from './files.ts';
 import { preparePhoto } from './processing.ts';
@@ -65,7 +66,7 @@ export async function addPhoto(
     }
     // As the only writer, so that no deletion comes between the file and its row.
     if (!urls.includes(url)) await photoFilesIn(config.dataDir).put(listing.id, name, photo);
-    return { ...(await openListing(transaction.db, caller, id)), url };
+    return { ...withStations(context, await openListing(transaction.db, caller, id)), url };
   });
   await sweepPhotos(context);
   return added;

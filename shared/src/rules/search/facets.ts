@@ -49,7 +49,7 @@ export interface FacetSource {
 function rankNames(fact: FilteredFact, tally: Map<FactValue, number>): string[] {
   const byCount = ([one, ones]: [string, number], [other, others]: [string, number]) =>
     others - ones || (one < other ? -1 : 1);
-  const names = new Map<string, [codec: string, count: number]>();
+  const names = new Map<string, [spelling: string, count: number]>();
   for (const [spelling, count] of ([...tally] as [string, number][]).sort(byCount)) {
     const key = factNameKey(fact, spelling);
     const [commonest, before] = names.get(key) ?? [spelling, 0];

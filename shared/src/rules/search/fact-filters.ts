@@ -17,7 +17,7 @@ export type FactFilterName = keyof FactFilters;
 export const MAX_NAMES_IN_A_FILTER = 50;
 
 const bound = z.number().min(0).max(1e13);
-const codec = z
+const nameSchema = z
   .string()
   .trim()
   .min(1)
@@ -75,7 +75,7 @@ function filtersOf(fact: FactName): Record<string, Filter<unknown>> {
     case 'choice':
       return { [fact]: list(z.enum(row.options)) };
     case 'name':
-      return { [fact]: list(codec, AS_NAME) };
+      return { [fact]: list(nameSchema, AS_NAME) };
     case 'fraction':
       return {};
   }

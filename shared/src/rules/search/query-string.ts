@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { wellFormed } from '../../domain/text.ts';
 import { fromMessage } from '../../problems/schema-messages.ts';
 import { fieldProblem, Refusal, type FieldProblem } from '../../schemas/errors.ts';
 import { geoBoundsSchema, geoPointSchema, type GeoPoint } from '../../schemas/geo.ts';
@@ -176,8 +177,7 @@ export function toQueryString(
     .join('&');
 }
 
-/** Half a surrogate pair, as cutting text can leave, makes `encodeURIComponent` throw. */
 function encodeText(text: string): string {
   if (/^[\w.,-]*$/.test(text)) return text;
-  return encodeURIComponent(text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD')).replaceAll('%2C', ',');
+  return encodeURIComponent(wellFormed(text)).replaceAll('%2C', ',');
 }

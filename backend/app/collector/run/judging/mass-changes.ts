@@ -1,6 +1,6 @@
 import type { Offer } from '@kvartal/shared';
 import { groupBy, inSlices } from '../../../core/lists.ts';
-import { findContents } from '../../../repositories/offers.ts';
+import { findOfferContents } from '../../../repositories/offers.ts';
 import type { Run } from '../run.ts';
 import type { ChangedOffer, SourceDiff } from '../source-diff.ts';
 import { ChangeTally, describeFinding } from './changes.ts';
@@ -14,7 +14,7 @@ async function tallyChanges(run: Run, changed: ChangedOffer[]): Promise<ChangeTa
   for (const slice of inSlices(changed, run.batchSize)) {
     run.onProgress('Checking the changes', done, changed.length);
     const ids = slice.map(({ id }) => id);
-    const [stored, texts] = [await findContents(run.store.reader, ids), run.spool.read(slice)];
+    const [stored, texts] = [await findOfferContents(run.store.reader, ids), run.spool.read(slice)];
     ids.forEach((id, index) => {
       const [before, now] = [stored.get(id)!.offer, texts[index]!.toString()];
       if (before !== now) tally.add(JSON.parse(before) as Offer, JSON.parse(now) as Offer);

@@ -1,6 +1,6 @@
 import { moscowDay, type Offer } from '@kvartal/shared';
 import { inSlices } from '../../../core/lists.ts';
-import { findContents, type KnownOffer } from '../../../repositories/offers.ts';
+import { findOfferContents, type KnownOffer } from '../../../repositories/offers.ts';
 import { trackOf } from '../../../repositories/source-track.ts';
 import { quoted } from '../../normalise/faults.ts';
 import type { Run } from '../run.ts';
@@ -46,7 +46,7 @@ async function findReposted({ store, batchSize }: Run, { missing, unknown }: Sou
   for (const { homeKey } of unknown) arrivals.set(homeKey, (arrivals.get(homeKey) ?? 0) + 1);
   const reposted = new Set<number>();
   for (const slice of inSlices(arrivals.size > 0 ? missing : [], batchSize)) {
-    const contents = await findContents(
+    const contents = await findOfferContents(
       store.reader,
       slice.map(({ id }) => id),
     );
