@@ -25,7 +25,7 @@ export default {
   name: 'Kvartal',
   slug: 'kvartal',
   scheme: 'kvartal',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
