@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useTranslation } from 'react-i18next';
 import { EmptyNotice, Screen } from '@/components/ui';
+import { useTranslation } from '@/locales';
 
 export default function UnknownRoute() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useTranslation } from '@/locales';
 import { useBackendReachable } from '@/services/connectivity';
 import { Banner } from './ui';
 

@@ -1,6 +1,5 @@
 import { fromMessage, problemText, Refusal } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { UnreachableError } from '@/services/http-client';
 
 /** Words the error that a form holds for one of its fields. */

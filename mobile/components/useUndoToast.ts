@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales';
 import { toast } from './ui';
 import { useErrorText } from './useErrorText';
 

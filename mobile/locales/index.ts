@@ -2,8 +2,8 @@
 import 'intl-pluralrules';
 import { numberText, type Language } from '@kvartal/shared';
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { createInstance, type Namespace } from 'i18next';
+import { useMemo, useSyncExternalStore } from 'react';
 import en from './en';
 import ru from './ru';
 
@@ -24,7 +24,7 @@ export function deviceLanguage(): Language {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: deviceLanguage(),
   fallbackLng: 'en',
   defaultNS: 'common',
@@ -38,6 +38,24 @@ i18n.services.formatter?.add('grouped', (value: number, code) =>
   numberText(value, asLanguage(code)),
 );
 
+const currentLanguage = () => asLanguage(i18n.language);
+
+function onLanguageChange(listener: () => void) {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
 export function useLanguage(): Language {
-  return asLanguage(useTranslation().i18n.language);
+  return useSyncExternalStore(onLanguageChange, currentLanguage);
+}
+
+/**
+ * In place of react-i18next's hook, which checks at every render whether the texts have loaded,
+ * and copies the i18next instance at every mount. A card calls this some twenty times.
+ */
+export function useTranslation<const Names extends Namespace = 'common'>(names?: Names) {
+  const language = useLanguage();
+  // The other namespaces are for the compiler: their keys carry a prefix.
+  const main = typeof names === 'object' ? names[0] : names;
+  return useMemo(() => ({ t: i18n.getFixedT<Names>(language, main as Names) }), [language, main]);
 }

@@ -4,10 +4,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, layOutScreen } from '@/components/ui';
 import { size, typeface, useAppTheme } from '@/constants';
+import { useTranslation } from '@/locales';
 
 const TABS = [
   { route: 'index', name: 'search', icon: Search },

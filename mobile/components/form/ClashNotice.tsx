@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants';
+import { useTranslation } from '@/locales';
 import { Banner, Button, ShiftGuard } from '../ui';
 
 const SHOWN_CHARACTERS = 80;

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales';
 import { Banner } from '../ui';
 import { useErrorText } from '../useErrorText';
 

@@ -4,10 +4,10 @@ import { latLngBounds, map as createMap, type Map as LeafletMap } from 'leaflet'
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { useAppTheme } from '@/constants';
+import { useTranslation } from '@/locales';
 import type { CanvasProps } from './canvas-props';
 import { Backdrop } from './leaflet/Backdrop';
 import { LeafletPin } from './leaflet/LeafletPin';

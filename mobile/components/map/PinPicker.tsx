@@ -1,9 +1,9 @@
 import { isWithin, type GeoPoint } from '@kvartal/shared';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui';
 import { corner, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import type { CanvasHandle } from './canvas-props';
 import { MapCanvas } from './MapCanvas';
 import { boundsAround, centreOf, CITY_BOUNDS } from './viewport';

@@ -1,9 +1,9 @@
 import type { GeocodeMatch } from '@kvartal/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
+import { useTranslation } from '@/locales';
 import { api } from '@/services/api';
 import { Field, type TextFieldProps } from '../ui';
 import { Suggestions } from './Suggestions';

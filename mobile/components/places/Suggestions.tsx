@@ -5,9 +5,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import Signpost from 'lucide-react-native/icons/signpost';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants';
+import { useTranslation } from '@/locales';
 import { Banner, Icon, SlowNotice, Tappable, Text } from '../ui';
 import type { Suggested } from './useSuggestions';
 

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { corner, size, space, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

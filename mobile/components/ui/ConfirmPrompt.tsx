@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { space, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import { Button } from './Button';
 import { Card } from './Card';
 import { InsideSheet } from './Tappable';

@@ -1,8 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import { EmptyNotice } from './EmptyNotice';
 
 /** Stands in for the app when drawing it has thrown. */

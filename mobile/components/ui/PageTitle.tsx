@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useTranslation } from '@/locales';
 
 /** Names the browser's tab while its screen is in front. */
 export function PageTitle({ title }: { title: string }) {

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import { IconButton } from './IconButton';
 import { PageTitle } from './PageTitle';
 import { Text } from './Text';

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Easing,
   KeyboardAvoidingView,
@@ -14,6 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Modalize } from 'react-native-modalize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, size, space, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import type { Action } from './Banner';
 import { Button } from './Button';
 import { IconButton } from './IconButton';

@@ -1,8 +1,8 @@
 import { createElement, useEffect, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { create } from 'zustand';
 import { themedStyles, useAppTheme } from '@/constants';
+import { useTranslation } from '@/locales';
 import { useBackendReachable } from '@/services/connectivity';
 import { UnreachableError } from '@/services/http-client';
 import { FailureNotice } from './Loadable';

@@ -1,9 +1,9 @@
 import type { UserProfile } from '@kvartal/shared';
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Banner, Toggle } from '@/components/ui';
 import { useAction } from '@/components/useAction';
+import { useTranslation } from '@/locales';
 import { alertsAllowedOptions } from './alerts';
 import { saveProfile } from './profile';
 

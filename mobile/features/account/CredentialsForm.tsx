@@ -7,10 +7,10 @@ import {
   type SignUpInput,
 } from '@kvartal/shared';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormFailure, FormField, useServerForm } from '@/components/form';
 import { Button } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { api } from '@/services/api';
 import { withRecovery } from '@/services/retries';
 import { signInBy } from '@/stores/session';

@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField, type BoundFieldProps } from '@/components/form';
+import { useTranslation } from '@/locales';
 
 export function NameField<Values extends FieldValues, Checked>(
   props: Omit<BoundFieldProps<Values, Checked>, 'label'>,

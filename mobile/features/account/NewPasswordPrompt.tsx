@@ -1,7 +1,7 @@
 import { passwordChangeSchema, type PasswordChangeInput } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { FormFailure, useServerForm } from '@/components/form';
 import { ConfirmPrompt, toast } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { api } from '@/services/api';
 import { withRecovery } from '@/services/retries';
 import { PasswordField } from './PasswordField';

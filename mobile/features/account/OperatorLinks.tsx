@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Button, toast } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { useServerInfo } from '@/services/server-info';
 
 const LINKS = ['privacyUrl', 'termsUrl', 'contactUrl'] as const;

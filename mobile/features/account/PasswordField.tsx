@@ -2,10 +2,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { MIN_PASSWORD_LENGTH } from '@kvartal/shared';
 import { FormField, type BoundFieldProps } from '@/components/form';
 import { IconButton } from '@/components/ui';
+import { useTranslation } from '@/locales';
 
 export function PasswordField<Values extends FieldValues, Checked>({
   isNew,

@@ -1,7 +1,7 @@
 import type { UserProfile } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { ClashNotice, FormFailure, PhoneField } from '@/components/form';
 import { Button, toast } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { NameField } from './NameField';
 import { typedProfile, useProfileForm } from './useProfileForm';
 

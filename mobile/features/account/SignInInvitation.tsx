@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyNotice } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { askToSignIn } from '@/stores/session';
 
 interface Props {

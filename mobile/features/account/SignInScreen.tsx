@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, leaveScreen, Screen, Text } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { noteSignInClosed, useSessionStore, useSignedInUser } from '@/stores/session';
 import { AppleButton } from './AppleButton';
 import { CredentialsForm, type SignInMode } from './CredentialsForm';

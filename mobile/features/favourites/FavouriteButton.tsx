@@ -1,10 +1,10 @@
 import type { ListingSummary } from '@kvartal/shared';
 import Heart from 'lucide-react-native/icons/heart';
-import { useTranslation } from 'react-i18next';
 import { IconButton, toast } from '@/components/ui';
 import { useErrorText } from '@/components/useErrorText';
 import { useUndoToast } from '@/components/useUndoToast';
 import { whenSignedIn } from '@/features/account';
+import { useTranslation } from '@/locales';
 import { useIsFavourite, wishFavourite } from './favourites';
 
 interface Props {

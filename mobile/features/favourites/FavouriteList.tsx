@@ -11,12 +11,11 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import Heart from 'lucide-react-native/icons/heart';
-import { useTranslation } from 'react-i18next';
 import { RefreshedList } from '@/components/RefreshedList';
 import { Banner, EmptyNotice } from '@/components/ui';
 import { useAction } from '@/components/useAction';
 import { ListingCard, ListingCardSkeleton } from '@/features/listing';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { FavouriteButton } from './FavouriteButton';
 import { isListed, useWishedFavourites, wishFavourite } from './favourites';
 

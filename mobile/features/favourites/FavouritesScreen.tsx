@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Screen, Segmented } from '@/components/ui';
 import { space } from '@/constants';
 import { SignInInvitation } from '@/features/account';
+import { useTranslation } from '@/locales';
 import { useSignedInUser } from '@/stores/session';
 import { FavouriteList } from './FavouriteList';
 import { useSavedSearches } from './saved-searches';

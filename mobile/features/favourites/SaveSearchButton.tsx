@@ -1,9 +1,9 @@
 import { searchToSaveSchema, toQueryString, type CatalogueQuery } from '@kvartal/shared';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { useTranslation } from 'react-i18next';
 import { FormFailure, FormField, useServerForm } from '@/components/form';
 import { ConfirmPrompt, IconButton, toast } from '@/components/ui';
 import { useGatedDialog } from '@/features/account';
+import { useTranslation } from '@/locales';
 import { useSignedInUser } from '@/stores/session';
 import { keepSearch, useSavedSearches } from './saved-searches';
 

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RefreshedList } from '@/components/RefreshedList';
 import {
@@ -18,7 +17,7 @@ import {
 } from '@/components/ui';
 import { useAction } from '@/components/useAction';
 import { space } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { rerunSearch } from '@/stores/rerun';
 import { dropSearch, markSearchOpened, useSavedSearches } from './saved-searches';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
+import { useTranslation } from '@/locales';
 
 interface Props<Row> {
   rows: Row[];

@@ -1,7 +1,6 @@
 import type { Language } from '@kvartal/shared';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 
 /** What a plain function needs to write about a listing. */
 export interface ListingWords {

@@ -1,10 +1,10 @@
 import type { ClusterPage } from '@kvartal/shared';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
 import { Banner, SlowNotice } from '@/components/ui';
 import { useErrorText } from '@/components/useErrorText';
 import { corner, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import { useBackendReachable } from '@/services/connectivity';
 
 interface Props {

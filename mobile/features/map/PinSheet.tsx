@@ -2,10 +2,10 @@ import { toQueryString, type CatalogueQuery, type ListingSummary } from '@kvarta
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Loadable, Sheet, SlowNotice, Text } from '@/components/ui';
 import { ListingCard, ListingCardSkeleton, openListing } from '@/features/listing';
 import { useFilteredFacts } from '@/features/search';
+import { useTranslation } from '@/locales';
 import { api } from '@/services/api';
 
 export interface TappedPin {

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import Eye from 'lucide-react-native/icons/eye';
-import { useTranslation } from 'react-i18next';
 import { RefreshedList } from '@/components/RefreshedList';
 import { Button, EmptyNotice } from '@/components/ui';
 import { useAction } from '@/components/useAction';
 import { useUndoToast } from '@/components/useUndoToast';
 import { ListingCard, ListingCardSkeleton } from '@/features/listing';
+import { useTranslation } from '@/locales';
 import { hiddenOptions, moderate } from './queue';
 
 function UnhideButton({ listingId }: { listingId: string }) {

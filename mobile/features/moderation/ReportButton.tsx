@@ -1,10 +1,10 @@
 import { reportInputSchema, reportReasonSchema, type ListingSummary } from '@kvartal/shared';
 import Flag from 'lucide-react-native/icons/flag';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormFailure, FormField, useServerForm } from '@/components/form';
 import { Button, Chip, ChipGroup, IconButton, Labelled, Sheet, toast } from '@/components/ui';
 import { useGatedDialog } from '@/features/account';
+import { useTranslation } from '@/locales';
 import { api } from '@/services/api';
 
 const MAX_NOTE_LENGTH = reportInputSchema.shape.note.unwrap().maxLength ?? undefined;

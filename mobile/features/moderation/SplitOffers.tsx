@@ -2,11 +2,11 @@ import type { SourceOffer } from '@kvartal/shared';
 import { useQuery } from '@tanstack/react-query';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ConfirmPrompt, Loadable, Skeleton, Text, toast } from '@/components/ui';
 import { useAction } from '@/components/useAction';
 import { listingDetailOptions } from '@/features/listing';
 // Not through the feature's index, all of which the web app loads before its first card.
+import { useTranslation } from '@/locales';
 import { OfferColumns } from '../listing/history/OfferColumns';
 import { api } from '@/services/api';
 import { refreshCatalogue } from '@/services/query-cache';

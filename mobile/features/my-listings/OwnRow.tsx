@@ -6,12 +6,11 @@ import {
   type OwnSummary,
 } from '@kvartal/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, IconButton, Tappable, Text, type Tone } from '@/components/ui';
 import { space } from '@/constants';
 import { ListingCard } from '@/features/listing';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import type { ListingDraft } from '@/stores/draft-schema';
 
 /** A listing on the server, a draft on the device, or a listing with changes that are not yet sent. */

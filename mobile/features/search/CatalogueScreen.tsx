@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PageTitle } from '@/components/ui';
 import { size, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import { PointSheet } from './point/PointSheet';
 import { usePointChoice } from './point/usePointChoice';
 import { QueryInUrl } from './query/useQueryInUrl';

@@ -1,8 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import { constraintsOf } from './query/constraints';
 import { missesNewbuilds } from './query/edits';

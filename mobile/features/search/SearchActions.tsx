@@ -2,11 +2,10 @@ import type { CatalogueQuery } from '@kvartal/shared';
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import { memo, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { size } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { searchName } from './query/constraints';
 import { useSentQuery } from './query/useSentQuery';
 

@@ -2,11 +2,10 @@ import { propertyKindSchema, propertyKindText, type PropertyKind } from '@kvarta
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { Chip, ChipGroup, ChipRow, IconButton } from '@/components/ui';
 import { size, space } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { changeQuery, currentQuery } from '@/stores/query';
 import { withTypeToggled } from './query/edits';
 import { useSentQuery } from './query/useSentQuery';

@@ -2,11 +2,11 @@ import { Image } from 'expo-image';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { usePhotoSource } from '@/components/usePhotoSource';
 import { space, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 
 interface Props {
   path: string | undefined;

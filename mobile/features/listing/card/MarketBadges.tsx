@@ -1,9 +1,9 @@
 import { dayText, uncheckedSince, type ListingSummary } from '@kvartal/shared';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import { space } from '@/constants';
+import { useTranslation } from '@/locales';
 import { dotted, useListingWords } from '../useListingWords';
 import { shortMoneyText } from './card-texts';
 

@@ -1,9 +1,8 @@
 import { percentText, type ListingSummary, type PriceVerdict } from '@kvartal/shared';
 import Scale from 'lucide-react-native/icons/scale';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import type { Palette } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { IconLine } from '../IconLine';
 
 export const VERDICT_INKS: Record<PriceVerdict, keyof Palette> = {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Section, Text } from '@/components/ui';
+import { useTranslation } from '@/locales';
 
 const FOLDED_LINES = 7;
 const LONG_TEXT_LETTERS = 600;

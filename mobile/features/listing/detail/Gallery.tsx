@@ -1,9 +1,9 @@
 import type { ListingSummary } from '@kvartal/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui';
 import { corner, space, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import { ListingPhoto } from '../card/ListingPhoto';
 import { Pager } from './Pager';
 

@@ -1,10 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { size, space } from '@/constants';
+import { useTranslation } from '@/locales';
 import type { PagerProps } from './pager-props';
 
 /** pager-view has no web build. A mouse cannot swipe, so this one has arrows too. */

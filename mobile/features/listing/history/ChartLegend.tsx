@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { useAppTheme } from '@/constants';
+import { useTranslation } from '@/locales';
 import { pointPath, type ChartGeometry } from './chart-geometry';
 
 const SITE_INKS = ['warning', 'heading', 'good'] as const;

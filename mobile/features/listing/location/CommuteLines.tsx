@@ -1,7 +1,6 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import { useTranslation } from 'react-i18next';
 import { commutePlaceName } from '@/components/places';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { useCatalogueQuery } from '@/stores/query';
 import { IconLine } from '../IconLine';
 

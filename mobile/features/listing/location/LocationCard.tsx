@@ -1,10 +1,9 @@
 import { pointOf, travelQueryString, type GeoPoint, type ListingSummary } from '@kvartal/shared';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { commutePlaceName } from '@/components/places';
 import { Banner, Card, Section, Skeleton, Text } from '@/components/ui';
 import { corner } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { api } from '@/services/api';
 import { useServerInfo } from '@/services/server-info';
 import { useCatalogueQuery } from '@/stores/query';

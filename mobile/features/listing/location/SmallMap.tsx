@@ -1,11 +1,11 @@
 import { greatCircleKm, type GeoPoint, type NearbyStation } from '@kvartal/shared';
 import House from 'lucide-react-native/icons/house';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MapCanvas, type CanvasPin } from '@/components/map';
 import { boundsAround } from '@/components/map/viewport';
 import { Icon, Text } from '@/components/ui';
 import { corner, space, themedStyles } from '@/constants';
+import { useTranslation } from '@/locales';
 import { LineDot } from './LineDot';
 
 interface Props {

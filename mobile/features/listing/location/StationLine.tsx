@@ -1,6 +1,6 @@
 import type { NearestStation } from '@kvartal/shared';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales';
 import { IconLine } from '../IconLine';
 import { dotted } from '../useListingWords';
 import { LineDot } from './LineDot';

@@ -5,9 +5,9 @@ import {
   type ListingDetail,
   type ListingSummary,
 } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Section, Tappable, Text } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { marketTimeText } from '../card/card-texts';
 import { Folded } from '../Folded';
 import { openListing } from '../queries';

@@ -5,11 +5,10 @@ import {
   type Adjustment,
   type ListingSummary,
 } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Tappable, Text } from '@/components/ui';
 import { corner, space, themedStyles } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { AskingPrice } from '../card/AskingPrice';
 import { addressText } from '../card/card-texts';
 import { ListingPhoto } from '../card/ListingPhoto';

@@ -1,9 +1,8 @@
 import { priceText, type ListingDetail } from '@kvartal/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Card, Section, Text } from '@/components/ui';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { Comparables } from './Comparables';
 import { roughly } from './market-texts';
 import { RangeBar } from './RangeBar';

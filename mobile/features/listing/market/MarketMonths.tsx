@@ -1,9 +1,8 @@
 import { distanceText, moneyText, monthText, type MarketLine } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { space } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { Folded } from '../Folded';
 import { dotted } from '../useListingWords';
 import { useTableStyles } from '../useTableStyles';

@@ -1,7 +1,6 @@
 import { monthText, type MarketMonth } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { dotted } from '../useListingWords';
 import { roughMoneyText } from './market-texts';
 

@@ -1,9 +1,8 @@
 import { moneyText, type PriceEstimate, type PriceVerdict } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { corner, themedStyles, useAppTheme } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { VERDICT_INKS } from '../card/Verdict';
 import { roughMoneyText } from './market-texts';
 

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { PhoneField } from '@/components/form';
 import { Labelled, Segmented } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import type { EditorControl } from './draft-values';
 
 const SELLERS = ['owner', 'agency'] as const;

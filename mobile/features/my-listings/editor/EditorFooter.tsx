@@ -1,10 +1,9 @@
 import { isRefusal, priceText, propertyKindText } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ClashNotice, FormFailure } from '@/components/form';
 import { Button, SlowNotice } from '@/components/ui';
 import { space } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { factLabel, factValueText } from '@/locales/fact-texts';
 import type { ListingDraft } from '@/stores/draft-schema';
 import { latestOf, useDraftStore } from '@/stores/drafts';

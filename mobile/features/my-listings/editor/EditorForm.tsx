@@ -1,11 +1,11 @@
 import { MAX_DESCRIPTION_LENGTH } from '@kvartal/shared';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormField } from '@/components/form';
 import { Card, Screen, Section } from '@/components/ui';
 import { space } from '@/constants';
+import { useTranslation } from '@/locales';
 import type { ListingDraft } from '@/stores/draft-schema';
 import { ContactFields } from './ContactFields';
 import type { EditorControl } from './draft-values';

@@ -1,10 +1,9 @@
 import { FACTS, type FactName } from '@kvartal/shared';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormField } from '@/components/form';
 import { Select, Toggle } from '@/components/ui';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { factLabel, factUnitText, factValueText, factWord } from '@/locales/fact-texts';
 import type { EditorControl } from './draft-values';
 

@@ -3,11 +3,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { PinPicker } from '@/components/map';
 import { AddressField } from '@/components/places';
 import { Banner, Button } from '@/components/ui';
 import { useMessageText } from '@/components/useErrorText';
+import { useTranslation } from '@/locales';
 import type { EditorControl } from './draft-values';
 import { isSamePlace, saysMore } from './pinned-address';
 

@@ -6,10 +6,9 @@ import {
   propertyKindText,
 } from '@kvartal/shared';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/form';
 import { Labelled, Segmented, Select, Text } from '@/components/ui';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import type { EditorControl } from './draft-values';
 
 export function OfferFields({

@@ -1,10 +1,10 @@
 import { hasTrait, ownListingSchema, PROPERTY_KIND_RULES } from '@kvartal/shared';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FormField } from '@/components/form';
 import { Select } from '@/components/ui';
 import { space } from '@/constants';
+import { useTranslation } from '@/locales';
 import type { EditorControl } from './draft-values';
 import { editedFactsOf } from './fact-values';
 import { FactField, gridStyles } from './FactField';

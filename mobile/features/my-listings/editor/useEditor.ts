@@ -1,10 +1,10 @@
 import { editableOf, isRefusal, type EditableListing } from '@kvartal/shared';
 import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { toast } from '@/components/ui';
 import { useInterruptible } from '@/components/useInterruptible';
+import { useTranslation } from '@/locales';
 import { UnreachableError } from '@/services/http-client';
 import type { ListingDraft } from '@/stores/draft-schema';
 import { changeDraft, latestOf, useDraftStore } from '@/stores/drafts';

@@ -5,12 +5,11 @@ import {
   type FilteredFact,
   type RangeFact,
 } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Toggle } from '@/components/ui';
 import { space } from '@/constants';
 import { factLabel, factValueText } from '@/locales/fact-texts';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { toggled } from '../query/edits';
 import { Choices } from './Choices';
 import type { FilterForm } from './form';

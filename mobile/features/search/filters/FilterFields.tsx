@@ -1,10 +1,10 @@
 import { activeFilterNames, filterNamesOf, sellerKindSchema } from '@kvartal/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Section } from '@/components/ui';
 import { space } from '@/constants';
+import { useTranslation } from '@/locales';
 import { including, toggled } from '../query/edits';
 import { Choices } from './Choices';
 import type { FilterForm } from './form';

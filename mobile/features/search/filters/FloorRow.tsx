@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Select } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { including } from '../query/edits';
 import type { FilterForm } from './form';
 import { RangeRow } from './RangeRow';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Loadable, Text, useSettled } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { linkedListingOptions } from '../query/requests';
 
 export function LinkLookUp({ link, onFound }: { link: string; onFound: (id: string) => void }) {

@@ -1,10 +1,9 @@
 import { factNameKey, MAX_NAMES_IN_A_FILTER, type FactsWhere } from '@kvartal/shared';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/ui';
 import { factLabel } from '@/locales/fact-texts';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { Choices } from './Choices';
 import type { FilterForm } from './form';
 

@@ -1,11 +1,10 @@
 import { foldText, placePhrases } from '@kvartal/shared';
 import Search from 'lucide-react-native/icons/search';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Suggestions, useSuggestions } from '@/components/places';
 import { Chip, ChipGroup, Field, Text } from '@/components/ui';
 import { space } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { api } from '@/services/api';
 import { factPlaceChips, placeChips, townOfPicked, withTypedPlaces } from '../query/chosen-places';
 import { linkIn } from './draft';

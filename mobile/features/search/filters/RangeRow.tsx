@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Labelled, useSettled } from '@/components/ui';
 import { space } from '@/constants';
+import { useTranslation } from '@/locales';
 import type { DraftProblem } from './draft';
 
 /** A maximum is below the minimum for its first few digits, so the error waits for a pause. */

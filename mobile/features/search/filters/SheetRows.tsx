@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/locales';
 import { roomsLabel } from '../query/constraints';
 import { toggled } from '../query/edits';
 import { Choices } from './Choices';

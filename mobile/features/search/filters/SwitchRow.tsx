@@ -1,6 +1,6 @@
 import { filterFits } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { Toggle } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import type { FilterForm } from './form';
 
 interface Props {

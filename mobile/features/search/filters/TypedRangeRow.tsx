@@ -5,10 +5,9 @@ import {
   shortAmountText,
   type ListingFilters,
 } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup, Field } from '@/components/ui';
 import { factWord } from '@/locales/fact-texts';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { isMoney, isRangeFact, rangeWordsOf } from '../query/ranges';
 import { fieldText, type TypedField, type TypedRange } from './draft';
 import type { FilterForm } from './form';

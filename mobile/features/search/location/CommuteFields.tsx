@@ -3,12 +3,11 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddressField, commutePlaceName } from '@/components/places';
 import { Chip, ChipGroup, Field, IconButton, Labelled } from '@/components/ui';
 import { space } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { MinuteChips } from './MinuteChips';
 
 const USUAL_MINUTES = [20, 30, 40, 60];

@@ -1,7 +1,7 @@
 import type { CommutePlace } from '@kvartal/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import { CommuteFields } from './CommuteFields';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { including } from '../query/edits';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { DEFAULT_WALK_MINUTES, type ListingFilters } from '@kvartal/shared';
-import { useTranslation } from 'react-i18next';
 import { Labelled } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { useServerInfo } from '@/services/server-info';
 import { CommuteFields } from './CommuteFields';
 import { MinuteChips } from './MinuteChips';

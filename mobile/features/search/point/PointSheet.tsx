@@ -1,9 +1,9 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AddressField } from '@/components/places';
 import { Banner, Button, Sheet } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import type { PointChoice } from './usePointChoice';
 
 export function PointSheet({ choice }: { choice: PointChoice }) {

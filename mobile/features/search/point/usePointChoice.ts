@@ -1,7 +1,6 @@
 import { dayAndTimeText, type CatalogueQuery, type ResultOrder } from '@kvartal/shared';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import { useDevicePoint } from './useDevicePoint';
 

@@ -2,8 +2,8 @@ import { parseQueryString, QUERY_PARAMETERS, toQueryParams } from '@kvartal/shar
 import { useIsFetching } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
+import { useTranslation } from '@/locales';
 import { changeQuery } from '@/stores/query';
 import { RESULTS_KEY } from './requests';
 import { useSentQuery } from './useSentQuery';

@@ -1,10 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, EmptyNotice, Icon, Tappable, Text } from '@/components/ui';
 import { space } from '@/constants';
-import { useLanguage } from '@/locales';
+import { useLanguage, useTranslation } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
 import { constraintsOf } from '../query/constraints';
 import { useAdvice } from './useAdvice';

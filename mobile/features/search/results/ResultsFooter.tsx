@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FailureNotice, Loadable, SlowNotice, Text } from '@/components/ui';
 import { space } from '@/constants';
 import { ListingCardSkeleton } from '@/features/listing';
+import { useTranslation } from '@/locales';
 import { NothingFound } from './NothingFound';
 import type { Results } from './useResults';
 

@@ -1,11 +1,11 @@
 import { resultOrderSchema, type ResultOrder } from '@kvartal/shared';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RefreshNotice } from '@/components/RefreshNotice';
 import { Select, Skeleton, Text } from '@/components/ui';
 import { space } from '@/constants';
+import { useTranslation } from '@/locales';
 import { useServerInfo } from '@/services/server-info';
 import { useCatalogueQuery } from '@/stores/query';
 import { CommuteSheet } from '../location/CommuteSheet';
