@@ -11,12 +11,17 @@ interface Props extends ComponentProps<typeof Text> {
 }
 
 const ICON_SIZE = 15;
+const LINE_HEIGHT = typeScale.small.lineHeight;
 
 /** Small text, with an icon of its colour beside the first line. */
 export function IconLine({ icon, mark, color = 'secondary', ...text }: Props) {
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>{mark || <Icon icon={icon} color={color} size={ICON_SIZE} />}</View>
+      {mark ? (
+        <View style={styles.mark}>{mark}</View>
+      ) : (
+        <Icon icon={icon} color={color} size={ICON_SIZE} height={LINE_HEIGHT} />
+      )}
       <Text variant="small" color={color} {...text} style={styles.text} />
     </View>
   );
@@ -24,11 +29,6 @@ export function IconLine({ icon, mark, color = 'secondary', ...text }: Props) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 6, flexShrink: 1 },
-  icon: {
-    width: ICON_SIZE,
-    alignItems: 'center',
-    height: typeScale.small.lineHeight,
-    justifyContent: 'center',
-  },
+  mark: { width: ICON_SIZE, alignItems: 'center', height: LINE_HEIGHT, justifyContent: 'center' },
   text: { flexShrink: 1 },
 });
