@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   hashKey,
+  notifyManager,
   onlineManager,
   QueryClient,
   type DehydratedState,
@@ -11,7 +12,7 @@ import {
 } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import { readStoredAnswer, trimmedForDisk } from './stored-answers';
@@ -29,6 +30,11 @@ type SavedQuery = DehydratedState['queries'][number];
 const CACHE_FORMAT = 1;
 /** Android cannot read back a stored value over 2 MB, and Cyrillic takes two bytes a letter. */
 const DISK_BUDGET_CHARACTERS = 1_000_000;
+/** Saving waits, so that an answer is drawn before it is written. */
+const SAVE_AFTER_MS = 300;
+
+// By default screens hear of an answer after a timer, which costs them a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -94,7 +100,7 @@ function deserialize(text: string): PersistedClient {
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'kvartal.cache',
-  throttleTime: 300,
+  throttleTime: 0,
   serialize,
   deserialize,
 });
@@ -121,8 +127,8 @@ export function pinToDisk(keys: QueryKey[]): void {
   pinned = new Set(keys.map(hashKey));
 }
 
-export function keepCacheOnDisk(accountId: string | null): () => void {
-  return persistQueryClientSubscribe({
+function saveCache(accountId: string | null): Promise<void> {
+  return persistQueryClientSave({
     ...cacheOf(accountId),
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state, queryHash }) =>
@@ -130,6 +136,21 @@ export function keepCacheOnDisk(accountId: string | null): () => void {
       shouldDehydrateMutation: () => false,
     },
   });
+}
+
+export function keepCacheOnDisk(accountId: string | null): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type.startsWith('observer')) return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      void saveCache(accountId);
+    }, SAVE_AFTER_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }
 
 /** Drops every answer, in memory and on disk. Screens in view fetch theirs again. */
