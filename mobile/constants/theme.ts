@@ -1,5 +1,6 @@
+import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { PALETTES, type Palette } from './colors';
 
 const THEMES = {
@@ -7,14 +8,17 @@ const THEMES = {
   light: { scheme: 'light', colors: PALETTES.light },
 } as const;
 
+/** Dark, unless the system asks for light. */
+const themeOf = (scheme: string | null | undefined) =>
+  THEMES[scheme === 'light' ? 'light' : 'dark'];
+
 // One subscription for the app. On the web, `useColorScheme` subscribes anew at every render of
 // every text, and can miss a change that comes during one.
-const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
-Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
+const theme = createStore(() => themeOf(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) => theme.setState(themeOf(colorScheme), true));
 
-/** Dark, unless the system asks for light. */
 export function useAppTheme() {
-  return useAppearance(({ colorScheme }) => THEMES[colorScheme === 'light' ? 'light' : 'dark']);
+  return useSyncExternalStore(theme.subscribe, theme.getState);
 }
 
 /** Builds a style sheet once per palette, and returns the hook that picks the current one. */

@@ -29,6 +29,10 @@ const useQueryState = create<QueryState>()(
 /** The search that the list and the map both show. */
 export const useCatalogueQuery = () => useQueryState((state) => state.query);
 
+/** For a control that other changes of the query need not redraw. */
+export const useQueryPart = <Part>(pick: (query: CatalogueQuery) => Part) =>
+  useQueryState((state) => pick(state.query));
+
 export const currentQuery = () => useQueryState.getState().query;
 
 /** Tells of a new query before any screen draws it. */

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { themedStyles, typeface, typeScale, type Palette } from '@/constants';
 
@@ -23,7 +24,7 @@ const USUAL_COLOR: Record<Variant, keyof Palette> = {
   label: 'label',
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color,
   weight,
@@ -47,7 +48,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 // The web makes a class of each style in a sheet, and works out any other at every render.
 const useInks = themedStyles((colors) =>

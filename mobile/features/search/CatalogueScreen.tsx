@@ -7,6 +7,7 @@ import { PointSheet } from './point/PointSheet';
 import { usePointChoice } from './point/usePointChoice';
 import { QueryInUrl } from './query/useQueryInUrl';
 import { ResultList } from './results/ResultList';
+import { ResultsHeader } from './results/ResultsHeader';
 import { SearchActions, type SearchActionsProps } from './SearchActions';
 import { SearchBar } from './SearchBar';
 
@@ -21,7 +22,9 @@ export const CatalogueScreen = memo(function CatalogueScreen(props: SearchAction
       <View style={styles.bar}>
         <SearchBar />
       </View>
-      <ResultList choice={choice} actions={<SearchActions {...props} />} />
+      <ResultList
+        header={<ResultsHeader choice={choice} actions={<SearchActions {...props} />} />}
+      />
       <PointSheet choice={choice} />
     </View>
   );

@@ -2,17 +2,16 @@ import type { CommutePlace } from '@kvartal/shared';
 import { useState } from 'react';
 import { Button, Sheet } from '@/components/ui';
 import { useTranslation } from '@/locales';
-import { changeQuery, useCatalogueQuery } from '@/stores/query';
+import { changeQuery, currentQuery } from '@/stores/query';
 import { CommuteFields } from './CommuteFields';
 
 /** Asks for the workplaces that the commute sort needs. They are kept if it closes unapplied. */
 export function CommuteSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
   const { t } = useTranslation('places');
-  const { filters } = useCatalogueQuery();
   const [commute, setCommute] = useState<CommutePlace[]>([]);
   const apply = () => {
     if (commute.length === 0) return;
-    changeQuery({ filters: { ...filters, commute }, sort: 'commute' });
+    changeQuery({ filters: { ...currentQuery().filters, commute }, sort: 'commute' });
     onClose();
   };
   return (
@@ -21,7 +20,7 @@ export function CommuteSheet({ open, onClose }: { open: boolean; onClose: () => 
       open={open}
       title={t('commute.title')}
       onClose={onClose}
-      onClosed={() => filters.commute?.length && setCommute([])}
+      onClosed={() => currentQuery().filters.commute?.length && setCommute([])}
       footer={<Button title={t('commute.apply')} disabled={commute.length === 0} onPress={apply} />}
     >
       <CommuteFields alone places={commute} onChange={setCommute} />

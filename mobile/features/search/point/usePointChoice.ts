@@ -1,14 +1,13 @@
 import { dayAndTimeText, type CatalogueQuery, type ResultOrder } from '@kvartal/shared';
 import { useRef, useState } from 'react';
 import { useLanguage, useTranslation } from '@/locales';
-import { changeQuery, useCatalogueQuery } from '@/stores/query';
+import { changeQuery, currentQuery } from '@/stores/query';
 import { useDevicePoint } from './useDevicePoint';
 
 /** Choosing the order. Distance first needs a point: the device's, or failing that an address. */
 export function usePointChoice() {
   const { t } = useTranslation('search');
   const language = useLanguage();
-  const { near } = useCatalogueQuery();
   const [asking, setAsking] = useState(false);
   const sortsByIt = useRef(false);
 
@@ -32,7 +31,7 @@ export function usePointChoice() {
 
   function sortBy(sort: ResultOrder) {
     dismiss();
-    if (sort !== 'distance' || near) return changeQuery({ sort });
+    if (sort !== 'distance' || currentQuery().near) return changeQuery({ sort });
     sortsByIt.current = true;
     device.locate();
   }

@@ -48,11 +48,12 @@ function rangeText(t: Words, write: (value: number) => string, min?: number, max
 }
 
 function rangeLabel(range: RangeName, query: CatalogueQuery, language: Language) {
-  const { name, write } = rangeWordsOf(range, query, language);
   const { [`${range}Min` as const]: min, [`${range}Max` as const]: max } = query.filters;
+  if (min === undefined && max === undefined) return null;
+  const { name, write } = rangeWordsOf(range, query, language);
   const zero = isRangeFact(range) && max === 0 && factWord(range, 'zero', language);
   const text = rangeText(wordsOf(language), write, min, max);
-  if (text === null || range === 'area') return text;
+  if (range === 'area') return text;
   return range === 'price' ? `${text} ₽` : zero || `${name} ${text}`;
 }
 
@@ -72,36 +73,35 @@ function otherLabels({ filters }: CatalogueQuery, language: Language) {
   const t = wordsOf(language);
   const { rooms = [], seller = [], publishedWithin, minDaysOnMarket, radiusKm = 0 } = filters;
   const counts = rooms.filter(Boolean).sort().map(roomsLabel).join(', ');
-  const countsText = counts === '1' ? t('chips.oneRoom') : t('chips.rooms', { counts });
+  const countsText = () => (counts === '1' ? t('chips.oneRoom') : t('chips.rooms', { counts }));
   return {
-    rooms: [rooms.includes(0) && t('filters.studio'), counts && countsText]
-      .filter(Boolean)
-      .join(', '),
-    seller: seller.map((kind) => i18n.getFixedT(language)(`seller.${kind}`)).join(', '),
-    notFirstOrLast: t('filters.notFirstOrLast'),
-    noAgencies: t('filters.noAgencies'),
-    newbuildOnly: t('filters.newbuildOnly'),
-    withPhotos: t('filters.withPhotos'),
-    priceCut: t('filters.priceCut'),
-    belowEstimate: t('filters.belowEstimate'),
-    cheaperElsewhere: t('filters.cheaperElsewhere'),
-    publishedWithin: t('chips.published', { count: publishedWithin ?? 0 }),
-    minDaysOnMarket: t('chips.onMarket', { count: minDaysOnMarket ?? 0 }),
-    radiusKm: t('chips.radius', { km: numberText(radiusKm, language, 2) }),
-    url: t('chips.link'),
+    rooms: () =>
+      [rooms.includes(0) && t('filters.studio'), counts && countsText()].filter(Boolean).join(', '),
+    seller: () => seller.map((kind) => i18n.getFixedT(language)(`seller.${kind}`)).join(', '),
+    notFirstOrLast: () => t('filters.notFirstOrLast'),
+    noAgencies: () => t('filters.noAgencies'),
+    newbuildOnly: () => t('filters.newbuildOnly'),
+    withPhotos: () => t('filters.withPhotos'),
+    priceCut: () => t('filters.priceCut'),
+    belowEstimate: () => t('filters.belowEstimate'),
+    cheaperElsewhere: () => t('filters.cheaperElsewhere'),
+    publishedWithin: () => t('chips.published', { count: publishedWithin ?? 0 }),
+    minDaysOnMarket: () => t('chips.onMarket', { count: minDaysOnMarket ?? 0 }),
+    radiusKm: () => t('chips.radius', { km: numberText(radiusKm, language, 2) }),
+    url: () => t('chips.link'),
   } satisfies Record<
     Exclude<FilterName, RangeEnd | FactFilterName | LocationFilter | 'orUnknown'>,
-    string
+    () => string
   >;
 }
 
 /** Every filter that is sent, and the map's bounds. */
 export function constraintsOf(query: CatalogueQuery, language: Language): Constraint[] {
   const sent = sentQuery(query);
-  const labels: Partial<Record<FilterName, string>> = otherLabels(sent, language);
+  const labels: Partial<Record<FilterName, () => string>> = otherLabels(sent, language);
   const others = activeFilterNames(sent.filters).map((name) => ({
     id: name,
-    label: labels[name],
+    label: labels[name]?.(),
     without: withoutFilters(query, name),
   }));
   const ranges = RANGES.filter((range) => !isRangeFact(range)).map((name) => ({

@@ -4,12 +4,12 @@ import { space } from '@/constants';
 import { ListingCardSkeleton } from '@/features/listing';
 import { useTranslation } from '@/locales';
 import { NothingFound } from './NothingFound';
-import type { Results } from './useResults';
+import { useListResults } from './results-context';
 
 /** What follows the cards, or stands in for them: loading, failed, empty or ended. */
-export function ResultsFooter({ results, columns }: { results: Results; columns: number }) {
+export function ResultsFooter({ columns }: { columns: number }) {
   const { t } = useTranslation('search');
-  const { request, rows, outdated } = results;
+  const { request, rows, outdated } = useListResults();
   const retryPage = () => void request.fetchNextPage();
 
   const skeletons = (

@@ -1,38 +1,26 @@
-import { resultOrderSchema, type ResultOrder } from '@kvartal/shared';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RefreshNotice } from '@/components/RefreshNotice';
-import { Select, Skeleton, Text } from '@/components/ui';
+import { Skeleton, Text } from '@/components/ui';
 import { space } from '@/constants';
 import { useTranslation } from '@/locales';
 import { useServerInfo } from '@/services/server-info';
-import { useCatalogueQuery } from '@/stores/query';
 import { CommuteSheet } from '../location/CommuteSheet';
 import { PointRow } from '../point/PointRow';
 import type { PointChoice } from '../point/usePointChoice';
 import { QueryChips } from '../QueryChips';
-import type { Results } from './useResults';
+import { useListResults } from './results-context';
+import { SortSelect } from './SortSelect';
 
 interface Props {
-  results: Results;
   choice: PointChoice;
   /** Buttons that act on the whole search. */
   actions: ReactNode;
 }
 
-/** The controls that scroll away with the cards. */
-export function ResultsHeader({ results, choice, actions }: Props) {
-  const { t } = useTranslation('search');
-  const { sort, filters } = useCatalogueQuery();
+/** The controls that scroll away with the cards. Each follows the search by itself. */
+export function ResultsHeader({ choice, actions }: Props) {
   const [asksForWork, setAsksForWork] = useState(false);
-  const { total, request, outdated } = results;
-  const { demo, metro } = useServerInfo() ?? {};
-  const orders = resultOrderSchema.options.filter(
-    (order) => order !== 'commute' || metro === 'graph' || order === sort,
-  );
-  const sortBy = (order: ResultOrder) =>
-    order === 'commute' && !filters.commute?.length ? setAsksForWork(true) : choice.sortBy(order);
   return (
     <View style={styles.header}>
       <QueryChips />
@@ -40,45 +28,51 @@ export function ResultsHeader({ results, choice, actions }: Props) {
         <View style={styles.line}>
           <View style={styles.summary}>
             <View style={styles.count}>
-              {request.isLoading && <Skeleton width={112} height={22} />}
-              {total !== undefined && (
-                <Text
-                  role="heading"
-                  aria-live="polite"
-                  variant="small"
-                  weight="bold"
-                  color={outdated ? 'label' : 'heading'}
-                  tabular
-                >
-                  {t('found', { count: total })}
-                </Text>
-              )}
-              {demo && (
-                <Text variant="label" color="warning">
-                  {t('demo')}
-                </Text>
-              )}
+              <ResultCount />
             </View>
-            <Select
-              inline
-              icon={ArrowUpDown}
-              label={t('sort.label')}
-              options={orders.map((value) => ({
-                value,
-                label: t(`sort.${value}`),
-              }))}
-              value={sort}
-              onChange={sortBy}
-            />
+            <SortSelect choice={choice} onNeedsWorkplace={() => setAsksForWork(true)} />
           </View>
           {actions}
         </View>
         <PointRow choice={choice} />
-        {total !== undefined && <RefreshNotice request={request} onRetry={results.refresh} />}
+        <StaleNotice />
       </View>
       <CommuteSheet open={asksForWork} onClose={() => setAsksForWork(false)} />
     </View>
   );
+}
+
+function ResultCount() {
+  const { t } = useTranslation('search');
+  const { total, request, dimmed } = useListResults();
+  const demo = useServerInfo()?.demo;
+  return (
+    <>
+      {request.isLoading && <Skeleton width={112} height={22} />}
+      {total !== undefined && (
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="small"
+          weight="bold"
+          color={dimmed ? 'label' : 'heading'}
+          tabular
+        >
+          {t('found', { count: total })}
+        </Text>
+      )}
+      {demo && (
+        <Text variant="label" color="warning">
+          {t('demo')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function StaleNotice() {
+  const { total, request, refresh } = useListResults();
+  return total !== undefined && <RefreshNotice request={request} onRetry={refresh} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,8 @@
 import { toQueryString, type CatalogueQuery } from '@kvartal/shared';
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useSettled } from '@/components/ui';
+import { useStableHandler } from '@/components/useStableHandler';
 import { onQueryChange } from '@/stores/query';
 import { useRerun } from '@/stores/rerun';
 import { sentQuery } from '../query/edits';
@@ -8,6 +10,9 @@ import { RESULTS_KEY, resultsOptions } from '../query/requests';
 import { rowsOf } from './rows';
 import { useIsNew } from './useIsNew';
 import { useNextPage } from './useNextPage';
+
+/** A quicker answer replaces the old results without a blink. */
+const DIM_AFTER_MS = 150;
 
 export function useResults(sent: CatalogueQuery) {
   const client = useQueryClient();
@@ -20,7 +25,8 @@ export function useResults(sent: CatalogueQuery) {
   const isNew = useIsNew(shown);
   const rows = useMemo(() => rowsOf(data?.pages ?? [], shown, isNew), [data, shown, isNew]);
   const listKey = `${toQueryString(shown)} ${rerun?.askedAt}`;
-  const loadMore = useNextPage(request, listKey);
+  const loadMore = useStableHandler(useNextPage(request, listKey));
+  const dimmed = useSettled(outdated, DIM_AFTER_MS) && outdated;
   const [pulled, setPulled] = useState(false);
 
   // The server works on a new search while the controls redraw.
@@ -44,6 +50,10 @@ export function useResults(sent: CatalogueQuery) {
     );
     return request.refetch();
   };
+  const pull = useStableHandler(() => {
+    setPulled(true);
+    void refresh().finally(() => setPulled(false));
+  });
   const onRerun = useEffectEvent(() => void refresh());
   useEffect(() => {
     if (rerun) onRerun();
@@ -56,14 +66,12 @@ export function useResults(sent: CatalogueQuery) {
     shown,
     /** The rows are the last search's, until this one is answered. */
     outdated,
+    dimmed,
     /** Changes when the list must start from the top. */
     listKey,
     total: data?.pages[0]?.total,
     pulled,
-    refresh: () => {
-      setPulled(true);
-      void refresh().finally(() => setPulled(false));
-    },
+    refresh: pull,
     loadMore,
   };
 }
