@@ -1,4 +1,5 @@
 import { catalogueQuerySchema, DEFAULT_QUERY, type CatalogueQuery } from '@kvartal/shared';
+import { createContext, useContext } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
@@ -26,12 +27,17 @@ const useQueryState = create<QueryState>()(
   }),
 );
 
-/** The search that the list and the map both show. */
-export const useCatalogueQuery = () => useQueryState((state) => state.query);
+/** A screen that is out of sight provides the query that it last drew, and so is not redrawn. */
+export const HeldQuery = createContext<CatalogueQuery | null>(null);
 
 /** For a control that other changes of the query need not redraw. */
-export const useQueryPart = <Part>(pick: (query: CatalogueQuery) => Part) =>
-  useQueryState((state) => pick(state.query));
+export function useQueryPart<Part>(pick: (query: CatalogueQuery) => Part): Part {
+  const held = useContext(HeldQuery);
+  return useQueryState(({ query }) => pick(held ?? query));
+}
+
+/** The search that the list and the map both show. */
+export const useCatalogueQuery = () => useQueryPart((query) => query);
 
 export const currentQuery = () => useQueryState.getState().query;
 

@@ -8,9 +8,10 @@ import { MapCanvas, type CanvasHandle, type CanvasPin } from '@/components/map';
 import { CITY_BOUNDS, type Viewport } from '@/components/map/viewport';
 import { Button, PageTitle, Text, toast } from '@/components/ui';
 import { size, space, themedStyles } from '@/constants';
-import { QueryBar, useQueryInUrl } from '@/features/search';
+import { QueryBar, QueryInUrl } from '@/features/search';
 import { useLanguage, useTranslation } from '@/locales';
 import { changeQuery, useCatalogueQuery } from '@/stores/query';
+import { HoldWhileHidden } from './HoldWhileHidden';
 import { MapNotices } from './MapNotices';
 import { PinFace } from './PinFace';
 import { frameOf, isOnePlace } from './pins';
@@ -21,14 +22,16 @@ import { useFitToResults } from './useFitToResults';
 export function MapScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
-  useQueryInUrl();
   return (
     <View style={styles.page}>
       <PageTitle title={t('tabs.map')} />
-      <View style={styles.controls}>
-        <QueryBar />
-      </View>
-      <ListingsMap />
+      <HoldWhileHidden>
+        <QueryInUrl />
+        <View style={styles.controls}>
+          <QueryBar />
+        </View>
+        <ListingsMap />
+      </HoldWhileHidden>
     </View>
   );
 }

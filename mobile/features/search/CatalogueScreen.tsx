@@ -5,7 +5,7 @@ import { size, themedStyles } from '@/constants';
 import { useTranslation } from '@/locales';
 import { PointSheet } from './point/PointSheet';
 import { usePointChoice } from './point/usePointChoice';
-import { QueryInUrl } from './query/useQueryInUrl';
+import { QueryInUrl } from './query/QueryInUrl';
 import { ResultList } from './results/ResultList';
 import { ResultsHeader } from './results/ResultsHeader';
 import { SearchActions, type SearchActionsProps } from './SearchActions';

@@ -1,4 +1,4 @@
-export { useQueryInUrl } from './query/useQueryInUrl';
+export { QueryInUrl } from './query/QueryInUrl';
 export { useFilteredFacts } from './query/useFilteredFacts';
 export { useSentQuery } from './query/useSentQuery';
 export { QueryBar } from './QueryBar';

@@ -21,9 +21,10 @@ const NOTHING = JSON.stringify(ours({}));
 
 /**
  * Keeps the route's parameters equal to the query. Parameters that arrive from outside, by a link
- * or the browser's history, replace the query. A bare address keeps the last one.
+ * or the browser's history, replace the query. A bare address keeps the last one. It is a
+ * component, so that a change of address redraws nothing else.
  */
-export function useQueryInUrl() {
+export function QueryInUrl() {
   const { t } = useTranslation('search');
   const focused = useIsFocused();
   const searching = useIsFetching({ queryKey: RESULTS_KEY }) > 0;
@@ -57,10 +58,5 @@ export function useQueryInUrl() {
     );
     return () => clearTimeout(timer);
   });
-}
-
-/** The same as a component, so that a change of address redraws nothing else. */
-export function QueryInUrl() {
-  useQueryInUrl();
   return null;
 }
