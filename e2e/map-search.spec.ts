@@ -43,6 +43,18 @@ test('neither tab’s address brings back an earlier search', async ({ page }) =
   await expect(page.getByRole('checkbox', { name: 'House', exact: true })).not.toBeChecked();
 });
 
+test('the map catches up with filters chosen while it was hidden', async ({ page, ownBackend }) => {
+  await ownBackend.importOffers('A', [
+    flat('1', 9_000_000),
+    flat('2', 3_000_000, { propertyType: 'room', areaM2: 15, floor: 2 }),
+  ]);
+  await openWith(page, `${ownBackend.url}/map`, '3.0 m +1');
+  await openTab(page, 'Search');
+  await tick(page, 'Flat');
+  await openTab(page, 'Map');
+  await expect(pinsOf(page)).toHaveText(['9.0 m']);
+});
+
 test('no button of the map lies on it', async ({ page }) => {
   await page.goto('/map');
   await expect(pinsOf(page).first()).toBeVisible();

@@ -136,3 +136,18 @@ test('a screen whose code did not arrive offers Retry', async ({ page }) => {
   await button(page, 'Retry').click();
   await expect(button(page, 'Sign in')).toBeVisible();
 });
+
+test('cards and controls follow a change of the device’s language', async ({
+  page,
+  ownBackend,
+}) => {
+  await ownBackend.importOffers('A', [flat('1', 9_000_000)]);
+  await openWith(page, ownBackend.url, '1 source');
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'languages', { value: ['ru-RU'] });
+    dispatchEvent(new Event('languagechange'));
+  });
+  await expect(cardsOf(page).first()).toContainText('источник');
+  await expect(button(page, 'Фильтры')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Офис' })).toBeAttached();
+});
