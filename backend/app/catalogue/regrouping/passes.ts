@@ -1,4 +1,4 @@
-import type { ThreadEntry } from '../../core/threads.ts';
+import { THREAD_COUNT, type ThreadEntry } from '../../core/threads.ts';
 import type { Transaction } from '../../db/store.ts';
 import { decisionsVersion } from '../../repositories/decisions.ts';
 import { dequeue, enqueue, listIds, listQueued } from '../../repositories/id-queues.ts';
@@ -9,6 +9,8 @@ import { learnPhotoHolders } from './photos.ts';
 import { makePlan, type ClusterPlan, type Plan, type PlanRequest } from './plan.ts';
 import type { CatalogueTasks } from './thread.ts';
 import { savePlan } from './writer.ts';
+
+const FEW_BATCHES = 20;
 
 export const CATALOGUE_THREAD: ThreadEntry<CatalogueTasks> = {
   name: 'catalogue-thread',
@@ -75,7 +77,10 @@ export async function regroupOffers(job: Job, ids: number[], options: RegroupOpt
 
   const prepare = (batch: number[], inThread: boolean) =>
     planAside(job, requestFor(batch), inThread);
-  await inPipeline(job, 'Working out listings', ids, prepare, save);
+  // A day's changes are a few batches, and threads would wait for the one that has the last.
+  const isFew = job.threads.haveStarted && ids.length < FEW_BATCHES * job.batchSize;
+  const batchSize = isFew ? Math.ceil(job.batchSize / THREAD_COUNT) : job.batchSize;
+  await inPipeline({ ...job, batchSize }, 'Working out listings', ids, prepare, save);
   if (waiting.length === 0) return;
   await learnPhotoHolders(
     job,
