@@ -28,10 +28,12 @@ const BASIS = [
   'settlement',
   'street',
 ] as const;
-const JOINED = ['id', 'enteredAt', 'estimatePrice', 'estimateLow', 'estimateHigh'];
+const ESTIMATE = ['estimatePrice', 'estimateLow', 'estimateHigh'];
 
 const basisOf = rowMaker<StoredCard['basis'] & { shownBy: string[] | null }>([
-  ...JOINED,
+  'id',
+  'enteredAt',
+  ...ESTIMATE,
   'shownBy',
   ...BASIS,
 ]);
@@ -59,25 +61,32 @@ export function saveCards(db: Db, rows: readonly ListingRow[], texts = rows.map(
 const BETWEEN = 0x1e;
 
 // One row for all the cards, since the drivers spend longer on a row than the database does.
-const SELECT_CARDS = forEachEngine((dialect) => {
-  const joined = JOINED.map((name) => `coalesce(cast("${name}" as text), 'null'), ','`);
-  const fixed = `string_agg(fixed, '${String.fromCharCode(BETWEEN)}')`;
-  return `select string_agg(concat('[', ${joined.join()}, substr(basis, 2)), ',') as bases,
+const selectCards = (withEstimates: boolean) =>
+  forEachEngine((dialect) => {
+    const estimate = ESTIMATE.map((name) =>
+      withEstimates ? `coalesce(cast("${name}" as text), 'null'), ','` : `'null,'`,
+    );
+    const fixed = `string_agg(fixed, '${String.fromCharCode(BETWEEN)}')`;
+    return `select string_agg(concat('[', id, ',', "enteredAt", ',', ${estimate.join()}, substr(basis, 2)), ',') as bases,
     ${dialect.bytes(fixed)} as fixed,
     coalesce((select value from counters where name = 'changes'), 0) as version,
     (select cast(${dialect.arrayOfRows(dialect.array('name, "readAt"'))} as text) from sources) as runs
-    from cards left join estimates using (id) where ${dialect.amongIds}`;
-});
+    from cards ${withEstimates ? 'left join estimates using (id)' : ''} where ${dialect.amongIds}`;
+  });
+
+const WITH_ESTIMATES = selectCards(true);
+const WITHOUT_ESTIMATES = selectCards(false);
 
 /** The listings with these ids, in no order, and the change log's version as they were read. */
-export async function findCards(db: Db, ids: readonly number[]) {
+export async function findCards(db: Db, ids: readonly number[], { withEstimates = true } = {}) {
   const engine = engineOf(db);
+  const select = (withEstimates ? WITH_ESTIMATES : WITHOUT_ESTIMATES)[engine];
   const { rows } = await db.executeQuery<{
     bases: string | null;
     fixed: Buffer;
     version: number;
     runs: string;
-  }>(CompiledQuery.raw(SELECT_CARDS[engine], [JSON_SQL[engine].idList(ids)]));
+  }>(CompiledQuery.raw(select, [JSON_SQL[engine].idList(ids)]));
   const { bases, fixed, version, runs } = rows[0]!;
   const readAt = new Map(JSON.parse(runs) as [string, number | null][]);
   let end = -1;

@@ -1,9 +1,9 @@
-import type { SearchableListing } from '@kvartal/shared';
+import type { MaybeEstimated, SearchableListing } from '@kvartal/shared';
 import { CompiledQuery } from 'kysely';
 import { JSON_SQL, JsonFields, type JsonSql } from '../db/json-sql.ts';
 import type { Store } from '../db/store.ts';
 
-export type IndexedListing = SearchableListing & { id: number; isOwn?: boolean };
+export type IndexedListing = SearchableListing & MaybeEstimated & { id: number; isOwn?: boolean };
 
 const INDEXED = new JsonFields<IndexedListing>({
   id: 'json',
@@ -12,6 +12,7 @@ const INDEXED = new JsonFields<IndexedListing>({
   price: 'json',
   estimatePrice: 'json',
   estimateLow: 'json',
+  estimateHigh: 'json',
   areaM2: 'json',
   landM2: 'json',
   rooms: 'json',

@@ -3,7 +3,6 @@ import {
   SEARCHED_FACTS,
   TAGS,
   type FactName,
-  type Measure,
   type PlaceDictionary,
   type SearchableListing,
   type SearchedFact,
@@ -22,12 +21,24 @@ const NUMBERS = {
   ...MEASURES,
   lat: ({ lat, lng }: SearchableListing) => (lng === null ? null : lat),
   lng: ({ lat, lng }: SearchableListing) => (lat === null ? null : lng),
+  // For the cards: the database would take as long to find these as to find a card itself.
+  estimatePrice: ({ estimatePrice }: IndexedListing) => estimatePrice,
+  estimateLow: ({ estimateLow }: IndexedListing) => estimateLow,
+  estimateHigh: ({ estimateHigh }: IndexedListing) => estimateHigh,
 };
 
-/** Listings by column, one slot each. Numbers keep all 64 bits, and NaN is a missing value. */
+/** NaN is a missing value. They take 32 bits only where that changes none of them. */
+export type Numbers = Float64Array | Float32Array;
+
+function narrowed(values: Float64Array): Numbers {
+  const isExact = values.every((value) => Object.is(Math.fround(value), value));
+  return isExact ? new Float32Array(values) : values;
+}
+
+/** Listings by column, one slot each. */
 export interface Columns<Facts extends StatedFact = StatedFact> {
   ids: Uint32Array;
-  numbers: Record<Measure | 'lat' | 'lng', Float64Array>;
+  numbers: Record<keyof typeof NUMBERS, Numbers>;
   tags: Record<Tag, Bitset>;
   /** Only the facts that some slot states. */
   facts: Map<SearchedFact, Facts>;
@@ -142,7 +153,7 @@ export async function mergeColumns(parts: Columns[]): Promise<Columns<FactColumn
 
   function mergeValues<Values extends Uint32Array | Float64Array>(
     merged: Values,
-    pick: (part: Columns) => Values,
+    pick: (part: Columns) => ArrayLike<number>,
   ): Values {
     targets.forEach((target, part) => {
       const values = pick(parts[part]!);
@@ -174,7 +185,7 @@ export async function mergeColumns(parts: Columns[]): Promise<Columns<FactColumn
     facts,
     ids: mergeValues<Uint32Array>(new Uint32Array(size), ({ ids }) => ids),
     numbers: await buildEach(NUMBERS, (name) =>
-      mergeValues<Float64Array>(new Float64Array(size), ({ numbers }) => numbers[name]),
+      narrowed(mergeValues(new Float64Array(size), ({ numbers }) => numbers[name])),
     ),
     tags: await buildEach(TAGS, mergeTag),
     places: Postings.merge(

@@ -25,7 +25,13 @@ export function offerByCommute(segments: Segment[], area: CommuteArea, list: Top
     for (const { cells, matches, columns } of segments) {
       cells.takeWithin(matches, within, (slot, cell) => {
         left--;
-        if (isOffered) list.offer(most === done + 1 ? most : minutesFrom(cell), columns.ids[slot]!);
+        if (isOffered)
+          list.offer(
+            most === done + 1 ? most : minutesFrom(cell),
+            columns.ids[slot]!,
+            columns,
+            slot,
+          );
       });
     }
     done = most;

@@ -22,7 +22,7 @@ function offerEveryMatch({ matches, columns }: Segment, { measure, sign }: Order
     for (let bits = matches[word]!; bits !== 0; bits &= bits - 1) {
       const slot = firstSlot(word, bits);
       const key = keyOf(values[slot]!, sign);
-      if (key <= list.worstKey) list.offer(key, columns.ids[slot]!);
+      if (key <= list.worstKey) list.offer(key, columns.ids[slot]!, columns, slot);
     }
   }
 }
@@ -50,7 +50,7 @@ function offerByMeasure(segment: Segment, order: Order, plan: Plan, list: TopK):
     if (!isMatch && at % STEPS_PER_CHECK !== 0) continue;
     const key = keyOf(values[slot]!, sign);
     if (list.isBeyond(key, ids[slot]!)) return;
-    if (isMatch) list.offer(key, ids[slot]!);
+    if (isMatch) list.offer(key, ids[slot]!, columns, slot);
   }
   if (end < slots.length) offerEveryMatch(segment, order, list);
 }
@@ -87,7 +87,8 @@ function offerByDistance(segments: Segment[], point: GeoPoint, list: TopK): void
       if (centre - patches.radius(word) > reach || centre + patches.radius(word) < passed) continue;
       for (let bits = matches[word]!; bits !== 0; bits &= bits - 1) {
         const slot = firstSlot(word, bits);
-        if (slot < patches.located) list.offer(patches.kmTo(slot, point), columns.ids[slot]!);
+        if (slot < patches.located)
+          list.offer(patches.kmTo(slot, point), columns.ids[slot]!, columns, slot);
       }
       reach = Math.min(reach, chordOf(list.worstKey));
     }
@@ -96,7 +97,7 @@ function offerByDistance(segments: Segment[], point: GeoPoint, list: TopK): void
 
 function offerWithoutPoint({ matches, patches, columns }: Segment, list: TopK): void {
   for (let slot = patches.located; slot < columns.ids.length; slot++)
-    if (hasSlot(matches, slot)) list.offer(Infinity, columns.ids[slot]!);
+    if (hasSlot(matches, slot)) list.offer(Infinity, columns.ids[slot]!, columns, slot);
 }
 
 /** Fills the list from the segments' matches, in the query's order. */

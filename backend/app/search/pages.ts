@@ -9,12 +9,22 @@ import {
   type PageRequest,
 } from '@kvartal/shared';
 import type { Store } from '../db/store.ts';
-import { findCards, listingOfCard } from '../repositories/search-cards.ts';
+import { findCards, listingOfCard, type StoredCard } from '../repositories/search-cards.ts';
 import type { Replica } from './follower.ts';
 import type { IndexKeeper } from './index-keeper.ts';
 import { pageAsJson } from './page-json.ts';
+import type { FoundRank } from './top-k.ts';
 
 const CATCH_UPS_PER_PAGE = 3;
+
+function withEstimate(card: StoredCard | undefined, { columns, slot }: FoundRank) {
+  if (!card) return undefined;
+  const { estimatePrice, estimateLow, estimateHigh } = columns!.numbers;
+  card.basis.estimatePrice = estimatePrice[slot] || null;
+  card.basis.estimateLow = estimateLow[slot] || null;
+  card.basis.estimateHigh = estimateHigh[slot] || null;
+  return card;
+}
 
 /** The index picks the ids and the database gives the cards, which may be newer than the index. */
 async function readPage(
@@ -33,9 +43,11 @@ async function readPage(
   const shown = ranks.slice(0, limit);
   const ids = shown.map(({ id }) => id);
 
-  const found = await findCards(store.reader, ids);
+  const found = await findCards(store.reader, ids, { withEstimates: false });
   const byId = new Map(found.cards.map((card) => [card.basis.id, card]));
-  let cards = ids.map((id) => byId.get(id)).filter((card) => card !== undefined);
+  let cards = shown
+    .map((rank) => withEstimate(byId.get(rank.id), rank))
+    .filter((card) => card !== undefined);
   if (found.version !== version) {
     const listings = cards.map(listingOfCard);
     const { matches } = matchPlainly(listings, query, now, metro, index.places);

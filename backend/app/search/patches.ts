@@ -14,6 +14,7 @@ import {
   wordsFor,
   type Bitset,
 } from './bitset.ts';
+import type { Numbers } from './columns.ts';
 
 /** Covers rounding, so that a ball never misses one of its points. About 6 mm. */
 const BALL_MARGIN = 1e-9;
@@ -44,8 +45,8 @@ export class Patches {
   private readonly balls: Float64Array;
 
   constructor(
-    readonly lat: Float64Array,
-    readonly lng: Float64Array,
+    readonly lat: Numbers,
+    readonly lng: Numbers,
   ) {
     this.located = lat.findLastIndex((value) => !Number.isNaN(value)) + 1;
     this.words = wordsFor(this.located);

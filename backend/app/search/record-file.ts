@@ -5,7 +5,7 @@ import { crc32 } from 'node:zlib';
 // A record is a prefix, an outline in V8's format, and then the bytes of its typed arrays. Those go
 // straight between memory and the file, since copies of them would raise the server's peak memory.
 
-const KINDS = [Float64Array, Int32Array, Uint32Array, Uint16Array];
+const KINDS = [Float64Array, Float32Array, Int32Array, Uint32Array, Uint16Array];
 type NumberArray = InstanceType<(typeof KINDS)[number]>;
 
 class OutlineWriter extends DefaultSerializer {

@@ -1,8 +1,9 @@
 import { addSlot, dropSlot, emptyBitset, intersect, subtract, type Bitset } from './bitset.ts';
+import type { Numbers } from './columns.ts';
 import { partitionPoint, sortedPositionsOfDoubles } from './sorting.ts';
 
 /** Each costs a bit per listing, and shortens the stretch that a range clears slot by slot. */
-const CHECKPOINTS = 64;
+const CHECKPOINTS = 32;
 /** A look at a value is a trip to main memory, so a search first goes through these, which lie together. */
 const SLOTS_PER_SAMPLE = 32;
 
@@ -17,17 +18,17 @@ export class SortedColumn {
   private samples?: Float64Array;
 
   constructor(
-    readonly values: Float64Array,
+    readonly values: Numbers,
     private readonly rising: Uint16Array,
   ) {
     this.valued = partitionPoint(values.length, (at) => !Number.isNaN(values[this.rising[at]!]));
     this.step = Math.max(1, Math.ceil(this.valued / CHECKPOINTS));
   }
 
-  static of(values: Float64Array, slotsByRisingId: Uint16Array): SortedColumn {
+  static of(values: Numbers, slotsByRisingId: Uint16Array): SortedColumn {
     return new SortedColumn(
       values,
-      new Uint16Array(sortedPositionsOfDoubles(values, slotsByRisingId)),
+      new Uint16Array(sortedPositionsOfDoubles(new Float64Array(values), slotsByRisingId)),
     );
   }
 

@@ -1,10 +1,14 @@
 import type { Rank } from '@kvartal/shared';
+import type { Columns } from './columns.ts';
+
+/** A rank, and where its listing is. */
+export type FoundRank = Rank<number> & { columns: Columns | undefined; slot: number };
 
 const START: Rank<number> = { key: -Infinity, id: 0 };
 
 /** The first `size` of the ranks offered to it that come after a cursor, in order. */
 export class TopK {
-  readonly ranks: Rank<number>[] = [];
+  readonly ranks: FoundRank[] = [];
   readonly after: Rank<number>;
   /** No key above this can enter. */
   worstKey = Infinity;
@@ -28,7 +32,7 @@ export class TopK {
   }
 
   /** Offering a rank again changes nothing. */
-  offer(key: number, id: number): void {
+  offer(key: number, id: number, columns?: Columns, slot = 0): void {
     if (this.isBeyond(key, id) || this.isPassed(key, id)) return;
     const { ranks, size } = this;
     let at = ranks.length;
@@ -38,7 +42,7 @@ export class TopK {
       if (before.key < key || (before.key === key && before.id < id)) break;
     }
     for (let to = Math.min(ranks.length, size - 1); to > at; to--) ranks[to] = ranks[to - 1]!;
-    ranks[at] = { key, id };
+    ranks[at] = { key, id, columns, slot };
     if (ranks.length === size) ({ key: this.worstKey, id: this.worstId } = ranks[size - 1]!);
   }
 }

@@ -5,7 +5,7 @@ import { cellsAround, unpackCell, type CellHome } from './cells.ts';
 
 /** A listing that has a market. */
 export type PlacedListing = ListingSummary & GeoPoint & { areaM2: number };
-export type NearHome = CellHome & { km: number };
+export type NearHome = Omit<CellHome, 'east' | 'north'> & { km: number };
 
 /** The other homes of these markets within `radiusKm`, as of the last refresh, in no order. */
 export async function findHomesNear(
@@ -20,7 +20,14 @@ export async function findHomesNear(
   for (const { content } of await findContents(db, 'homeCells', keys)) {
     for (const home of unpackCell(content)) {
       const km = Math.sqrt((home.east - east) ** 2 + (home.north - north) ** 2);
-      if (km <= radiusKm && home.id !== id) near.push(Object.assign(home, { km }));
+      if (km <= radiusKm && home.id !== id)
+        near.push({
+          id: home.id,
+          role: home.role,
+          addressHash: home.addressHash,
+          areaM2: home.areaM2,
+          km,
+        });
     }
   }
   return near;
