@@ -155,11 +155,11 @@ test('a user’s listing is searchable after a restart, and nothing of it is in 
   expect(await visit(store)).toEqual({ answer: 2, fromFile: true });
   const bytes = readFileSync(fileOf(store));
   const holds = (value) =>
-    bytes.includes(
-      typeof value === 'string'
-        ? Buffer.from(value, 'utf16le')
-        : Buffer.from(Float64Array.of(value).buffer),
-    );
+    typeof value === 'string'
+      ? bytes.includes(Buffer.from(value, 'utf16le'))
+      : [Float64Array, Float32Array].some((kind) =>
+          bytes.includes(Buffer.from(kind.of(value).buffer)),
+        );
   expect(['явная', 7_654_321].filter(holds)).toHaveLength(2);
   expect(['тайная', 'Заветный', flat.price, whereAndWho.lat].filter(holds)).toEqual([]);
 });
