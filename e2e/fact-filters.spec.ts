@@ -62,6 +62,7 @@ test('a family’s flat, then also those that do not state their kitchen', async
   await openFilters(page);
   await page.getByRole('switch', { name: 'Include “Kitchen” not stated' }).click();
   await apply(page);
+  await expect(page).toHaveURL(/orUnknown=/);
   await page.reload();
   await expectTotal(page, 2);
   await expect(page.getByText(/Not stated: Kitchen/)).toBeVisible();
@@ -114,6 +115,7 @@ test('an office by class and yearly rate, whose card says that VAT is on top', a
   await tick(sheet(page), 'B+');
   await page.getByLabel('Yearly rate per m² max').fill('25 000');
   await apply(page);
+  await expect(page).toHaveURL(/unitPriceMax=/);
   await page.reload();
   await expectTotal(page, 1);
   await expect(list(page).getByText('Plus VAT')).toBeVisible();
