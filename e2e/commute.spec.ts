@@ -37,6 +37,7 @@ test('a couple sets two workplaces, sorts by time to work and opens the first ho
   const [toAnna, toBoris] = items[0].commuteMinutes;
 
   // The names travel in the address, so a link or a reload keeps them.
+  await expect(page).toHaveURL(/sort=commute/);
   await page.reload();
   const card = list(page).getByTestId('listing-card').first();
   await expect(card.getByTestId('card-commute')).toHaveText([
