@@ -75,7 +75,7 @@ export function layOut({ values, roles, cells }: HomeArrays): Layout {
     ranks[home] = isComparable ? Math.max(0, table.logArea(home)) * AREA_STEPS : NOT_COMPARABLE;
   }
   const rows = sortedPositions(cells, sortedPositions(ranks));
-  // Neighbours then lie together in memory, which halves the time of comparing them.
+  // Neighbours then lie together in memory, which makes comparing them quicker.
   table.reorder(rows);
   const areas = new Float32Array(shared(rows.length * 4));
   const [keys, starts, comparableEnds]: [number[], number[], number[]] = [[], [], []];

@@ -5,7 +5,7 @@ const EMPTY = -1;
 /** The fingerprints of a source's live offers, and which of them a read has met. */
 export class StoredRecords {
   readonly count: number;
-  /** A hash table of their indexes. A Map would allocate each fingerprint, and be five times as slow. */
+  /** A hash table of their indexes. A Map would allocate each fingerprint. */
   private readonly slots: Int32Array;
   private readonly met: Uint8Array;
 
